@@ -1,0 +1,35 @@
+import { isRunningInExpoGo } from 'expo';
+import { Platform } from 'react-native';
+
+import { createNativeAdapters, type PlatformAdapters } from '@/platform/adapters';
+import { createCrashReporterAdapter } from '@/platform/crashReporter';
+
+import { createInactiveBackgroundTaskAdapter } from './backgroundTask';
+import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
+import { createBrowserLinkAdapter } from './links';
+import { createBrowserSecureStorageAdapter } from './secureStorage';
+
+function createBrowserAdapters(): PlatformAdapters {
+  return {
+    backgroundTask: createInactiveBackgroundTaskAdapter(),
+    crashReporter: createCrashReporterAdapter(),
+    device: createBrowserDeviceAdapter(),
+    links: createBrowserLinkAdapter(),
+    secureStorage: createBrowserSecureStorageAdapter(),
+  };
+}
+
+/** Stand-ins for the native modules that Expo Go lacks. */
+function createExpoGoAdapters(): Partial<PlatformAdapters> {
+  return { backgroundTask: createInactiveBackgroundTaskAdapter() };
+}
+
+export function createDevAdapters(): PlatformAdapters {
+  if (Platform.OS === 'web') return createBrowserAdapters();
+  const nativeAdapters = createNativeAdapters();
+  return {
+    ...nativeAdapters,
+    ...(isRunningInExpoGo() ? createExpoGoAdapters() : {}),
+    device: applyDemoDeviceId(nativeAdapters.device),
+  };
+}

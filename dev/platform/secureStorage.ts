@@ -1,0 +1,9 @@
+import type { SecureStorageAdapter } from '@/platform/secureStorage';
+
+export function createBrowserSecureStorageAdapter(): SecureStorageAdapter {
+  return {
+    getItem: async (key) => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async (key) => localStorage.removeItem(key),
+  };
+}

@@ -1,0 +1,26 @@
+import { type BackgroundTaskAdapter, createBackgroundTaskAdapter } from './backgroundTask';
+import { type CrashReporterAdapter, createCrashReporterAdapter } from './crashReporter';
+import { createDeviceAdapter, type DeviceAdapter } from './device';
+import { createLinkAdapter, type LinkAdapter } from './links';
+import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
+
+/** The device capabilities that the entry point passes to the app. */
+export interface PlatformAdapters {
+  backgroundTask: BackgroundTaskAdapter;
+  crashReporter: CrashReporterAdapter;
+  device: DeviceAdapter;
+  links: LinkAdapter;
+  secureStorage: SecureStorageAdapter;
+}
+
+export function createNativeAdapters(): PlatformAdapters {
+  const crashReporter = createCrashReporterAdapter();
+  const secureStorage = createSecureStorageAdapter();
+  return {
+    backgroundTask: createBackgroundTaskAdapter(crashReporter),
+    crashReporter,
+    device: createDeviceAdapter(secureStorage),
+    links: createLinkAdapter(),
+    secureStorage,
+  };
+}

@@ -1,0 +1,22 @@
+import type { PlatformAdapters } from '@/platform/adapters';
+import type { SecureStorageAdapter } from '@/platform/secureStorage';
+
+export function createFakeSecureStorage(): SecureStorageAdapter {
+  const values = new Map<string, string>();
+  return {
+    getItem: async (key) => values.get(key) ?? null,
+    setItem: async (key, value) => void values.set(key, value),
+    removeItem: async (key) => void values.delete(key),
+  };
+}
+
+export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
+  return {
+    backgroundTask: { registerTask: jest.fn(async () => {}) },
+    crashReporter: { recordError: jest.fn() },
+    device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },
+    links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    secureStorage: createFakeSecureStorage(),
+    ...overrides,
+  };
+}
