@@ -3,16 +3,19 @@ const TRANSFORMED_PACKAGES = [
   '@10play',
   '@expo',
   '@gorhom',
+  '@jsamr',
   '@native-html',
   '@react-native',
   '@react-navigation',
   '@rn-primitives',
   '@shopify/flash-list',
+  'character-entities',
   'expo',
   'lucide-react-native',
   'nativewind',
   'react-native',
   'standard-navigation',
+  'stringify-entities',
 ];
 
 module.exports = {

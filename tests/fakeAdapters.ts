@@ -16,6 +16,15 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     crashReporter: { recordError: jest.fn() },
     device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    printer: {
+      createPdf: jest.fn(async (_html, title) => ({
+        uri: 'file:///print.pdf',
+        name: `${title}.pdf`,
+        mime: 'application/pdf',
+      })),
+    },
+    reminders: { replaceReminders: jest.fn(async () => {}) },
+    RichTextView: () => null,
     secureStorage: createFakeSecureStorage(),
     ...overrides,
   };

@@ -7,6 +7,9 @@ import { createCrashReporterAdapter } from '@/platform/crashReporter';
 import { createInactiveBackgroundTaskAdapter } from './backgroundTask';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
 import { createBrowserLinkAdapter } from './links';
+import { createBrowserPrinterAdapter } from './printer';
+import { createBrowserReminderAdapter } from './reminders';
+import { IframeRichText } from './richTextView';
 import { createBrowserSecureStorageAdapter } from './secureStorage';
 
 function createBrowserAdapters(): PlatformAdapters {
@@ -15,6 +18,9 @@ function createBrowserAdapters(): PlatformAdapters {
     crashReporter: createCrashReporterAdapter(),
     device: createBrowserDeviceAdapter(),
     links: createBrowserLinkAdapter(),
+    printer: createBrowserPrinterAdapter(),
+    reminders: createBrowserReminderAdapter(),
+    RichTextView: IframeRichText,
     secureStorage: createBrowserSecureStorageAdapter(),
   };
 }

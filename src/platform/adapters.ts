@@ -2,6 +2,9 @@ import { type BackgroundTaskAdapter, createBackgroundTaskAdapter } from './backg
 import { type CrashReporterAdapter, createCrashReporterAdapter } from './crashReporter';
 import { createDeviceAdapter, type DeviceAdapter } from './device';
 import { createLinkAdapter, type LinkAdapter } from './links';
+import { createPrinterAdapter, type PrinterAdapter } from './printer';
+import { createReminderAdapter, type ReminderAdapter } from './reminders';
+import { type RichTextViewAdapter, WebViewRichText } from './richTextView';
 import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
 
 /** The device capabilities that the entry point passes to the app. */
@@ -10,6 +13,9 @@ export interface PlatformAdapters {
   crashReporter: CrashReporterAdapter;
   device: DeviceAdapter;
   links: LinkAdapter;
+  printer: PrinterAdapter;
+  reminders: ReminderAdapter;
+  RichTextView: RichTextViewAdapter;
   secureStorage: SecureStorageAdapter;
 }
 
@@ -21,6 +27,9 @@ export function createNativeAdapters(): PlatformAdapters {
     crashReporter,
     device: createDeviceAdapter(secureStorage),
     links: createLinkAdapter(),
+    printer: createPrinterAdapter(),
+    reminders: createReminderAdapter(),
+    RichTextView: WebViewRichText,
     secureStorage,
   };
 }

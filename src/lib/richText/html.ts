@@ -1,0 +1,54 @@
+import { escapeUTF8 } from 'entities';
+import { DomUtils, parseDocument } from 'htmlparser2';
+
+/** A heading and the blocks up to the next heading. Blocks before the first heading have an empty heading. */
+export type RichTextSection = { headingHtml: string; headingText: string; contentHtml: string };
+
+const HEADING_TAG_PATTERN = /^h[1-6]$/;
+const LINE_END_PATTERN = /<\/(p|li|h[1-6])>|<br\s*\/?>/g;
+
+export function escapeHtml(text: string): string {
+  return escapeUTF8(text);
+}
+
+/** Returns the text of `html` with one entry for each paragraph, heading or list item that is not blank. */
+export function getTextLines(html: string): string[] {
+  return DomUtils.textContent(parseDocument(html.replace(LINE_END_PATTERN, '\n$&')))
+    .split('\n')
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
+}
+
+export function isRichTextEmpty(html: string): boolean {
+  return getTextLines(html).length === 0;
+}
+
+export function buildBulletList(lines: readonly string[]): string {
+  return `<ul>${lines.map((line) => `<li><p>${escapeHtml(line)}</p></li>`).join('')}</ul>`;
+}
+
+export function splitSections(html: string): RichTextSection[] {
+  const sections: RichTextSection[] = [];
+  for (const node of parseDocument(html).children) {
+    const nodeHtml = DomUtils.getOuterHTML(node, { encodeEntities: 'utf8' });
+    const currentSection = sections.at(-1);
+    if (DomUtils.isTag(node) && HEADING_TAG_PATTERN.test(node.name)) {
+      sections.push({ headingHtml: nodeHtml, headingText: DomUtils.textContent(node).trim(), contentHtml: '' });
+    } else if (currentSection) {
+      currentSection.contentHtml += nodeHtml;
+    } else {
+      sections.push({ headingHtml: '', headingText: '', contentHtml: nodeHtml });
+    }
+  }
+  return sections;
+}
+
+export function joinSections(sections: readonly RichTextSection[]): string {
+  return sections.map(({ headingHtml, contentHtml }) => headingHtml + contentHtml).join('');
+}
+
+/** Concatenates two runs of blocks, dropping one that has no text. */
+export function appendBlocks(html: string, addedHtml: string): string {
+  if (isRichTextEmpty(addedHtml)) return html;
+  return isRichTextEmpty(html) ? addedHtml : html + addedHtml;
+}
