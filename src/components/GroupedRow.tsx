@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+type Props = { isFirst: boolean; isLast: boolean; children: ReactNode };
+
+/** One slice of a card, so that consecutive cells of a virtualized list look like a single card. */
+export function GroupedRow({ isFirst, isLast, children }: Props): ReactNode {
+  const edgeClassName = `${isFirst ? 'rounded-t-card border-t' : ''} ${isLast ? 'rounded-b-card' : ''}`;
+  return (
+    <View className={`overflow-hidden border-x border-b border-border bg-surface ${edgeClassName}`}>{children}</View>
+  );
+}

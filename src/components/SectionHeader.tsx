@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Text } from './Text';
+
+export type SectionAction = { label: string; onPress: () => void };
+
+type Props = { title: string; action?: SectionAction };
+
+/** Includes the space above and below it, so it needs no margin or gap. */
+export function SectionHeader({ title, action }: Props): ReactNode {
+  return (
+    <View className="min-h-11 flex-row items-end gap-3 px-0.5">
+      <Text role="heading" variant="label" color="foreground-muted" className="flex-1 py-2">
+        {title}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="min-h-11 min-w-11 items-end justify-end py-2 active:opacity-60"
+        >
+          <Text variant="label" color="link">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,98 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Card } from './Card';
+import { RowGroup } from './RowGroup';
+
+const TITLE_WIDTHS_PERCENT = [46, 60, 38, 54, 42, 64, 50];
+
+type BlockProps = { className: string };
+
+/** One gray shape. `className` gives its size and radius. */
+export function SkeletonBlock({ className }: BlockProps): ReactNode {
+  return <View className={`bg-fill ${className}`} />;
+}
+
+type LineProps = { widthPercent: number };
+
+export function SkeletonLine({ widthPercent }: LineProps): ReactNode {
+  return <View className="h-3 rounded-full bg-fill" style={{ width: `${widthPercent}%` }} />;
+}
+
+type Props = { children: ReactNode };
+
+/** Pulses the shapes inside it and announces them once as "Loading". */
+export function Skeleton({ children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => {
+    if (!isMotionReduced) opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+  }, [isMotionReduced, opacity]);
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} aria-busy>
+      <Animated.View style={pulseStyle}>{children}</Animated.View>
+    </View>
+  );
+}
+
+const LEADING_CLASSES = { tile: 'h-10 w-10 rounded-control', avatar: 'h-10 w-10 rounded-full' };
+
+type HeadingProps = LineProps & { leading: keyof typeof LEADING_CLASSES };
+
+function SkeletonHeading({ leading, widthPercent }: HeadingProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-3">
+      <SkeletonBlock className={LEADING_CLASSES[leading]} />
+      <View className="flex-1 gap-2">
+        <SkeletonLine widthPercent={widthPercent} />
+        <SkeletonLine widthPercent={widthPercent + 28} />
+      </View>
+    </View>
+  );
+}
+
+type RowsProps = { leading?: HeadingProps['leading']; rowCount?: number };
+
+export function RowsSkeleton({ leading = 'tile', rowCount }: RowsProps): ReactNode {
+  return (
+    <Skeleton>
+      <RowGroup>
+        {TITLE_WIDTHS_PERCENT.slice(0, rowCount).map((widthPercent) => (
+          <View key={widthPercent} className="px-3.5 py-3">
+            <SkeletonHeading leading={leading} widthPercent={widthPercent} />
+          </View>
+        ))}
+      </RowGroup>
+    </Skeleton>
+  );
+}
+
+type CardsProps = { cardCount?: number };
+
+/** Cards with an author and a paragraph: a feed, or a detail screen. */
+export function CardsSkeleton({ cardCount = 3 }: CardsProps): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-3">
+        {TITLE_WIDTHS_PERCENT.slice(0, cardCount).map((widthPercent) => (
+          <Card key={widthPercent} className="gap-3">
+            <SkeletonHeading leading="avatar" widthPercent={widthPercent} />
+            <SkeletonLine widthPercent={100} />
+            <SkeletonLine widthPercent={92} />
+            <SkeletonLine widthPercent={widthPercent} />
+          </Card>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
