@@ -1,6 +1,8 @@
 import type { PlatformAdapters } from '@/platform/adapters';
 import type { SecureStorageAdapter } from '@/platform/secureStorage';
 
+import { createFakeFileAdapter, createFakeTransferAdapter } from './fakeFiles';
+
 export function createFakeSecureStorage(): SecureStorageAdapter {
   const values = new Map<string, string>();
   return {
@@ -15,6 +17,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     backgroundTask: { registerTask: jest.fn(async () => {}) },
     crashReporter: { recordError: jest.fn() },
     device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },
+    files: createFakeFileAdapter(),
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     printer: {
       createPdf: jest.fn(async (_html, title) => ({
@@ -26,6 +29,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     reminders: { replaceReminders: jest.fn(async () => {}) },
     RichTextView: () => null,
     secureStorage: createFakeSecureStorage(),
+    transfer: createFakeTransferAdapter(),
     ...overrides,
   };
 }

@@ -6,22 +6,27 @@ import { createCrashReporterAdapter } from '@/platform/crashReporter';
 
 import { createInactiveBackgroundTaskAdapter } from './backgroundTask';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
+import { createBrowserFileAdapter } from './files';
 import { createBrowserLinkAdapter } from './links';
 import { createBrowserPrinterAdapter } from './printer';
 import { createBrowserReminderAdapter } from './reminders';
 import { IframeRichText } from './richTextView';
 import { createBrowserSecureStorageAdapter } from './secureStorage';
+import { createBrowserTransferAdapter } from './transfer';
 
 function createBrowserAdapters(): PlatformAdapters {
+  const files = createBrowserFileAdapter();
   return {
     backgroundTask: createInactiveBackgroundTaskAdapter(),
     crashReporter: createCrashReporterAdapter(),
     device: createBrowserDeviceAdapter(),
+    files,
     links: createBrowserLinkAdapter(),
     printer: createBrowserPrinterAdapter(),
     reminders: createBrowserReminderAdapter(),
     RichTextView: IframeRichText,
     secureStorage: createBrowserSecureStorageAdapter(),
+    transfer: createBrowserTransferAdapter(files),
   };
 }
 

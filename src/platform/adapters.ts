@@ -1,22 +1,26 @@
 import { type BackgroundTaskAdapter, createBackgroundTaskAdapter } from './backgroundTask';
 import { type CrashReporterAdapter, createCrashReporterAdapter } from './crashReporter';
 import { createDeviceAdapter, type DeviceAdapter } from './device';
+import { createFileAdapter, type FileAdapter } from './files';
 import { createLinkAdapter, type LinkAdapter } from './links';
 import { createPrinterAdapter, type PrinterAdapter } from './printer';
 import { createReminderAdapter, type ReminderAdapter } from './reminders';
 import { type RichTextViewAdapter, WebViewRichText } from './richTextView';
 import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
+import { createTransferAdapter, type TransferAdapter } from './transfer';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface PlatformAdapters {
   backgroundTask: BackgroundTaskAdapter;
   crashReporter: CrashReporterAdapter;
   device: DeviceAdapter;
+  files: FileAdapter;
   links: LinkAdapter;
   printer: PrinterAdapter;
   reminders: ReminderAdapter;
   RichTextView: RichTextViewAdapter;
   secureStorage: SecureStorageAdapter;
+  transfer: TransferAdapter;
 }
 
 export function createNativeAdapters(): PlatformAdapters {
@@ -26,10 +30,12 @@ export function createNativeAdapters(): PlatformAdapters {
     backgroundTask: createBackgroundTaskAdapter(crashReporter),
     crashReporter,
     device: createDeviceAdapter(secureStorage),
+    files: createFileAdapter(),
     links: createLinkAdapter(),
     printer: createPrinterAdapter(),
     reminders: createReminderAdapter(),
     RichTextView: WebViewRichText,
     secureStorage,
+    transfer: createTransferAdapter(),
   };
 }
