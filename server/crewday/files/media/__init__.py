@@ -1,0 +1,1 @@
+"""Derives types, previews and copies without location from uploaded bytes. Every function here blocks."""
