@@ -1,0 +1,87 @@
+import { isAxiosError } from 'axios';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+
+import { i18n } from '@/i18n';
+
+/** A failed request as plain data that can be stored. `message` is always fit to show to the user. */
+export type ApiFailure = {
+  /** Null when no response arrived. */
+  status: number | null;
+  code: string;
+  message: string;
+  fieldErrors: Record<string, string>;
+  details: Record<string, unknown>;
+};
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fieldErrors: z.record(z.string(), z.string()).nullish(),
+  details: z.record(z.string(), z.unknown()).nullish(),
+});
+
+/** Thrown instead of sending a request that must not wait for a connection. */
+export class OfflineError extends Error {
+  constructor() {
+    super('The operation requires a network connection');
+  }
+}
+
+function buildFailure(status: number | null, code: string, message: string): ApiFailure {
+  return { status, code, message, fieldErrors: {}, details: {} };
+}
+
+/** Reads an error response. A `body` in another format, such as a proxy's HTML page, is described by its `status`. */
+export function parseErrorResponse(status: number, body: unknown): ApiFailure {
+  const { data } = errorBodySchema.safeParse(body);
+  if (data) return { ...data, status, fieldErrors: data.fieldErrors ?? {}, details: data.details ?? {} };
+  if (status === 413) return buildFailure(status, 'request_too_large', i18n.t('sync:errors.tooLarge'));
+  if (status === 429) return buildFailure(status, 'rate_limited', i18n.t('sync:errors.rateLimited'));
+  if (status >= 500) return buildFailure(status, 'server_unavailable', i18n.t('sync:errors.serverUnavailable'));
+  return buildFailure(status, 'unexpected_response', i18n.t('sync:errors.unexpectedResponse'));
+}
+
+export function toApiFailure(error: unknown): ApiFailure {
+  if (error instanceof OfflineError) return buildFailure(null, 'offline', i18n.t('sync:errors.offline'));
+  if (!isAxiosError(error)) return buildFailure(null, 'unknown', i18n.t('sync:errors.unknown'));
+  if (!error.response) return buildFailure(null, 'unreachable', i18n.t('sync:errors.unreachable'));
+  return parseErrorResponse(error.response.status, error.response.data);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return toApiFailure(error).message;
+}
+
+export function getErrorCode(error: unknown): string {
+  return toApiFailure(error).code;
+}
+
+/** The record is deleted, or the member may not see it. */
+export function isNotFoundError(error: unknown): boolean {
+  return isAxiosError(error) && error.response?.status === 404;
+}
+
+/** No response arrived: the device is offline, the connection failed or the request timed out. */
+export function isUnreachableError(error: unknown): boolean {
+  return error instanceof OfflineError || (isAxiosError(error) && !error.response);
+}
+
+/** Every failure may be temporary except a 4xx that refuses the request itself. */
+export function isRetryableStatus(status: number | null): boolean {
+  return status === null || status < 400 || status === 408 || status === 429 || status >= 500;
+}
+
+export function isRetryableError(error: unknown): boolean {
+  return isAxiosError(error) && isRetryableStatus(error.response?.status ?? null);
+}
+
+export type FormErrorTarget<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
+
+/** Shows the server's field errors beside the fields of `form`. Returns false when none matches a field. */
+export function applyFieldErrors<Values extends FieldValues>(error: unknown, form: FormErrorTarget<Values>): boolean {
+  const values = form.getValues();
+  const fieldErrors = Object.entries(toApiFailure(error).fieldErrors).filter(([name]) => name in values);
+  for (const [name, message] of fieldErrors) form.setError(name as Path<Values>, { type: 'server', message });
+  return fieldErrors.length > 0;
+}
