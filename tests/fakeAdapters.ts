@@ -1,3 +1,5 @@
+import { TextInput } from 'react-native';
+
 import type { PlatformAdapters } from '@/platform/adapters';
 import type { SecureStorageAdapter } from '@/platform/secureStorage';
 
@@ -16,6 +18,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
   return {
     backgroundTask: { registerTask: jest.fn(async () => {}) },
     crashReporter: { recordError: jest.fn() },
+    dateTimePicker: { openDialog: jest.fn(async () => undefined) },
     device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },
     files: createFakeFileAdapter(),
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
@@ -29,6 +32,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     reminders: { replaceReminders: jest.fn(async () => {}) },
     RichTextView: () => null,
     secureStorage: createFakeSecureStorage(),
+    SheetTextInput: TextInput,
     transfer: createFakeTransferAdapter(),
     ...overrides,
   };

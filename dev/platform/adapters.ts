@@ -1,10 +1,11 @@
 import { isRunningInExpoGo } from 'expo';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 
 import { createNativeAdapters, type PlatformAdapters } from '@/platform/adapters';
 import { createCrashReporterAdapter } from '@/platform/crashReporter';
 
 import { createInactiveBackgroundTaskAdapter } from './backgroundTask';
+import { createBrowserDateTimePickerAdapter } from './dateTimePicker';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
 import { createBrowserFileAdapter } from './files';
 import { createBrowserLinkAdapter } from './links';
@@ -19,6 +20,7 @@ function createBrowserAdapters(): PlatformAdapters {
   return {
     backgroundTask: createInactiveBackgroundTaskAdapter(),
     crashReporter: createCrashReporterAdapter(),
+    dateTimePicker: createBrowserDateTimePickerAdapter(),
     device: createBrowserDeviceAdapter(),
     files,
     links: createBrowserLinkAdapter(),
@@ -26,6 +28,7 @@ function createBrowserAdapters(): PlatformAdapters {
     reminders: createBrowserReminderAdapter(),
     RichTextView: IframeRichText,
     secureStorage: createBrowserSecureStorageAdapter(),
+    SheetTextInput: TextInput,
     transfer: createBrowserTransferAdapter(files),
   };
 }

@@ -7,7 +7,8 @@ import { getCalendars } from 'expo-localization';
 
 import { getLanguage, i18n } from '@/i18n';
 
-import { getDaysFromToday, toLocalDate, type DateInput } from './calendarDate';
+import { getDaysFromToday, getToday, toLocalDate, type DateInput } from './calendarDate';
+import { combineDateAndTime, type ClockTime } from './clockTime';
 
 const LOCALES = { en: enUS, ko };
 
@@ -52,6 +53,11 @@ function findRelativeDayName(value: DateInput): string | undefined {
 /** "5:42 PM", or "17:42" on a phone set to the 24-hour clock. */
 export function formatTime(value: DateInput): string {
   return applyPattern(value, TIME_PATTERN);
+}
+
+/** Formats an `HH:mm` value like `formatTime`. */
+export function formatClockTime(time: ClockTime): string {
+  return formatTime(combineDateAndTime(getToday(), time));
 }
 
 /** "Jan 8" */

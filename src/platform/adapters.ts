@@ -1,5 +1,6 @@
 import { type BackgroundTaskAdapter, createBackgroundTaskAdapter } from './backgroundTask';
 import { type CrashReporterAdapter, createCrashReporterAdapter } from './crashReporter';
+import { createDateTimePickerAdapter, type DateTimePickerAdapter } from './dateTimePicker';
 import { createDeviceAdapter, type DeviceAdapter } from './device';
 import { createFileAdapter, type FileAdapter } from './files';
 import { createLinkAdapter, type LinkAdapter } from './links';
@@ -7,12 +8,14 @@ import { createPrinterAdapter, type PrinterAdapter } from './printer';
 import { createReminderAdapter, type ReminderAdapter } from './reminders';
 import { type RichTextViewAdapter, WebViewRichText } from './richTextView';
 import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
+import { KeyboardAwareSheetInput, type SheetTextInputAdapter } from './sheetTextInput';
 import { createTransferAdapter, type TransferAdapter } from './transfer';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface PlatformAdapters {
   backgroundTask: BackgroundTaskAdapter;
   crashReporter: CrashReporterAdapter;
+  dateTimePicker: DateTimePickerAdapter;
   device: DeviceAdapter;
   files: FileAdapter;
   links: LinkAdapter;
@@ -20,6 +23,7 @@ export interface PlatformAdapters {
   reminders: ReminderAdapter;
   RichTextView: RichTextViewAdapter;
   secureStorage: SecureStorageAdapter;
+  SheetTextInput: SheetTextInputAdapter;
   transfer: TransferAdapter;
 }
 
@@ -29,6 +33,7 @@ export function createNativeAdapters(): PlatformAdapters {
   return {
     backgroundTask: createBackgroundTaskAdapter(crashReporter),
     crashReporter,
+    dateTimePicker: createDateTimePickerAdapter(),
     device: createDeviceAdapter(secureStorage),
     files: createFileAdapter(),
     links: createLinkAdapter(),
@@ -36,6 +41,7 @@ export function createNativeAdapters(): PlatformAdapters {
     reminders: createReminderAdapter(),
     RichTextView: WebViewRichText,
     secureStorage,
+    SheetTextInput: KeyboardAwareSheetInput,
     transfer: createTransferAdapter(),
   };
 }

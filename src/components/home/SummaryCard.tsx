@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import type { IconComponent } from '@/components/Icon';
+import { IconTile } from '@/components/IconTile';
+import { SkeletonBlock } from '@/components/Skeleton';
+import { Text } from '@/components/Text';
+import { TileCell } from '@/components/TileGrid';
+import type { Tone } from '@/theme/colors';
+
+type Props = {
+  icon: IconComponent;
+  tone: Tone;
+  label: string;
+  /** `undefined` until it has loaded. */
+  value: string | number | undefined;
+  onPress: () => void;
+};
+
+export function SummaryCard({ icon, tone, label, value, onPress }: Props): ReactNode {
+  return (
+    <TileCell>
+      <Card
+        padding="compact"
+        aria-label={value === undefined ? label : `${label}, ${value}`}
+        onPress={onPress}
+        className="grow flex-row items-center gap-2.5"
+      >
+        <IconTile icon={icon} tone={tone} />
+        <View className="-me-1.5 flex-1">
+          {value === undefined ? (
+            <SkeletonBlock className="my-[5px] h-3 w-10 rounded-full" />
+          ) : (
+            <Text variant="header" numberOfLines={2}>
+              {value}
+            </Text>
+          )}
+          <Text variant="caption" color="foreground-muted" numberOfLines={2}>
+            {label}
+          </Text>
+        </View>
+      </Card>
+    </TileCell>
+  );
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { TileGrid } from '@/components/TileGrid';
+
+/** What needs the member today. Each card loads its own feature's data. */
+export function SummaryGrid(): ReactNode {
+  return <TileGrid></TileGrid>;
+}

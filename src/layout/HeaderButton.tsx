@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { Button, type ButtonProps } from '@/components/Button';
+
+/** The main action at the end of a `ScreenHeader`, aligned with the page margin. */
+export function HeaderButton(props: Omit<ButtonProps, 'size' | 'className'>): ReactNode {
+  return <Button size="small" className="me-2.5 ms-1 max-w-[55%]" {...props} />;
+}

@@ -1,0 +1,16 @@
+import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+
+/** A virtualized list inside a `tall` sheet. Dragging it down at its top closes the sheet. */
+export function SheetList<Item>(props: FlashListProps<Item>): ReactNode {
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  return (
+    <FlashList
+      renderScrollComponent={renderScrollComponent}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      {...props}
+    />
+  );
+}

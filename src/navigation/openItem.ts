@@ -1,0 +1,53 @@
+import { StackActions } from '@react-navigation/native';
+import { shallow } from 'zustand/shallow';
+
+import { navigationRef } from './navigationRef';
+import { adminItemRoutes } from './params/admin';
+import { approvalsItemRoutes } from './params/approvals';
+import { boardsItemRoutes } from './params/boards';
+import { calendarItemRoutes } from './params/calendar';
+import { chatItemRoutes } from './params/chat';
+import { documentsItemRoutes } from './params/documents';
+import { mailItemRoutes } from './params/mail';
+import { organizationItemRoutes } from './params/organization';
+import { projectsItemRoutes } from './params/projects';
+import { reportsItemRoutes } from './params/reports';
+import type { ItemReference, ItemRoutes } from './types';
+
+const ITEM_ROUTES: ItemRoutes = {
+  ...adminItemRoutes,
+  ...approvalsItemRoutes,
+  ...boardsItemRoutes,
+  ...calendarItemRoutes,
+  ...chatItemRoutes,
+  ...documentsItemRoutes,
+  ...mailItemRoutes,
+  ...organizationItemRoutes,
+  ...projectsItemRoutes,
+  ...reportsItemRoutes,
+};
+
+let deferredItem: ItemReference | undefined;
+
+/**
+ * Opens the screen of `item` above the current one, so that a form in progress stays as it is. Before navigation is
+ * ready, as in a launch from a notification, the item is kept for `openDeferredItem`.
+ */
+export function openItem(item: ItemReference): void {
+  if (!navigationRef.isReady()) {
+    deferredItem = item;
+    return;
+  }
+  // A newer server can send a `sourceType` that this version has no screen for.
+  const target = ITEM_ROUTES[item.sourceType]?.(item);
+  if (!target) return;
+  const currentRoute = navigationRef.getRootState()?.routes.at(-1);
+  const isAlreadyOpen = currentRoute?.name === target.name && shallow<unknown>(currentRoute.params, target.params);
+  if (!isAlreadyOpen) navigationRef.dispatch(StackActions.push(target.name, target.params));
+}
+
+export function openDeferredItem(): void {
+  const item = deferredItem;
+  deferredItem = undefined;
+  if (item) openItem(item);
+}

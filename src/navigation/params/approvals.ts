@@ -1,0 +1,5 @@
+import type { ItemRoutes } from '../types';
+
+export type ApprovalsParams = Record<never, never>;
+
+export const approvalsItemRoutes: ItemRoutes = {};

@@ -1,0 +1,5 @@
+import type { ItemRoutes } from '../types';
+
+export type ChatParams = Record<never, never>;
+
+export const chatItemRoutes: ItemRoutes = {};

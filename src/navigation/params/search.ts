@@ -1,0 +1,1 @@
+export type SearchParams = Record<never, never>;

@@ -1,0 +1,1 @@
+export type UploadsParams = Record<never, never>;

@@ -1,0 +1,4 @@
+import type { ApprovalsParams } from '../params/approvals';
+import type { RouteTable } from '../types';
+
+export const approvalsRoutes: RouteTable<ApprovalsParams> = {};

@@ -1,0 +1,6 @@
+import type { HomeParams } from '../params/home';
+import type { RouteTable, TabDefinition } from '../types';
+
+export const homeRoutes: RouteTable<HomeParams> = {};
+
+export const homeTab: TabDefinition | null = null;

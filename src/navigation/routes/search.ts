@@ -1,0 +1,4 @@
+import type { SearchParams } from '../params/search';
+import type { RouteTable } from '../types';
+
+export const searchRoutes: RouteTable<SearchParams> = {};

@@ -1,0 +1,20 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TileGrid } from '@/components/TileGrid';
+import { ScreenFrame } from '@/layout/ScreenFrame';
+import { ScreenHeader } from '@/layout/ScreenHeader';
+import { ScrollBody } from '@/layout/ScrollBody';
+
+export function WorkScreen(): ReactNode {
+  const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  return (
+    <ScreenFrame header={<ScreenHeader variant="tab" title={t('tabs.Work')} />}>
+      <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <TileGrid></TileGrid>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
