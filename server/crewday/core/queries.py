@@ -1,0 +1,85 @@
+"""Building blocks for statements that read straight into response models."""
+
+from typing import Any, TypeVar
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import (
+    JSON,
+    BigInteger,
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    Table,
+    bindparam,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from crewday.core.errors import NotFoundError
+from crewday.core.models import Base
+
+AnySelect = Select[*tuple[Any, ...]]
+ModelT = TypeVar("ModelT", bound=BaseModel)
+ValueT = TypeVar("ValueT")
+
+ADVISORY_LOCK = select(func.pg_advisory_xact_lock(bindparam("lock_key", type_=BigInteger())))
+
+
+def get_table(entity: type[Base]) -> Table:
+    """Return the table of `entity`. A prebuilt INSERT or UPDATE needs it: the ORM reads parameters as bulk rows."""
+    return Base.metadata.tables[entity.__tablename__]
+
+
+def get_view_columns(entity: type[Base], view: type[BaseModel]) -> list[ColumnElement[Any]]:
+    """Return the columns of `entity` that `view` has a field for."""
+    return [column for column in get_table(entity).columns if column.name in view.model_fields]
+
+
+def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    arguments = [part for name, column in columns.items() for part in (literal_column(f"'{name}'"), column)]
+    return func.json_build_object(*arguments, type_=JSON)
+
+
+def build_json_array(item: SQLColumnExpression[Any], *order_by: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    """Aggregate `item` over the rows of the statement. No rows give `[]`."""
+    return func.coalesce(func.json_agg(aggregate_order_by(item, *order_by)), literal_column("'[]'::json"), type_=JSON)
+
+
+async def fetch_models(
+    session: AsyncSession, model: type[ModelT], statement: AnySelect, parameters: dict[str, object] | None = None
+) -> list[ModelT]:
+    """Read each row into `model`, matching column labels to field names."""
+    return [model.model_validate(row._asdict()) for row in await session.execute(statement, parameters)]
+
+
+async def fetch_model_or_404(
+    session: AsyncSession, model: type[ModelT], statement: AnySelect, parameters: dict[str, object] | None = None
+) -> ModelT:
+    models = await fetch_models(session, model, statement, parameters)
+    if not models:
+        raise NotFoundError("not_found")
+    return models[0]
+
+
+async def fetch_scalar_or_404(session: AsyncSession, statement: Select[ValueT]) -> ValueT:
+    value = await session.scalar(statement)
+    if value is None:
+        raise NotFoundError("not_found")
+    return value
+
+
+async def lock_record_or_404(session: AsyncSession, statement: Select[ValueT]) -> ValueT:
+    """Load the entity that `statement` selects and lock its row, but no joined row, until the transaction ends."""
+    entity = statement.column_descriptions[0]["entity"]
+    # FOR NO KEY UPDATE does not block inserts of rows that refer to this one.
+    locking_statement = statement.with_for_update(of=entity, key_share=True)
+    return await fetch_scalar_or_404(session, locking_statement.execution_options(populate_existing=True))
+
+
+async def acquire_advisory_lock(session: AsyncSession, key: UUID) -> None:
+    """Serialize transactions on `key` where there is no row to lock yet."""
+    await session.execute(ADVISORY_LOCK, {"lock_key": key.int % 2**63})

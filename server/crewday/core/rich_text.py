@@ -1,0 +1,45 @@
+import html
+import re
+from typing import Annotated
+
+import nh3
+from pydantic import AfterValidator, StringConstraints
+
+from crewday.core.limits import MAX_RICH_TEXT_LENGTH
+from crewday.core.schemas import normalize_text
+
+PREVIEW_LENGTH = 160
+
+# The app's editor round-trips exactly these tags and attributes.
+BLOCK_TAGS = {"p", "h1", "h2", "h3", "h4", "h5", "h6", "blockquote", "ul", "ol", "li", "br"}
+INLINE_TAGS = {"strong", "em", "u", "s", "code", "a", "b", "i"}
+SANITIZER = nh3.Cleaner(
+    tags=BLOCK_TAGS | INLINE_TAGS,
+    attributes={"*": set(), "a": {"href"}, "ol": {"start"}},
+    tag_attribute_values={
+        "ul": {"data-type": {"taskList"}},
+        "li": {"data-type": {"taskItem"}, "data-checked": {"true", "false"}},
+    },
+    url_schemes={"http", "https", "mailto", "tel"},
+)
+TAG_STRIPPER = nh3.Cleaner(tags=set())
+BLOCK_BOUNDARY_PATTERN = re.compile(rf"(?=</?(?:{'|'.join(BLOCK_TAGS)})\b)")
+
+
+def sanitize_html(source: str) -> str:
+    return SANITIZER.clean(normalize_text(source))
+
+
+def extract_plain_text(sanitized_html: str) -> str:
+    """Return the text of `sanitized_html`, one line per block."""
+    text = html.unescape(TAG_STRIPPER.clean(BLOCK_BOUNDARY_PATTERN.sub("\n", sanitized_html)))
+    return "\n".join(line.strip() for line in text.splitlines() if line.strip())
+
+
+def build_preview(plain_text: str) -> str:
+    """Return the start of `plain_text` on one line, for a list row or a notification."""
+    line = " ".join(plain_text.split())
+    return line if len(line) <= PREVIEW_LENGTH else f"{line[: PREVIEW_LENGTH - 1]}…"
+
+
+RichText = Annotated[str, StringConstraints(max_length=MAX_RICH_TEXT_LENGTH), AfterValidator(sanitize_html)]

@@ -1,0 +1,79 @@
+"""How shared domains (files, comments, search) reach the access rules of feature domains."""
+
+from collections.abc import Collection
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import Protocol
+from uuid import UUID
+
+from sqlalchemy import Select, Uuid, false, literal, select
+
+from crewday.core.members import CurrentMember, MemberScope
+from crewday.core.session import ServiceSession
+
+
+class TargetType(StrEnum):
+    REPORT = "report"
+    REPORT_REMINDER = "reportReminder"
+    ROOM = "room"
+    MESSAGE = "message"
+    APPROVAL = "approval"
+    MAIL = "mail"
+    POST = "post"
+    DOCUMENT = "document"
+    PROJECT = "project"
+    TASK = "task"
+    EVENT = "event"
+    DEVICE = "device"
+    MEMBER = "member"
+
+
+@dataclass(frozen=True, slots=True)
+class Target:
+    """A reference to a record of any type. `parent_id` is what the app also needs to open it: a message's room."""
+
+    type: TargetType
+    id: UUID
+    parent_id: UUID | None = None
+
+
+@dataclass(frozen=True)
+class Discussion:
+    """What comments need to know about their record.
+
+    `reader_ids` selects every member who can see the record; only they can be mentioned.
+    `subscriber_ids` are notified of each new comment, as are earlier commenters.
+    """
+
+    title: str
+    reader_ids: Select[UUID]
+    subscriber_ids: Collection[UUID]
+    is_moderated_by_admins: bool = False
+
+
+class TargetPolicy(Protocol):
+    """The access rules of one target type. The async methods are called only for a record that is visible."""
+
+    def select_visible_ids(self, member: MemberScope) -> Select[UUID]: ...
+
+    async def can_download(self, session: ServiceSession, member: CurrentMember, target_id: UUID) -> bool:
+        return True
+
+    async def can_comment(self, session: ServiceSession, member: CurrentMember, target_id: UUID) -> bool:
+        return False
+
+    async def get_discussion(self, session: ServiceSession, target_id: UUID) -> Discussion | None:
+        """Required when `can_comment` can be true."""
+        return None
+
+
+class DenyAllPolicy(TargetPolicy):
+    def select_visible_ids(self, member: MemberScope) -> Select[UUID]:
+        return select(literal(None, Uuid())).where(false())
+
+
+async def filter_visible_ids(
+    session: ServiceSession, *, member: CurrentMember, target_type: TargetType, target_ids: Collection[UUID]
+) -> set[UUID]:
+    visible_id = session.context.get_policy(target_type).select_visible_ids(member).subquery().c[0]
+    return set(await session.scalars(select(visible_id).where(visible_id.in_(target_ids))))
