@@ -1,0 +1,104 @@
+"""What other domains call to attach files to their records and to list them."""
+
+from collections.abc import Collection
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, delete, func, insert, select
+
+from crewday.core.errors import ForbiddenError, InvalidInputError
+from crewday.core.members import CurrentMember
+from crewday.core.queries import build_json_array, build_json_object, get_view_columns
+from crewday.core.session import ServiceSession
+from crewday.core.targets import Target, TargetType
+from crewday.files.access import FileAccess, get_file_access
+from crewday.files.models import Attachment, FileKind, FileRecord
+from crewday.files.schemas import AttachmentsInput, AttachmentView
+
+
+def match_target(target_type: TargetType, target_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    return and_(Attachment.target_type == target_type, Attachment.target_id == target_id)
+
+
+def select_attachments(
+    target_type: TargetType, target_id: SQLColumnExpression[UUID], *, preview_limit: int | None = None
+) -> ScalarSelect[Any]:
+    """Return a subquery for `list[AttachmentView]`. With `preview_limit`, only the first files that have a preview."""
+    file_columns = {column.name: column for column in get_view_columns(FileRecord, AttachmentView)}
+    statement = (
+        select(build_json_object(**file_columns, caption=Attachment.caption).label("item"), Attachment.position)
+        .where(match_target(target_type, target_id), FileRecord.id == Attachment.file_id)
+        .correlate_except(Attachment, FileRecord)
+    )
+    if preview_limit is not None:
+        statement = statement.where(FileRecord.has_preview).order_by(Attachment.position).limit(preview_limit)
+    rows = statement.subquery()
+    return select(build_json_array(rows.c.item, rows.c.position)).scalar_subquery()
+
+
+def select_attachment_count(
+    target_type: TargetType, target_id: SQLColumnExpression[UUID], *, kind: FileKind | None = None
+) -> ScalarSelect[int]:
+    statement = select(func.count()).where(match_target(target_type, target_id))
+    if kind is not None:
+        statement = statement.where(FileRecord.id == Attachment.file_id, FileRecord.kind == kind)
+    return statement.correlate_except(Attachment, FileRecord).scalar_subquery()
+
+
+async def require_attachable_files(
+    session: ServiceSession, *, member: CurrentMember, file_ids: Collection[UUID]
+) -> None:
+    """Attaching a file requires the right to download it."""
+    if not file_ids:
+        return
+    access_by_file_id = await get_file_access(session, member=member, file_ids=file_ids)
+    if missing_ids := [file_id for file_id in file_ids if file_id not in access_by_file_id]:
+        raise InvalidInputError("file_missing", field="fileIds", details={"fileIds": missing_ids})
+    if FileAccess.VIEW_ONLY in access_by_file_id.values():
+        raise ForbiddenError("file_view_only", field="fileIds")
+
+
+async def insert_attachments(session: ServiceSession, target: Target, body: AttachmentsInput) -> None:
+    rows = [
+        {
+            "target_type": target.type,
+            "target_id": target.id,
+            "file_id": file_id,
+            "position": position,
+            "caption": body.captions.get(file_id, ""),
+        }
+        for position, file_id in enumerate(body.file_ids)
+    ]
+    if rows:
+        await session.execute(insert(Attachment), rows)
+
+
+async def add_attachments(
+    session: ServiceSession, *, member: CurrentMember, target: Target, body: AttachmentsInput
+) -> None:
+    """Attach files to a new record."""
+    await require_attachable_files(session, member=member, file_ids=body.file_ids)
+    await insert_attachments(session, target, body)
+
+
+async def replace_attachments(
+    session: ServiceSession, *, member: CurrentMember, target: Target, body: AttachmentsInput
+) -> None:
+    """Make `body` the attachments of an existing record, whose row the caller has locked."""
+    current_ids = set(await session.scalars(select(Attachment.file_id).where(match_target(target.type, target.id))))
+    await require_attachable_files(session, member=member, file_ids=set(body.file_ids) - current_ids)
+    if current_ids:
+        await delete_attachments(session, target)
+    await insert_attachments(session, target, body)
+
+
+async def delete_attachments(session: ServiceSession, target: Target) -> None:
+    await session.execute(delete(Attachment).where(match_target(target.type, target.id)))
+
+
+async def build_attachment_text(session: ServiceSession, body: AttachmentsInput) -> str:
+    """Return the names and captions of attached files, for the search index."""
+    if not body.file_ids:
+        return ""
+    names = await session.scalars(select(FileRecord.name).where(FileRecord.id.in_(body.file_ids)))
+    return "\n".join([*names, *(body.captions[file_id] for file_id in body.file_ids if file_id in body.captions)])
