@@ -1,0 +1,382 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("company_code", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("phone_region", sa.Text(), nullable=False),
+        sa.Column("first_day_of_week", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
+        sa.UniqueConstraint("company_code", name=op.f("uq_organizations_company_code")),
+    )
+    op.create_table(
+        "search_entries",
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "report",
+                "reportReminder",
+                "room",
+                "message",
+                "approval",
+                "mail",
+                "post",
+                "document",
+                "project",
+                "task",
+                "event",
+                "device",
+                "member",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "chat",
+                "mail",
+                "board",
+                "document",
+                "report",
+                "approval",
+                "task",
+                name="searchscope",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("comment_text", sa.Text(), server_default="", nullable=False),
+        sa.Column("comment_tokens", postgresql.ARRAY(sa.Text()), server_default="{}", nullable=False),
+        sa.Column("tokens", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("access_keys", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("source_id", "source_type", name=op.f("pk_search_entries")),
+    )
+    op.create_index(
+        op.f("ix_search_entries_tokens_access_keys"),
+        "search_entries",
+        ["tokens", "access_keys"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
+        "sign_in_failures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_key", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_failures")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_failures_attempt_key_created_at"),
+        "sign_in_failures",
+        ["attempt_key", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("record_id", name=op.f("pk_tombstones")),
+    )
+    op.create_table(
+        "company_holidays",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_company_holidays_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company_holidays")),
+        sa.UniqueConstraint("org_id", "date", name=op.f("uq_company_holidays_org_id_date")),
+    )
+    op.create_table(
+        "departments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_departments_org_id")),
+        sa.ForeignKeyConstraint(["parent_id"], ["departments.id"], name=op.f("fk_departments_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_departments")),
+    )
+    op.create_index(op.f("ix_departments_org_id"), "departments", ["org_id"], unique=False)
+    op.create_index(op.f("ix_departments_parent_id"), "departments", ["parent_id"], unique=False)
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("dept_id", sa.Uuid(), nullable=True),
+        sa.Column("login_id", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("must_change_password", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("mail_address", sa.Text(), nullable=False),
+        sa.Column("phones", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_file_id", sa.Uuid(), nullable=True),
+        sa.Column("role", sa.Enum("member", "admin", name="memberrole", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "status", sa.Enum("active", "disabled", name="memberstatus", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["dept_id"], ["departments.id"], name=op.f("fk_members_dept_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_members_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("org_id", "login_id", name=op.f("uq_members_org_id_login_id")),
+        sa.UniqueConstraint("org_id", "mail_address", name=op.f("uq_members_org_id_mail_address")),
+    )
+    op.create_index(op.f("ix_members_dept_id"), "members", ["dept_id"], unique=False)
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("message_key", sa.Text(), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["members.id"], name=op.f("fk_audit_entries_actor_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_audit_entries_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_org_id_created_at_id"), "audit_entries", ["org_id", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "report",
+                "reportReminder",
+                "room",
+                "message",
+                "approval",
+                "mail",
+                "post",
+                "document",
+                "project",
+                "task",
+                "event",
+                "device",
+                "member",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("mention_labels", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_comments_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+    )
+    op.create_index(
+        op.f("ix_comments_target_id_target_type_created_at_id"),
+        "comments",
+        ["target_id", "target_type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Text(), nullable=False),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("platform", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "approved", "revoked", name="devicestate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("last_seen", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_devices_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint("member_id", "device_id", name=op.f("uq_devices_member_id_device_id")),
+    )
+    op.create_table(
+        "files",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("image", "video", "audio", "other", name="filekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("blurhash", sa.Text(), nullable=True),
+        sa.Column("has_preview", sa.Boolean(), nullable=False),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_files_org_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["members.id"], name=op.f("fk_files_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "chat",
+                "mention",
+                "task",
+                "report",
+                "event",
+                "approval",
+                "mail",
+                "board",
+                "document",
+                "device",
+                "account",
+                name="notificationtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "report",
+                "reportReminder",
+                "room",
+                "message",
+                "approval",
+                "mail",
+                "post",
+                "document",
+                "project",
+                "task",
+                "event",
+                "device",
+                "member",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("title_key", sa.Text(), nullable=False),
+        sa.Column("title_parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column("group_key", sa.Text(), nullable=True),
+        sa.Column("group_size", sa.Integer(), server_default="1", nullable=False),
+        sa.Column("read", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_group_key_member_id"),
+        "notifications",
+        ["group_key", "member_id"],
+        unique=True,
+        postgresql_where=sa.text("group_key IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_notifications_member_id_created_at_id"),
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_notifications_source_id"), "notifications", ["source_id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["member_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_table(
+        "attachments",
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "report",
+                "reportReminder",
+                "room",
+                "message",
+                "approval",
+                "mail",
+                "post",
+                "document",
+                "project",
+                "task",
+                "event",
+                "device",
+                "member",
+                name="targettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("caption", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_attachments_file_id")),
+        sa.PrimaryKeyConstraint("target_id", "target_type", "file_id", name=op.f("pk_attachments")),
+    )
+    op.create_index(op.f("ix_attachments_file_id"), "attachments", ["file_id"], unique=False)
+    op.create_table(
+        "login_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_record_id", sa.Uuid(), nullable=False),
+        sa.Column("renewed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "session_expired",
+                "device_revoked",
+                "member_disabled",
+                name="sessionendreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_record_id"], ["devices.id"], name=op.f("fk_login_sessions_device_record_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
+    )
+    op.create_index(op.f("ix_login_sessions_device_record_id"), "login_sessions", ["device_record_id"], unique=False)

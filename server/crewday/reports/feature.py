@@ -1,0 +1,3 @@
+from crewday.core.features import Feature
+
+REPORTS = Feature()

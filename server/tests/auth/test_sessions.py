@@ -1,0 +1,69 @@
+from datetime import timedelta
+
+import pytest
+import time_machine
+
+from crewday.core.clock import get_current_time
+from tests.support.company import PASSWORD
+
+PASSWORD_CHANGE = {"currentPassword": PASSWORD, "newPassword": "a different password"}
+
+
+async def get_account_after(client, *, days):
+    with time_machine.travel(get_current_time() + timedelta(days=days)):
+        return await client.get("/me")
+
+
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer not-a-token"}])
+async def test_request_without_a_valid_token_returns_401(anonymous_client, headers):
+    response = await anonymous_client.get("/me", headers=headers)
+
+    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+
+
+async def test_unused_session_expires(member_client):
+    response = await get_account_after(member_client, days=31)
+
+    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+
+
+async def test_session_in_use_is_renewed(member_client):
+    await get_account_after(member_client, days=20)
+
+    assert (await get_account_after(member_client, days=40)).status_code == 200
+
+
+async def test_revocation_is_reported_before_expiry(company, member_client):
+    await company.revoke_device(member_client)
+
+    assert (await get_account_after(member_client, days=31)).json()["code"] == "device_revoked"
+
+
+async def test_sign_out_ends_the_session(member_client):
+    await member_client.post_json("/auth/sign-out")
+
+    assert (await member_client.get("/me")).status_code == 401
+
+
+async def test_password_change_ends_only_the_other_sessions(company, member_client):
+    second_client = await company.add_device(member_client)
+
+    await member_client.post_json("/auth/change-password", PASSWORD_CHANGE)
+
+    assert (await member_client.get("/me")).status_code == 200
+    assert (await second_client.get("/me")).json()["code"] == "session_expired"
+
+
+async def test_changed_password_is_no_longer_temporary(company, member_client):
+    await member_client.post_json("/auth/change-password", PASSWORD_CHANGE)
+
+    client = await company.sign_in("jun.park", password="a different password", deviceId=member_client.device_id)
+
+    assert (await client.get_json("/me"))["mustChangePassword"] is False
+
+
+async def test_wrong_current_password_returns_422(member_client):
+    response = await member_client.post("/auth/change-password", json=PASSWORD_CHANGE | {"currentPassword": "wrong"})
+
+    assert response.status_code == 422
+    assert list(response.json()["fieldErrors"]) == ["currentPassword"]
