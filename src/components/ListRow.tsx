@@ -48,7 +48,7 @@ export function ListRow({
   'aria-label': accessibleName,
 }: Props): ReactNode {
   const hasSecondLine = Boolean(subtitle || status);
-  const paddingClassName = `${hasSecondLine ? 'py-3' : 'py-2.5'} ${leadingAction ? '' : 'ps-3.5'} ${action ? '' : 'pe-3.5'}`;
+  const paddingClassName = `${hasSecondLine ? 'py-[11px]' : 'py-2.5'} ${leadingAction ? '' : 'ps-3.5'} ${action ? '' : 'pe-3.5'}`;
   const className = `min-h-[52px] flex-1 flex-row items-center gap-3 ${paddingClassName}`;
   const content = (
     <>
@@ -65,7 +65,7 @@ export function ListRow({
           ) : null}
         </View>
         {hasSecondLine && (
-          <View className="flex-row items-center gap-2">
+          <View className="min-h-[22px] flex-row items-center gap-2">
             <Text variant="secondary" color="foreground-muted" numberOfLines={subtitleLines} className="flex-1">
               {subtitle}
             </Text>

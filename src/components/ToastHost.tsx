@@ -6,6 +6,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useSheetStore } from '@/modals/sheetStore';
 import { dismissToast, useToastStore } from '@/stores/toast';
 import { SHADOWS } from '@/theme/colors';
 import { ThemeRoot } from '@/theme/ThemeRoot';
@@ -21,6 +22,7 @@ const BOTTOM_OFFSET = 84;
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  const isSheetOpen = useSheetStore((state) => state.openCount > 0);
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
 
@@ -33,11 +35,14 @@ export function ToastHost(): ReactNode {
 
   if (!toast) return null;
   const { message, isError, action } = toast;
+  const position = isSheetOpen
+    ? { top: insets.top + 8 }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
   return (
     <View
       className="absolute w-full px-4"
       style={{
-        bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
+        ...position,
         pointerEvents: action ? 'auto' : 'none',
       }}
     >

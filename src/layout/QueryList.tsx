@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,7 @@ import { useQueryState, type ScreenQuery } from './queryState';
 import { RetryBanner } from './RetryBanner';
 import { useScrollEndPadding } from './scrollEndPadding';
 import { useRefreshControl } from './useRefreshControl';
+import { useTabReselection } from './useTabReselection';
 
 /** The result of `useQuery` or `useInfiniteQuery`. */
 export type ListQuery = ScreenQuery & {
@@ -58,6 +59,9 @@ export function QueryList<Item>({
   const paddingBottom = useScrollEndPadding();
   const refreshControl = useRefreshControl(query.refetch);
 
+  const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
+  useTabReselection(() => listRef.current?.scrollToOffset({ offset: 0, animated: true }));
+
   const cells = useMemo(
     () =>
       state === 'unavailable' ? [] : buildListCells(sections ?? [{ key: 'all', items: items ?? [] }], getKey, rowStyle),
@@ -90,6 +94,7 @@ export function QueryList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       renderItem={renderCell}
       keyExtractor={(cell) => cell.key}

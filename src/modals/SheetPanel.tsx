@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { Easing, interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { InputComponentContext } from '@/components/Input';
 import { Text } from '@/components/Text';
-import { usePlatform } from '@/platform/PlatformContext';
 
+import { HasSheetOpenedContext, SheetInput } from './SheetInput';
 import { SHEET_ANIMATION_MS } from './sheetStore';
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS, easing: Easing.out(Easing.cubic) };
@@ -61,7 +61,7 @@ export function SheetPanel({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { SheetTextInput } = usePlatform();
+  const [hasOpened, setHasOpened] = useState(false);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -74,7 +74,7 @@ export function SheetPanel({
   }, [isOpen]);
 
   const content = (
-    <InputComponentContext value={SheetTextInput}>
+    <InputComponentContext value={SheetInput}>
       {title ? (
         <View className="min-h-11 flex-row items-center gap-3 px-5 pb-1">
           <Text role="heading" variant="header" className="flex-1">
@@ -83,7 +83,7 @@ export function SheetPanel({
           {action}
         </View>
       ) : null}
-      {children}
+      <HasSheetOpenedContext value={hasOpened}>{children}</HasSheetOpenedContext>
     </InputComponentContext>
   );
 
@@ -114,12 +114,15 @@ export function SheetPanel({
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={canDragContent}
         enableDynamicSizing={size === 'content'}
         snapPoints={size === 'tall' ? TALL_SNAP_POINTS : undefined}
         topInset={insets.top + MIN_BACKDROP_HEIGHT}
         keyboardBehavior={size === 'tall' ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
+        onChange={() => setHasOpened(true)}
         onClose={() => isOpen && onClose()}
       >
         {size === 'tall' ? (
