@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { PlatformAdapters } from '@/platform/adapters';
 import type { SecureStorageAdapter } from '@/platform/secureStorage';
 
+import { createFakePermissionsAdapter, createFakeVideoAdapter } from './fakeCapture';
 import { createFakeFileAdapter, createFakeTransferAdapter } from './fakeFiles';
 
 export function createFakeSecureStorage(): SecureStorageAdapter {
@@ -22,6 +23,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },
     files: createFakeFileAdapter(),
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    permissions: createFakePermissionsAdapter(),
     printer: {
       createPdf: jest.fn(async (_html, title) => ({
         uri: 'file:///print.pdf',
@@ -34,6 +36,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     secureStorage: createFakeSecureStorage(),
     SheetTextInput: TextInput,
     transfer: createFakeTransferAdapter(),
+    video: createFakeVideoAdapter(),
     ...overrides,
   };
 }

@@ -9,11 +9,13 @@ import { createBrowserDateTimePickerAdapter } from './dateTimePicker';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
 import { createBrowserFileAdapter } from './files';
 import { createBrowserLinkAdapter } from './links';
+import { createBrowserPermissionsAdapter } from './permissions';
 import { createBrowserPrinterAdapter } from './printer';
 import { createBrowserReminderAdapter } from './reminders';
 import { IframeRichText } from './richTextView';
 import { createBrowserSecureStorageAdapter } from './secureStorage';
 import { createBrowserTransferAdapter } from './transfer';
+import { createBrowserVideoAdapter } from './video';
 
 function createBrowserAdapters(): PlatformAdapters {
   const files = createBrowserFileAdapter();
@@ -24,12 +26,14 @@ function createBrowserAdapters(): PlatformAdapters {
     device: createBrowserDeviceAdapter(),
     files,
     links: createBrowserLinkAdapter(),
+    permissions: createBrowserPermissionsAdapter(),
     printer: createBrowserPrinterAdapter(),
     reminders: createBrowserReminderAdapter(),
     RichTextView: IframeRichText,
     secureStorage: createBrowserSecureStorageAdapter(),
     SheetTextInput: TextInput,
     transfer: createBrowserTransferAdapter(files),
+    video: createBrowserVideoAdapter(),
   };
 }
 

@@ -4,12 +4,14 @@ import { createDateTimePickerAdapter, type DateTimePickerAdapter } from './dateT
 import { createDeviceAdapter, type DeviceAdapter } from './device';
 import { createFileAdapter, type FileAdapter } from './files';
 import { createLinkAdapter, type LinkAdapter } from './links';
+import { createPermissionsAdapter, type PermissionsAdapter } from './permissions';
 import { createPrinterAdapter, type PrinterAdapter } from './printer';
 import { createReminderAdapter, type ReminderAdapter } from './reminders';
 import { type RichTextViewAdapter, WebViewRichText } from './richTextView';
 import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
 import { KeyboardAwareSheetInput, type SheetTextInputAdapter } from './sheetTextInput';
 import { createTransferAdapter, type TransferAdapter } from './transfer';
+import { createVideoAdapter, type VideoAdapter } from './video';
 
 /** The device capabilities that the entry point passes to the app. */
 export interface PlatformAdapters {
@@ -19,12 +21,14 @@ export interface PlatformAdapters {
   device: DeviceAdapter;
   files: FileAdapter;
   links: LinkAdapter;
+  permissions: PermissionsAdapter;
   printer: PrinterAdapter;
   reminders: ReminderAdapter;
   RichTextView: RichTextViewAdapter;
   secureStorage: SecureStorageAdapter;
   SheetTextInput: SheetTextInputAdapter;
   transfer: TransferAdapter;
+  video: VideoAdapter;
 }
 
 export function createNativeAdapters(): PlatformAdapters {
@@ -37,11 +41,13 @@ export function createNativeAdapters(): PlatformAdapters {
     device: createDeviceAdapter(secureStorage),
     files: createFileAdapter(),
     links: createLinkAdapter(),
+    permissions: createPermissionsAdapter(),
     printer: createPrinterAdapter(),
     reminders: createReminderAdapter(),
     RichTextView: WebViewRichText,
     secureStorage,
     SheetTextInput: KeyboardAwareSheetInput,
     transfer: createTransferAdapter(),
+    video: createVideoAdapter(),
   };
 }

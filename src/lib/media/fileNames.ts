@@ -6,7 +6,7 @@ export function getFileExtension(name: string): string {
   return /.(\.[a-z0-9]{1,10})$/i.exec(name)?.[1] ?? '';
 }
 
-function getFileStem(name: string): string {
+export function getFileStem(name: string): string {
   return name.slice(0, name.length - getFileExtension(name).length);
 }
 

@@ -1,0 +1,28 @@
+import type { PermissionResponse } from 'expo';
+import { Camera } from 'expo-camera';
+import * as Contacts from 'expo-contacts';
+import * as Notifications from 'expo-notifications';
+
+export type PermissionName = 'camera' | 'microphone' | 'contacts' | 'notifications';
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+
+export interface PermissionsAdapter {
+  getState(name: PermissionName): Promise<PermissionState>;
+  /** Shows the system prompt if the system still allows one. Otherwise it resolves to the current state. */
+  requestAccess(name: PermissionName): Promise<PermissionState>;
+}
+
+type PermissionApi = Record<'get' | 'request', () => Promise<PermissionResponse>>;
+
+export function createPermissionsAdapter(): PermissionsAdapter {
+  const apis: Record<PermissionName, PermissionApi> = {
+    camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },
+    microphone: { get: Camera.getMicrophonePermissionsAsync, request: Camera.requestMicrophonePermissionsAsync },
+    contacts: { get: Contacts.getPermissionsAsync, request: Contacts.requestPermissionsAsync },
+    notifications: { get: Notifications.getPermissionsAsync, request: Notifications.requestPermissionsAsync },
+  };
+  return {
+    getState: async (name) => (await apis[name].get()).status,
+    requestAccess: async (name) => (await apis[name].request()).status,
+  };
+}
