@@ -7,16 +7,30 @@ from functools import cache
 from io import BytesIO
 from random import Random
 from textwrap import fill
+from uuid import UUID
 
 import av
 import xlsxwriter
 from PIL import Image, ImageDraw
 
+from crewday.core.members import CurrentMember
+from crewday.core.session import ServiceSession
+from crewday.files.schemas import FileCreate
+from crewday.files.service import reserve_temporary_path, store_file
 from dev.demo.scenes import draw_scene
 
 VIDEO_SIZE = (640, 360)
 VIDEO_FRAME_RATE = 12
 VOICE_SAMPLE_RATE = 8000
+
+
+async def upload_file(
+    session: ServiceSession, member: CurrentMember, name: str, content: bytes, *, folder_id: UUID | None = None
+) -> UUID:
+    async with reserve_temporary_path() as source:
+        source.write_bytes(content)
+        file = await store_file(session, member=member, source=source, body=FileCreate(name=name, folder_id=folder_id))
+    return file.id
 
 
 def build_photo(scene: str = "racks", seed: int = 0) -> bytes:

@@ -25,6 +25,11 @@ def select_attachments(
 ) -> ScalarSelect[Any]:
     """Return a subquery for `list[AttachmentView]`. With `preview_limit`, only the first files that have a preview."""
     file_columns = {column.name: column for column in get_view_columns(FileRecord, AttachmentView)}
+    if target_type is not TargetType.DOCUMENT:
+        # Describe the copy that readers download: a HEIC photo reaches them as a JPEG.
+        file_columns["name"] = func.coalesce(FileRecord.shared_name, FileRecord.name)
+        file_columns["mime"] = func.coalesce(FileRecord.shared_mime, FileRecord.mime)
+        file_columns["size"] = func.coalesce(FileRecord.shared_size, FileRecord.size)
     statement = (
         select(build_json_object(**file_columns, caption=Attachment.caption).label("item"), Attachment.position)
         .where(match_target(target_type, target_id), FileRecord.id == Attachment.file_id)
@@ -46,16 +51,24 @@ def select_attachment_count(
 
 
 async def require_attachable_files(
-    session: ServiceSession, *, member: CurrentMember, file_ids: Collection[UUID]
+    session: ServiceSession, *, member: CurrentMember, file_ids: Collection[UUID], target_type: TargetType
 ) -> None:
-    """Attaching a file requires the right to download it."""
+    """Attaching a file requires the right to download it, and must not reveal where it was taken."""
     if not file_ids:
         return
+    # The lock keeps the clean-up job from deleting a file before its attachment is inserted.
+    statement = select(FileRecord).where(FileRecord.id.in_(file_ids)).with_for_update(read=True, key_share=True)
+    files = (await session.scalars(statement)).all()
     access_by_file_id = await get_file_access(session, member=member, file_ids=file_ids)
     if missing_ids := [file_id for file_id in file_ids if file_id not in access_by_file_id]:
         raise InvalidInputError("file_missing", field="fileIds", details={"fileIds": missing_ids})
     if FileAccess.VIEW_ONLY in access_by_file_id.values():
         raise ForbiddenError("file_view_only", field="fileIds")
+    for file in files:
+        # A document is stored byte for byte, location included.
+        if file.has_unremovable_location and target_type is not TargetType.DOCUMENT:
+            details = {"fileIds": [file.id]}
+            raise InvalidInputError("file_location_unremovable", field="fileIds", details=details, name=file.name)
 
 
 async def insert_attachments(session: ServiceSession, target: Target, body: AttachmentsInput) -> None:
@@ -77,7 +90,7 @@ async def add_attachments(
     session: ServiceSession, *, member: CurrentMember, target: Target, body: AttachmentsInput
 ) -> None:
     """Attach files to a new record."""
-    await require_attachable_files(session, member=member, file_ids=body.file_ids)
+    await require_attachable_files(session, member=member, file_ids=body.file_ids, target_type=target.type)
     await insert_attachments(session, target, body)
 
 
@@ -86,7 +99,8 @@ async def replace_attachments(
 ) -> None:
     """Make `body` the attachments of an existing record, whose row the caller has locked."""
     current_ids = set(await session.scalars(select(Attachment.file_id).where(match_target(target.type, target.id))))
-    await require_attachable_files(session, member=member, file_ids=set(body.file_ids) - current_ids)
+    added_ids = set(body.file_ids) - current_ids
+    await require_attachable_files(session, member=member, file_ids=added_ids, target_type=target.type)
     if current_ids:
         await delete_attachments(session, target)
     await insert_attachments(session, target, body)

@@ -1,4 +1,7 @@
-from crewday.core.features import Feature
-from crewday.files import attachments  # noqa: F401
+from datetime import timedelta
 
-FILES = Feature()
+from crewday.core.features import Feature, PeriodicJob
+from crewday.files.router import router
+from crewday.files.tasks import delete_abandoned_uploads
+
+FILES = Feature(routers=[router], periodic_jobs=[PeriodicJob(delete_abandoned_uploads, timedelta(hours=1))])

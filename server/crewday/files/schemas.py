@@ -1,11 +1,11 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, Field
+from pydantic import AfterValidator, Field, computed_field
 
 from crewday.core.limits import MAX_ATTACHMENT_COUNT
-from crewday.core.schemas import ApiModel, Line, remove_duplicates
+from crewday.core.schemas import ApiModel, Instant, Line, RequiredLine, remove_duplicates
 from crewday.files.models import FileKind
 
 FileIds = Annotated[list[UUID], Field(max_length=MAX_ATTACHMENT_COUNT), AfterValidator(remove_duplicates)]
@@ -18,7 +18,24 @@ class AttachmentsInput(ApiModel):
     captions: dict[UUID, Line] = Field(default={}, max_length=MAX_ATTACHMENT_COUNT)
 
 
-class AttachmentView(ApiModel):
+class FileCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+    name: RequiredLine
+    folder_id: UUID | None = None
+    captured_at: Instant | None = Field(default=None, description="Used if the file records no capture time.")
+
+
+class UploadCreate(FileCreate):
+    size: int = Field(ge=1)
+
+
+class UploadView(ApiModel):
+    id: UUID
+    chunk_size: int
+    missing_chunk_indexes: list[int]
+
+
+class FileSummary(ApiModel):
     id: UUID
     name: str
     mime: str
@@ -30,4 +47,20 @@ class AttachmentView(ApiModel):
     blurhash: str | None
     has_preview: bool
     captured_at: datetime | None
-    caption: str
+    waveform: list[int] | None = Field(description="Levels from 0 to 100 across a short audio file.")
+
+
+class AttachmentView(FileSummary):
+    caption: str = ""
+
+
+class FileView(FileSummary):
+    folder_id: UUID | None
+    version: int
+    uploader_id: UUID
+    created_at: datetime
+
+    @computed_field  # type: ignore[prop-decorator]
+    @property
+    def storage_url(self) -> str:
+        return f"/files/{self.id}"

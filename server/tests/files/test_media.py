@@ -8,7 +8,7 @@ from PIL import Image, ImageOps
 
 from crewday.files.media import images
 from crewday.files.media.processing import process_media
-from tests.media_samples import (
+from tests.support.media import (
     build_pdf,
     build_photo,
     build_spreadsheet,
