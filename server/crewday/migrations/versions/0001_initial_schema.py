@@ -100,6 +100,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("record_id", name=op.f("pk_tombstones")),
     )
     op.create_table(
+        "unreferenced_contents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_unreferenced_contents")),
+    )
+    op.create_table(
         "company_holidays",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -166,6 +172,20 @@ def upgrade() -> None:
         op.f("ix_audit_entries_org_id_created_at_id"), "audit_entries", ["org_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "chunked_uploads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("chunk_set_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resumed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["uploader_id"], ["members.id"], name=op.f("fk_chunked_uploads_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chunked_uploads")),
+    )
+    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -228,6 +248,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("content_id", sa.Uuid(), nullable=False),
+        sa.Column("folder_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), server_default="1", nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("mime", sa.Text(), nullable=False),
         sa.Column("size", sa.Integer(), nullable=False),
@@ -242,6 +265,11 @@ def upgrade() -> None:
         sa.Column("blurhash", sa.Text(), nullable=True),
         sa.Column("has_preview", sa.Boolean(), nullable=False),
         sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("waveform", postgresql.ARRAY(sa.Integer()), nullable=True),
+        sa.Column("shared_name", sa.Text(), nullable=True),
+        sa.Column("shared_mime", sa.Text(), nullable=True),
+        sa.Column("shared_size", sa.Integer(), nullable=True),
+        sa.Column("has_unremovable_location", sa.Boolean(), server_default="false", nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_files_org_id")),
         sa.ForeignKeyConstraint(["uploader_id"], ["members.id"], name=op.f("fk_files_uploader_id")),
