@@ -355,6 +355,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("NOT read"),
     )
     op.create_table(
+        "projects",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("active", "closed", name="projectstatus", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_projects_creator_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_projects_org_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_projects_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_projects")),
+    )
+    op.create_index(op.f("ix_projects_org_id"), "projects", ["org_id"], unique=False)
+    op.create_table(
         "attachments",
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -408,3 +426,75 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
     )
     op.create_index(op.f("ix_login_sessions_device_record_id"), "login_sessions", ["device_record_id"], unique=False)
+    op.create_table(
+        "project_members",
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_project_members_member_id")),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_project_members_project_id")),
+        sa.PrimaryKeyConstraint("project_id", "member_id", name=op.f("pk_project_members")),
+    )
+    op.create_index(op.f("ix_project_members_member_id"), "project_members", ["member_id"], unique=False)
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "status", sa.Enum("todo", "doing", "done", name="taskstatus", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status_rank",
+            sa.Integer(),
+            sa.Computed("CASE status WHEN 'doing' THEN 0 WHEN 'todo' THEN 1 ELSE 2 END", persisted=True),
+            nullable=False,
+        ),
+        sa.Column("due", sa.Date(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "date_rank",
+            sa.Double(),
+            sa.Computed(
+                "coalesce(-date_part('epoch', timezone('UTC', completed_at)), due - '1970-01-01', 1e6)", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["assignee_id"], ["members.id"], name=op.f("fk_tasks_assignee_id")),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_tasks_creator_id")),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_tasks_project_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index("ix_tasks_assignee_order", "tasks", ["assignee_id", "date_rank", "created_at", "id"], unique=False)
+    op.create_index(op.f("ix_tasks_project_id_status_due"), "tasks", ["project_id", "status", "due"], unique=False)
+    op.create_index(
+        "ix_tasks_project_order", "tasks", ["project_id", "status_rank", "date_rank", "created_at", "id"], unique=False
+    )
+    op.create_table(
+        "todos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("done", sa.Boolean(), nullable=False),
+        sa.Column("due", sa.Date(), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "date_rank",
+            sa.Double(),
+            sa.Computed(
+                "coalesce(-date_part('epoch', timezone('UTC', completed_at)), due - '1970-01-01', 1e6)", persisted=True
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_todos_member_id")),
+        sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_todos_project_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_todos")),
+    )
+    op.create_index(
+        "ix_todos_member_order", "todos", ["member_id", "done", "date_rank", "created_at", "id"], unique=False
+    )
