@@ -1,22 +1,9 @@
 import type { Query, QueryClient } from '@tanstack/react-query';
 
+import type { Resource } from './generated';
+
 /** The OpenAPI tags. Every generated query key carries the tag of its operation. */
-export type ApiTag =
-  | 'approvals'
-  | 'auth'
-  | 'boards'
-  | 'calendar'
-  | 'chat'
-  | 'comments'
-  | 'devices'
-  | 'documents'
-  | 'files'
-  | 'mail'
-  | 'notifications'
-  | 'organization'
-  | 'projects'
-  | 'reports'
-  | 'search';
+export type ApiTag = Resource;
 
 function hasAnyTag(query: Query, tags: readonly string[]): boolean {
   const [key] = query.queryKey as readonly { tags?: readonly string[] }[];

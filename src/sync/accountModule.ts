@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import type { PlatformAdapters } from '@/platform/adapters';
+import type { CrashReporterAdapter } from '@/platform/crashReporter';
 
 import type { JsonStorage } from './storage';
 
@@ -46,6 +47,33 @@ export function manageSubscriptions(subscribe: () => (() => void)[]): Required<P
     },
     stop() {
       for (const unsubscribe of unsubscribers.splice(0)) unsubscribe();
+    },
+  };
+}
+
+/** Drives `modules` as one. A module that fails to flush or erase is reported and does not hold back the others. */
+export function combineModules(crashReporter: CrashReporterAdapter, modules: AccountModule[]): Required<AccountModule> {
+  let state: 'created' | 'started' | 'stopped' = 'created';
+  return {
+    async load() {
+      await Promise.all(modules.map((module) => module.load?.()));
+    },
+    start() {
+      if (state !== 'created') return;
+      state = 'started';
+      for (const module of modules) module.start?.();
+    },
+    stop() {
+      if (state === 'started') modules.forEach((module) => module.stop?.());
+      state = 'stopped';
+    },
+    async flush() {
+      if (state !== 'started') return;
+      await Promise.all(modules.map((module) => module.flush?.().catch(crashReporter.recordError)));
+    },
+    countUnsent: () => modules.reduce((count, module) => count + (module.countUnsent?.() ?? 0), 0),
+    async erase() {
+      await Promise.all(modules.map((module) => module.erase?.().catch(crashReporter.recordError)));
     },
   };
 }

@@ -1,0 +1,52 @@
+import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { OperationName } from '@/api/operations';
+import { listUnsentItems, type UnsentItem } from '@/sync/unsentItems';
+import type { QueuedWrite, WriteRequest } from '@/sync/writes/write';
+
+import { useAccount } from './account';
+import { useStorageErrorHandler } from './useStorageErrorHandler';
+
+/** Returns a function that queues a write and resolves with its id, or with null when the phone cannot store it. */
+export function useEnqueueWrite(): (request: WriteRequest) => Promise<string | null> {
+  const { writeQueue } = useAccount();
+  const handleStorageError = useStorageErrorHandler();
+  return useCallback(
+    (request) =>
+      writeQueue.enqueueWrite(request).catch((error) => {
+        handleStorageError(error);
+        return null;
+      }),
+    [writeQueue, handleStorageError],
+  );
+}
+
+/**
+ * Returns the writes, oldest first, that query data fetched at `dataUpdatedAt` may not reflect. An acknowledged write
+ * stays until the query has refetched, so a row does not disappear in between.
+ */
+export function useQueuedWrites<Name extends OperationName>(
+  operations: readonly Name[],
+  dataUpdatedAt: number,
+): QueuedWrite<Name>[] {
+  const { writeQueue } = useAccount();
+  const isSelected = ({ operation, state, acknowledgedAt }: QueuedWrite): boolean =>
+    operations.includes(operation as Name) && state !== 'refused' && (acknowledgedAt ?? Infinity) >= dataUpdatedAt;
+  return useStore(
+    writeQueue.store,
+    useShallow(({ writes }) => writes.filter(isSelected) as QueuedWrite<Name>[]),
+  );
+}
+
+/** Returns the submitted drafts and the writes that the server does not have yet, oldest first. */
+export function useUnsentItems(): UnsentItem[] {
+  const { writeQueue, drafts } = useAccount();
+  const { writes } = useStore(writeQueue.store);
+  const { draftsById } = useStore(drafts.store);
+  return useMemo(
+    () => listUnsentItems(writes, Object.values(draftsById), drafts.getKind),
+    [writes, draftsById, drafts],
+  );
+}

@@ -1,0 +1,100 @@
+import { type QueryMeta, QueryObserver } from '@tanstack/react-query';
+
+import { listNotificationsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { invalidateTags } from '@/api/tags';
+import { advanceTime, createDeferred } from '@tests/async';
+import { restartEngine, setOnline, type SignedInApp, startSignedInEngine } from '@tests/engine';
+import { refuse } from '@tests/fakeServer';
+import { readStoredText } from '@tests/storage';
+
+import { MEMORY_ONLY } from './queryCache';
+
+const options = listNotificationsOptions({ query: { limit: 7 } });
+const buildPage = (title: string) => ({ items: [{ title }], nextCursor: null });
+
+let app: SignedInApp;
+
+/** Subscribes as a screen does, and returns a function that reads the screen's data. */
+async function observeQuery({ account }: SignedInApp, meta?: QueryMeta) {
+  const observer = new QueryObserver(account.queryClient, { ...options, meta });
+  observer.subscribe(jest.fn());
+  await advanceTime(10);
+  return () => observer.getCurrentResult().data;
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  app = await startSignedInEngine();
+  app.server.on('GET /notifications', () => buildPage('First'));
+});
+
+test('a query is readable offline after a restart', async () => {
+  await observeQuery(app);
+  setOnline(false);
+
+  const getData = await observeQuery(await restartEngine(app));
+
+  expect(getData()).toEqual(buildPage('First'));
+});
+
+test('a restored query is refetched', async () => {
+  await observeQuery(app);
+  app.server.on('GET /notifications', () => buildPage('Second'));
+
+  const getData = await observeQuery(await restartEngine(app));
+
+  expect(getData()).toEqual(buildPage('Second'));
+});
+
+test('setQueryData is stored', async () => {
+  await observeQuery(app);
+
+  app.account.queryClient.setQueryData(options.queryKey, (page) => page && { ...page, nextCursor: 'cursor-2' });
+  await advanceTime();
+
+  expect(await readStoredText()).toContain('cursor-2');
+});
+
+test('a MEMORY_ONLY query is not stored', async () => {
+  const getData = await observeQuery(app, MEMORY_ONLY);
+
+  expect(getData()).toEqual(buildPage('First'));
+  expect(await readStoredText()).not.toContain('First');
+});
+
+test('a 404 removes the stored copy', async () => {
+  await observeQuery(app);
+  app.server.on('GET /notifications', () => refuse(404, 'not_found'));
+
+  await invalidateTags(app.account.queryClient, ['notifications']);
+  await advanceTime();
+
+  expect(await readStoredText()).not.toContain('First');
+});
+
+test.each([
+  ['records.changed', { resource: 'notifications' }, 'Second'],
+  ['records.changed', { resource: 'reports' }, 'First'],
+  ['resync', {}, 'Second'],
+])('after the event %s %j an open list shows %s', async (type, data, expectedTitle) => {
+  const getData = await observeQuery(app);
+  app.server.on('GET /notifications', () => buildPage('Second'));
+
+  app.server.emit(type, data);
+  await advanceTime(1_000);
+
+  expect(getData()).toEqual(buildPage(expectedTitle));
+});
+
+test('an invalidation during the first load discards the outdated response', async () => {
+  const outdatedResponse = createDeferred<object>();
+  app.server.on('GET /notifications', () => outdatedResponse.promise);
+  const getData = await observeQuery(app);
+  app.server.on('GET /notifications', () => buildPage('Second'));
+
+  void invalidateTags(app.account.queryClient, ['notifications']);
+  outdatedResponse.resolve(buildPage('First'));
+  await advanceTime(10);
+
+  expect(getData()).toEqual(buildPage('Second'));
+});

@@ -1,0 +1,65 @@
+import type { ApiFailure } from '@/api/errors';
+import type { ApiTag } from '@/api/tags';
+import { i18n } from '@/i18n';
+
+import { type Draft, type DraftKind, getFileIds } from './drafts/draft';
+import { isPendingWrite, isUnsentWrite, type QueuedWrite } from './writes/write';
+
+export type UnsentItem = {
+  /** The id of the write or of the draft. */
+  id: string;
+  /** The name of the `DraftKind`, or null for a write. */
+  draftKindName: string | null;
+  tag: ApiTag | undefined;
+  label: string;
+  fileIds: string[];
+  createdAt: number;
+  /** A refused item waits for the user. Any other is retried by itself. */
+  isRefused: boolean;
+  failure: ApiFailure | null;
+};
+
+export function getDraftLabel(draft: Draft, kind: DraftKind): string {
+  return kind.getLabel(draft.content) || i18n.t('sync:untitled');
+}
+
+function describeWrite(write: QueuedWrite): UnsentItem {
+  return {
+    id: write.id,
+    draftKindName: null,
+    tag: write.tags[0],
+    label: write.label || i18n.t('sync:untitled'),
+    fileIds: write.fileIds ?? [],
+    createdAt: write.createdAt,
+    isRefused: write.state === 'refused',
+    failure: write.failure,
+  };
+}
+
+function describeDraft(draft: Draft, kind: DraftKind, writes: QueuedWrite[]): UnsentItem {
+  const pendingWrite = writes.find((write) => write.recordId === draft.id && isPendingWrite(write));
+  return {
+    id: draft.id,
+    draftKindName: kind.name,
+    tag: kind.tag,
+    label: getDraftLabel(draft, kind),
+    fileIds: getFileIds(draft.content),
+    createdAt: draft.updatedAt,
+    isRefused: draft.refusal !== null,
+    failure: draft.refusal ?? pendingWrite?.failure ?? null,
+  };
+}
+
+export function listUnsentItems(
+  writes: QueuedWrite[],
+  drafts: Draft[],
+  getKind: (draft: Draft) => DraftKind,
+): UnsentItem[] {
+  const submittedDrafts = drafts.filter(
+    ({ phase, refusal }) => phase === 'submitting' || (phase === 'editing' && refusal?.isSubmit),
+  );
+  return [
+    ...submittedDrafts.map((draft) => describeDraft(draft, getKind(draft), writes)),
+    ...writes.filter(isUnsentWrite).map(describeWrite),
+  ].sort((first, second) => first.createdAt - second.createdAt);
+}

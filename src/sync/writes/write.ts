@@ -1,0 +1,98 @@
+import { type AxiosInstance, isAxiosError } from 'axios';
+
+import { type ApiFailure, isRetryableStatus, toApiFailure } from '@/api/errors';
+import { type OperationCall, type OperationName, sendOperation } from '@/api/operations';
+import type { ApiTag } from '@/api/tags';
+
+/** How long a write that offers Undo is held back. It outlasts the toast. */
+export const UNDO_HOLD_MS = 7_000;
+
+/** Which state of its draft a write carries. */
+export type DraftSnapshot = {
+  intent: 'save' | 'submit' | 'delete';
+  baseRevision: number | null;
+  editCount: number;
+  fileCount: number;
+};
+
+export type WriteRequest<Name extends OperationName = OperationName> = OperationCall<Name> & {
+  /** Writes with the same `recordId` are sent one at a time, in order. */
+  recordId: string;
+  /** Invalidated when the server answers. */
+  tags: ApiTag[];
+  /** Names the write to the user. Null when its loss is not worth reporting, as for a read mark. */
+  label: string | null;
+  /** The write waits until these files are uploaded. */
+  fileIds?: string[];
+  holdMs?: number;
+  /** Set by the draft store, which then handles the write's refusal and its files. */
+  draft?: DraftSnapshot;
+};
+
+export type QueuedWrite<Name extends OperationName = OperationName> = WriteRequest<Name> & {
+  id: string;
+  sequence: number;
+  createdAt: number;
+  state: 'storing' | 'waiting' | 'sending' | 'acknowledged' | 'refused';
+  /** Above zero, the server may have applied the write. */
+  attemptCount: number;
+  retryAt: number;
+  failure: ApiFailure | null;
+  acknowledgedAt: number | null;
+};
+
+export type WriteResult = { type: 'acknowledged'; response: unknown } | { type: 'refused'; failure: ApiFailure };
+export type AttemptResult = WriteResult | { type: 'retry'; failure: ApiFailure };
+
+/** The part of the upload queue that writes and drafts depend on. */
+export interface UploadTracker {
+  /** A file that the queue does not know is on the server, and so is `ready`. */
+  getStatus(fileIds: string[]): 'ready' | 'pending' | 'failed';
+  subscribe(listener: () => void): () => void;
+  removeUploads(fileIds: string[]): Promise<void>;
+  /** Resolves with false when a file has no local copy. */
+  reuploadFiles(fileIds: string[]): Promise<boolean>;
+}
+
+export function isPendingWrite(write: QueuedWrite): boolean {
+  return write.state !== 'acknowledged' && write.state !== 'refused';
+}
+
+/** Whether the user would miss `write` if it were erased now. */
+export function isUnsentWrite(write: QueuedWrite): boolean {
+  return write.label !== null && write.state !== 'acknowledged';
+}
+
+export function getDueTime(write: QueuedWrite): number {
+  return Math.max(write.retryAt, write.holdMs ? write.createdAt + write.holdMs : 0);
+}
+
+/** Selects the oldest pending write of each record. */
+export function selectNextWrites(writes: QueuedWrite[]): QueuedWrite[] {
+  const writeByRecordId = new Map<string, QueuedWrite>();
+  for (const write of writes.filter(isPendingWrite)) {
+    if (!writeByRecordId.has(write.recordId)) writeByRecordId.set(write.recordId, write);
+  }
+  return [...writeByRecordId.values()];
+}
+
+export async function attemptWrite(
+  write: QueuedWrite,
+  http: AxiosInstance,
+  uploads: UploadTracker,
+): Promise<AttemptResult> {
+  try {
+    return { type: 'acknowledged', response: await sendOperation(http, write) };
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    const failure = toApiFailure(error);
+    // A 401 pauses the session, and the write is sent after the next sign-in.
+    if (failure.status === 401 || isRetryableStatus(failure.status)) return { type: 'retry', failure };
+    // A replayed delete finds the record gone.
+    if (failure.status === 404 && error.config?.method === 'delete') return { type: 'acknowledged', response: null };
+    if (failure.code === 'file_missing' && (await uploads.reuploadFiles(failure.details.fileIds as string[]))) {
+      return { type: 'retry', failure };
+    }
+    return { type: 'refused', failure };
+  }
+}
