@@ -2,6 +2,7 @@
 
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass, field
+from datetime import timedelta
 from enum import Enum, auto
 from functools import cache
 from uuid import UUID
@@ -19,6 +20,8 @@ from crewday.notifications.models import IS_GROUPED, Notification, NotificationT
 from crewday.notifications.schemas import NotificationNewFrame, NotificationSource
 from crewday.organization.models import Member, MemberStatus
 
+UNREAD_EMAIL_DELAY = timedelta(minutes=10)
+
 CONTENT_COLUMNS = (
     "type",
     "source_type",
@@ -29,6 +32,7 @@ CONTENT_COLUMNS = (
     "preview",
     "group_key",
     "created_at",
+    "email_due_at",
 )
 
 
@@ -52,6 +56,12 @@ class Notice:
     preview: str = ""
     group_key: str | None = None
     group_mode: GroupMode = GroupMode.ACCUMULATE
+    # The recipient is asked to approve or reject something.
+    is_approval_request: bool = False
+
+    @property
+    def is_emailed_when_unread(self) -> bool:
+        return self.is_approval_request or self.type in {NotificationType.MENTION, NotificationType.DEVICE}
 
 
 @cache
@@ -86,6 +96,7 @@ async def notify_members(session: ServiceSession, member_ids: Collection[UUID], 
     if not member_ids:
         return
     source = notice.source
+    now = get_current_time()
     notified_ids = await session.scalars(
         build_fan_out_statement(notice.group_mode),
         {
@@ -98,7 +109,8 @@ async def notify_members(session: ServiceSession, member_ids: Collection[UUID], 
             "new_title_parameters": notice.title_parameters,
             "new_preview": build_preview(notice.preview),
             "new_group_key": notice.group_key,
-            "new_created_at": get_current_time(),
+            "new_created_at": now,
+            "new_email_due_at": now + UNREAD_EMAIL_DELAY if notice.is_emailed_when_unread else None,
         },
     )
     data = NotificationSource(

@@ -1,3 +1,4 @@
+from datetime import datetime, time
 from enum import StrEnum
 from uuid import UUID
 
@@ -5,8 +6,9 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from crewday.core.models import Record
+from crewday.core.models import Base, Record
 from crewday.core.targets import TargetType
+from crewday.core.translations import Language
 from crewday.organization.models import Member
 
 IS_GROUPED = text("group_key IS NOT NULL")
@@ -32,6 +34,7 @@ class Notification(Record):
         Index(None, "member_id", "created_at", "id"),
         Index("ix_notifications_unread", "member_id", "created_at", "id", postgresql_where=text("NOT read")),
         Index(None, "group_key", "member_id", unique=True, postgresql_where=IS_GROUPED),
+        Index(None, "email_due_at", postgresql_where=text("email_due_at IS NOT NULL")),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey(Member.id))
@@ -46,3 +49,20 @@ class Notification(Record):
     group_key: Mapped[str | None]
     group_size: Mapped[int] = mapped_column(server_default="1")
     read: Mapped[bool] = mapped_column(server_default="false")
+    # When to send an email if it is still unread. None once handled, and for the kinds that are never emailed.
+    email_due_at: Mapped[datetime | None]
+
+
+class NotificationSettings(Base):
+    """A member without a row has the defaults of `NotificationPreferences`."""
+
+    __tablename__ = "notification_settings"
+
+    member_id: Mapped[UUID] = mapped_column(ForeignKey(Member.id), primary_key=True)
+    muted_types: Mapped[list[str]]
+    quiet_hours_enabled: Mapped[bool]
+    quiet_start: Mapped[time]
+    quiet_end: Mapped[time]
+    email_enabled: Mapped[bool]
+    time_zone: Mapped[str]
+    language: Mapped[Language]

@@ -3,14 +3,18 @@ from uuid import UUID
 
 from sqlalchemy import Select, func, select, update
 
+from crewday.core.clock import get_current_time
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import fetch_scalar_or_404, get_view_columns
+from crewday.core.queries import fetch_models, fetch_scalar_or_404, get_view_columns
 from crewday.core.session import ServiceSession
 from crewday.core.translations import Language, translate_message
 from crewday.notifications.models import Notification, NotificationType
-from crewday.notifications.schemas import NotificationView
+from crewday.notifications.preferences import get_preferences
+from crewday.notifications.schemas import AlertBatch, NotificationView
+
+MAX_ALERT_COUNT = 10
 
 
 def select_visible_notifications(member: CurrentMember) -> Select[Notification]:
@@ -42,6 +46,30 @@ async def list_notifications(
     for notification in result.items:
         notification.title = translate_title(notification, language)
     return result
+
+
+async def list_alerts(
+    session: ServiceSession, *, member: CurrentMember, language: Language, since: datetime | None
+) -> AlertBatch:
+    """Return the newest unread notifications after `since` that the member's settings let a phone announce.
+
+    Without `since` there are none, and `until` is where a device starts.
+    """
+    now = get_current_time()
+    preferences = await get_preferences(session, member.id)
+    if since is None or preferences.is_quiet_at(now):
+        return AlertBatch(items=[], until=now)
+    statement = (
+        select_visible_notifications(member)
+        .with_only_columns(*get_view_columns(Notification, NotificationView))
+        .where(~Notification.read, Notification.created_at > since, Notification.type.not_in(preferences.muted_types))
+        .order_by(Notification.created_at.desc())
+        .limit(MAX_ALERT_COUNT)
+    )
+    alerts = await fetch_models(session, NotificationView, statement)
+    for alert in alerts:
+        alert.title = translate_title(alert, language)
+    return AlertBatch(items=alerts[::-1], until=alerts[0].created_at if alerts else since)
 
 
 async def count_unread_notifications(session: ServiceSession, *, member: CurrentMember) -> int:

@@ -276,6 +276,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
     )
     op.create_table(
+        "notification_settings",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("muted_types", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("quiet_hours_enabled", sa.Boolean(), nullable=False),
+        sa.Column("quiet_start", sa.Time(), nullable=False),
+        sa.Column("quiet_end", sa.Time(), nullable=False),
+        sa.Column("email_enabled", sa.Boolean(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("language", sa.Enum("en", "ko", name="language", native_enum=False, length=32), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notification_settings_member_id")),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_notification_settings")),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -329,9 +342,17 @@ def upgrade() -> None:
         sa.Column("group_key", sa.Text(), nullable=True),
         sa.Column("group_size", sa.Integer(), server_default="1", nullable=False),
         sa.Column("read", sa.Boolean(), server_default="false", nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_notifications_member_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_email_due_at"),
+        "notifications",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_notifications_group_key_member_id"),
