@@ -11,7 +11,8 @@ from crewday.core.schemas import normalize_text
 PREVIEW_LENGTH = 160
 
 # The app's editor round-trips exactly these tags and attributes.
-BLOCK_TAGS = {"p", "h1", "h2", "h3", "h4", "h5", "h6", "blockquote", "ul", "ol", "li", "br"}
+HEADING_TAGS = {"h1", "h2", "h3", "h4", "h5", "h6"}
+BLOCK_TAGS = {"p", "blockquote", "ul", "ol", "li", "br"} | HEADING_TAGS
 INLINE_TAGS = {"strong", "em", "u", "s", "code", "a", "b", "i"}
 SANITIZER = nh3.Cleaner(
     tags=BLOCK_TAGS | INLINE_TAGS,
@@ -23,11 +24,16 @@ SANITIZER = nh3.Cleaner(
     url_schemes={"http", "https", "mailto", "tel"},
 )
 TAG_STRIPPER = nh3.Cleaner(tags=set())
+HEADING_REMOVER = nh3.Cleaner(tags=BLOCK_TAGS - HEADING_TAGS, clean_content_tags=HEADING_TAGS)
 BLOCK_BOUNDARY_PATTERN = re.compile(rf"(?=</?(?:{'|'.join(BLOCK_TAGS)})\b)")
 
 
 def sanitize_html(source: str) -> str:
     return SANITIZER.clean(normalize_text(source))
+
+
+def remove_headings(sanitized_html: str) -> str:
+    return HEADING_REMOVER.clean(sanitized_html)
 
 
 def extract_plain_text(sanitized_html: str) -> str:

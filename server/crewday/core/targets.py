@@ -15,6 +15,7 @@ from crewday.core.session import ServiceSession
 class TargetType(StrEnum):
     REPORT = "report"
     REPORT_REMINDER = "reportReminder"
+    REPORT_VERSION = "reportVersion"
     ROOM = "room"
     MESSAGE = "message"
     APPROVAL = "approval"

@@ -1,0 +1,99 @@
+"""Publication of a submitted report to its recipients: deliveries, notifications and the search entry."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import delete, func, insert, select
+
+from crewday.comments.mentions import notify_mentioned_members, resolve_mentions
+from crewday.core.frames import Resource
+from crewday.core.members import CurrentMember
+from crewday.core.rich_text import extract_plain_text
+from crewday.core.session import ServiceSession
+from crewday.files.attachments import build_attachment_text
+from crewday.notifications.delivery import GroupMode, Notice, delete_notifications, notify_members
+from crewday.notifications.models import NotificationType
+from crewday.reports.models import Report, ReportDelivery, ReportType
+from crewday.reports.schemas import ReportContent, ReportView
+from crewday.search.index import SearchDocument, index_document
+from crewday.search.models import SearchScope
+
+
+async def deliver_report(
+    session: ServiceSession, *, author: CurrentMember, report: Report, content: ReportContent
+) -> None:
+    await publish_content(session, report, content)
+    await notify_members(session, report.recipient_ids, build_submission_notice(author, report))
+    mentioned_ids = await find_mentioned_ids(session, report.body, report.recipient_ids)
+    await notify_mentioned_members(
+        session, author=author, member_ids=mentioned_ids, source=report.target, text=report.title
+    )
+
+
+async def redeliver_report(
+    session: ServiceSession, *, author: CurrentMember, report: Report, content: ReportContent, previous: ReportView
+) -> None:
+    """Deliver the changed `report`. Its deliveries are replaced, which makes it unread for every recipient."""
+    await session.execute(delete(ReportDelivery).where(ReportDelivery.report_id == report.id))
+    await publish_content(session, report, content)
+
+    recipient_ids, previous_ids = set(report.recipient_ids), set(previous.recipient_ids)
+    await notify_members(session, recipient_ids - previous_ids, build_submission_notice(author, report))
+    await notify_members(session, recipient_ids & previous_ids, build_update_notice(author, report))
+    await delete_notifications(session, report.target, previous_ids - recipient_ids)
+    session.queue_change(previous_ids - recipient_ids, Resource.REPORTS)
+
+    mentioned_ids = await find_mentioned_ids(session, report.body, recipient_ids)
+    mentioned_ids -= await find_mentioned_ids(session, previous.body, previous_ids)
+    await notify_mentioned_members(
+        session, author=author, member_ids=mentioned_ids, source=report.target, text=report.title
+    )
+
+
+async def publish_content(session: ServiceSession, report: Report, content: ReportContent) -> None:
+    deliveries = select(Report.id, func.unnest(Report.recipient_ids), Report.date, Report.submitted_at)
+    await session.execute(
+        insert(ReportDelivery).from_select(
+            ["report_id", "recipient_id", "date", "submitted_at"], deliveries.where(Report.id == report.id)
+        )
+    )
+    document = SearchDocument(
+        source=report.target,
+        scope=SearchScope.REPORT,
+        title=report.title,
+        text=f"{extract_plain_text(report.body)}\n{await build_attachment_text(session, content)}",
+        author_id=report.author_id,
+        occurred_at=report.submitted_at or report.created_at,
+        access_ids=[report.author_id, *report.recipient_ids],
+    )
+    await index_document(session, document)
+    session.queue_change(report.recipient_ids, Resource.REPORTS)
+
+
+async def find_mentioned_ids(session: ServiceSession, body: str, recipient_ids: Collection[UUID]) -> set[UUID]:
+    mentions = await resolve_mentions(session, text=extract_plain_text(body), reader_ids=recipient_ids)
+    return {mention.member_id for mention in mentions}
+
+
+def build_submission_notice(author: CurrentMember, report: Report) -> Notice:
+    is_daily = report.type is ReportType.DAILY
+    return Notice(
+        NotificationType.REPORT,
+        report.target,
+        "notice_daily_report" if is_daily else "notice_report",
+        {"name": author.name},
+        preview=report.title,
+        group_key=f"daily-reports:{report.date}" if is_daily else None,
+    )
+
+
+def build_update_notice(author: CurrentMember, report: Report) -> Notice:
+    return Notice(
+        NotificationType.REPORT,
+        report.target,
+        "notice_report_updated",
+        {"name": author.name},
+        preview=report.title,
+        group_key=f"report-updates:{report.id}",
+        group_mode=GroupMode.KEEP_UNREAD,
+    )
