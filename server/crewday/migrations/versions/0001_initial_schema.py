@@ -29,6 +29,7 @@ def upgrade() -> None:
             sa.Enum(
                 "report",
                 "reportReminder",
+                "reportVersion",
                 "room",
                 "message",
                 "approval",
@@ -157,6 +158,25 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_dept_id"), "members", ["dept_id"], unique=False)
     op.create_table(
+        "reporting_rules",
+        sa.Column("dept_id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("working_days", postgresql.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("due_time", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("template", sa.Text(), nullable=False),
+        sa.Column("recipient_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("supervisor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("exempt_member_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dept_id"], ["departments.id"], name=op.f("fk_reporting_rules_dept_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_reporting_rules_org_id")),
+        sa.PrimaryKeyConstraint("dept_id", name=op.f("pk_reporting_rules")),
+    )
+    op.create_index(op.f("ix_reporting_rules_org_id"), "reporting_rules", ["org_id"], unique=False)
+    op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -193,6 +213,7 @@ def upgrade() -> None:
             sa.Enum(
                 "report",
                 "reportReminder",
+                "reportVersion",
                 "room",
                 "message",
                 "approval",
@@ -224,6 +245,13 @@ def upgrade() -> None:
         "comments",
         ["target_id", "target_type", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "days_off",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_days_off_member_id")),
+        sa.PrimaryKeyConstraint("member_id", "date", name=op.f("pk_days_off")),
     )
     op.create_table(
         "devices",
@@ -317,6 +345,7 @@ def upgrade() -> None:
             sa.Enum(
                 "report",
                 "reportReminder",
+                "reportVersion",
                 "room",
                 "message",
                 "approval",
@@ -394,6 +423,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_projects_org_id"), "projects", ["org_id"], unique=False)
     op.create_table(
+        "report_reminders",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("report_date", sa.Date(), nullable=False),
+        sa.Column("sent_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_report_reminders_member_id")),
+        sa.PrimaryKeyConstraint("member_id", "report_date", "sent_date", name=op.f("pk_report_reminders")),
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.Enum("daily", "adhoc", name="reporttype", native_enum=False, length=32), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column("recipient_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "state", sa.Enum("draft", "submitted", name="reportstate", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("recent_mutation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_reports_author_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_reports_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(
+        op.f("ix_reports_author_id_date_created_at_id"),
+        "reports",
+        ["author_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_reports_drafts", "reports", ["author_id"], unique=False, postgresql_where=sa.text("submitted_at IS NULL")
+    )
+    op.create_index(
+        "uq_reports_daily", "reports", ["author_id", "date"], unique=True, postgresql_where=sa.text("type = 'daily'")
+    )
+    op.create_table(
         "attachments",
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -401,6 +475,7 @@ def upgrade() -> None:
             sa.Enum(
                 "report",
                 "reportReminder",
+                "reportVersion",
                 "room",
                 "message",
                 "approval",
@@ -456,6 +531,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("project_id", "member_id", name=op.f("pk_project_members")),
     )
     op.create_index(op.f("ix_project_members_member_id"), "project_members", ["member_id"], unique=False)
+    op.create_table(
+        "report_deliveries",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["recipient_id"], ["members.id"], name=op.f("fk_report_deliveries_recipient_id")),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_report_deliveries_report_id")),
+        sa.PrimaryKeyConstraint("report_id", "recipient_id", name=op.f("pk_report_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_report_deliveries_recipient_id_date_submitted_at_report_id"),
+        "report_deliveries",
+        ["recipient_id", "date", "submitted_at", "report_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_report_deliveries_unread",
+        "report_deliveries",
+        ["recipient_id", "date", "submitted_at", "report_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_table(
+        "report_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["report_id"], ["reports.id"], name=op.f("fk_report_versions_report_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_versions")),
+        sa.UniqueConstraint("report_id", "version", name=op.f("uq_report_versions_report_id_version")),
+    )
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
