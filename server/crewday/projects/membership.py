@@ -140,7 +140,7 @@ async def transfer_project(
 
 
 async def require_eligible_owner(session: ServiceSession, project: Project, owner_id: UUID) -> None:
-    """Accept an outsider only when no active member remains. Otherwise an admin could join any project's chat."""
+    """Accept a non-member only when no active member remains. Otherwise an admin could join any project chat."""
     await require_active_members(session, org_id=project.org_id, member_ids=[owner_id], field="ownerId")
     active_members = select_active_member_ids(project.org_id).where(
         Member.id.in_(select_project_member_ids(project.id))

@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import Computed, Double, ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from crewday.core.clock import get_current_time
 from crewday.core.models import Base, Record
 from crewday.organization.models import Member, Organization
 
@@ -53,6 +54,11 @@ class WorkItem(Record):
             "coalesce(-date_part('epoch', timezone('UTC', completed_at)), due - '1970-01-01', 1e6)", persisted=True
         ),
     )
+
+    def set_completion_time(self, *, is_done: bool, reported_at: datetime | None) -> None:
+        """`reported_at` is when the member finished the item, which precedes the request if the phone was offline."""
+        now = get_current_time()
+        self.completed_at = min(reported_at or now, now) if is_done else None
 
 
 class Task(WorkItem):

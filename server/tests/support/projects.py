@@ -13,3 +13,7 @@ async def close_project(owner_client, project):
 
 async def create_task(client, project, **fields):
     return await client.post_json("/tasks", {"projectId": project["id"], "title": "Order rack labels", **fields})
+
+
+async def get_notification_titles(client, record):
+    return [item["title"] for item in await client.get_items("/notifications") if item["sourceId"] == record["id"]]
