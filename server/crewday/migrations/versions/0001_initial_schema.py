@@ -468,6 +468,26 @@ def upgrade() -> None:
         "uq_reports_daily", "reports", ["author_id", "date"], unique=True, postgresql_where=sa.text("type = 'daily'")
     )
     op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind", sa.Enum("direct", "group", "project", name="roomkind", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("direct_member_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
+        sa.Column("is_read_only", sa.Boolean(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_rooms_creator_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_rooms_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+        sa.UniqueConstraint("direct_member_ids", name=op.f("uq_rooms_direct_member_ids")),
+    )
+    op.create_table(
         "attachments",
         sa.Column("target_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -523,6 +543,50 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_login_sessions_device_record_id"), "login_sessions", ["device_record_id"], unique=False)
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "file", "image", "video", "voice", "system", name="messagekind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("mention_labels", postgresql.JSONB(astext_type=sa.Text()), server_default="[]", nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("link", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("room_change", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_messages_room_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["members.id"], name=op.f("fk_messages_sender_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint("room_id", "sequence", name=op.f("uq_messages_room_id_sequence")),
+    )
+    op.create_index(
+        "ix_messages_excluded_from_unread",
+        "messages",
+        ["room_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("(messages.deleted_at IS NOT NULL OR messages.kind = 'system')"),
+    )
+    op.create_index(
+        op.f("ix_messages_room_id_change_sequence"), "messages", ["room_id", "change_sequence"], unique=False
+    )
+    op.create_index(
+        "ix_messages_with_shared_files",
+        "messages",
+        ["room_id", "sequence"],
+        unique=False,
+        postgresql_where=sa.text("messages.kind IN ('image', 'video', 'file')"),
+    )
+    op.create_table(
         "project_members",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -568,6 +632,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_report_versions")),
         sa.UniqueConstraint("report_id", "version", name=op.f("uq_report_versions_report_id_version")),
     )
+    op.create_table(
+        "room_members",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("joined_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("read_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("read_event_count", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("is_muted", sa.Boolean(), server_default="false", nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_room_members_member_id")),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_room_members_room_id")),
+        sa.PrimaryKeyConstraint("room_id", "member_id", name=op.f("pk_room_members")),
+    )
+    op.create_index(op.f("ix_room_members_member_id"), "room_members", ["member_id"], unique=False)
     op.create_table(
         "tasks",
         sa.Column("id", sa.Uuid(), nullable=False),
