@@ -19,7 +19,8 @@ function restrictImports(files, higherDirectories = []) {
   const patterns = [
     { regex: String.raw`^(\.\.?/)+(dev|e2e)/`, message: 'Production code never imports dev/ or e2e/.' },
     ...higherDirectories.map((directory) => ({
-      regex: String.raw`^(@/|(\.\./)+)${directory}/`,
+      // The API's types have no code, so every layer may use them.
+      regex: String.raw`^(@/|(\.\./)+)${directory}/(?!generated/types\.gen$)`,
       message: `src/${directory} is a higher layer than this file.`,
     })),
   ];

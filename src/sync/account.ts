@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '@/platform/adapters';
 import type { Profile } from '@/stores/session';
 
 import { type AccountContext, type AccountModule, combineModules, manageSubscriptions } from './accountModule';
+import { createDirectoryFile, type DirectoryFile } from './directoryFile';
 import { DRAFT_KINDS } from './drafts/draftKinds';
 import { createDraftStore, type DraftStore } from './drafts/draftStore';
 import { createMemberValues, type MemberValues } from './memberValues';
@@ -26,6 +27,7 @@ export interface Account extends AccountContext, Required<AccountModule> {
   writeQueue: WriteQueue;
   drafts: DraftStore;
   values: MemberValues;
+  directoryFile: DirectoryFile;
   clearQueryCache(): Promise<void>;
   /** Sends one request, so that a session that the server has ended is reported. */
   checkSession(): void;
@@ -58,6 +60,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
   const drafts = createDraftStore(context, { writeQueue, uploads, socket, kinds: DRAFT_KINDS });
   const profileObserver = createProfileObserver(context);
   const values = createMemberValues(storage);
+  const directoryFile = createDirectoryFile(context);
 
   const flushModules = (): void => void modules.flush();
   const subscriptions = manageSubscriptions(() => [
@@ -73,6 +76,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     // Precedes `drafts`, whose handling of a refusal ends the wait that the notice checks for.
     createRefusalNotices(writeQueue, drafts),
     drafts,
+    directoryFile,
     createQueryInvalidation(queryClient, socket),
     subscriptions,
     socket,
@@ -92,6 +96,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     writeQueue,
     drafts,
     values,
+    directoryFile,
     clearQueryCache,
     checkSession: () => void profileObserver.refetch(),
     close: closeAccount,

@@ -20,18 +20,22 @@ export function findMentionQuery(draft: MentionDraft, cursorIndex: number): Ment
   return { start: textBeforeCursor.length - keyword.length - 1, end: textBeforeCursor.length, keyword };
 }
 
+export function buildMentionLabel(member: { id: string; name: string }): MentionLabel {
+  return { memberId: member.id, label: `@${member.name}` };
+}
+
 /** Replaces `query` with the member's name and returns the index after it, where typing continues. */
 export function insertMention(
   draft: MentionDraft,
   query: MentionQuery,
   member: { id: string; name: string },
 ): { draft: MentionDraft; cursorIndex: number } {
-  const label = `@${member.name}`;
-  const head = `${draft.text.slice(0, query.start)}${label} `;
+  const mention = buildMentionLabel(member);
+  const head = `${draft.text.slice(0, query.start)}${mention.label} `;
   const tail = draft.text.slice(query.end).replace(/^ /, '');
   const otherMentions = draft.mentions.filter(({ memberId }) => memberId !== member.id);
   return {
-    draft: { text: head + tail, mentions: [...otherMentions, { memberId: member.id, label }] },
+    draft: { text: head + tail, mentions: [...otherMentions, mention] },
     cursorIndex: head.length,
   };
 }

@@ -6,6 +6,12 @@ export type RichTextSection = { headingHtml: string; headingText: string; conten
 
 const HEADING_TAG_PATTERN = /^h[1-6]$/;
 const LINE_END_PATTERN = /<\/(p|li|h[1-6])>|<br\s*\/?>/g;
+const LIST_START_PATTERN = /^<[ou]l[^>]*>/;
+const TEXT_BLOCK_TAGS = ['p', 'li', 'ul', 'ol'];
+
+function serializeNodes(nodes: Parameters<typeof DomUtils.getOuterHTML>[0]): string {
+  return DomUtils.getOuterHTML(nodes, { encodeEntities: 'utf8' });
+}
 
 export function escapeHtml(text: string): string {
   return escapeUTF8(text);
@@ -30,7 +36,7 @@ export function buildBulletList(lines: readonly string[]): string {
 export function splitSections(html: string): RichTextSection[] {
   const sections: RichTextSection[] = [];
   for (const node of parseDocument(html).children) {
-    const nodeHtml = DomUtils.getOuterHTML(node, { encodeEntities: 'utf8' });
+    const nodeHtml = serializeNodes(node);
     const currentSection = sections.at(-1);
     if (DomUtils.isTag(node) && HEADING_TAG_PATTERN.test(node.name)) {
       sections.push({ headingHtml: nodeHtml, headingText: DomUtils.textContent(node).trim(), contentHtml: '' });
@@ -47,8 +53,24 @@ export function joinSections(sections: readonly RichTextSection[]): string {
   return sections.map(({ headingHtml, contentHtml }) => headingHtml + contentHtml).join('');
 }
 
-/** Concatenates two runs of blocks, dropping one that has no text. */
+/** Concatenates two runs of blocks. A run without text is dropped, and two lists of one kind become one list. */
 export function appendBlocks(html: string, addedHtml: string): string {
   if (isRichTextEmpty(addedHtml)) return html;
-  return isRichTextEmpty(html) ? addedHtml : html + addedHtml;
+  if (isRichTextEmpty(html)) return addedHtml;
+  const listTag = LIST_START_PATTERN.exec(addedHtml)?.[0];
+  const lastBlockHtml = serializeNodes(parseDocument(html).children.slice(-1));
+  if (!listTag || !lastBlockHtml.startsWith(listTag)) return html + addedHtml;
+  return html.slice(0, html.lastIndexOf('</')) + addedHtml.slice(listTag.length);
+}
+
+/** Removes each paragraph, list item and list that has no text other than `lines`. */
+export function removeLines(html: string, lines: readonly string[]): string {
+  const root = parseDocument(html);
+  for (const block of DomUtils.getElementsByTagName((name) => TEXT_BLOCK_TAGS.includes(name), root)) {
+    // A list item that stays for its nested list needs its own paragraph.
+    const isItemText = block.name === 'p' && block.parent !== root;
+    if (!isItemText && getTextLines(serializeNodes(block)).every((line) => lines.includes(line)))
+      DomUtils.removeElement(block);
+  }
+  return serializeNodes(root);
 }

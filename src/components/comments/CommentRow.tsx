@@ -1,0 +1,45 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { IconButton } from '@/components/IconButton';
+import { MentionText } from '@/components/mentions/MentionText';
+import { Text } from '@/components/Text';
+import { formatListTime } from '@/lib/formatDate';
+import { joinDetails } from '@/lib/formatText';
+import type { ThreadComment } from '@/services/comments';
+
+type Props = { comment: ThreadComment; onShowMenu: () => void };
+
+export function CommentRow({ comment, onShowMenu }: Props): ReactNode {
+  const { t } = useTranslation('comments');
+  const { author, text, mentionLabels, createdAt, editedAt, isUnsent } = comment;
+  return (
+    <View className="flex-row gap-3">
+      <View className="pt-3">
+        <Avatar member={author} size={32} />
+      </View>
+      <View className="flex-1">
+        <View className="-mb-2.5 flex-row items-center gap-1.5">
+          <Text variant="secondary" weight="semibold" numberOfLines={1} className="shrink">
+            {author.name}
+          </Text>
+          <Text variant="caption" color="foreground-muted" className="grow">
+            {isUnsent ? t('unsent') : joinDetails(formatListTime(createdAt), editedAt && t('edited'))}
+          </Text>
+          <IconButton
+            icon={Ellipsis}
+            iconSize={18}
+            color="foreground-muted"
+            label={t('menu', { name: author.name })}
+            onPress={onShowMenu}
+            className="-me-3"
+          />
+        </View>
+        <MentionText text={text} mentionLabels={mentionLabels} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Avatar, type AvatarMember } from '@/components/Avatar';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+
+type Props = { member: AvatarMember; onRemove?: () => void };
+
+export function MemberChip({ member, onRemove }: Props): ReactNode {
+  const { t } = useTranslation('editor');
+  const chip = (
+    <View className="max-w-[200px] flex-row items-center gap-1.5 rounded-full bg-fill py-[3px] pe-2.5 ps-[3px]">
+      <Avatar member={member} size={24} />
+      <Text variant="secondary" weight="medium" numberOfLines={1} className="shrink">
+        {member.name}
+      </Text>
+      {onRemove && <Icon icon={X} size={14} />}
+    </View>
+  );
+  if (!onRemove) return chip;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('members.remove', { name: member.name })}
+      onPress={() => onRemove()}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      {chip}
+    </Pressable>
+  );
+}

@@ -1,0 +1,11 @@
+import { i18n } from '@/i18n';
+
+/** "Mina Kim, Omar Haddad", or "Mina Kim, Omar Haddad and 3 others" past `maxNameCount`. */
+export function formatNames(members: readonly { name: string }[], maxNameCount = 2): string {
+  const names = members
+    .slice(0, maxNameCount)
+    .map(({ name }) => name)
+    .join(', ');
+  const count = members.length - maxNameCount;
+  return count > 0 ? i18n.t('editor:members.namesAndOthers', { names, count }) : names;
+}

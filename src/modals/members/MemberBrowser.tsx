@@ -1,0 +1,169 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { Checkbox } from '@/components/Checkbox';
+import { IconButton } from '@/components/IconButton';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { SearchField } from '@/components/SearchField';
+import { SectionHeader } from '@/components/SectionHeader';
+import { RowsSkeleton } from '@/components/Skeleton';
+import { StateView } from '@/components/StateView';
+import { Text } from '@/components/Text';
+import { QueryFallback } from '@/layout/QueryFallback';
+import { findDepartmentName, getDepartmentPath } from '@/lib/directory/directoryIndex';
+import { buildPickerRows, type MemberScope, type PickerRow } from '@/lib/directory/pickerRows';
+import { joinDetails } from '@/lib/formatText';
+import { SheetList } from '@/modals/SheetList';
+import { SheetRow } from '@/modals/SheetRow';
+import { useDirectory } from '@/services/directory';
+import { useCurrentMember } from '@/stores/session';
+
+type Props = MemberScope & {
+  isMultiple: boolean;
+  selectedIds: readonly string[];
+  /** Receives one member, or everyone in a department. */
+  onToggle: (memberIds: string[]) => void;
+  /** Shown under the search field. */
+  children?: ReactNode;
+};
+
+/** The content of the member picker: a search field, and the departments and members that it finds. */
+export function MemberBrowser({
+  allowedIds,
+  excludedIds,
+  isMultiple,
+  selectedIds,
+  onToggle,
+  children,
+}: Props): ReactNode {
+  const { t } = useTranslation(['editor', 'common']);
+  const directoryQuery = useDirectory();
+  const directory = directoryQuery.data;
+  const ownDepartmentId = useCurrentMember().deptId;
+  const [searchText, setSearchText] = useState('');
+  const [departmentId, setDepartmentId] = useState<string | null>(null);
+  const query = useDeferredValue(searchText.trim());
+  const department = directory?.departmentsById.get(departmentId ?? '');
+  const rows = useMemo(
+    () =>
+      directory ? buildPickerRows(directory, { allowedIds, excludedIds, query, department, ownDepartmentId }) : [],
+    [directory, allowedIds, excludedIds, query, department, ownDepartmentId],
+  );
+  const selectedIdSet = new Set(selectedIds);
+  const isSelected = (memberId: string): boolean => selectedIdSet.has(memberId);
+
+  function renderRow(row: PickerRow): ReactNode {
+    switch (row.type) {
+      case 'header':
+        return (
+          <View className="-mt-2 px-[18px]">
+            <SectionHeader title={t(`members.${row.key}`)} />
+          </View>
+        );
+      case 'member':
+        return (
+          <SheetRow
+            role={isMultiple ? 'checkbox' : 'radio'}
+            label={row.member.name}
+            description={joinDetails(row.member.title, findDepartmentName(directory, row.member.id))}
+            leading={<Avatar member={row.member} />}
+            isChecked={isSelected(row.member.id)}
+            onPress={() => onToggle([row.member.id])}
+          />
+        );
+      case 'openDepartment':
+        return (
+          isMultiple && (
+            <SheetRow
+              role="checkbox"
+              label={t('members.everyoneIn', { name: row.department.name })}
+              description={t('members.count', { count: row.memberIds.length })}
+              leading={<IconTile icon={Users} />}
+              isChecked={row.memberIds.every(isSelected)}
+              onPress={() => onToggle(row.memberIds)}
+            />
+          )
+        );
+      case 'department':
+        return (
+          <View className="pe-[5px] ps-1.5">
+            <ListRow
+              title={row.department.name}
+              subtitle={joinDetails(
+                row.key === ownDepartmentId && t('members.ownDepartment'),
+                t('members.count', { count: row.memberIds.length }),
+              )}
+              leading={<IconTile icon={Users} tone="gray" />}
+              hasChevron
+              onPress={() => {
+                setDepartmentId(row.key);
+                setSearchText('');
+              }}
+              action={
+                isMultiple && (
+                  <Checkbox
+                    label={t('members.everyoneIn', { name: row.department.name })}
+                    isChecked={row.memberIds.every(isSelected)}
+                    onChange={() => onToggle(row.memberIds)}
+                  />
+                )
+              }
+            />
+          </View>
+        );
+    }
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('members.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        className="mx-5 mb-1"
+      />
+      {children}
+      {directory && department && !query && (
+        <View className="flex-row items-center pe-5 ps-2">
+          <IconButton
+            icon={ChevronLeft}
+            label={t('members.parentDepartment')}
+            onPress={() => setDepartmentId(department.parentId)}
+          />
+          <Text weight="semibold" numberOfLines={1} ellipsizeMode="head" className="flex-1">
+            {getDepartmentPath(directory, department.id)
+              .map(({ name }) => name)
+              .join(' / ')}
+          </Text>
+        </View>
+      )}
+      <SheetList
+        key={departmentId}
+        data={rows}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        renderItem={({ item }) => <>{renderRow(item)}</>}
+        keyboardDismissMode="on-drag"
+        ListEmptyComponent={
+          <View className="px-5 pt-2">
+            <QueryFallback query={directoryQuery} skeleton={<RowsSkeleton leading="avatar" />} />
+            {directory && (
+              <StateView
+                icon={SearchX}
+                tone="gray"
+                title={query ? t('common:states.noResultsTitle') : t('members.empty')}
+                message={query ? t('common:states.noResultsMessage') : undefined}
+              />
+            )}
+          </View>
+        }
+      />
+    </>
+  );
+}

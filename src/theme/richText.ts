@@ -1,0 +1,85 @@
+import type { MixedStyleRecord } from '@native-html/render';
+
+import type { ColorScheme, Palette } from './colors';
+import { FONT_FAMILIES, TYPE_SCALE } from './typography';
+
+const { fontSize, lineHeight } = TYPE_SCALE.reading;
+
+/** The editor's document. A WebView cannot use the fonts that the app loads, so it has the system font. */
+export function buildEditorCss(options: {
+  colors: Palette;
+  scheme: ColorScheme;
+  fontScale: number;
+  placeholder: string;
+}): string {
+  const { colors, scheme, fontScale, placeholder } = options;
+  // #root scrolls, not tentap's own container, whose scroll offset tentap resets whenever the height changes.
+  return `
+    html { color-scheme: ${scheme}; background: ${colors.surface}; }
+    #root { position: absolute; inset: 0; overflow-y: auto; }
+    #root > div.dynamic-height:nth-of-type(1) { position: static; overflow: visible; }
+    #root div.dynamic-height .ProseMirror { box-sizing: border-box; min-height: 96px; padding: 4px 16px 8px; }
+    #root div.dynamic-height .ProseMirror-focused { min-height: 100vh; }
+    .ProseMirror {
+      font: ${fontSize * fontScale}px/${lineHeight / fontSize} -apple-system, Roboto, sans-serif;
+      color: ${colors.foreground};
+      caret-color: ${colors.link};
+      overflow-wrap: anywhere;
+    }
+    .ProseMirror > :first-child { margin-top: 0; }
+    p, ul, ol, blockquote { margin: 0 0 8px; }
+    h1, h2, h3, h4, h5, h6 { margin: 10px 0 2px; font-size: 1em; font-weight: 600; }
+    h1, h2 { font-size: 1.125em; }
+    strong { font-weight: 600; }
+    ul, ol { padding-inline-start: 1.375em; }
+    li p, li ul, li ol { margin: 0; }
+    a { color: ${colors.link}; }
+    code { background: ${colors.fill}; }
+    blockquote { padding-inline-start: 12px; border-inline-start: 3px solid ${colors.border}; }
+    .ProseMirror ul[data-type="taskList"] li > label > input {
+      width: 1.125em; height: 1.125em; margin: 0; padding: 0; vertical-align: -0.2em; accent-color: ${colors.primary};
+    }
+    li[data-checked="true"] > div > p { color: ${colors['foreground-muted']}; }
+    .highlight-background { background: ${colors['blue-tint']} !important; }
+    p.is-editor-empty:first-child::before, :is(h1, h2, h3) + p.is-empty::before {
+      content: ${JSON.stringify(placeholder)};
+      color: ${colors['foreground-muted']};
+      position: absolute;
+      pointer-events: none;
+    }
+  `;
+}
+
+/** The native reader, with the same measurements as the editor. */
+export function buildReaderStyles(colors: Palette): MixedStyleRecord {
+  const strong = { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' } as const;
+  const block = { marginTop: 0, marginBottom: 8 };
+  const heading = { ...strong, fontSize, marginTop: 2, marginBottom: 2 };
+  const largeHeading = { ...heading, fontSize: 18, lineHeight: 27 };
+  const list = { ...block, paddingLeft: 22 };
+  return {
+    body: { fontFamily: FONT_FAMILIES.regular, fontSize, lineHeight, color: colors.foreground },
+    p: block,
+    h1: largeHeading,
+    h2: largeHeading,
+    h3: heading,
+    h4: heading,
+    h5: heading,
+    h6: heading,
+    strong,
+    // The app loads no italic Inter, and iOS does not synthesize one.
+    em: { fontFamily: 'System' },
+    ul: list,
+    ol: list,
+    a: { color: colors.link, textDecorationColor: colors.link },
+    code: { backgroundColor: colors.fill },
+    blockquote: {
+      ...block,
+      marginLeft: 0,
+      marginRight: 0,
+      paddingLeft: 12,
+      borderLeftWidth: 3,
+      borderLeftColor: colors.border,
+    },
+  };
+}
