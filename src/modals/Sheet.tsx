@@ -1,7 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
 import { Portal } from '@rn-primitives/portal';
 import { useContext, useEffect, useEffectEvent, useId, useState, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { Keyboard } from 'react-native';
+
+import { useHardwareBack } from '@/components/useHardwareBack';
 
 import { SheetPanel, type SheetProps } from './SheetPanel';
 import { SHEET_ANIMATION_MS, trackOpenSheet } from './sheetStore';
@@ -35,14 +37,7 @@ export function Sheet(props: SheetProps): ReactNode {
     if (isOpen) return screenNavigation?.addListener('blur', () => closeSheet());
   }, [isOpen, screenNavigation]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      closeSheet();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen]);
+  useHardwareBack(isOpen, props.onClose);
 
   if (!isMounted) return null;
   return (

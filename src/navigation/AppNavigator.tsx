@@ -16,7 +16,8 @@ import type { RouteDefinition, RouteName } from './types';
 
 const Stack = createNativeStackNavigator();
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false };
+/** Once the camera has set an orientation, Android lets every screen without one rotate. */
+const SCREEN_OPTIONS: NativeStackNavigationOptions = { headerShown: false, orientation: 'portrait_up' };
 /** Not `presentation: 'modal'`: on iOS a native modal would cover the sheets and toasts. */
 const MODAL_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',

@@ -4,7 +4,6 @@ import { MAX_FILE_SIZE_BYTES } from '@/lib/media/limits';
 
 import { createVideoAdapter, type RecordingCamera } from './video';
 
-jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: {
     manipulate: (frame: object) => ({

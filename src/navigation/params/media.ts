@@ -1,1 +1,6 @@
-export type MediaParams = Record<never, never>;
+import type { AttachmentView } from '@/api/generated';
+
+export type MediaParams = {
+  Capture: { sessionId: string; source: 'camera' | 'library' };
+  MediaViewer: { attachments: AttachmentView[]; initialFileId: string; watermark?: string };
+};

@@ -1,0 +1,103 @@
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { AttachmentView } from '@/api/generated';
+import { formatDuration } from '@/lib/formatNumber';
+import { getAttachmentLabel } from '@/lib/media/attachmentText';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { AttachmentImage } from './AttachmentImage';
+import { getFileAppearance } from './FileTypeTile';
+import { MediaLabel } from './MediaLabel';
+import { UploadOverlay } from './UploadOverlay';
+
+type Props = {
+  attachment: AttachmentView;
+  /** Uses the display-size image. */
+  isLarge?: boolean;
+  showsCaption?: boolean;
+  /** The number of further attachments that this tile stands for. */
+  overflowCount?: number;
+  /** Leave out inside a card that is itself a button. */
+  onPress?: () => void;
+  onLongPress?: () => void;
+};
+
+function FileFace({ attachment }: Pick<Props, 'attachment'>): ReactNode {
+  const { icon, tone } = getFileAppearance(attachment);
+  const backgroundColor = useColors()[`${tone}-tint`];
+  return (
+    <View className="absolute inset-0 items-center justify-center gap-1 px-1.5" style={{ backgroundColor }}>
+      <Icon icon={icon} size={22} color={tone} />
+      <Text
+        variant="caption"
+        weight="medium"
+        color={tone}
+        numberOfLines={2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="max-w-full text-center"
+      >
+        {attachment.name}
+      </Text>
+    </View>
+  );
+}
+
+function MediaFace({ attachment, isLarge, showsCaption, overflowCount }: Props): ReactNode {
+  const { kind, durationSec, caption } = attachment;
+  const image = <AttachmentImage attachment={attachment} isLarge={isLarge} />;
+  if (overflowCount) {
+    return (
+      <>
+        {image}
+        <View className="absolute inset-0 items-center justify-center bg-black/55">
+          <Text variant="title" color="white">{`+${overflowCount}`}</Text>
+        </View>
+      </>
+    );
+  }
+  const cornerText = durationSec ? formatDuration(durationSec) : showsCaption && caption;
+  return (
+    <>
+      {image}
+      {kind === 'video' && (
+        <View
+          className={`items-center justify-center rounded-full bg-black/65 ${isLarge ? 'h-12 w-12' : 'h-[30px] w-[30px]'}`}
+        >
+          <Icon icon={Play} size={isLarge ? 22 : 14} color="white" />
+        </View>
+      )}
+      {cornerText ? <MediaLabel text={cornerText} /> : null}
+    </>
+  );
+}
+
+/** One cell of a grid or strip. It fills its parent, which sets the size before any image loads. */
+export function AttachmentTile(props: Props): ReactNode {
+  const { attachment, overflowCount, onPress, onLongPress } = props;
+  const { t } = useTranslation('media');
+  const label = getAttachmentLabel(attachment);
+  const face = attachment.hasPreview ? <MediaFace {...props} /> : <FileFace attachment={attachment} />;
+  if (!onPress) {
+    return <View className="flex-1 items-center justify-center overflow-hidden rounded-control bg-fill">{face}</View>;
+  }
+  return (
+    <View className="flex-1 overflow-hidden rounded-control bg-fill">
+      <Pressable
+        role="button"
+        aria-label={overflowCount ? t('attachments.withOverflow', { label, count: overflowCount }) : label}
+        onPress={() => onPress()}
+        onLongPress={onLongPress}
+        className="flex-1 items-center justify-center active:opacity-80"
+      >
+        {face}
+      </Pressable>
+      <UploadOverlay fileId={attachment.id} label={label} />
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import FileIcon from 'lucide-react-native/icons/file';
+import FileArchive from 'lucide-react-native/icons/file-archive';
+import FileImage from 'lucide-react-native/icons/file-image';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import FilePlay from 'lucide-react-native/icons/file-play';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Presentation from 'lucide-react-native/icons/presentation';
+import type { ReactNode } from 'react';
+
+import type { Tone } from '@/theme/colors';
+
+import type { IconComponent } from '../Icon';
+import { IconTile } from '../IconTile';
+
+type TypedFile = { name: string; mime: string };
+type FileAppearance = { icon: IconComponent; tone: Tone };
+
+const FILE_APPEARANCES: (FileAppearance & { mimePrefix?: string; namePattern?: RegExp })[] = [
+  { mimePrefix: 'image/', icon: FileImage, tone: 'violet' },
+  { mimePrefix: 'video/', icon: FilePlay, tone: 'pink' },
+  { mimePrefix: 'audio/', icon: FileMusic, tone: 'teal' },
+  { mimePrefix: 'application/pdf', icon: FileText, tone: 'red' },
+  { namePattern: /\.(xls[xm]?|csv|ods|numbers)$/i, icon: FileSpreadsheet, tone: 'green' },
+  { namePattern: /\.(pptx?|odp|key)$/i, icon: Presentation, tone: 'amber' },
+  { namePattern: /\.(docx?|hwpx?|odt|pages|rtf|txt|md)$/i, icon: FileText, tone: 'blue' },
+  { namePattern: /\.(zip|7z|rar|tar|gz)$/i, icon: FileArchive, tone: 'gray' },
+];
+
+export function getFileAppearance({ name, mime }: TypedFile): FileAppearance {
+  const appearance = FILE_APPEARANCES.find(({ mimePrefix, namePattern }) =>
+    mimePrefix ? mime.startsWith(mimePrefix) : namePattern?.test(name),
+  );
+  return appearance ?? { icon: FileIcon, tone: 'gray' };
+}
+
+type Props = { file: TypedFile; size?: number };
+
+export function FileTypeTile({ file, size }: Props): ReactNode {
+  const { icon, tone } = getFileAppearance(file);
+  return <IconTile icon={icon} tone={tone} size={size} />;
+}

@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { formatFileSize } from '@/lib/formatNumber';
+import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@/lib/media/limits';
+import type { RootNavigation } from '@/navigation/types';
+import { usePlatform } from '@/platform/PlatformContext';
+import { attachDeviceFiles, showAttachmentLimit, type AttachmentRequest } from '@/services/capture/attachmentRequest';
+import { openCaptureSession } from '@/services/capture/captureSession';
+import { useUploadQueue } from '@/services/uploads';
+
+import { showActionSheet } from './showActionSheet';
+
+type Options = Pick<AttachmentRequest, 'owner' | 'onAttach'> & {
+  /** How many attachments the owner has already. */
+  attachedCount?: number;
+};
+
+export type AttachmentPicker = Record<'openSheet' | 'openCamera' | 'openLibrary' | 'openFiles', () => void>;
+
+/**
+ * `onAttach` receives files that are already in the upload queue. It is the `onAttach` of the render in which the
+ * picker was opened, so it must append to the current list and not to one from that render.
+ */
+export function useAttachmentPicker({ owner, attachedCount = 0, onAttach }: Options): AttachmentPicker {
+  const { t } = useTranslation('media');
+  const navigation = useNavigation<RootNavigation>();
+  const platform = usePlatform();
+  const uploads = useUploadQueue();
+  const isProfilePhoto = owner.type === 'member';
+  const request: AttachmentRequest = {
+    owner,
+    onAttach,
+    freeCount: isProfilePhoto ? 1 : MAX_ATTACHMENT_COUNT - attachedCount,
+    isPhotoOnly: isProfilePhoto,
+    hasCaptions: !isProfilePhoto && owner.type !== 'folder',
+  };
+
+  function openCapture(source: 'camera' | 'library'): void {
+    // A second tap arrives while the capture screen is sliding in.
+    if (!navigation.isFocused()) return;
+    Keyboard.dismiss();
+    const session = openCaptureSession(request, platform, uploads);
+    if (source === 'library') void session.importFromLibrary();
+    navigation.push('Capture', { sessionId: session.id, source });
+  }
+
+  const openCamera = (): void => openCapture('camera');
+  const openLibrary = (): void => openCapture('library');
+  const openFiles = (): void => void attachDeviceFiles(request, uploads, platform.crashReporter);
+
+  function openSheet(): void {
+    const describe = (text: string): string | undefined => (isProfilePhoto ? undefined : text);
+    const filesHint = t('sources.filesHint', { max: formatFileSize(MAX_FILE_SIZE_BYTES) });
+    showActionSheet({
+      actions: [
+        {
+          label: t('sources.camera'),
+          description: describe(t('sources.cameraHint')),
+          icon: Camera,
+          onPress: openCamera,
+        },
+        {
+          label: t('sources.library'),
+          description: describe(t('sources.libraryHint')),
+          icon: Images,
+          onPress: openLibrary,
+        },
+        !isProfilePhoto && { label: t('sources.files'), description: filesHint, icon: Paperclip, onPress: openFiles },
+      ],
+    });
+  }
+
+  const checkLimit = (open: () => void): (() => void) => (request.freeCount > 0 ? open : showAttachmentLimit);
+  return {
+    openSheet: checkLimit(openSheet),
+    openCamera: checkLimit(openCamera),
+    openLibrary: checkLimit(openLibrary),
+    openFiles: checkLimit(openFiles),
+  };
+}

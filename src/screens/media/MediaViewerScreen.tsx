@@ -1,0 +1,134 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useVideoPlayer } from 'expo-video';
+import Download from 'lucide-react-native/icons/download';
+import Share from 'lucide-react-native/icons/share';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { AttachmentView } from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/IconButton';
+import { AttachmentImage } from '@/components/media/AttachmentImage';
+import { DarkScreen } from '@/components/media/DarkScreen';
+import { MediaPager } from '@/components/media/MediaPager';
+import { ProgressRing } from '@/components/media/ProgressRing';
+import { VideoControls } from '@/components/media/VideoControls';
+import { Spinner } from '@/components/Spinner';
+import { Text } from '@/components/Text';
+import { Watermark } from '@/components/Watermark';
+import { formatDateTime } from '@/lib/formatDate';
+import { getMediaSize } from '@/lib/media/captureItem';
+import type { ScreenProps } from '@/navigation/types';
+import { usePlatform } from '@/platform/PlatformContext';
+import { useDownload } from '@/services/downloads';
+import { usePlaybackSource } from '@/services/fileSources';
+import { useIsOnline } from '@/services/network';
+
+function DownloadActions({ attachment }: { attachment: AttachmentView }): ReactNode {
+  const { t } = useTranslation(['media', 'common']);
+  const { progress, saveFile, shareFile, cancel } = useDownload();
+  if (progress !== null) {
+    const cancelLabel = t('attachments.cancelDownloadOf', { name: attachment.name });
+    return <ProgressRing progress={progress} color="white" cancelLabel={cancelLabel} onCancel={cancel} />;
+  }
+  return (
+    <View className="flex-row">
+      <IconButton icon={Download} label={t('viewer.save')} onPress={() => saveFile(attachment)} />
+      <IconButton icon={Share} label={t('common:actions.share')} onPress={() => shareFile(attachment)} />
+    </View>
+  );
+}
+
+export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewer'>): ReactNode {
+  const { attachments, initialFileId, watermark } = route.params;
+  const { t } = useTranslation(['media', 'common']);
+  const { crashReporter } = usePlatform();
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const [index, setIndex] = useState(() =>
+    Math.max(
+      0,
+      attachments.findIndex(({ id }) => id === initialFileId),
+    ),
+  );
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const attachment = attachments[index];
+  const playback = usePlaybackSource(isFocused && attachment?.kind === 'video' ? attachment.id : null);
+  const player = useVideoPlayer(playback.source);
+  if (!attachment) return null;
+  const { kind, name, caption, capturedAt, durationSec } = attachment;
+
+  // The pager reports a swipe on every frame of its release animation.
+  function closeViewer(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  function retryPlayback(): void {
+    if (playback.source) player.replaceAsync(playback.source).catch(crashReporter.recordError);
+    else playback.retry();
+  }
+
+  function renderVideoControls(): ReactNode {
+    const errorView = (
+      <Banner
+        message={t(isOnline ? 'player.failed' : 'player.offline')}
+        action={{ label: t('common:actions.retry'), onPress: retryPlayback }}
+      />
+    );
+    if (!playback.source) return playback.error || !isOnline ? errorView : <Spinner color="white" />;
+    return (
+      <VideoControls
+        key={playback.source.uri}
+        player={player}
+        durationSec={durationSec}
+        playsAutomatically
+        errorView={errorView}
+      />
+    );
+  }
+
+  // Hidden and not unmounted, so that a download continues and a video does not start again.
+  const barStyle = { display: areControlsVisible ? 'flex' : 'none' } as const;
+  return (
+    <DarkScreen>
+      <View className="flex-1">
+        <MediaPager
+          items={attachments}
+          index={index}
+          onIndexChange={setIndex}
+          getSize={getMediaSize}
+          renderPicture={(item) => <AttachmentImage attachment={item} isLarge isViewOnly={watermark !== undefined} />}
+          player={playback.source && player}
+          onTap={() => setAreControlsVisible(!areControlsVisible)}
+          onSwipeDown={closeViewer}
+        />
+        {watermark !== undefined && <Watermark text={watermark} />}
+        <View
+          className="absolute top-0 min-h-14 w-full flex-row items-center gap-1 bg-black/60 px-1.5"
+          style={barStyle}
+        >
+          <IconButton icon={X} label={t('common:actions.close')} onPress={closeViewer} />
+          <View className="flex-1">
+            <Text role="heading" weight="semibold" numberOfLines={1}>
+              {attachments.length > 1
+                ? t('position', { position: index + 1, count: attachments.length })
+                : t(kind === 'video' ? 'kinds.video' : 'kinds.photo')}
+            </Text>
+            <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
+              {capturedAt ? t('viewer.capturedAt', { time: formatDateTime(capturedAt) }) : name}
+            </Text>
+          </View>
+          {watermark === undefined && <DownloadActions attachment={attachment} />}
+        </View>
+        {caption || kind === 'video' ? (
+          <View className="absolute bottom-0 w-full gap-3 bg-black/60 p-4" style={barStyle}>
+            {caption ? <Text variant="reading">{caption}</Text> : null}
+            {kind === 'video' && renderVideoControls()}
+          </View>
+        ) : null}
+      </View>
+    </DarkScreen>
+  );
+}
