@@ -51,7 +51,7 @@ async def test_replayed_update_succeeds_without_undoing_a_later_one(member_clien
 async def test_replayed_create_does_not_restore_a_deleted_draft(member_client, saved_draft):
     await member_client.delete_json(f"/reports/{saved_draft['id']}")
 
-    await member_client.post("/reports", json=build_report(id=draft["id"], state="draft"))
+    await member_client.post("/reports", json=build_report(id=saved_draft["id"], state="draft"))
 
     assert await member_client.get_items("/reports") == []
 
