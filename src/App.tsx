@@ -10,6 +10,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/ToastHost';
 import { ErrorBoundary } from './layout/ErrorBoundary';
 import { AppNavigator } from './navigation/AppNavigator';
+import { openItem } from './navigation/openItem';
+import type { ItemReference } from './navigation/types';
 import { usePlatform } from './platform/PlatformContext';
 import { SyncProvider } from './services/SyncProvider';
 import { loadPreferences } from './stores/preferences';
@@ -42,8 +44,9 @@ function useIsLaunched(): boolean {
 }
 
 function AppContent(): ReactNode {
-  const { crashReporter } = usePlatform();
+  const { crashReporter, notificationTray } = usePlatform();
   const [hasCrashed, setHasCrashed] = useState(false);
+  useEffect(() => notificationTray.onOpen((source) => openItem(source as ItemReference)), [notificationTray]);
 
   function recordCrash(error: Error): void {
     crashReporter.recordError(error);

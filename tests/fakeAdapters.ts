@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 import type { PlatformAdapters } from '@/platform/adapters';
 import type { SecureStorageAdapter } from '@/platform/secureStorage';
 
+import { createScriptedPushService } from '../dev/platform/push';
 import { createFakePermissionsAdapter, createFakeVideoAdapter } from './fakeCapture';
 import { createFakeFileAdapter, createFakeTransferAdapter } from './fakeFiles';
 
@@ -23,6 +24,13 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },
     files: createFakeFileAdapter(),
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    notificationTray: {
+      prepareChannel: jest.fn(async () => {}),
+      showMessage: jest.fn(async () => {}),
+      dismissMessage: jest.fn(async () => {}),
+      dismissAllMessages: jest.fn(async () => {}),
+      onOpen: jest.fn(() => () => {}),
+    },
     permissions: createFakePermissionsAdapter(),
     printer: {
       createPdf: jest.fn(async (_html, title) => ({
@@ -31,6 +39,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
         mime: 'application/pdf',
       })),
     },
+    pushService: createScriptedPushService(),
     reminders: { replaceReminders: jest.fn(async () => {}) },
     RichTextView: () => null,
     secureStorage: createFakeSecureStorage(),

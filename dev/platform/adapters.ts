@@ -9,6 +9,7 @@ import { createBrowserDateTimePickerAdapter } from './dateTimePicker';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
 import { createBrowserFileAdapter } from './files';
 import { createBrowserLinkAdapter } from './links';
+import { createBrowserNotificationTrayAdapter } from './notificationTray';
 import { createBrowserPermissionsAdapter } from './permissions';
 import { createBrowserPrinterAdapter } from './printer';
 import { createBrowserReminderAdapter } from './reminders';
@@ -26,6 +27,7 @@ function createBrowserAdapters(): PlatformAdapters {
     device: createBrowserDeviceAdapter(),
     files,
     links: createBrowserLinkAdapter(),
+    notificationTray: createBrowserNotificationTrayAdapter(),
     permissions: createBrowserPermissionsAdapter(),
     printer: createBrowserPrinterAdapter(),
     reminders: createBrowserReminderAdapter(),

@@ -27,6 +27,8 @@ export type ListQuery = ScreenQuery & {
 
 export type QueryListProps<Item> = QueryFallbackProps & {
   query: ListQuery;
+  /** What a pull refreshes, when that is more than `query`. */
+  onRefresh?: () => Promise<unknown>;
   /** Give either `items` or `sections`. */
   items?: Item[];
   sections?: ListSection<Item>[];
@@ -42,6 +44,7 @@ export type QueryListProps<Item> = QueryFallbackProps & {
 /** A virtualized list with paging, pull to refresh and the loading, empty, offline and error states. */
 export function QueryList<Item>({
   query,
+  onRefresh = query.refetch,
   items,
   sections,
   getKey,
@@ -57,7 +60,7 @@ export function QueryList<Item>({
   const { t } = useTranslation();
   const state = useQueryState(query);
   const paddingBottom = useScrollEndPadding();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
 
   const listRef = useRef<FlashListRef<ListCell<Item>>>(null);
   useTabReselection(() => listRef.current?.scrollToOffset({ offset: 0, animated: true }));

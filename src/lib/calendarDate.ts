@@ -1,3 +1,4 @@
+import type { Day } from 'date-fns';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
@@ -9,13 +10,21 @@ import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { useSessionStore } from '@/stores/session';
+
 /** A day without a time zone, as `YYYY-MM-DD`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
 
 /** A `Date`, epoch milliseconds, an ISO 8601 instant or a `CalendarDate`. */
 export type DateInput = Date | number | string;
 
-const WEEK_OPTIONS = { weekStartsOn: 1 } as const;
+const ISO_MONDAY = 1;
+
+/** The organization's first day of the week is an ISO weekday, in which Sunday is 7; for date-fns it is 0. */
+function getWeekOptions(): { weekStartsOn: Day } {
+  const isoWeekday = useSessionStore.getState().profile?.organization.firstDayOfWeek ?? ISO_MONDAY;
+  return { weekStartsOn: (isoWeekday % 7) as Day };
+}
 
 /** A `CalendarDate` becomes local midnight, whereas `new Date()` would read it as UTC and can shift the day. */
 export function toLocalDate(value: DateInput): Date {
@@ -48,9 +57,8 @@ export function getMonthStart(date: CalendarDate): CalendarDate {
   return toCalendarDate(startOfMonth(toLocalDate(date)));
 }
 
-/** Weeks start on Monday. */
 export function getWeekStart(date: CalendarDate): CalendarDate {
-  return toCalendarDate(startOfWeek(toLocalDate(date), WEEK_OPTIONS));
+  return toCalendarDate(startOfWeek(toLocalDate(date), getWeekOptions()));
 }
 
 export function getWeekDates(date: CalendarDate): CalendarDate[] {
@@ -61,7 +69,7 @@ export function getWeekDates(date: CalendarDate): CalendarDate[] {
 /** Returns the whole weeks that cover the month of `date`. */
 export function getMonthWeeks(date: CalendarDate): CalendarDate[][] {
   const start = startOfMonth(toLocalDate(date));
-  return eachWeekOfInterval({ start, end: endOfMonth(start) }, WEEK_OPTIONS)
+  return eachWeekOfInterval({ start, end: endOfMonth(start) }, getWeekOptions())
     .map(toCalendarDate)
     .map(getWeekDates);
 }

@@ -51,3 +51,14 @@ export function openDeferredItem(): void {
   deferredItem = undefined;
   if (item) openItem(item);
 }
+
+/** Whether the screen in view shows `item`. A message counts as shown while its room is open. */
+export function isItemInView(item: ItemReference): boolean {
+  if (item.sourceType === 'message' && item.parentId)
+    return isItemInView({ sourceType: 'room', sourceId: item.parentId });
+  const target = ITEM_ROUTES[item.sourceType]?.(item);
+  const route = navigationRef.isReady() ? navigationRef.getRootState()?.routes.at(-1) : undefined;
+  if (!target || route?.name !== target.name) return false;
+  // The route may have further params, such as the message that its room was opened at.
+  return shallow({ ...route.params }, { ...route.params, ...target.params });
+}

@@ -6,6 +6,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import type { TargetType } from '@/api/generated';
+
 import type { AdminParams } from './params/admin';
 import type { ApprovalsParams } from './params/approvals';
 import type { BoardsParams } from './params/boards';
@@ -69,24 +71,9 @@ export type RouteTable<Params> = { [Name in keyof Params & RouteName]: RouteDefi
 
 export type TabDefinition = { component: ComponentType; useBadgeCount?: () => number };
 
-export type SourceType =
-  | 'report'
-  | 'reportReminder'
-  | 'room'
-  | 'message'
-  | 'approval'
-  | 'mail'
-  | 'post'
-  | 'document'
-  | 'project'
-  | 'task'
-  | 'event'
-  | 'device'
-  | 'member';
-
 /** What a notification, a search result or a shared link points to. */
-export type ItemReference = { sourceType: SourceType; sourceId: string; parentId?: string | null };
+export type ItemReference = { sourceType: TargetType; sourceId: string; parentId?: string | null };
 
 export type RouteTarget = { [Name in RouteName]: { name: Name; params: RootParams[Name] } }[RouteName];
 
-export type ItemRoutes = Partial<Record<SourceType, (item: ItemReference) => RouteTarget>>;
+export type ItemRoutes = Partial<Record<TargetType, (item: ItemReference) => RouteTarget>>;

@@ -4,8 +4,10 @@ import { createDateTimePickerAdapter, type DateTimePickerAdapter } from './dateT
 import { createDeviceAdapter, type DeviceAdapter } from './device';
 import { createFileAdapter, type FileAdapter } from './files';
 import { createLinkAdapter, type LinkAdapter } from './links';
+import { createNotificationTrayAdapter, type NotificationTrayAdapter } from './notificationTray';
 import { createPermissionsAdapter, type PermissionsAdapter } from './permissions';
 import { createPrinterAdapter, type PrinterAdapter } from './printer';
+import type { PushService } from './push';
 import { createReminderAdapter, type ReminderAdapter } from './reminders';
 import { type RichTextViewAdapter, WebViewRichText } from './richTextView';
 import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
@@ -21,8 +23,11 @@ export interface PlatformAdapters {
   device: DeviceAdapter;
   files: FileAdapter;
   links: LinkAdapter;
+  notificationTray: NotificationTrayAdapter;
   permissions: PermissionsAdapter;
   printer: PrinterAdapter;
+  /** Replaces the service that the socket and the background task feed. */
+  pushService?: PushService;
   reminders: ReminderAdapter;
   RichTextView: RichTextViewAdapter;
   secureStorage: SecureStorageAdapter;
@@ -41,6 +46,7 @@ export function createNativeAdapters(): PlatformAdapters {
     device: createDeviceAdapter(secureStorage),
     files: createFileAdapter(),
     links: createLinkAdapter(),
+    notificationTray: createNotificationTrayAdapter(),
     permissions: createPermissionsAdapter(),
     printer: createPrinterAdapter(),
     reminders: createReminderAdapter(),

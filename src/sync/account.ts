@@ -10,6 +10,8 @@ import { createDirectoryFile, type DirectoryFile } from './directoryFile';
 import { DRAFT_KINDS } from './drafts/draftKinds';
 import { createDraftStore, type DraftStore } from './drafts/draftStore';
 import { createMemberValues, type MemberValues } from './memberValues';
+import { createPushDisplay } from './push/pushDisplay';
+import { createServerPushService } from './push/serverPushService';
 import { createPersistedQueryCache } from './queryCache';
 import { createRefusalNotices } from './refusalNotices';
 import { createProfileObserver } from './session/profileObserver';
@@ -78,6 +80,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     drafts,
     directoryFile,
     createQueryInvalidation(queryClient, socket),
+    createPushDisplay(platform, platform.pushService ?? createServerPushService(context, socket), token),
     subscriptions,
     socket,
   ]);

@@ -28,7 +28,7 @@ async def smtp_inbox(settings):
 
 @pytest.fixture
 def run_job(smtp_inbox, recipient_client):
-    """Return a function that runs the job `minutes` from now and returns all emails that `recipient_client` has received."""
+    """Return a function that runs the job `minutes` from now and returns all emails to `recipient_client`."""
 
     async def run_job_after(minutes, worker_count=1):
         with advance_clock(minutes):

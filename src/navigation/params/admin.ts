@@ -1,5 +1,5 @@
 import type { ItemRoutes } from '../types';
 
-export type AdminParams = Record<never, never>;
+export type AdminParams = { AdminDevices: undefined };
 
-export const adminItemRoutes: ItemRoutes = {};
+export const adminItemRoutes: ItemRoutes = { device: () => ({ name: 'AdminDevices', params: undefined }) };

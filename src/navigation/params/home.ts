@@ -1,1 +1,1 @@
-export type HomeParams = Record<never, never>;
+export type HomeParams = { NotificationSettings: undefined };

@@ -1,0 +1,97 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NotificationSettingsView } from '@/api/generated';
+import { Banner } from '@/components/Banner';
+import { NOTIFICATION_KINDS, useSelectableTypes } from '@/components/home/notificationKinds';
+import { QuietHoursSection } from '@/components/home/QuietHoursSection';
+import { RowGroup } from '@/components/RowGroup';
+import { RowsSkeleton } from '@/components/Skeleton';
+import { SwitchRow } from '@/components/SwitchRow';
+import { TitledSection } from '@/components/TitledSection';
+import { DetailScaffold } from '@/layout/DetailScaffold';
+import { usePlatform } from '@/platform/PlatformContext';
+import { useNotificationSettings, type SettingsChange } from '@/services/notificationSettings';
+import { usePermission } from '@/services/permissions';
+import { useCurrentMember } from '@/stores/session';
+
+function PermissionBanner(): ReactNode {
+  const { t } = useTranslation(['home', 'common']);
+  const { links, crashReporter } = usePlatform();
+  const { state, requestAccess } = usePermission('notifications');
+  if (state === undefined || state === 'granted') return null;
+  const action =
+    state === 'denied'
+      ? {
+          label: t('common:actions.openSettings'),
+          onPress: () => links.openSettings().catch(crashReporter.recordError),
+        }
+      : { label: t('settings.allow'), onPress: requestAccess };
+  return <Banner icon={BellOff} message={t('settings.permissionOff')} action={action} />;
+}
+
+type SectionProps = { settings: NotificationSettingsView; onChange: (change: SettingsChange) => void };
+
+function EmailSection({ settings, onChange }: SectionProps): ReactNode {
+  const { t } = useTranslation('home');
+  const { email } = useCurrentMember();
+  if (!settings.isEmailAvailable || !email) return null;
+  return (
+    <TitledSection title={t('settings.emailSection')} footnote={t('settings.emailFootnote')}>
+      <RowGroup>
+        <SwitchRow
+          icon={MailWarning}
+          tone="teal"
+          label={t('settings.email')}
+          description={email}
+          value={settings.emailEnabled}
+          onChange={(emailEnabled) => onChange({ emailEnabled })}
+        />
+      </RowGroup>
+    </TitledSection>
+  );
+}
+
+function TypeSection({ settings: { mutedTypes }, onChange }: SectionProps): ReactNode {
+  const { t } = useTranslation('home');
+  const types = useSelectableTypes();
+  return (
+    <TitledSection title={t('settings.typeSection')} footnote={t('settings.typeFootnote')}>
+      <RowGroup>
+        {types.map((type) => (
+          <SwitchRow
+            key={type}
+            {...NOTIFICATION_KINDS[type]}
+            label={t(`types.${type}`)}
+            value={!mutedTypes.includes(type)}
+            onChange={(isOn) =>
+              onChange({ mutedTypes: isOn ? mutedTypes.filter((muted) => muted !== type) : [...mutedTypes, type] })
+            }
+          />
+        ))}
+      </RowGroup>
+    </TitledSection>
+  );
+}
+
+export function NotificationSettingsScreen(): ReactNode {
+  const { t } = useTranslation('home');
+  const { query, queuedChange, changeSettings } = useNotificationSettings();
+  return (
+    <DetailScaffold title={t('settings.title')} query={query} skeleton={<RowsSkeleton />}>
+      {(savedSettings) => {
+        const sectionProps = { settings: { ...savedSettings, ...queuedChange }, onChange: changeSettings };
+        return (
+          <>
+            <PermissionBanner />
+            <QuietHoursSection {...sectionProps} />
+            <EmailSection {...sectionProps} />
+            <TypeSection {...sectionProps} />
+          </>
+        );
+      }}
+    </DetailScaffold>
+  );
+}

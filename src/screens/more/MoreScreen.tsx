@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import Bell from 'lucide-react-native/icons/bell';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSignOut } from '@/components/auth/useSignOut';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ListRow } from '@/components/ListRow';
+import { AppearanceRow, LanguageRow } from '@/components/more/PreferenceRows';
+import { RowGroup } from '@/components/RowGroup';
+import { SelectRow } from '@/components/SelectRow';
+import { Text } from '@/components/Text';
+import { TitledSection } from '@/components/TitledSection';
+import { ScreenFrame } from '@/layout/ScreenFrame';
+import { ScreenHeader } from '@/layout/ScreenHeader';
+import { ScrollBody } from '@/layout/ScrollBody';
+import { joinDetails } from '@/lib/formatText';
+import { usePendingDeviceCount } from '@/services/devices';
+import { useCurrentMember, useCurrentOrganization, useIsAdmin } from '@/stores/session';
+
+function ProfileCard(): ReactNode {
+  const member = useCurrentMember();
+  const organization = useCurrentOrganization();
+  return (
+    <Card padding="none" className="py-1">
+      <ListRow
+        leading={<Avatar member={member} size={52} />}
+        title={member.name}
+        titleLines={2}
+        subtitle={joinDetails(member.title, organization.name)}
+        subtitleLines={2}
+      />
+    </Card>
+  );
+}
+
+function AdminSection(): ReactNode {
+  const { t } = useTranslation(['more', 'admin']);
+  const navigation = useNavigation();
+  const pendingDeviceCount = usePendingDeviceCount();
+  return (
+    <TitledSection title={t('adminSection')}>
+      <RowGroup>
+        <SelectRow
+          icon={Smartphone}
+          tone="amber"
+          label={t('admin:devices.title')}
+          badgeCount={pendingDeviceCount}
+          onPress={() => navigation.navigate('AdminDevices')}
+        />
+      </RowGroup>
+    </TitledSection>
+  );
+}
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation(['more', 'auth', 'home', 'common']);
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const { signOut } = useSignOut();
+  return (
+    <ScreenFrame header={<ScreenHeader variant="tab" title={t('common:tabs.More')} />}>
+      <ScrollBody>
+        <ProfileCard />
+        <RowGroup>
+          <SelectRow
+            icon={Bell}
+            tone="pink"
+            label={t('home:settings.title')}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <AppearanceRow />
+          <LanguageRow />
+        </RowGroup>
+        {isAdmin && <AdminSection />}
+        <Button variant="destructive" icon={LogOut} label={t('auth:signOut.action')} onPress={signOut} />
+        <Text variant="caption" color="foreground-muted" className="text-center">
+          {t('version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
