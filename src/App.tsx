@@ -23,8 +23,8 @@ import { FONT_SOURCES } from './theme/fonts';
 void SplashScreen.preventAutoHideAsync();
 
 /** Keeps the splash screen up until the fonts, the preferences and the stored session have been read. */
-function useIsLaunched(): boolean {
-  const { crashReporter } = usePlatform();
+function useIsLaunched(engine: SyncEngine): boolean {
+  const { crashReporter } = engine.platform;
   const [hasResources, setHasResources] = useState(false);
   const isSessionRestored = useSessionStore((session) => session.status !== 'restoring');
   const isLaunched = hasResources && isSessionRestored;
@@ -53,7 +53,6 @@ function AppContent(): ReactNode {
     setHasCrashed(true);
   }
 
-  if (!useIsLaunched()) return null;
   return (
     <AppTheme>
       <ErrorBoundary onError={recordCrash}>
@@ -67,6 +66,7 @@ function AppContent(): ReactNode {
 type Props = { engine: SyncEngine };
 
 export function App({ engine }: Props): ReactNode {
+  if (!useIsLaunched(engine)) return null;
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

@@ -73,7 +73,8 @@ export function createDraftStore(
 
   function resolveTarget({ kindName, id, base }: DraftTarget<DraftContent>): Draft {
     const draft = getDraft(id);
-    const isOutdated = draft?.phase === 'sent' && (base.revision ?? 0) > (draft.revision ?? 0);
+    // A sent draft takes precedence only over an older `base`, which a repeated tap on Submit still holds.
+    const isOutdated = draft?.phase === 'sent' && (base.revision ?? 0) >= (draft.revision ?? 0);
     return !draft || draft.phase === 'deleted' || isOutdated ? buildDraft(kindName, id, base) : draft;
   }
 
