@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createStore, useStore } from 'zustand';
 
 import type { AttachmentView } from '@/api/generated';
@@ -20,7 +20,9 @@ type Drafts = { openDraftId: 'first' | 'second'; first: AttachmentView[]; second
 const Stack = createNativeStackNavigator<RootParams>();
 
 export async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
+  const button = await screen.findByRole('button', { name, disabled: false });
+  // Not `fireEventAsync`, which would wait for a handler that waits for a confirmation sheet.
+  await act(async () => void fireEvent.press(button));
 }
 
 /** Renders a minimal editor that can show either of two drafts, in a stack with the real capture screen. */
