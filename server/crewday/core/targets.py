@@ -3,10 +3,10 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Protocol
+from typing import Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Select, Uuid, false, literal, select
+from sqlalchemy import Select, SQLColumnExpression, Uuid, false, literal, select
 
 from crewday.core.members import CurrentMember, MemberScope
 from crewday.core.session import ServiceSession
@@ -65,6 +65,14 @@ class TargetPolicy(Protocol):
 
     async def get_discussion(self, session: ServiceSession, target_id: UUID) -> Discussion | None:
         """Required when `can_comment` can be true."""
+        return None
+
+    def select_access_ids(self, member: MemberScope) -> Select[UUID] | None:
+        """Select the member's rooms or projects, if search entries of this type name those in their `access_ids`."""
+        return None
+
+    def select_container_name(self, target_id: SQLColumnExpression[UUID]) -> Select[Any] | None:
+        """Select the name of the room, project, board or folder that a search result shows for the record."""
         return None
 
 

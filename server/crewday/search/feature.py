@@ -1,3 +1,4 @@
 from crewday.core.features import Feature
+from crewday.search.router import router
 
-SEARCH = Feature()
+SEARCH = Feature(routers=[router])

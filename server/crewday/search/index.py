@@ -48,7 +48,7 @@ def build_entry_values(document: SearchDocument) -> dict[str, object]:
         "title": document.title,
         "text": document.text,
         "tokens": tokenize_record(document.title, document.text, document.occurred_at),
-        "access_keys": [access_id.hex for access_id in document.access_ids],
+        "access_keys": [str(access_id) for access_id in document.access_ids],
     }
 
 
