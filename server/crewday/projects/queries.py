@@ -9,30 +9,28 @@ from crewday.core.pagination import Page, PagedQuery, PageRequest
 from crewday.core.queries import AnySelect, build_json_object, fetch_model_or_404, get_view_columns
 from crewday.core.session import ServiceSession
 from crewday.organization.models import Member, MemberStatus
+from crewday.organization.queries import build_member_summary
 from crewday.projects.access import select_project_member_ids, select_visible_projects
 from crewday.projects.models import Project, ProjectMember, ProjectStatus, Task, TaskStatus
-from crewday.projects.schemas import ProjectMemberView, ProjectOwnership, ProjectView
+from crewday.projects.schemas import ProjectOwner, ProjectOwnership, ProjectView
 
-LISTED_MEMBER_COUNT = 4
+FIRST_MEMBER_COUNT = 3
 NAME_ORDER = (func.lower(Project.name, type_=Project.name.type), Project.id)
 
 
-def build_member_view() -> ColumnElement[Any]:
-    return build_json_object(**{column.name: column for column in get_view_columns(Member, ProjectMemberView)})
-
-
 def build_ownership_columns() -> list[Label[Any]]:
-    owner = select(build_member_view()).where(Member.id == Project.owner_id)
+    owner_columns = {column.name: column for column in get_view_columns(Member, ProjectOwner)}
+    owner = select(build_json_object(**owner_columns)).where(Member.id == Project.owner_id)
     member_ids = func.array(select_project_member_ids(Project.id).scalar_subquery())
     return [owner.scalar_subquery().label("owner"), member_ids.label("member_ids")]
 
 
-def build_member_views(limit: int | None) -> ColumnElement[Any]:
+def build_first_members() -> ColumnElement[Any]:
     members = (
-        select(build_member_view())
+        select(build_member_summary())
         .where(Member.id == ProjectMember.member_id, ProjectMember.project_id == Project.id)
         .order_by(Member.id != Project.owner_id, Member.name, Member.id)
-        .limit(limit)
+        .limit(FIRST_MEMBER_COUNT)
     )
     return func.to_json(func.array(members.scalar_subquery()))
 
@@ -45,11 +43,11 @@ def select_earliest_due(status: TaskStatus) -> ScalarSelect[Any]:
     return select(func.min(Task.due)).where(Task.project_id == Project.id, Task.status == status).scalar_subquery()
 
 
-def select_project_views(member_limit: int | None) -> AnySelect:
+def select_project_views() -> AnySelect:
     return select_visible_projects(BOUND_MEMBER).with_only_columns(
         *get_view_columns(Project, ProjectView),
         *build_ownership_columns(),
-        build_member_views(member_limit).label("members"),
+        build_first_members().label("first_members"),
         build_json_object(**{status.value: select_task_count(status) for status in TaskStatus}).label("task_counts"),
         func.least(select_earliest_due(TaskStatus.TODO), select_earliest_due(TaskStatus.DOING)).label("next_due"),
     )
@@ -62,13 +60,13 @@ def select_ownerships(org_id: UUID) -> AnySelect:
 
 @cache
 def build_list_query() -> PagedQuery[ProjectView]:
-    statement = select_project_views(LISTED_MEMBER_COUNT).where(Project.status == bindparam("project_status"))
+    statement = select_project_views().where(Project.status == bindparam("project_status"))
     return PagedQuery(ProjectView, statement, sort_keys=NAME_ORDER, is_descending=False)
 
 
 @cache
 def build_detail_statement() -> AnySelect:
-    return select_project_views(member_limit=None).where(Project.id == bindparam("project_id"))
+    return select_project_views().where(Project.id == bindparam("project_id"))
 
 
 async def list_projects(

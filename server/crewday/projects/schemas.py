@@ -27,8 +27,7 @@ class ProjectTransfer(ApiModel):
     owner_id: UUID
 
 
-class ProjectMemberView(MemberSummary):
-    title: str
+class ProjectOwner(MemberSummary):
     status: MemberStatus
 
 
@@ -45,14 +44,14 @@ class ProjectOwnership(ApiModel):
     name: str
     status: ProjectStatus
     owner_id: UUID
-    owner: ProjectMemberView
+    owner: ProjectOwner
     member_ids: list[UUID]
 
 
 class ProjectView(ProjectOwnership):
     description: str
-    # The owner comes first. A list of projects has only the first few members of each.
-    members: list[ProjectMemberView]
+    # The owner and a few other members, for a row of avatars.
+    first_members: list[MemberSummary]
     task_counts: TaskCounts
     next_due: date | None
     created_at: datetime

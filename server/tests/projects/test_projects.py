@@ -14,7 +14,7 @@ from tests.support.projects import (
 
 async def test_creator_becomes_owner_and_first_member(project, member_client, colleague_client):
     assert project["ownerId"] == member_client.member_id
-    assert [member["id"] for member in project["members"]] == [member_client.member_id, colleague_client.member_id]
+    assert [member["id"] for member in project["firstMembers"]] == [member_client.member_id, colleague_client.member_id]
 
 
 async def test_list_pages_by_name_ignoring_case(member_client):
@@ -104,7 +104,7 @@ async def test_project_is_404_for_non_member(project, non_member_client):
         await non_member_client.put(path, json={"name": "Depot move"}),
         await non_member_client.post(f"{path}/close"),
         await non_member_client.post(f"{path}/members", json={"memberIds": [non_member_client.member_id]}),
-        await non_member_client.delete(f"{path}/members/{project['members'][1]['id']}"),
+        await non_member_client.delete(f"{path}/members/{project['firstMembers'][1]['id']}"),
     ]
 
     assert {response.status_code for response in responses} == {404}

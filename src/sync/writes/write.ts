@@ -25,6 +25,8 @@ export type WriteRequest<Name extends OperationName = OperationName> = Operation
   /** The write waits until these files are uploaded. */
   fileIds?: string[];
   holdMs?: number;
+  /** JSON that screens need, beyond `input`, to show the write before the server has it. It is never sent. */
+  localData?: unknown;
   /** Set by the draft store, which then handles the write's refusal and its files. */
   draft?: DraftSnapshot;
 };
