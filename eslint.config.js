@@ -62,6 +62,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
+  // Playwright reads a fixture's dependencies from its destructured first parameter, even when it has none.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['index.ts', 'src/**/*.{ts,tsx}']),
   ...LAYERS.map((directories, index) =>
     restrictImports(

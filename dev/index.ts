@@ -4,10 +4,12 @@ import { createElement } from 'react';
 import { App } from '@/App';
 import { createSyncEngine } from '@/sync/engine';
 
+import { exposeAutomation } from './automation';
 import { createDevAdapters } from './platform/adapters';
 import { getDevServerUrl } from './serverUrl';
 
 const engine = createSyncEngine(createDevAdapters(), getDevServerUrl());
 engine.start();
+exposeAutomation(engine);
 
 registerRootComponent(() => createElement(App, { engine }));

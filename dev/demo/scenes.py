@@ -1,6 +1,6 @@
 """Draws the demo company's photos. Coordinates are on a canvas of 400 by 300 units."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from random import Random
 
 from PIL import Image, ImageDraw
@@ -27,7 +27,7 @@ class Canvas:
     def draw_circle(self, x: float, y: float, radius: float, color: str) -> None:
         self._draw.circle((x * PIXELS_PER_UNIT, y * PIXELS_PER_UNIT), radius * PIXELS_PER_UNIT, fill=color)
 
-    def draw_polygon(self, points: list[tuple[float, float]], color: str) -> None:
+    def draw_polygon(self, points: Sequence[tuple[float, float]], color: str) -> None:
         self._draw.polygon([(x * PIXELS_PER_UNIT, y * PIXELS_PER_UNIT) for x, y in points], fill=color)
 
 

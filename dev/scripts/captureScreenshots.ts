@@ -15,12 +15,12 @@ await runScript(async () => {
     },
   });
   const env = {
+    SCREENSHOT_FEATURES: features.join(',') || undefined,
     SCREENSHOT_SCREENS: values.screen,
     SCREENSHOT_STATES: values.state,
     SCREENSHOT_VARIANTS: values.variant,
     SCREENSHOT_DIRECTORY: path.resolve(values.output),
   };
-  const screenFiles = features.map((feature) => `e2e/screens/${feature}.ts`);
   console.log(`Writing screenshots to ${env.SCREENSHOT_DIRECTORY}`);
-  await runCommand({ env })`playwright test --config e2e/screenshots/playwright.config.ts ${screenFiles}`;
+  await runCommand({ env })`playwright test --config e2e/screenshots/playwright.config.ts`;
 });

@@ -20,9 +20,10 @@ const HOST = '127.0.0.1';
 
 async function serveWebExport({ dataDirectory, logDirectory }: Backend): Promise<string> {
   const exportDirectory = path.join(dataDirectory, 'web');
+  // A release bundle refuses the test server's http address, hence `--dev`.
   await runCommand({
     env: { EXPO_OFFLINE: '1' },
-  })`expo export --platform web --no-minify --output-dir ${exportDirectory} dev`;
+  })`expo export --platform web --dev --no-minify --output-dir ${exportDirectory} dev`;
   const port = await getPort();
   startService({
     name: 'web',

@@ -10,7 +10,8 @@ export async function prepareDatabase(settings: ServerSettings): Promise<void> {
 
 /** Does nothing when the database already has an organization. */
 export async function loadDemo(settings: ServerSettings): Promise<void> {
-  await runCommand({ env: settings })`${PYTHON_PATH} -m dev.demo`;
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  await runCommand({ env: settings })`${PYTHON_PATH} -m dev.demo ${timeZone}`;
 }
 
 export async function dropDatabase(settings: ServerSettings): Promise<void> {

@@ -1,0 +1,60 @@
+import { getActionFromState, getStateFromPath, StackActions } from '@react-navigation/native';
+
+import { LINKING } from '@/navigation/linking';
+import { navigationRef } from '@/navigation/navigationRef';
+import type { RouteTarget } from '@/navigation/types';
+import { type LanguagePreference, setLanguagePreference } from '@/stores/preferences';
+import type { Credentials } from '@/stores/session';
+import type { SyncEngine } from '@/sync/engine';
+
+import { getDevServerUrl } from './serverUrl';
+
+/** A link path such as `reports/123`, or a route's name and params. */
+export type Destination = string | RouteTarget;
+
+/** What browser tests and the screenshot command call inside the page. */
+type Automation = {
+  signIn(credentials: Omit<Credentials, 'serverUrl'>): Promise<void>;
+  isNavigationReady(): boolean;
+  navigateTo(destination: Destination): void;
+  /** Unmounts every screen and shows Home. */
+  resetNavigation(): void;
+  setLanguage(language: LanguagePreference): Promise<void>;
+  isFetching(): boolean;
+  /** Forgets every response and disables retries, so that a screen shows the outcome of its next request at once. */
+  resetQueries(): Promise<void>;
+};
+
+declare global {
+  var automation: Automation;
+}
+
+function navigateTo(destination: Destination): void {
+  if (typeof destination !== 'string') {
+    navigationRef.dispatch(StackActions.push(destination.name, destination.params));
+    return;
+  }
+  const state = getStateFromPath(destination, LINKING.config);
+  const action = state && getActionFromState(state, LINKING.config);
+  if (!action) throw new Error(`No route has path=${destination}`);
+  navigationRef.dispatch(action);
+}
+
+export function exposeAutomation(engine: SyncEngine): void {
+  globalThis.automation = {
+    signIn: (credentials) => engine.signIn({ ...credentials, serverUrl: getDevServerUrl() }),
+    isNavigationReady: () => navigationRef.isReady(),
+    navigateTo,
+    resetNavigation: () => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] }),
+    setLanguage: setLanguagePreference,
+    isFetching: () => Boolean(engine.getAccount()?.queryClient.isFetching()),
+    async resetQueries() {
+      const account = engine.getAccount();
+      if (!account) return;
+      await account.clearQueryCache();
+      // The empty key matches every query.
+      account.queryClient.setQueryDefaults([], { retry: false });
+      void account.queryClient.resetQueries();
+    },
+  };
+}

@@ -1,0 +1,47 @@
+"""What browser tests need and the real API does not offer. It stays running, because importing the server is slow."""
+
+import os
+from email import message_from_bytes, policy
+from pathlib import Path
+
+from fastapi import FastAPI
+from sqlalchemy import select
+
+from crewday.composition import FEATURES
+from crewday.core.context import ServerContext
+from crewday.core.settings import Settings
+from crewday.organization import service as organization_service
+from crewday.organization.fields import CompanyCode
+from crewday.organization.members import insert_member
+from crewday.organization.models import Organization
+from crewday.organization.schemas import MemberCreate, OrganizationCreate
+
+app = FastAPI()
+context = ServerContext(Settings(), FEATURES)
+
+
+@app.post("/organizations")
+async def create_organization(body: OrganizationCreate) -> None:
+    async with context.begin_transaction() as session:
+        await organization_service.create_organization(session, body)
+
+
+@app.post("/organizations/{company_code}/members")
+async def create_member(company_code: CompanyCode, body: MemberCreate) -> None:
+    """Create a member whose password is not temporary."""
+    async with context.begin_transaction() as session:
+        organizations = await session.scalars(select(Organization).where(Organization.company_code == company_code))
+        member = await insert_member(session, organization=organizations.one(), body=body)
+        member.must_change_password = False
+
+
+@app.get("/smtp-messages")
+def list_smtp_messages(recipient: str) -> list[dict[str, str]]:
+    paths = sorted(Path(os.environ["MAIL_DIRECTORY"]).glob("new/*"))
+    messages = [message_from_bytes(path.read_bytes(), policy=policy.default) for path in paths]
+    return [
+        {"subject": message["Subject"], "text": (message.get_body(("plain",)) or message).get_content()}
+        for message in messages
+        # The sink records the envelope's recipients in this header.
+        if recipient in message["X-RcptTo"].split(", ")
+    ]

@@ -1,0 +1,27 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+/** The axe rules that also hold on a phone. The others concern HTML documents. */
+const RULE_IDS = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+  'link-name',
+];
+
+/** Returns one line for each unlabeled control and each text with low contrast. */
+export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // Legacy mode runs in the page. The default mode opens a second page for every analysis.
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .withRules(RULE_IDS)
+    .exclude('iframe')
+    .setLegacyMode()
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.any[0]?.message ?? ''} ${node.html.slice(0, 300)}`),
+  );
+}

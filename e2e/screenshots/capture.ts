@@ -1,0 +1,47 @@
+import { expect, type Page } from '@playwright/test';
+import path from 'node:path';
+
+import { PHONE_VIEWPORT } from '../support/AppDriver';
+import { findAccessibilityViolations } from './accessibility';
+import { selection, type State, type Variant } from './selection';
+
+const NARROW_VIEWPORT = { width: 320, height: 693 };
+const QUIET_PERIOD_MS = 250;
+/** A recording timer or a playing video never stops changing the page. */
+const MAX_SETTLE_TIME_MS = 3000;
+
+export async function applyVariant(page: Page, variant: Variant): Promise<void> {
+  await page.emulateMedia({ colorScheme: variant === 'dark' ? 'dark' : 'light' });
+  await page.setViewportSize(variant === 'korean' ? NARROW_VIEWPORT : PHONE_VIEWPORT);
+  await page.evaluate((isKorean) => automation.setLanguage(isKorean ? 'ko' : 'system'), variant === 'korean');
+}
+
+export async function waitUntilSettled(page: Page, state: State): Promise<void> {
+  if (state !== 'loading') await page.waitForFunction(() => !automation.isFetching());
+  await page.evaluate(
+    ([quietPeriod, maxSettleTime]) =>
+      new Promise<void>((resolve) => {
+        const stopObserving = (): void => {
+          observer.disconnect();
+          resolve();
+        };
+        let quietTimer = setTimeout(stopObserving, quietPeriod);
+        const observer = new MutationObserver(() => {
+          clearTimeout(quietTimer);
+          quietTimer = setTimeout(stopObserving, quietPeriod);
+        });
+        observer.observe(document.body, { attributes: true, characterData: true, childList: true, subtree: true });
+        setTimeout(stopObserving, maxSettleTime);
+      }),
+    [QUIET_PERIOD_MS, MAX_SETTLE_TIME_MS],
+  );
+}
+
+/** Saves a screenshot and checks the accessibility of what it shows. */
+export async function captureScreen(page: Page, screenPath: string, state: State, variant: Variant): Promise<void> {
+  await waitUntilSettled(page, state);
+  const fileName = `${screenPath}.${state}.${variant}.png`;
+  await page.screenshot({ path: path.join(selection.outputDirectory, fileName), animations: 'disabled' });
+  // The Korean variant has the controls and colors of the light one.
+  if (variant !== 'korean') expect.soft(await findAccessibilityViolations(page), fileName).toEqual([]);
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { createWebServerConfig, LAUNCH_OPTIONS } from '../support/config';
+import { selection } from './selection';
+
+export default defineConfig({
+  testDir: '../screens',
+  testMatch: selection.features.map((feature: string) => `${feature}.ts`),
+  outputDir: '../../test-results/screenshots',
+  // Every screen shows the same demo company, and opening an item marks it as read.
+  workers: 1,
+  reporter: 'list',
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  use: {
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    navigationTimeout: 240_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: process.env.E2E_API_URL ? undefined : createWebServerConfig('--demo'),
+});
