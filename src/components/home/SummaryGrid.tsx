@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { TasksDueCard } from '@/components/projects/TasksDueCard';
 import { TileGrid } from '@/components/TileGrid';
 
 /** What needs the member today. Each card loads its own feature's data. */
 export function SummaryGrid(): ReactNode {
-  return <TileGrid></TileGrid>;
+  return (
+    <TileGrid>
+      <TasksDueCard />
+    </TileGrid>
+  );
 }

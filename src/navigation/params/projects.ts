@@ -1,5 +1,21 @@
+import type { OverviewScope } from '@/services/workOverview';
+
 import type { ItemRoutes } from '../types';
 
-export type ProjectsParams = Record<never, never>;
+export type ProjectsParams = {
+  Projects: undefined;
+  ProjectNew: undefined;
+  ProjectOwners: undefined;
+  ProjectDetail: { projectId: string; tab?: 'tasks' | 'todos' | 'chat' };
+  ProjectEdit: { projectId: string };
+  ProjectMembers: { projectId: string };
+  TaskNew: { projectId: string };
+  TaskDetail: { taskId: string };
+  TaskEdit: { taskId: string };
+  WorkOverview: { scope?: OverviewScope } | undefined;
+};
 
-export const projectsItemRoutes: ItemRoutes = {};
+export const projectsItemRoutes: ItemRoutes = {
+  project: ({ sourceId }) => ({ name: 'ProjectDetail', params: { projectId: sourceId } }),
+  task: ({ sourceId }) => ({ name: 'TaskDetail', params: { taskId: sourceId } }),
+};

@@ -2,6 +2,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
+import { ProjectsTile } from '@/components/projects/ProjectsTile';
 import { TileGrid } from '@/components/TileGrid';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -13,7 +15,10 @@ export function WorkScreen(): ReactNode {
   return (
     <ScreenFrame header={<ScreenHeader variant="tab" title={t('tabs.Work')} />}>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
-        <TileGrid></TileGrid>
+        <TileGrid>
+          <ProjectsTile />
+        </TileGrid>
+        <OpenTodosSection />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProjectView } from '@/api/generated/types.gen';
+import { AvatarStack } from '@/components/AvatarStack';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { StatusBadge } from '@/components/StatusBadge';
+import { Text } from '@/components/Text';
+
+import { DueBadge } from './DueBadge';
+import { formatTaskProgress, TaskProgressBar } from './TaskProgressBar';
+
+type Props = { project: ProjectView };
+
+export const ProjectCard = memo(function ProjectCard({ project }: Props): ReactNode {
+  const { t } = useTranslation('projects');
+  const navigation = useNavigation();
+  const isClosed = project.status === 'closed';
+  return (
+    <Card
+      padding="row"
+      className="gap-3"
+      onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+    >
+      <View className="flex-row items-center gap-3">
+        <IconTile icon={FolderKanban} tone={isClosed ? 'gray' : 'green'} />
+        <View className="flex-1">
+          <Text variant="header" numberOfLines={2}>
+            {project.name}
+          </Text>
+          <Text variant="secondary" color="foreground-muted">
+            {formatTaskProgress(project.taskCounts)}
+          </Text>
+        </View>
+      </View>
+      <TaskProgressBar counts={project.taskCounts} />
+      <View className="-mb-0.5 flex-row items-center gap-2">
+        <AvatarStack members={project.firstMembers} totalCount={project.memberIds.length} />
+        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="ms-auto shrink">
+          {isClosed ? '' : t(project.nextDue ? 'due.next' : 'due.nothing')}
+        </Text>
+        {isClosed && <StatusBadge status="closed" />}
+        {!isClosed && project.nextDue ? <DueBadge due={project.nextDue} /> : null}
+      </View>
+    </Card>
+  );
+});

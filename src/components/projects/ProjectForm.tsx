@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ProjectView } from '@/api/generated/types.gen';
+import { FormTextField } from '@/components/FormTextField';
+import { useFormExit } from '@/layout/formExit';
+import { FormScaffold } from '@/layout/FormScaffold';
+import { projectFormSchema, type ProjectFormValues } from '@/lib/projects/formSchemas';
+import { MembersField } from '@/modals/members/memberFields';
+import { useSaveProject } from '@/services/projects';
+import { useCurrentMember } from '@/stores/session';
+
+type Props = {
+  /** The project to edit. Without it, the form creates one. */
+  project?: ProjectView;
+  /** Navigates away from the form. */
+  onSaved: (projectId: string) => void;
+};
+
+export function ProjectForm({ project, onSaved }: Props): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const memberId = useCurrentMember().id;
+  const { markFormSaved } = useFormExit();
+  // One id for every attempt makes a retry after a lost response a replay.
+  const [projectId] = useState(() => project?.id ?? randomUUID());
+  const form = useForm<ProjectFormValues>({
+    defaultValues: { name: project?.name ?? '', description: project?.description ?? '', memberIds: [] },
+    resolver: zodResolver(projectFormSchema),
+  });
+  const save = useSaveProject({ id: projectId, isNew: !project }, form);
+
+  function leaveForm(): void {
+    markFormSaved();
+    onSaved(projectId);
+  }
+
+  return (
+    <FormScaffold
+      title={t(project ? 'project.edit' : 'project.new')}
+      submitLabel={project ? undefined : t('common:actions.create')}
+      isDirty={form.formState.isDirty}
+      isSubmitting={save.isPending}
+      onSubmit={form.handleSubmit((values) => save.mutate(values, { onSuccess: leaveForm }))}
+    >
+      <FormTextField
+        control={form.control}
+        name="name"
+        label={t('project.name')}
+        autoFocus={!project}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormTextField
+        control={form.control}
+        name="description"
+        label={t('description')}
+        placeholder={t('project.descriptionPlaceholder')}
+        multiline
+      />
+      {!project && (
+        <Controller
+          control={form.control}
+          name="memberIds"
+          render={({ field: { value, onChange }, fieldState }) => (
+            <MembersField
+              label={t('members.title')}
+              placeholder={t('members.onlyYou')}
+              hint={t('members.hint')}
+              error={fieldState.error?.message}
+              excludedIds={[memberId]}
+              value={value}
+              onChange={onChange}
+            />
+          )}
+        />
+      )}
+    </FormScaffold>
+  );
+}

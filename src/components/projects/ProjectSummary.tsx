@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ProjectView } from '@/api/generated/types.gen';
+import { AvatarStack } from '@/components/AvatarStack';
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/lib/formatText';
+import { useSetProjectStatus } from '@/services/projects';
+import { useCurrentMember } from '@/stores/session';
+
+import { formatTaskProgress, TaskProgressBar } from './TaskProgressBar';
+
+type Props = { project: ProjectView };
+
+export function ProjectSummary({ project }: Props): ReactNode {
+  const { t } = useTranslation('projects');
+  const navigation = useNavigation();
+  const setStatus = useSetProjectStatus(project.id);
+  const isOwner = useCurrentMember().id === project.ownerId;
+  const reopenAction = { label: t('project.reopenShort'), onPress: () => setStatus.mutate('active') };
+  return (
+    <>
+      {project.status === 'closed' && (
+        <Banner icon={Lock} message={t('project.readOnly')} action={isOwner ? reopenAction : undefined} />
+      )}
+      <Card className="gap-2.5" onPress={() => navigation.navigate('ProjectMembers', { projectId: project.id })}>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text variant="header">{formatTaskProgress(project.taskCounts)}</Text>
+            <Text variant="secondary" color="foreground-muted" numberOfLines={2}>
+              {joinDetails(
+                t('project.ownerName', { name: project.owner.name }),
+                t('members.count', { count: project.memberIds.length }),
+              )}
+            </Text>
+          </View>
+          <AvatarStack members={project.firstMembers} />
+        </View>
+        <TaskProgressBar counts={project.taskCounts} />
+      </Card>
+    </>
+  );
+}

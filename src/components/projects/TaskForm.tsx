@@ -1,0 +1,92 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '@/components/Field';
+import { FormTextField } from '@/components/FormTextField';
+import { useFormExit } from '@/layout/formExit';
+import { FormScaffold } from '@/layout/FormScaffold';
+import { pickChangedFields, taskFormSchema, type TaskFormValues } from '@/lib/projects/formSchemas';
+import { MemberField } from '@/modals/members/memberFields';
+import { useDirectory } from '@/services/directory';
+import { useProjectMemberIds } from '@/services/projects';
+import type { TaskFields } from '@/services/taskWrites';
+
+import { DueDateField } from './DueDateField';
+import { TaskStatusControl } from './TaskStatusControl';
+
+type Props = {
+  title: string;
+  submitLabel?: string;
+  projectId: string;
+  /** Read once: a later change to the task does not replace what the member has typed. */
+  defaultValues: TaskFormValues;
+  /** Resolves with whether the phone stored the write. */
+  onSave: (fields: TaskFields, changedFields: Partial<TaskFields>) => Promise<boolean>;
+};
+
+export function TaskForm({ title, submitLabel, projectId, defaultValues, onSave }: Props): ReactNode {
+  const { t } = useTranslation('projects');
+  const { closeForm } = useFormExit();
+  const directory = useDirectory().data;
+  const memberIds = useProjectMemberIds(projectId);
+  const [initialValues] = useState(defaultValues);
+  const { control, formState, handleSubmit } = useForm({ defaultValues, resolver: zodResolver(taskFormSchema) });
+
+  function addAssignee(values: TaskFormValues): TaskFields {
+    return { ...values, assignee: (values.assigneeId && directory?.membersById.get(values.assigneeId)) || null };
+  }
+
+  async function saveTask(values: TaskFormValues): Promise<void> {
+    const fields = addAssignee(values);
+    if (await onSave(fields, pickChangedFields(addAssignee(initialValues), fields))) closeForm();
+  }
+
+  return (
+    <FormScaffold
+      title={title}
+      submitLabel={submitLabel}
+      isDirty={formState.isDirty}
+      isSubmitting={formState.isSubmitting}
+      offlineMessage={t('offlineChanges')}
+      onSubmit={handleSubmit(saveTask)}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('task.title')}
+        placeholder={t('task.titlePlaceholder')}
+        autoFocus={initialValues.title === ''}
+        returnKeyType="done"
+      />
+      <Controller
+        control={control}
+        name="assigneeId"
+        render={({ field: { value, onChange } }) => (
+          <MemberField
+            label={t('task.assignee')}
+            placeholder={t('task.unassigned')}
+            allowedIds={memberIds}
+            value={value}
+            onChange={onChange}
+            onClear={() => onChange(null)}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="due"
+        render={({ field: { value, onChange } }) => <DueDateField value={value} onChange={onChange} />}
+      />
+      <Field label={t('task.status')}>
+        <Controller
+          control={control}
+          name="status"
+          render={({ field: { value, onChange } }) => <TaskStatusControl value={value} onChange={onChange} />}
+        />
+      </Field>
+      <FormTextField control={control} name="description" label={t('description')} multiline />
+    </FormScaffold>
+  );
+}

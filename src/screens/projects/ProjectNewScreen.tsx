@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { ProjectForm } from '@/components/projects/ProjectForm';
+import type { ScreenProps } from '@/navigation/types';
+
+export function ProjectNewScreen({ navigation }: ScreenProps<'ProjectNew'>): ReactNode {
+  return <ProjectForm onSaved={(projectId) => navigation.replace('ProjectDetail', { projectId })} />;
+}

@@ -1,0 +1,76 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProjectMenuButton } from '@/components/projects/ProjectMenuButton';
+import { ProjectSummary } from '@/components/projects/ProjectSummary';
+import { ProjectTaskList } from '@/components/projects/ProjectTaskList';
+import { ProjectTodoList } from '@/components/projects/ProjectTodoList';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { DetailScaffold } from '@/layout/DetailScaffold';
+import { useQueryState } from '@/layout/queryState';
+import { ScreenFrame } from '@/layout/ScreenFrame';
+import { ScreenHeader } from '@/layout/ScreenHeader';
+import type { TaskFilter } from '@/lib/projects/taskRules';
+import type { ScreenProps } from '@/navigation/types';
+import { useProject } from '@/services/projects';
+import { useProjectTasks } from '@/services/tasks';
+
+export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'>): ReactNode {
+  const { projectId, tab = 'tasks' } = route.params;
+  const { t } = useTranslation('projects');
+  const [filter, setFilter] = useState<TaskFilter>({});
+  const query = useProject(projectId);
+  // Called here, so that the tasks load together with the project.
+  const tasks = useProjectTasks(projectId, filter);
+  const project = useQueryState(query) === 'ready' ? query.data : undefined;
+
+  if (!project) {
+    return (
+      <DetailScaffold
+        title={t('project.label')}
+        query={query}
+        errorTitle={t('project.loadError')}
+        unavailableTitle={t('project.unavailable')}
+      >
+        {() => null}
+      </DetailScaffold>
+    );
+  }
+
+  const tabs = (
+    <SegmentedControl
+      options={[
+        { value: 'tasks', label: t('tabs.tasks') },
+        { value: 'todos', label: t('tabs.todos') },
+      ]}
+      value={tab}
+      onChange={(newTab) => navigation.setParams({ tab: newTab })}
+    />
+  );
+  const listHeader = (
+    <>
+      <ProjectSummary project={project} />
+      {tabs}
+    </>
+  );
+  const addButton = { label: t('task.new'), onPress: () => navigation.navigate('TaskNew', { projectId }) };
+
+  return (
+    <ScreenFrame
+      header={<ScreenHeader title={project.name} actions={<ProjectMenuButton project={project} />} />}
+      floatingButton={tab === 'tasks' && project.status === 'active' ? addButton : undefined}
+      offlineMessage={t('offlineChanges')}
+    >
+      {tab === 'tasks' && (
+        <ProjectTaskList
+          project={project}
+          tasks={tasks}
+          filter={filter}
+          onFilterChange={setFilter}
+          listHeader={listHeader}
+        />
+      )}
+      {tab === 'todos' && <ProjectTodoList project={project} listHeader={listHeader} />}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TaskForm } from '@/components/projects/TaskForm';
+import { FormFallback } from '@/layout/FormFallback';
+import type { ScreenProps } from '@/navigation/types';
+import { useTask } from '@/services/tasks';
+import { useTaskWrites } from '@/services/taskWrites';
+
+export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
+  const { t } = useTranslation('projects');
+  const query = useTask(route.params.taskId);
+  const { editTask } = useTaskWrites();
+  const task = query.data;
+
+  if (!task) return <FormFallback title={t('task.edit')} query={query} />;
+  const { title, description, assigneeId, due, status } = task;
+  return (
+    <TaskForm
+      title={t('task.edit')}
+      projectId={task.projectId}
+      defaultValues={{ title, description, assigneeId, due, status }}
+      onSave={(_fields, changedFields) => editTask(task, changedFields)}
+    />
+  );
+}

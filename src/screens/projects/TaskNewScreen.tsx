@@ -1,0 +1,31 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TaskForm } from '@/components/projects/TaskForm';
+import { FormFallback } from '@/layout/FormFallback';
+import type { ScreenProps } from '@/navigation/types';
+import { useProject } from '@/services/projects';
+import { useTaskWrites } from '@/services/taskWrites';
+import { useCurrentMember } from '@/stores/session';
+
+export function TaskNewScreen({ route }: ScreenProps<'TaskNew'>): ReactNode {
+  const { t } = useTranslation(['projects', 'common']);
+  const memberId = useCurrentMember().id;
+  const query = useProject(route.params.projectId);
+  const { addTask } = useTaskWrites();
+  // One id for every submission makes a repeated tap a replay.
+  const [taskId] = useState(() => randomUUID());
+  const project = query.data;
+
+  if (!project) return <FormFallback title={t('task.new')} query={query} />;
+  return (
+    <TaskForm
+      title={t('task.new')}
+      submitLabel={t('common:actions.create')}
+      projectId={project.id}
+      defaultValues={{ title: '', description: '', assigneeId: memberId, due: null, status: 'todo' }}
+      onSave={(fields) => addTask(project, { ...fields, id: taskId })}
+    />
+  );
+}
