@@ -27,12 +27,12 @@ import { useQueuedWrites } from './writes';
 
 export const TASK_OPERATIONS = ['createTask', 'updateTask', 'deleteTask'] as const;
 
-const PROJECT_PAGE_SIZE = 50;
-const MEMBER_PAGE_SIZE = 100;
+const PAGE_SIZE = 50;
+const MAX_FINISHED_TASK_COUNT = 100;
 const TASK_PAGING = { ...CURSOR_PAGING, select: flattenPages<TaskView> };
 
 function useProjectPages(projectId: string, filter: TaskFilter, enabled: boolean): UseInfiniteQueryResult<TaskView[]> {
-  const request = { path: { id: projectId }, query: { ...filter, limit: PROJECT_PAGE_SIZE } };
+  const request = { path: { id: projectId }, query: { ...filter, limit: PAGE_SIZE } };
   return useInfiniteQuery({ ...listProjectTasksInfiniteOptions(request), ...TASK_PAGING, enabled });
 }
 
@@ -54,7 +54,7 @@ export function useProjectTasks(projectId: string, filter: TaskFilter): RecordLi
 export function useAssignedTasks(): RecordList<TaskView> {
   const memberId = useCurrentMember().id;
   const query = useInfiniteQuery({
-    ...listAssignedTasksInfiniteOptions({ query: { limit: MEMBER_PAGE_SIZE } }),
+    ...listAssignedTasksInfiniteOptions({ query: { limit: PAGE_SIZE } }),
     ...TASK_PAGING,
   });
   const tasks = useChangedItems(TASK_OPERATIONS, query);
@@ -82,7 +82,7 @@ export function useFinishedTasks(date: CalendarDate): TaskView[] {
   const memberId = useCurrentMember().id;
   const range = { start: toLocalDate(date).toISOString(), end: toLocalDate(addCalendarDays(date, 1)).toISOString() };
   const query = useInfiniteQuery({
-    ...listFinishedTasksInfiniteOptions({ query: { ...range, limit: MEMBER_PAGE_SIZE } }),
+    ...listFinishedTasksInfiniteOptions({ query: { ...range, limit: MAX_FINISHED_TASK_COUNT } }),
     ...TASK_PAGING,
   });
   return useChangedItems(TASK_OPERATIONS, query)
