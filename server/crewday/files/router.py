@@ -17,7 +17,7 @@ from crewday.core.errors import InvalidInputError
 from crewday.core.frames import Resource
 from crewday.core.limits import MAX_FILE_BYTES
 from crewday.files import chunks, downloads, service
-from crewday.files.schemas import AttachmentView, FileCreate, FileView, UploadCreate, UploadView
+from crewday.files.schemas import FileCreate, FileView, UploadCreate, UploadView
 from crewday.files.storage import Variant, translate_storage_errors
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
@@ -112,5 +112,5 @@ async def store_chunk(
 
 
 @router.post("/uploads/{id}/complete", status_code=201)
-async def complete_upload(context: ContextDep, member: SessionlessMemberDep, id: UUID) -> AttachmentView:
-    return AttachmentView.model_validate(await chunks.complete_upload(context, member=member, upload_id=id))
+async def complete_upload(context: ContextDep, member: SessionlessMemberDep, id: UUID) -> FileView:
+    return FileView.model_validate(await chunks.complete_upload(context, member=member, upload_id=id))

@@ -51,7 +51,7 @@ class FileSummary(ApiModel):
 
 
 class AttachmentView(FileSummary):
-    caption: str = ""
+    caption: str
 
 
 class FileView(FileSummary):

@@ -1,1 +1,1 @@
-export type UploadsParams = Record<never, never>;
+export type UploadsParams = { WaitingToSend: undefined };

@@ -13,6 +13,7 @@ import { NOTIFICATION_KINDS } from '@/components/home/notificationKinds';
 import { NotificationRow } from '@/components/home/NotificationRow';
 import { SummaryGrid } from '@/components/home/SummaryGrid';
 import type { StateViewProps } from '@/components/StateView';
+import { UnsentBanner } from '@/components/uploads/UnsentBanner';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { groupByDay } from '@/lib/sections';
@@ -86,6 +87,7 @@ export function HomeScreen(): ReactNode {
       header={<ScreenHeader variant="tab" title={t('common:tabs.Home')} actions={<ProfileButton />} />}
       listHeader={
         <>
+          <UnsentBanner />
           <SummaryGrid />
           <NotificationFilters filter={filter} onChange={setFilter} />
         </>

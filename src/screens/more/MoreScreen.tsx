@@ -16,6 +16,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
 import { Text } from '@/components/Text';
 import { TitledSection } from '@/components/TitledSection';
+import { WaitingToSendRow } from '@/components/uploads/WaitingToSendRow';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
@@ -76,6 +77,7 @@ export function MoreScreen(): ReactNode {
           />
           <AppearanceRow />
           <LanguageRow />
+          <WaitingToSendRow />
         </RowGroup>
         {isAdmin && <AdminSection />}
         <Button variant="destructive" icon={LogOut} label={t('auth:signOut.action')} onPress={signOut} />

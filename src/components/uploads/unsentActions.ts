@@ -1,0 +1,118 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Send from 'lucide-react-native/icons/send';
+import Trash from 'lucide-react-native/icons/trash';
+import Undo from 'lucide-react-native/icons/undo-2';
+
+import type { TargetType } from '@/api/generated';
+import { i18n } from '@/i18n';
+import { confirmAction } from '@/modals/confirmAction';
+import { showActionSheet } from '@/modals/showActionSheet';
+import { openItem } from '@/navigation/openItem';
+import { useAccount } from '@/services/account';
+import { useStorageErrorHandler } from '@/services/useStorageErrorHandler';
+import { showErrorToast, showToast } from '@/stores/toast';
+import type { UnsentItem } from '@/sync/unsentItems';
+import type { OwnerGroup } from '@/sync/uploads/unsentGroups';
+import type { Upload } from '@/sync/uploads/upload';
+
+import type { SectionAction } from '../SectionHeader';
+import { getUnsentCategory } from './unsentCategories';
+
+const DRAFT_SOURCE_TYPES: TargetType[] = ['report', 'approval', 'mail', 'post'];
+
+type UnsentActions = {
+  retryItem(item: UnsentItem): void;
+  showItemActions(item: UnsentItem): void;
+  getOwnerAction(group: OwnerGroup): SectionAction;
+};
+
+/** A refused draft has to be edited first: sending it unchanged would be refused again. */
+export function canRetryItem({ failure, isRefused, draftKindName }: UnsentItem): boolean {
+  return failure !== null && !(isRefused && draftKindName !== null);
+}
+
+function confirmDiscard(title: string): Promise<boolean> {
+  return confirmAction({
+    title,
+    message: i18n.t('uploads:discard.message'),
+    confirmLabel: i18n.t('actions.discard'),
+    isDestructive: true,
+  });
+}
+
+export function useUnsentActions(): UnsentActions {
+  const account = useAccount();
+  const { drafts, uploads, writeQueue } = account;
+  const handleStorageError = useStorageErrorHandler();
+
+  function retryItem(item: UnsentItem): void {
+    if (item.draftKindName === null) writeQueue.retryWrite(item.id);
+    else account.flush().catch(handleStorageError);
+  }
+
+  async function reopenDraft(id: string): Promise<void> {
+    if (await drafts.reopenDraft(id)) showToast(i18n.t('uploads:actions.movedToDrafts'));
+    else showErrorToast(i18n.t('uploads:actions.alreadyAttempted'));
+  }
+
+  async function discardWrite(id: string): Promise<void> {
+    if (await confirmDiscard(i18n.t('uploads:discard.itemTitle'))) writeQueue.discardWrite(id);
+  }
+
+  async function discardUploads(selectedUploads: Upload[]): Promise<void> {
+    if (!(await confirmDiscard(i18n.t('uploads:discard.uploadsTitle', { count: selectedUploads.length })))) return;
+    await uploads.removeUploads(selectedUploads.map(({ file }) => file.id)).catch(handleStorageError);
+  }
+
+  function showItemActions(item: UnsentItem): void {
+    const { id } = item;
+    const sourceType = DRAFT_SOURCE_TYPES.find((type) => type === item.draftKindName);
+    const isWaitingForUploads = !item.isRefused && uploads.getStatus(item.fileIds) !== 'ready';
+    // Mail and approvals cannot take attachments once they are sent.
+    const canSendEarly = sourceType === 'report' && isWaitingForUploads && !drafts.getDraft(id)?.isSubmitted;
+    showActionSheet({
+      title: item.label,
+      subtitle: getUnsentCategory(item.tag).name,
+      actions: [
+        canRetryItem(item) && { label: i18n.t('actions.retry'), icon: RotateCw, onPress: () => retryItem(item) },
+        sourceType && {
+          label: i18n.t('uploads:actions.open'),
+          icon: ArrowUpRight,
+          onPress: () => openItem({ sourceType, sourceId: id }),
+        },
+        canSendEarly && {
+          label: i18n.t('uploads:actions.sendNow'),
+          description: i18n.t('uploads:actions.sendNowHint'),
+          icon: Send,
+          onPress: () => drafts.sendWithoutPendingFiles(id).catch(handleStorageError),
+        },
+        sourceType &&
+          !item.isRefused && {
+            label: i18n.t('uploads:actions.moveToDrafts'),
+            icon: Undo,
+            onPress: () => reopenDraft(id).catch(handleStorageError),
+          },
+        item.draftKindName === null && {
+          label: i18n.t('actions.discard'),
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => discardWrite(id),
+        },
+      ],
+    });
+  }
+
+  function getOwnerAction({ owner: { type, id }, uploads: ownerUploads }: OwnerGroup): SectionAction {
+    // A file that a draft or a message refers to is removed there, together with the reference.
+    if (type !== 'folder' && type !== 'member') {
+      return { label: i18n.t('uploads:actions.open'), onPress: () => openItem({ sourceType: type, sourceId: id }) };
+    }
+    const stoppedUploads = ownerUploads.filter((upload) => upload.state === 'failed');
+    return stoppedUploads.length > 0
+      ? { label: i18n.t('uploads:actions.discardStopped'), onPress: () => discardUploads(stoppedUploads) }
+      : { label: i18n.t('actions.discard'), onPress: () => discardUploads(ownerUploads) };
+  }
+
+  return { retryItem, showItemActions, getOwnerAction };
+}
