@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import { defineScreens } from '../screenshots/defineScreens';
+import { getDemoLogin } from '../screenshots/demoApps';
+import { submitSignInForm } from '../support/signInForm';
+
+const login = getDemoLogin('member');
+
+async function showEndedSession(page: Page, code: string, expectedText: string): Promise<void> {
+  await page.route('**/me', (route) => route.fulfill({ status: 401, json: { code, message: code } }));
+  await submitSignInForm(page, login);
+  await page.getByText(expectedText).waitFor();
+}
+
+defineScreens('auth', [
+  { name: 'sign-in', login: null },
+  { name: 'missing-fields', login: null, prepare: (page) => page.getByRole('button', { name: 'Sign in' }).click() },
+  {
+    name: 'wrong-password',
+    login: null,
+    async prepare(page) {
+      await submitSignInForm(page, { ...login, password: 'mistyped' });
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'unreachable',
+    login: null,
+    async prepare(page) {
+      await page.route('**/auth/sign-in', (route) => route.abort());
+      await submitSignInForm(page, login);
+      await page.getByRole('button', { name: 'Retry' }).waitFor();
+    },
+  },
+  {
+    name: 'forgotten-password',
+    login: null,
+    prepare: (page) => page.getByRole('button', { name: 'Forgot your password?' }).click(),
+  },
+  {
+    name: 'pending-device',
+    login: null,
+    async prepare(page) {
+      await submitSignInForm(page, getDemoLogin('pendingDevice'));
+      await page.getByRole('button', { name: 'Check again' }).waitFor();
+    },
+  },
+  {
+    name: 'declined-device',
+    login: null,
+    async prepare(page) {
+      await page.route('**/auth/device-state', (route) => route.fulfill({ json: { state: 'revoked' } }));
+      await submitSignInForm(page, getDemoLogin('pendingDevice'));
+      await page.getByRole('button', { name: 'Ask again' }).waitFor();
+    },
+  },
+  { name: 'revoked', login: null, prepare: (page) => showEndedSession(page, 'device_revoked', 'access was removed') },
+  { name: 'expired', login: null, prepare: (page) => showEndedSession(page, 'session_expired', 'Sign in again') },
+  {
+    name: 'required-password-change',
+    login: null,
+    async prepare(page) {
+      await page.route('**/auth/sign-in', async (route) => {
+        const response = await route.fetch();
+        await route.fulfill({ response, json: { ...(await response.json()), mustChangePassword: true } });
+      });
+      await submitSignInForm(page, login);
+      await page.getByRole('button', { name: 'Change password' }).waitFor();
+    },
+  },
+  {
+    name: 'sign-out',
+    async prepare(page) {
+      await page.getByRole('tab', { name: 'More' }).click();
+      await page.getByRole('button', { name: 'Sign out' }).click();
+    },
+  },
+]);
