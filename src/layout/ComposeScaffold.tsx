@@ -12,7 +12,6 @@ import { RichTextToolbar } from '@/components/editor/RichTextToolbar';
 import type { ComposeContent, DraftForm } from '@/components/editor/useDraftForm';
 import { useRichTextEditor } from '@/components/editor/useRichTextEditor';
 import { AttachmentStrip } from '@/components/media/AttachmentStrip';
-import { CardsSkeleton } from '@/components/Skeleton';
 import { playHaptic } from '@/lib/haptics';
 import { DraftConflictSheet } from '@/modals/editor/DraftConflictSheet';
 import { useAttachmentPicker } from '@/modals/useAttachmentPicker';
@@ -21,10 +20,8 @@ import type { DraftEditor } from '@/services/drafts';
 import type { UploadOwner } from '@/sync/uploads/upload';
 
 import { HeaderButton } from './HeaderButton';
-import { QueryFallback } from './QueryFallback';
+import { ModalFallback } from './ModalFallback';
 import { ScreenFrame } from './ScreenFrame';
-import { ScreenHeader } from './ScreenHeader';
-import { ScrollBody } from './ScrollBody';
 
 const MIN_BODY_HEIGHT = 96;
 
@@ -45,8 +42,10 @@ type Props<Content extends ComposeContent> = {
   renderBodyActions?: (isWriting: boolean) => ReactNode;
   /** At the bottom, under the attachments. */
   options?: ReactNode;
-  /** Shown in place of the server's refusal, when the feature has its own way to resolve it. */
+  /** A reason not to submit that the feature explains and resolves itself. */
   problem?: DraftProblem;
+  /** The server's refusals that `problem` covers. */
+  handledRefusalCodes?: string[];
   /** The schema or the server has refused Submit. */
   onRefused?: () => void;
   /** Leave the screen here. `queued` means that the record will be sent in the background. */
@@ -67,6 +66,7 @@ function ComposeForm<Content extends ComposeContent>({
   renderBodyActions,
   options,
   problem,
+  handledRefusalCodes,
   onRefused,
   onSubmitted,
 }: Props<Content>): ReactNode {
@@ -120,7 +120,12 @@ function ComposeForm<Content extends ComposeContent>({
       }
       footer={<RichTextToolbar controller={body} attachActions={picker} />}
     >
-      <DraftBanner draft={draft} problem={problem} onCompare={() => setIsComparing(true)} />
+      <DraftBanner
+        draft={draft}
+        problem={problem}
+        handledRefusalCodes={handledRefusalCodes}
+        onCompare={() => setIsComparing(true)}
+      />
       {body.isWriting && (
         <ComposeSummary
           summary={getSummary(draft.content)}
@@ -168,11 +173,5 @@ function ComposeForm<Content extends ComposeContent>({
 /** The screen that writes a report, an approval document, a mail or a post. */
 export function ComposeScaffold<Content extends ComposeContent>(props: Props<Content>): ReactNode {
   if (props.draft.isReady) return <ComposeForm {...props} />;
-  return (
-    <ScreenFrame background="surface" header={<ScreenHeader variant="modal" title={props.title} />}>
-      <ScrollBody>
-        <QueryFallback query={props.draft.recordQuery} skeleton={<CardsSkeleton cardCount={1} />} />
-      </ScrollBody>
-    </ScreenFrame>
-  );
+  return <ModalFallback title={props.title} query={props.draft.recordQuery} background="surface" />;
 }

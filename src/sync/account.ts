@@ -14,6 +14,7 @@ import { createPushDisplay } from './push/pushDisplay';
 import { createServerPushService } from './push/serverPushService';
 import { createPersistedQueryCache } from './queryCache';
 import { createRefusalNotices } from './refusalNotices';
+import { createReportReminders } from './reports/reportReminders';
 import { createProfileObserver } from './session/profileObserver';
 import type { Session } from './session/sessionStorage';
 import { createQueryInvalidation } from './socket/queryInvalidation';
@@ -79,6 +80,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     createRefusalNotices(writeQueue, drafts),
     drafts,
     directoryFile,
+    createReportReminders(context, { drafts, writeQueue, values }),
     createQueryInvalidation(queryClient, socket),
     createPushDisplay(platform, platform.pushService ?? createServerPushService(context, socket), token),
     subscriptions,

@@ -3,7 +3,8 @@ from fastapi import APIRouter
 from crewday.auth.dependencies import AdminDep, MemberDep
 from crewday.core.dependencies import SessionDep
 from crewday.core.frames import Resource
-from crewday.organization import departments, members, service
+from crewday.core.pagination import Page
+from crewday.organization import departments, members, service, time_zones
 from crewday.organization.schemas import (
     CompanyDirectory,
     DepartmentCreate,
@@ -18,6 +19,11 @@ router = APIRouter(tags=[Resource.ORGANIZATION])
 @router.get("/directory")
 async def get_directory(session: SessionDep, member: MemberDep) -> CompanyDirectory:
     return await service.get_directory(session, member=member)
+
+
+@router.get("/time-zones")
+async def list_time_zones(admin: AdminDep) -> Page[time_zones.TimeZoneView]:
+    return time_zones.list_time_zones()
 
 
 @router.post("/members", status_code=201)

@@ -1,6 +1,7 @@
 """A member's own reporting calendar."""
 
 import datetime as dt
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -30,12 +31,20 @@ async def load_report_days(
     holidays = await load_holidays(session, member.org_id, start, end)
     joined_at = (await session.scalars(select(Member.created_at).where(Member.id == member.id))).one()
 
+    def find_due_time(date: dt.date) -> dt.datetime | None:
+        if rule and is_report_expected(rule, date, member_id=member.id, joined_at=joined_at, holidays=holidays):
+            return dt.datetime.combine(date, dt.time.fromisoformat(rule.due_time), ZoneInfo(rule.time_zone)).astimezone(
+                dt.UTC
+            )
+        return None
+
     def build_day(date: dt.date) -> ReportDay:
         report = reports_by_date.get(date)
+        due_at = find_due_time(date)
         return ReportDay(
             date=date,
-            is_expected=rule is not None
-            and is_report_expected(rule, date, member_id=member.id, joined_at=joined_at, holidays=holidays),
+            is_expected=due_at is not None,
+            due_at=due_at,
             is_day_off=date in days_off,
             report_id=report.id if report else None,
             state=report.state if report else None,

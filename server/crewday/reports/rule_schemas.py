@@ -40,6 +40,8 @@ class ReportDay(ApiModel):
     date: dt.date
     # Whether the member's rule asks for a report on this date. A day off does not change it.
     is_expected: bool
+    # None unless a report is expected.
+    due_at: dt.datetime | None
     is_day_off: bool
     report_id: UUID | None
     state: ReportState | None

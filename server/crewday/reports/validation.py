@@ -42,4 +42,6 @@ async def require_no_other_daily_report(session: ServiceSession, report: Report,
         Report.id != report.id,
     )
     if existing := (await session.execute(statement)).first():
-        raise ConflictError("daily_report_exists", details={"reportId": existing.id, "state": existing.state})
+        raise ConflictError(
+            "daily_report_exists", details={"reportId": existing.id, "state": existing.state, "date": content.date}
+        )

@@ -70,3 +70,17 @@ async def test_member_cannot_set_a_rule(team):
 
 async def test_admin_of_another_organization_cannot_delete_a_rule(team, other_company):
     assert (await other_company.admin_client.delete(team.rule_path)).status_code == 404
+
+
+async def test_due_time_follows_daylight_saving_time(admin_client, team):
+    await admin_client.put_json(team.rule_path, build_rule(team.manager, timeZone="America/Los_Angeles"))
+
+    days = (await team.author.get_json("/reporting/days", start="2026-10-30", end="2026-11-02"))["days"]
+
+    assert [day["dueAt"] for day in days] == ["2026-10-31T01:00:00Z", None, None, "2026-11-03T02:00:00Z"]
+
+
+async def test_time_zones_for_a_rule_are_listed_with_their_offsets(admin_client):
+    page = await admin_client.get_json("/time-zones")
+
+    assert {"name": "Asia/Seoul", "utcOffset": "+09:00"} in page["items"]

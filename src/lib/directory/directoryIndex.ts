@@ -24,6 +24,13 @@ export function getDepartmentPath(
   return department ? [...getDepartmentPath({ departmentsById }, department.parentId), department] : [];
 }
 
+/** "Operations / Logistics" */
+export function formatDepartmentPath(directory: DirectoryIndex, departmentId: string | null | undefined): string {
+  return getDepartmentPath(directory, departmentId)
+    .map(({ name }) => name)
+    .join(' / ');
+}
+
 export function buildDirectoryIndex({ departments, members }: CompanyDirectory): DirectoryIndex {
   const nodes = departments.map((department): DepartmentNode => ({ ...department, children: [], members: [] }));
   const departmentsById = new Map(nodes.map((node) => [node.id, node]));

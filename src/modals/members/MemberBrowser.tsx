@@ -16,7 +16,7 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { Text } from '@/components/Text';
 import { QueryFallback } from '@/layout/QueryFallback';
-import { findDepartmentName, getDepartmentPath } from '@/lib/directory/directoryIndex';
+import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
 import { buildPickerRows, type MemberScope, type PickerRow } from '@/lib/directory/pickerRows';
 import { joinDetails } from '@/lib/formatText';
 import { SheetList } from '@/modals/SheetList';
@@ -137,9 +137,7 @@ export function MemberBrowser({
             onPress={() => setDepartmentId(department.parentId)}
           />
           <Text weight="semibold" numberOfLines={1} ellipsizeMode="head" className="flex-1">
-            {getDepartmentPath(directory, department.id)
-              .map(({ name }) => name)
-              .join(' / ')}
+            {formatDepartmentPath(directory, department.id)}
           </Text>
         </View>
       )}

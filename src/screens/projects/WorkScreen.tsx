@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
+import { ReportsWorkCard } from '@/components/reports/ReportsWorkCard';
 import { TileGrid } from '@/components/TileGrid';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -15,6 +16,7 @@ export function WorkScreen(): ReactNode {
   return (
     <ScreenFrame header={<ScreenHeader variant="tab" title={t('tabs.Work')} />}>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
+        <ReportsWorkCard />
         <TileGrid>
           <ProjectsTile />
         </TileGrid>

@@ -1,4 +1,5 @@
 import type { DraftKind } from './draft';
+import { reportDraftKind } from './reportDraftKind';
 
 /** Every draftable record type. A background launch sends drafts without loading their screens. */
-export const DRAFT_KINDS: DraftKind[] = [];
+export const DRAFT_KINDS: DraftKind[] = [reportDraftKind];

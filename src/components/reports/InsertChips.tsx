@@ -1,0 +1,40 @@
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/Chip';
+import { getDaysFromToday } from '@/lib/calendarDate';
+import { formatShortDate } from '@/lib/formatDate';
+import type { ReportContent } from '@/lib/reports/reportContent';
+import { containsBlocks, findPreviousPlan } from '@/lib/reports/template';
+import { useReportOverview } from '@/services/reports/reportDays';
+
+type Props = Pick<ReportContent, 'date' | 'body'> & { onInsert: (blocksHtml: string) => void };
+
+/** Chips that add known text to a daily report. Each one disappears once the body has its text. */
+export function InsertChips({ date, body, onInsert }: Props): ReactNode {
+  const { t } = useTranslation('reports');
+  const plan = findPreviousPlan(useReportOverview().data?.recentDailyReports ?? [], date);
+  const insertions = [
+    plan && {
+      icon: History,
+      label:
+        getDaysFromToday(plan.date) === -1
+          ? t('editor.yesterdayPlan')
+          : t('editor.earlierPlan', { date: formatShortDate(plan.date) }),
+      html: plan.html,
+    },
+  ];
+  return insertions.map(
+    (insertion) =>
+      insertion &&
+      !containsBlocks(body, insertion.html) && (
+        <Chip
+          key={insertion.label}
+          icon={insertion.icon}
+          label={insertion.label}
+          onPress={() => onInsert(insertion.html)}
+        />
+      ),
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { onlineManager } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReportView } from '@/api/generated/types.gen';
+import { type DraftForm, useDraftForm } from '@/components/editor/useDraftForm';
+import {
+  buildNewReport,
+  buildReportSchema,
+  changeReportKind,
+  getTemplate,
+  type ReportContent,
+  type ReportKind,
+} from '@/lib/reports/reportContent';
+import { type DaySources, resolveDay } from '@/lib/reports/reportDays';
+import { useAccount } from '@/services/account';
+import { type DraftEditor, useDraft } from '@/services/drafts';
+import { usePermission } from '@/services/permissions';
+import { useSendWithoutPendingFiles } from '@/services/reports/ownReports';
+import { useDaySources, useReportOverview } from '@/services/reports/reportDays';
+import { showToast } from '@/stores/toast';
+import { getFileIds } from '@/sync/drafts/draft';
+import { reportDraftKind } from '@/sync/drafts/reportDraftKind';
+
+type ReportDraft = DraftEditor<ReportContent, ReportView>;
+
+/** The author's other daily report for the same date. */
+export type DuplicateReport = { reportId: string; isDraft: boolean };
+
+export type ReportEditor = {
+  draft: ReportDraft;
+  form: DraftForm;
+  /** Nothing has been entered, so no draft exists yet. */
+  isBlank: boolean;
+  /** The author's rule expects a report on the draft's date. */
+  isExpected: boolean;
+  duplicate: DuplicateReport | null;
+  /** Whether the content can be submitted, the daily limit aside. */
+  isComplete: () => boolean;
+  changeKind: (changes: Partial<ReportKind>) => void;
+  /** Confirms a submission and leaves the editor. */
+  finishSubmission: (outcome: 'sent' | 'queued') => void;
+};
+
+function findDuplicate({ id, content, refusal }: ReportDraft, sources: DaySources): DuplicateReport | null {
+  if (content.type !== 'daily') return null;
+  const { reportId, status } = resolveDay(content.date, sources);
+  if (reportId && reportId !== id) return { reportId, isDraft: status === 'draft' };
+  if (refusal?.code !== 'daily_report_exists' || refusal.details.date !== content.date) return null;
+  return { reportId: String(refusal.details.reportId), isDraft: refusal.details.state === 'draft' };
+}
+
+export function useReportEditor(reportId: string | undefined, initialKind: ReportKind): ReportEditor {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const { uploads } = useAccount();
+  const notificationPermission = usePermission('notifications');
+  const sendNow = useSendWithoutPendingFiles();
+  const overviewQuery = useReportOverview();
+  const sources = useDaySources(overviewQuery);
+  const [blankKind, setBlankKind] = useState(initialKind);
+  const draft = useDraft(reportDraftKind, {
+    id: reportId,
+    initialContent: buildNewReport(blankKind, overviewQuery.data),
+  });
+  const duplicate = findDuplicate(draft, sources);
+  // Online, the server decides, because the other report may have been deleted meanwhile.
+  const isDuplicate = duplicate !== null && !onlineManager.isOnline();
+  const template = getTemplate(overviewQuery.data);
+  const form = useDraftForm(draft, buildReportSchema({ template, isDuplicate }));
+  const isBlank = reportId === undefined && draft.status === 'unchanged';
+  const isExpected = resolveDay(draft.content.date, sources).dueAt !== null;
+
+  function confirmSubmission(outcome: 'sent' | 'queued'): void {
+    if (outcome === 'sent') return showToast(t(draft.isSubmitted ? 'editor.updated' : 'editor.submitted'));
+    if (!onlineManager.isOnline()) return showToast(t('delivery.offline'));
+    if (uploads.getStatus(getFileIds(draft.content)) === 'ready') return showToast(t('delivery.sending'));
+    showToast(t('delivery.afterUploads'), { label: t('delivery.sendNow'), onPress: () => sendNow(draft.id) });
+  }
+
+  return {
+    draft,
+    form,
+    isBlank,
+    isExpected,
+    duplicate,
+    isComplete: () => buildReportSchema({ template, isDuplicate: false }).safeParse(draft.content).success,
+    changeKind(changes) {
+      if (isBlank) setBlankKind({ ...blankKind, ...changes });
+      else draft.update((content) => changeReportKind(content, changes));
+    },
+    finishSubmission(outcome) {
+      confirmSubmission(outcome);
+      // The author may have closed the editor while the server was answering.
+      if (navigation.isFocused()) navigation.goBack();
+      // The first report under a rule is the first use of the reminder.
+      if (isExpected && notificationPermission.state === 'undetermined') void notificationPermission.requestAccess();
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import { CardsSkeleton } from '@/components/Skeleton';
+
+import { QueryFallback } from './QueryFallback';
+import type { ScreenQuery } from './queryState';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { ScreenHeader } from './ScreenHeader';
+import { ScrollBody } from './ScrollBody';
+
+type Props = Pick<ScreenFrameProps, 'background'> & { title: string; query: ScreenQuery };
+
+/** Shown in place of a form until the record that it edits has loaded. */
+export function ModalFallback({ title, query, background }: Props): ReactNode {
+  return (
+    <ScreenFrame background={background} header={<ScreenHeader variant="modal" title={title} />}>
+      <ScrollBody>
+        <QueryFallback query={query} skeleton={<CardsSkeleton cardCount={1} />} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
