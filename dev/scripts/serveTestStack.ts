@@ -34,7 +34,8 @@ async function serveWebExport({ dataDirectory, logDirectory }: Backend): Promise
   return `http://${HOST}:${port}`;
 }
 
-async function startFixtureApi(backend: Backend, port: number): Promise<void> {
+async function startFixtureApi(backend: Backend): Promise<string> {
+  const port = await getPort();
   startService({
     name: 'fixture-api',
     command: [PYTHON_PATH, '-m', 'uvicorn', 'dev.server.fixture_api:app', '--host', HOST, '--port', String(port)],
@@ -42,6 +43,7 @@ async function startFixtureApi(backend: Backend, port: number): Promise<void> {
     logDirectory: backend.logDirectory,
   });
   await waitForUrl(`http://${HOST}:${port}/openapi.json`);
+  return `http://${HOST}:${port}`;
 }
 
 await runScript(async () => {
@@ -56,13 +58,14 @@ await runScript(async () => {
 
   const backend = await startSmtpSink({ settings, dataDirectory, logDirectory: path.join(DATA_DIRECTORY, 'logs/e2e') });
   const appUrl = process.env.E2E_APP_URL ?? (await serveWebExport(backend));
-  const [apiPort, fixturePort] = [await getPort(), await getPort()];
+  const apiPort = await getPort();
+  // Screenshots need neither periodic jobs nor new organizations.
   if (!isDemo) startWorker(backend);
-  await Promise.all([
+  const [fixturesUrl] = await Promise.all([
+    isDemo ? '' : startFixtureApi(backend),
     startApi(backend, { host: HOST, port: apiPort, corsOrigins: [appUrl] }),
-    startFixtureApi(backend, fixturePort),
   ]);
 
-  console.log(`Ready: app=${appUrl} api=http://${HOST}:${apiPort} fixtures=http://${HOST}:${fixturePort}`);
+  console.log(`Ready: app=${appUrl} api=http://${HOST}:${apiPort} fixtures=${fixturesUrl}`);
   await once(shutdownSignal, 'abort');
 });

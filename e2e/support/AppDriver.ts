@@ -15,6 +15,23 @@ const PHONE_OPTIONS: BrowserContextOptions = {
   permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
 };
 
+/** The headless shell needs `--use-fake-ui-for-media-stream`, which also grants what the context has refused. */
+function enforceMediaPermissions(): void {
+  const { mediaDevices, permissions } = navigator;
+  // The initial blank page has no media devices.
+  if (!mediaDevices) return;
+  const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+  const requirePermission = async (name: PermissionName): Promise<void> => {
+    const { state } = await permissions.query({ name });
+    if (state !== 'granted') throw new DOMException('Permission denied', 'NotAllowedError');
+  };
+  mediaDevices.getUserMedia = async (constraints) => {
+    if (constraints?.audio) await requirePermission('microphone');
+    if (constraints?.video) await requirePermission('camera');
+    return getUserMedia(constraints);
+  };
+}
+
 /** One phone: the app in a browser context of its own, with its own storage, network state and device ID. */
 export class AppDriver {
   readonly page: Page;
@@ -27,6 +44,7 @@ export class AppDriver {
 
   static async launch(browser: Browser, deviceId: string, options: BrowserContextOptions = {}): Promise<AppDriver> {
     const context = await browser.newContext({ ...PHONE_OPTIONS, ...options });
+    await context.addInitScript(enforceMediaPermissions);
     await context.addInitScript(
       (overrides) => {
         if (window === window.top && location.protocol === 'http:') Object.assign(localStorage, overrides);

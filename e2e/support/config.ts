@@ -11,7 +11,7 @@ if (existsSync(environmentFilePath)) process.loadEnvFile(environmentFilePath);
 
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+  args: ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream', '--disable-gpu', '--disable-quic'],
 };
 
 export function createWebServerConfig(flags = ''): PlaywrightTestConfig['webServer'] {
@@ -19,7 +19,7 @@ export function createWebServerConfig(flags = ''): PlaywrightTestConfig['webServ
     command: `exec node --import tsx dev/scripts/serveTestStack.ts ${flags}`,
     cwd: ROOT_DIRECTORY,
     // Playwright stores each named group in the environment, where `getServiceUrl` reads it.
-    wait: { stdout: /Ready: app=(?<E2E_APP_URL>\S+) api=(?<E2E_API_URL>\S+) fixtures=(?<E2E_FIXTURES_URL>\S+)/ },
+    wait: { stdout: /Ready: app=(?<E2E_APP_URL>\S+) api=(?<E2E_API_URL>\S+) fixtures=(?<E2E_FIXTURES_URL>\S*)/ },
     timeout: 900_000,
     gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
   };
