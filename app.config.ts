@@ -34,6 +34,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     googleServicesFile: firebaseConfigFiles.ios,
     config: { usesNonExemptEncryption: false },
+    // Save Image and Save Video in the share sheet require this key.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: permissionTexts.en.NSPhotoLibraryAddUsageDescription },
   },
   android: {
     package: APPLICATION_ID,

@@ -5,10 +5,10 @@ import { Text } from './Text';
 
 const ROW_COUNT = 9;
 
-type Props = { text: string };
+type Props = { text: string; opacity?: number };
 
 /** Repeats `text` diagonally over its parent and lets touches through. */
-export function Watermark({ text }: Props): ReactNode {
+export function Watermark({ text, opacity = 0.25 }: Props): ReactNode {
   const label = (
     <Text
       weight="semibold"
@@ -22,8 +22,8 @@ export function Watermark({ text }: Props): ReactNode {
   return (
     <View
       aria-hidden
-      className="absolute inset-0 justify-around overflow-hidden opacity-25"
-      style={{ pointerEvents: 'none' }}
+      className="absolute inset-0 justify-around overflow-hidden"
+      style={{ opacity, pointerEvents: 'none' }}
     >
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} className={`flex-row justify-around ${rowIndex % 2 === 0 ? 'pe-16' : 'ps-16'}`}>

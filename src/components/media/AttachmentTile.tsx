@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { AttachmentView } from '@/api/generated';
 import { formatDuration } from '@/lib/formatNumber';
 import { getAttachmentLabel } from '@/lib/media/attachmentText';
+import { usePendingUploadCount } from '@/services/uploads';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
@@ -49,7 +50,9 @@ function FileFace({ attachment }: Pick<Props, 'attachment'>): ReactNode {
 }
 
 function MediaFace({ attachment, isLarge, showsCaption, overflowCount }: Props): ReactNode {
-  const { kind, durationSec, caption } = attachment;
+  const { id, kind, durationSec, caption } = attachment;
+  // The progress ring of an upload takes the position of the play icon.
+  const isUploaded = usePendingUploadCount([id]) === 0;
   const image = <AttachmentImage attachment={attachment} isLarge={isLarge} />;
   if (overflowCount) {
     return (
@@ -65,7 +68,7 @@ function MediaFace({ attachment, isLarge, showsCaption, overflowCount }: Props):
   return (
     <>
       {image}
-      {kind === 'video' && (
+      {kind === 'video' && isUploaded && (
         <View
           className={`items-center justify-center rounded-full bg-black/65 ${isLarge ? 'h-12 w-12' : 'h-[30px] w-[30px]'}`}
         >

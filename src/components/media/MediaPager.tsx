@@ -2,8 +2,7 @@ import { VideoView, type VideoPlayer } from 'expo-video';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { scheduleOnRN } from 'react-native-worklets';
-import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
 import { getAttachmentLabel, type DescribedFile } from '@/lib/media/attachmentText';
 import { fitSize, type Size } from '@/lib/media/geometry';
@@ -50,9 +49,9 @@ export function MediaPager<Item extends DescribedFile & { id: string }>({
     if (items[index + offset]) onIndexChange(index + offset);
   }
 
-  function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
-    'worklet';
-    if (onSwipeDown && released && translateY > SWIPE_DOWN_DISTANCE) scheduleOnRN(onSwipeDown);
+  function handleSwipeDown(): void {
+    const isZoomed = galleryRef.current?.getState().scale !== 1;
+    if (!isZoomed) onSwipeDown?.();
   }
 
   return (
@@ -80,7 +79,10 @@ export function MediaPager<Item extends DescribedFile & { id: string }>({
             tapOnEdgeToItem={false}
             onIndexChange={onIndexChange}
             onTap={onTap}
-            onVerticalPull={handleVerticalPull}
+            onSwipe={(direction) => direction === 'down' && handleSwipeDown()}
+            onPanEnd={({ translationX, translationY }) =>
+              translationY > Math.max(SWIPE_DOWN_DISTANCE, Math.abs(translationX)) && handleSwipeDown()
+            }
             renderItem={(item) => {
               const size = fitSize(getSize(item), areaSize);
               return (

@@ -8,6 +8,7 @@ const PHOTO: CaptureItem = {
   mime: 'image/jpeg',
   width: 4000,
   height: 3000,
+  sizeBytes: 4_000_000,
   caption: '',
   rotationDegrees: 0,
   strokes: [{ tool: 'arrow', color: 'red', start: { x: 0.25, y: 0 }, points: [{ x: 0.5, y: 1 }] }],

@@ -21,6 +21,7 @@ export type CapturedMedia = {
 /** Edits are kept beside the unchanged file and are applied when the item is attached. */
 export type CaptureItem = CapturedMedia & {
   id: string;
+  sizeBytes: number;
   caption: string;
   rotationDegrees: number;
   /** In the coordinates of the rotated photo. */

@@ -15,7 +15,7 @@ import { DarkScreen } from '@/components/media/DarkScreen';
 import { MediaPager } from '@/components/media/MediaPager';
 import { ProgressRing } from '@/components/media/ProgressRing';
 import { VideoControls } from '@/components/media/VideoControls';
-import { Spinner } from '@/components/Spinner';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { Watermark } from '@/components/Watermark';
 import { formatDateTime } from '@/lib/formatDate';
@@ -23,8 +23,8 @@ import { getMediaSize } from '@/lib/media/captureItem';
 import type { ScreenProps } from '@/navigation/types';
 import { usePlatform } from '@/platform/PlatformContext';
 import { useDownload } from '@/services/downloads';
-import { usePlaybackSource } from '@/services/fileSources';
 import { useIsOnline } from '@/services/network';
+import { useVideoSource } from '@/services/videoSource';
 
 function DownloadActions({ attachment }: { attachment: AttachmentView }): ReactNode {
   const { t } = useTranslation(['media', 'common']);
@@ -55,15 +55,10 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   );
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const attachment = attachments[index];
-  const playback = usePlaybackSource(isFocused && attachment?.kind === 'video' ? attachment.id : null);
+  const playback = useVideoSource(isFocused && attachment?.kind === 'video' ? attachment : null);
   const player = useVideoPlayer(playback.source);
   if (!attachment) return null;
   const { kind, name, caption, capturedAt, durationSec } = attachment;
-
-  // The pager reports a swipe on every frame of its release animation.
-  function closeViewer(): void {
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   function retryPlayback(): void {
     if (playback.source) player.replaceAsync(playback.source).catch(crashReporter.recordError);
@@ -77,7 +72,17 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
         action={{ label: t('common:actions.retry'), onPress: retryPlayback }}
       />
     );
-    if (!playback.source) return playback.error || !isOnline ? errorView : <Spinner color="white" />;
+    if (playback.hasFailed) return errorView;
+    if (!playback.source) {
+      return (
+        <View className="min-h-11 justify-center gap-2">
+          <Text variant="caption" color="foreground-secondary">
+            {t('player.loading')}
+          </Text>
+          <ProgressBar progress={playback.downloadProgress} label={t('player.loading')} />
+        </View>
+      );
+    }
     return (
       <VideoControls
         key={playback.source.uri}
@@ -102,14 +107,14 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
           renderPicture={(item) => <AttachmentImage attachment={item} isLarge isViewOnly={watermark !== undefined} />}
           player={playback.source && player}
           onTap={() => setAreControlsVisible(!areControlsVisible)}
-          onSwipeDown={closeViewer}
+          onSwipeDown={navigation.goBack}
         />
-        {watermark !== undefined && <Watermark text={watermark} />}
+        {watermark !== undefined && <Watermark text={watermark} opacity={0.6} />}
         <View
           className="absolute top-0 min-h-14 w-full flex-row items-center gap-1 bg-black/60 px-1.5"
           style={barStyle}
         >
-          <IconButton icon={X} label={t('common:actions.close')} onPress={closeViewer} />
+          <IconButton icon={X} label={t('common:actions.close')} onPress={navigation.goBack} />
           <View className="flex-1">
             <Text role="heading" weight="semibold" numberOfLines={1}>
               {attachments.length > 1

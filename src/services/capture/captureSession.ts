@@ -57,13 +57,13 @@ export function openCaptureSession(
     const id = randomUUID();
     const path: LocalPath = `${directory}/${id}${getFileExtension(media.uri)}`;
     await files.moveFile(media.uri, path);
-    const size = (await files.getSize(path)) ?? 0;
-    if (size > MAX_FILE_SIZE_BYTES) throw new FileTooLargeError(media.name, size);
+    const sizeBytes = (await files.getSize(path)) ?? 0;
+    if (sizeBytes > MAX_FILE_SIZE_BYTES) throw new FileTooLargeError(media.name, sizeBytes);
 
     const uri = files.getUri(path);
     // A video that this phone cannot decode is kept without a poster.
     const videoInfo = media.kind === 'video' && (await video.readVideoInfo(uri).catch(crashReporter.recordError));
-    const item = { ...media, ...(videoInfo || {}), id, uri, caption: '', rotationDegrees: 0, strokes: [] };
+    const item = { ...media, ...(videoInfo || {}), id, uri, sizeBytes, caption: '', rotationDegrees: 0, strokes: [] };
     store.setState(({ items }) => ({ items: [...items, item] }));
   }
 

@@ -20,6 +20,7 @@ async function runExport(edits: Partial<CaptureItem>, { isOriginalQuality = fals
     uri: 'file:///4000x3000.jpg',
     name: 'IMG_5195.HEIC',
     mime: 'image/heic',
+    sizeBytes: 4_000_000,
     caption: '',
     rotationDegrees: 0,
     strokes: [],
@@ -51,6 +52,15 @@ test('lowers the quality of a detailed photo until it fits in 1.5 MB', async () 
 
 test('leaves an unedited photo unchanged in original quality', async () => {
   const { item, photo } = await runExport({}, { isOriginalQuality: true });
+
+  expect(photo).toBe(item);
+});
+
+test.each([
+  ['an animated GIF', { mime: 'image/gif' }],
+  ['a small PNG', { mime: 'image/png', sizeBytes: 300_000 }],
+])('leaves %s unchanged', async (_description, fields) => {
+  const { item, photo } = await runExport(fields);
 
   expect(photo).toBe(item);
 });

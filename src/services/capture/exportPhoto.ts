@@ -27,7 +27,10 @@ const HIGH_JPEG_QUALITY = 0.95;
 /** Returns `item` with its rotation, markup and size limit applied to its file. */
 export async function exportPhoto(item: CaptureItem, options: ExportOptions): Promise<CaptureItem> {
   const { isOriginalQuality, files, outputPath } = options;
-  if (isOriginalQuality && item.rotationDegrees === 0 && item.strokes.length === 0) return item;
+  const isEdited = item.rotationDegrees !== 0 || item.strokes.length > 0;
+  // JPEG would lose a GIF's animation, and a screenshot's sharp text or transparency.
+  const isGraphic = item.mime === 'image/gif' || (item.mime === 'image/png' && item.sizeBytes <= TARGET_SIZE_BYTES);
+  if (!isEdited && (isOriginalQuality || isGraphic)) return item;
 
   const image = await renderEdits(item, options);
   try {

@@ -1,0 +1,140 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { SERVER_URL, startSignedInEngine } from '@tests/engine';
+import { renderWithProviders } from '@tests/render';
+import { pressButton } from '@tests/renderAttachmentEditor';
+import { Image } from 'expo-image';
+import { useVideoPlayer } from 'expo-video';
+
+import type { AttachmentView } from '@/api/generated';
+import { AttachmentGrid } from '@/components/media/AttachmentGrid';
+import type { RootParams } from '@/navigation/types';
+import { describePickedFile } from '@/sync/uploads/upload';
+
+import { MediaViewerScreen } from './MediaViewerScreen';
+
+const Stack = createNativeStackNavigator<RootParams>();
+const VIDEO_FILE = { uri: '', name: 'dock.mp4', mime: 'video/mp4', durationSec: 24 };
+const SHORT_VIDEO = describePickedFile(VIDEO_FILE, 'short', 8_000_000);
+const LONG_VIDEO = describePickedFile(VIDEO_FILE, 'long', 80_000_000);
+const PDF = describePickedFile({ uri: '', name: 'quote.pdf', mime: 'application/pdf' }, 'pdf', 1000);
+
+const buildPhoto = (caption: string) =>
+  describePickedFile({ uri: '', name: 'bay.jpg', mime: 'image/jpeg', caption }, caption, 1000);
+
+const player = {
+  status: 'readyToPlay',
+  playing: false,
+  currentTime: 0,
+  play: jest.fn(),
+  addListener: () => ({ remove() {} }),
+};
+(useVideoPlayer as jest.Mock).mockReturnValue(player);
+
+async function renderGrid(attachments: AttachmentView[], watermark?: string) {
+  const app = await startSignedInEngine();
+  renderWithProviders(
+    <Stack.Navigator>
+      <Stack.Screen name="Tabs">
+        {() => <AttachmentGrid attachments={attachments} watermark={watermark} />}
+      </Stack.Screen>
+      <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
+    </Stack.Navigator>,
+    app,
+  );
+  return jest.mocked(app.platform.transfer);
+}
+
+test('opens on the pressed photo and skips files without a picture', async () => {
+  await renderGrid([buildPhoto('Bay A'), PDF, buildPhoto('Bay B')]);
+
+  await pressButton('Bay B');
+
+  expect(screen.getByRole('heading', { name: '2 of 2' })).toBeVisible();
+});
+
+test('the sixth tile stands for the remaining photos', async () => {
+  await renderGrid([...'ABCDEFGH'].map(buildPhoto));
+
+  await pressButton('F and 2 more');
+
+  expect(screen.getByRole('heading', { name: '6 of 8' })).toBeVisible();
+});
+
+test('saves the shown photo under its name', async () => {
+  const transfer = await renderGrid([buildPhoto('Bay A')]);
+  await pressButton('Bay A');
+
+  await pressButton('Save to device');
+
+  expect(transfer.saveFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'bay.jpg' }));
+});
+
+test('opens another file type in the system viewer', async () => {
+  const transfer = await renderGrid([PDF]);
+
+  await pressButton(/^quote.pdf/);
+
+  expect(transfer.openFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'quote.pdf' }));
+});
+
+describe('video', () => {
+  test('downloads a short video once', async () => {
+    const transfer = await renderGrid([SHORT_VIDEO]);
+    await pressButton('Video, 0:24');
+    await pressButton('Close');
+
+    await pressButton('Video, 0:24');
+
+    expect(await screen.findByRole('slider')).toBeVisible();
+    expect(transfer.downloadFile).toHaveBeenCalledTimes(1);
+  });
+
+  test('streams a long video with the session token', async () => {
+    await renderGrid([LONG_VIDEO]);
+
+    await pressButton('Video, 0:24');
+
+    await waitFor(() =>
+      expect(useVideoPlayer).toHaveBeenLastCalledWith({
+        uri: `${SERVER_URL}/files/long`,
+        headers: expect.objectContaining({ Authorization: 'Bearer token-1' }),
+      }),
+    );
+  });
+
+  test('retries a failed download', async () => {
+    const transfer = await renderGrid([SHORT_VIDEO]);
+    transfer.downloadFile.mockRejectedValueOnce(new Error('The connection was reset'));
+    await pressButton('Video, 0:24');
+
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('slider')).toBeVisible();
+  });
+
+  test('a screen reader seeks in steps of five seconds', async () => {
+    await renderGrid([SHORT_VIDEO]);
+    await pressButton('Video, 0:24');
+
+    fireEvent(await screen.findByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(player.currentTime).toBe(5);
+  });
+});
+
+describe('with a watermark', () => {
+  beforeEach(async () => {
+    await renderGrid([buildPhoto('Bay A')], 'Jun Park · Jan 8');
+    await pressButton(/^bay.jpg/);
+  });
+
+  test('offers neither Save nor Share', () => {
+    expect(screen.getByRole('heading', { name: 'Photo' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Save|Share/ })).toBeNull();
+  });
+
+  test('caches no image', () => {
+    expect(new Set(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.cachePolicy))).toEqual(new Set(['none']));
+  });
+});
