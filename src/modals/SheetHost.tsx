@@ -1,8 +1,24 @@
 import { PortalHost } from '@rn-primitives/portal';
-import { Fragment, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { removePresentedSheets, useSheetStore } from './sheetStore';
+import {
+  removePresentedSheets,
+  removeSheet,
+  SHEET_ANIMATION_MS,
+  useSheetStore,
+  type PresentedSheet,
+} from './sheetStore';
+
+/** Removes the sheet from the store once its closing animation has ended. */
+function HostedSheet({ id, isOpen, render }: PresentedSheet): ReactNode {
+  useEffect(() => {
+    if (isOpen) return;
+    const timer = setTimeout(() => removeSheet(id), SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [id, isOpen]);
+  return render(isOpen);
+}
 
 type Props = { children: ReactNode };
 
@@ -20,8 +36,8 @@ export function SheetHost({ children }: Props): ReactNode {
       >
         {children}
       </View>
-      {presentedSheets.map(({ id, isOpen, render }) => (
-        <Fragment key={id}>{render(isOpen)}</Fragment>
+      {presentedSheets.map((sheet) => (
+        <HostedSheet key={sheet.id} {...sheet} />
       ))}
       <PortalHost />
     </View>

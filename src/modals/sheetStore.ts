@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 export const SHEET_ANIMATION_MS = 220;
 
-type PresentedSheet = { id: number; isOpen: boolean; render: (isOpen: boolean) => ReactNode };
+export type PresentedSheet = { id: number; isOpen: boolean; render: (isOpen: boolean) => ReactNode };
 
 export const useSheetStore = create<{ presentedSheets: PresentedSheet[]; openCount: number }>(() => ({
   presentedSheets: [],
@@ -28,10 +28,6 @@ export function presentSheet<Result>(
     function closeSheet(result?: Result): void {
       resolve(result);
       updatePresentedSheets((sheets) => sheets.map((sheet) => (sheet.id === id ? { ...sheet, isOpen: false } : sheet)));
-      setTimeout(
-        () => updatePresentedSheets((sheets) => sheets.filter((sheet) => sheet.id !== id)),
-        SHEET_ANIMATION_MS,
-      );
     }
     const render = (isOpen: boolean): ReactNode => renderSheet({ isOpen, onClose: () => closeSheet() }, closeSheet);
     updatePresentedSheets((sheets) => [...sheets, { id, isOpen: true, render }]);
@@ -47,4 +43,8 @@ export function removePresentedSheets(): void {
 export function trackOpenSheet(): () => void {
   useSheetStore.setState((state) => ({ openCount: state.openCount + 1 }));
   return () => useSheetStore.setState((state) => ({ openCount: state.openCount - 1 }));
+}
+
+export function removeSheet(id: number): void {
+  updatePresentedSheets((sheets) => sheets.filter((sheet) => sheet.id !== id));
 }
