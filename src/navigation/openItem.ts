@@ -27,6 +27,7 @@ const ITEM_ROUTES: ItemRoutes = {
   ...reportsItemRoutes,
 };
 
+const embeddedItemIds: string[] = [];
 let deferredItem: ItemReference | undefined;
 
 /**
@@ -52,10 +53,17 @@ export function openDeferredItem(): void {
   if (item) openItem(item);
 }
 
+/** Counts an item that another item's screen shows, such as a project's room, as in view until the result is called. */
+export function trackEmbeddedItem(sourceId: string): () => void {
+  embeddedItemIds.push(sourceId);
+  return () => void embeddedItemIds.splice(embeddedItemIds.indexOf(sourceId), 1);
+}
+
 /** Whether the screen in view shows `item`. A message counts as shown while its room is open. */
 export function isItemInView(item: ItemReference): boolean {
   if (item.sourceType === 'message' && item.parentId)
     return isItemInView({ sourceType: 'room', sourceId: item.parentId });
+  if (embeddedItemIds.includes(item.sourceId)) return true;
   const target = ITEM_ROUTES[item.sourceType]?.(item);
   const route = navigationRef.isReady() ? navigationRef.getRootState()?.routes.at(-1) : undefined;
   if (!target || route?.name !== target.name) return false;

@@ -7,6 +7,7 @@ import type { Profile } from '@/stores/session';
 
 import { type AccountContext, type AccountModule, combineModules, manageSubscriptions } from './accountModule';
 import { createDirectoryFile, type DirectoryFile } from './directoryFile';
+import { type ChatModule, createChatModule } from './chat/chatModule';
 import { DRAFT_KINDS } from './drafts/draftKinds';
 import { createDraftStore, type DraftStore } from './drafts/draftStore';
 import { createMemberValues, type MemberValues } from './memberValues';
@@ -29,6 +30,7 @@ export interface Account extends AccountContext, Required<AccountModule> {
   uploads: UploadQueue;
   writeQueue: WriteQueue;
   drafts: DraftStore;
+  chat: ChatModule;
   values: MemberValues;
   directoryFile: DirectoryFile;
   clearQueryCache(): Promise<void>;
@@ -61,6 +63,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
   const uploads = createUploadQueue(context);
   const writeQueue = createWriteQueue(context, uploads);
   const drafts = createDraftStore(context, { writeQueue, uploads, socket, kinds: DRAFT_KINDS });
+  const chat = createChatModule(context, { socket, uploads, writeQueue });
   const profileObserver = createProfileObserver(context);
   const values = createMemberValues(storage);
   const directoryFile = createDirectoryFile(context);
@@ -81,6 +84,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     drafts,
     directoryFile,
     createReportReminders(context, { drafts, writeQueue, values }),
+    chat,
     createQueryInvalidation(queryClient, socket),
     createPushDisplay(platform, platform.pushService ?? createServerPushService(context, socket), token),
     subscriptions,
@@ -100,6 +104,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     uploads,
     writeQueue,
     drafts,
+    chat,
     values,
     directoryFile,
     clearQueryCache,

@@ -1,6 +1,7 @@
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, SQLColumnExpression, select
 
 from crewday.chat.models import Message, Room, RoomMember
 from crewday.core.errors import ConflictError, NotFoundError
@@ -52,3 +53,9 @@ class RoomPolicy(TargetPolicy):
 class MessagePolicy(TargetPolicy):
     def select_visible_ids(self, member: MemberScope) -> Select[UUID]:
         return select_visible_messages(member).where(Message.deleted_at.is_(None)).with_only_columns(Message.id)
+
+    def select_access_ids(self, member: MemberScope) -> Select[UUID]:
+        return select_visible_room_ids(member)
+
+    def select_container_name(self, target_id: SQLColumnExpression[UUID]) -> Select[Any]:
+        return select(Room.name).where(Room.id == Message.room_id, Message.id == target_id, Room.name != "")

@@ -172,7 +172,7 @@ async def list_message_changes(
 @cache
 def build_shared_files_query(file_filter: SharedFileFilter) -> PagedQuery[SharedFile]:
     file_columns = {column.name: column for column in get_view_columns(FileRecord, AttachmentView)}
-    is_media = FileRecord.kind.in_([FileKind.IMAGE, FileKind.VIDEO])
+    is_media = FileRecord.has_preview & FileRecord.kind.in_([FileKind.IMAGE, FileKind.VIDEO])
     statement = (
         select_visible_messages(BOUND_MEMBER)
         .where(Message.room_id == ROOM_ID, HAS_SHARED_FILES, match_target(TargetType.MESSAGE, Message.id))

@@ -171,6 +171,7 @@ class RoomView(ApiModel):
     id: UUID
     kind: RoomKind
     name: str
+    creator_id: UUID
     project_id: UUID | None
     member_ids: list[str]
     title_members: list[MemberSummary] = Field(description="In a room without a name, up to three other members.")

@@ -55,7 +55,7 @@ async def run_server_process(settings):
 
 
 @pytest.fixture
-async def addresses(settings):
+async def process_addresses(settings):
     async with run_server_process(settings) as first_address, run_server_process(settings) as second_address:
         await asyncio.gather(wait_for_startup(first_address), wait_for_startup(second_address))
         yield first_address, second_address
@@ -85,9 +85,9 @@ async def receive_across_reconnect(member_socket, next_address, member_client, r
 
 
 async def test_members_on_two_processes_see_one_order_across_a_reconnect(
-    addresses, member_client, colleague_client, admin_client
+    process_addresses, member_client, colleague_client, admin_client
 ):
-    first_address, second_address = addresses
+    first_address, second_address = process_addresses
     room = await create_group(member_client, colleague_client, admin_client)
     async with (
         connect_socket(first_address, member_client.token) as first_socket,

@@ -24,6 +24,7 @@ export type MentionInput = {
   selectSuggestion: (member: MemberView) => void;
   /** Types an "@" at the end, for a button beside the input. */
   startMention: () => void;
+  focusInput: () => void;
 };
 
 /** Adds "@" suggestions to a text input. The text stays unstyled, because restyling it interrupts Korean input. */
@@ -64,6 +65,7 @@ export function useMentionInput({ draft, onChange, memberIds }: Options): Mentio
     selectSuggestion(member) {
       if (query) applyInsertion(insertMention(draft, query, member));
     },
+    focusInput: () => inputRef.current?.focus(),
     startMention() {
       const text = /\S$/.test(draft.text) ? `${draft.text} @` : `${draft.text}@`;
       applyInsertion({ draft: { ...draft, text }, cursorIndex: text.length });

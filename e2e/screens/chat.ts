@@ -1,0 +1,62 @@
+import type { Page } from '@playwright/test';
+
+import { listRooms } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
+
+import { defineScreens } from '../screenshots/defineScreens';
+import { chooseMessageAction, getComposer, openMessageMenu, sendText } from '../support/chat';
+
+const OWN_MESSAGE = 'On it. The leveler lip is bent.';
+
+function buildRoomRoute(name: string, suffix = '') {
+  return async (client: Client): Promise<string> => {
+    const { data } = await listRooms({ client });
+    return `rooms/${data.items.find((room) => room.name === name)?.id}${suffix}`;
+  };
+}
+
+const pressButton = (name: string | RegExp) => (page: Page) =>
+  page.getByRole('button', { name, exact: true }).last().click();
+
+const route = buildRoomRoute('Warehouse move');
+
+defineScreens('chat', [
+  { name: 'list', route: 'chat' },
+  { name: 'new', route: 'chat', prepare: pressButton('New'), prepareKorean: pressButton('새 채팅') },
+  { name: 'room', route },
+  { name: 'unread-room', route: buildRoomRoute('Shift leads'), states: [] },
+  { name: 'closed-room', route: buildRoomRoute('Year-end stocktake'), states: [] },
+  { name: 'message-menu', route, prepare: (page) => openMessageMenu(page, OWN_MESSAGE) },
+  { name: 'readers', route, prepare: pressButton(/^Read by/) },
+  { name: 'edit', route, prepare: (page) => chooseMessageAction(page, OWN_MESSAGE, 'Edit') },
+  {
+    name: 'reply',
+    route,
+    async prepare(page) {
+      await chooseMessageAction(page, OWN_MESSAGE, 'Reply');
+      await getComposer(page).fill('Can you bring the lift, @');
+    },
+  },
+  {
+    name: 'recording',
+    route,
+    async prepare(page) {
+      await pressButton('Record a voice message')(page);
+      await page.getByRole('timer').waitFor();
+    },
+  },
+  {
+    name: 'failed-message',
+    route,
+    async prepare(page, app) {
+      await page
+        .getByRole('button', { name: /^Read by/ })
+        .last()
+        .waitFor();
+      await app.goOffline();
+      await sendText(page, 'I’ll send a report with video.');
+    },
+  },
+  { name: 'details', route: buildRoomRoute('Shift leads', '/details') },
+  { name: 'files', route: buildRoomRoute('Warehouse move', '/files') },
+]);

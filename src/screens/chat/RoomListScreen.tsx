@@ -1,0 +1,63 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RoomFilter, RoomView } from '@/api/generated';
+import { RoomRow } from '@/components/chat/RoomRow';
+import { ChipRow } from '@/components/ChipRow';
+import { RowsSkeleton } from '@/components/Skeleton';
+import { HeaderButton } from '@/layout/HeaderButton';
+import { ListScaffold } from '@/layout/ListScaffold';
+import { ScreenHeader } from '@/layout/ScreenHeader';
+import { useNewChatMenu } from '@/modals/chat/useNewChatMenu';
+import { useRooms } from '@/services/chat/rooms';
+import { useCurrentMember } from '@/stores/session';
+
+const FILTERS: RoomFilter[] = ['all', 'unread', 'direct', 'project', 'group'];
+
+export function RoomListScreen(): ReactNode {
+  const { t } = useTranslation('chat');
+  const memberId = useCurrentMember().id;
+  const [filter, setFilter] = useState<RoomFilter>('all');
+  const query = useRooms(filter);
+  const { showNewChatMenu, isCreating } = useNewChatMenu();
+  // A member does not learn that a colleague opened a direct room with them until it has a message.
+  const isListed = (room: RoomView): boolean =>
+    room.kind !== 'direct' || room.lastSequence > 0 || room.creatorId === memberId;
+
+  return (
+    <ListScaffold
+      header={
+        <ScreenHeader
+          variant="tab"
+          title={t('list.title')}
+          actions={<HeaderButton icon={Plus} label={t('list.new')} isLoading={isCreating} onPress={showNewChatMenu} />}
+        />
+      }
+      toolbar={
+        <ChipRow
+          options={FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      query={query}
+      items={query.data?.filter(isListed)}
+      getKey={(room) => room.id}
+      renderItem={(room) => <RoomRow room={room} />}
+      skeleton={<RowsSkeleton leading="avatar" />}
+      errorTitle={t('list.loadError')}
+      empty={{
+        icon: filter === 'unread' ? CheckCheck : MessageCircle,
+        title: t(`empty.${filter}.title`),
+        message: t(`empty.${filter}.message`),
+        action:
+          filter === 'unread' || filter === 'project'
+            ? undefined
+            : { label: t('create.title'), onPress: showNewChatMenu },
+      }}
+    />
+  );
+}

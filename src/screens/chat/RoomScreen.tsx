@@ -1,0 +1,41 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Conversation } from '@/components/chat/Conversation';
+import { IconButton } from '@/components/IconButton';
+import { useQueryState } from '@/layout/queryState';
+import { ScreenFrame } from '@/layout/ScreenFrame';
+import { ScreenHeader } from '@/layout/ScreenHeader';
+import { describeRoom, findDirectPeer, getRoomTitle } from '@/lib/chat/chatText';
+import type { ScreenProps } from '@/navigation/types';
+import { useRoom } from '@/services/chat/rooms';
+
+export function RoomScreen({ route, navigation }: ScreenProps<'Room'>): ReactNode {
+  const { t } = useTranslation('chat');
+  const { roomId, messageId } = route.params;
+  const query = useRoom(roomId);
+  const room = useQueryState(query) === 'ready' ? query.data : undefined;
+  return (
+    <ScreenFrame
+      header={
+        <ScreenHeader
+          title={room && getRoomTitle(room)}
+          subtitle={room && (findDirectPeer(room)?.title || describeRoom(room))}
+          actions={
+            room && (
+              <IconButton
+                icon={Ellipsis}
+                label={t('details.title')}
+                onPress={() => navigation.navigate('RoomDetails', { roomId })}
+              />
+            )
+          }
+        />
+      }
+      offlineMessage={t('room.offline')}
+    >
+      <Conversation roomId={roomId} messageId={messageId} />
+    </ScreenFrame>
+  );
+}
