@@ -9,8 +9,8 @@ from crewday.notifications.service import mark_notifications_read
 from crewday.projects.models import ProjectStatus, TaskStatus
 from crewday.projects.schemas import ProjectCreate
 from crewday.projects.service import create_project, set_project_status
-from crewday.projects.tasks.schemas import TaskCreate
-from crewday.projects.tasks.service import create_task
+from crewday.projects.tasks.schemas import TaskCreate, TaskUpdate
+from crewday.projects.tasks.service import create_task, update_task
 from crewday.projects.todos.schemas import TodoCreate
 from crewday.projects.todos.service import create_todo
 from dev.demo.support.demo import Demo
@@ -108,7 +108,7 @@ PROJECTS = [
 
 LABEL_COMMENTS = [
     ("jun", "08:40", "The supplier has the yellow ones in stock. Do we want barcodes on all of them?"),
-    ("mina", "09:05", "Yes, on all of them. Add 40 blank spares too."),
+    ("mina", "09:05", "Yes, on all of them. Add 40 spares too."),
 ]
 
 # (member, text, days from today until it is due, project, is done)
@@ -130,19 +130,24 @@ def get_due_date(demo: Demo, day_count: int | None) -> date | None:
 async def load_project(demo: Demo, project: DemoProject) -> UUID:
     member_ids = demo.get_member_ids(*project.members.split())
     body = ProjectCreate(name=project.name, description=project.description, member_ids=member_ids)
+    completions = []
     async with demo.act_as(project.owner, at=demo.get_past_time(project.age_in_days, "09:30")) as (session, owner):
         await create_project(session, member=owner, body=body)
         for status, tasks in project.tasks.items():
-            for title, assignee, day_count in tasks:
+            for title, login_id, day_count in tasks:
                 task = TaskCreate(
                     project_id=body.id,
                     title=title,
-                    assignee_id=demo.members[assignee].id,
+                    assignee_id=demo.members[login_id].id,
                     due=get_due_date(demo, day_count),
-                    status=status,
-                    completed_at=demo.get_past_time(-day_count, "11:20") if status is TaskStatus.DONE else None,
+                    status=TaskStatus.DOING if status is TaskStatus.DONE else status,
                 )
                 await create_task(session, member=owner, body=task)
+                if status is TaskStatus.DONE:
+                    completions.append((task.id, login_id, demo.get_past_time(-day_count, "11:20")))
+    for task_id, login_id, completed_at in completions:
+        async with demo.act_as(login_id, at=completed_at) as (session, assignee):
+            await update_task(session, member=assignee, task_id=task_id, body=TaskUpdate(status=TaskStatus.DONE))
     return body.id
 
 

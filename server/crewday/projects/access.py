@@ -66,3 +66,9 @@ class TaskPolicy(TargetPolicy):
         task = await session.get_one(Task, target_id)
         subscriber_ids = {task.creator_id, task.assignee_id or task.creator_id}
         return Discussion(task.title, select_project_member_ids(task.project_id), subscriber_ids)
+
+    def select_access_ids(self, member: MemberScope) -> Select[UUID]:
+        return select_visible_project_ids(member)
+
+    def select_container_name(self, target_id: SQLColumnExpression[UUID]) -> Select[str]:
+        return select(Project.name).join(Task).where(Task.id == target_id)

@@ -1,19 +1,16 @@
 import asyncio
 from datetime import UTC, datetime
-from uuid import UUID, uuid4
+from uuid import uuid4
 
-from crewday.core.targets import TargetType
-from crewday.search.models import SearchEntry
-from tests.support.projects import close_project, create_task, get_notification_titles
+from tests.support.projects import close_project, create_task, get_notification_titles, remove_project_member
 
 
 def build_comment(task):
     return {"targetType": "task", "targetId": task["id"], "text": "Ordered 400"}
 
 
-async def get_search_entry(context, task):
-    async with context.open_read_session() as session:
-        return await session.get(SearchEntry, (UUID(task["id"]), TargetType.TASK))
+async def search_task_ids(client, text):
+    return [result["sourceId"] for result in await client.get_items("/search", q=text, scope="task")]
 
 
 async def test_concurrent_replays_create_one_task_and_one_notification(project, member_client, colleague_client):
@@ -147,13 +144,19 @@ async def test_comment_in_closed_project_is_refused(project, task, member_client
     assert response.json()["code"] == "comments_closed"
 
 
-async def test_renaming_updates_search_entry(context, task, member_client):
+async def test_renamed_task_is_found_by_new_title(task, member_client, colleague_client):
     await member_client.patch_json(f"/tasks/{task['id']}", {"title": "Order shelving"})
 
-    assert "shelving" in (await get_search_entry(context, task)).tokens
+    assert await search_task_ids(colleague_client, "shelving") == [task["id"]]
 
 
-async def test_deleting_removes_search_entry(context, task, member_client):
+async def test_deleted_task_is_not_found(task, member_client):
     await member_client.delete_json(f"/tasks/{task['id']}")
 
-    assert await get_search_entry(context, task) is None
+    assert await search_task_ids(member_client, task["title"]) == []
+
+
+async def test_removed_member_loses_search_results(project, task, member_client, colleague_client):
+    await remove_project_member(member_client, project, colleague_client)
+
+    assert await search_task_ids(colleague_client, task["title"]) == []

@@ -84,3 +84,10 @@ async def test_replayed_create_does_not_restore_deleted_todo(member_client):
     await member_client.post("/todos", json=todo)
 
     assert await get_texts(member_client) == []
+
+
+async def test_query_count_is_independent_of_row_count(project, member_client, count_queries):
+    expected_count = await count_queries(member_client, "/todos")
+    await create_todo(member_client, projectId=project["id"])
+
+    assert await count_queries(member_client, "/todos") == expected_count

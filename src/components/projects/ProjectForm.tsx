@@ -42,7 +42,7 @@ export function ProjectForm({ project, onSaved }: Props): ReactNode {
       title={t(project ? 'project.edit' : 'project.new')}
       submitLabel={project ? undefined : t('common:actions.create')}
       isDirty={form.formState.isDirty}
-      isSubmitting={save.isPending}
+      isSubmitting={save.isPending || save.isSuccess}
       onSubmit={form.handleSubmit((values) => save.mutate(values, { onSuccess: leaveForm }))}
     >
       <FormTextField

@@ -32,6 +32,7 @@ export function TaskForm({ title, submitLabel, projectId, defaultValues, onSave 
   const directory = useDirectory().data;
   const memberIds = useProjectMemberIds(projectId);
   const [initialValues] = useState(defaultValues);
+  const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit } = useForm({ defaultValues, resolver: zodResolver(taskFormSchema) });
 
   function addAssignee(values: TaskFormValues): TaskFields {
@@ -40,7 +41,9 @@ export function TaskForm({ title, submitLabel, projectId, defaultValues, onSave 
 
   async function saveTask(values: TaskFormValues): Promise<void> {
     const fields = addAssignee(values);
-    if (await onSave(fields, pickChangedFields(addAssignee(initialValues), fields))) closeForm();
+    if (!(await onSave(fields, pickChangedFields(addAssignee(initialValues), fields)))) return;
+    setIsSaved(true);
+    closeForm();
   }
 
   return (
@@ -48,7 +51,7 @@ export function TaskForm({ title, submitLabel, projectId, defaultValues, onSave 
       title={title}
       submitLabel={submitLabel}
       isDirty={formState.isDirty}
-      isSubmitting={formState.isSubmitting}
+      isSubmitting={formState.isSubmitting || isSaved}
       offlineMessage={t('offlineChanges')}
       onSubmit={handleSubmit(saveTask)}
     >

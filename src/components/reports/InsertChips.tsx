@@ -1,4 +1,5 @@
 import History from 'lucide-react-native/icons/history';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,14 +8,19 @@ import { getDaysFromToday } from '@/lib/calendarDate';
 import { formatShortDate } from '@/lib/formatDate';
 import type { ReportContent } from '@/lib/reports/reportContent';
 import { containsBlocks, findPreviousPlan } from '@/lib/reports/template';
+import { buildBulletList } from '@/lib/richText/html';
 import { useReportOverview } from '@/services/reports/reportDays';
+import { useFinishedTasks } from '@/services/tasks';
 
 type Props = Pick<ReportContent, 'date' | 'body'> & { onInsert: (blocksHtml: string) => void };
 
 /** Chips that add known text to a daily report. Each one disappears once the body has its text. */
 export function InsertChips({ date, body, onInsert }: Props): ReactNode {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'projects']);
   const plan = findPreviousPlan(useReportOverview().data?.recentDailyReports ?? [], date);
+  const missingTaskTitles = useFinishedTasks(date)
+    .map((task) => task.title)
+    .filter((title) => !containsBlocks(body, buildBulletList([title])));
   const insertions = [
     plan && {
       icon: History,
@@ -23,6 +29,11 @@ export function InsertChips({ date, body, onInsert }: Props): ReactNode {
           ? t('editor.yesterdayPlan')
           : t('editor.earlierPlan', { date: formatShortDate(plan.date) }),
       html: plan.html,
+    },
+    missingTaskTitles.length > 0 && {
+      icon: SquareCheckBig,
+      label: t('projects:task.finishedCount', { count: missingTaskTitles.length }),
+      html: buildBulletList(missingTaskTitles),
     },
   ];
   return insertions.map(
