@@ -1,1 +1,3 @@
-export type SearchParams = Record<never, never>;
+import type { SearchScope } from '@/api/generated';
+
+export type SearchParams = { Search: { scope?: SearchScope; roomId?: string } | undefined };

@@ -1,0 +1,49 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { SearchResult, TextSegment } from '@/api/generated';
+import { NOTIFICATION_KINDS } from '@/components/home/notificationKinds';
+import { IconTile } from '@/components/IconTile';
+import { ListRow } from '@/components/ListRow';
+import { Span, Text } from '@/components/Text';
+import { formatDayLabel } from '@/lib/formatDate';
+import { joinDetails } from '@/lib/formatText';
+
+function renderSegments(segments: TextSegment[]): ReactNode {
+  return segments.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <Span key={index} weight="semibold" color="amber" className="bg-amber-tint">
+        {text}
+      </Span>
+    ) : (
+      text
+    ),
+  );
+}
+
+type Props = { result: SearchResult; onOpen: (result: SearchResult) => void };
+
+export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }: Props): ReactNode {
+  const { t } = useTranslation('search');
+  // The title of a chat result is already the name of its room.
+  const origin = (result.scope !== 'chat' && result.containerName) || result.author.name;
+  return (
+    <ListRow
+      leading={
+        <View className="self-start">
+          <IconTile {...NOTIFICATION_KINDS[result.scope]} />
+        </View>
+      }
+      title={renderSegments(result.title)}
+      titleLines={2}
+      subtitle={result.snippet.length > 0 && renderSegments(result.snippet)}
+      subtitleLines={2}
+      onPress={() => onOpen(result)}
+    >
+      <Text variant="caption" color="foreground-muted" numberOfLines={1} className="pt-1">
+        {joinDetails(t(`scopes.${result.scope}`), origin, formatDayLabel(result.occurredAt))}
+      </Text>
+    </ListRow>
+  );
+});
