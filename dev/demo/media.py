@@ -16,7 +16,8 @@ from PIL import Image, ImageDraw
 from crewday.core.members import CurrentMember
 from crewday.core.session import ServiceSession
 from crewday.files.schemas import FileCreate
-from crewday.files.service import reserve_temporary_path, store_file
+from crewday.files.service import store_file
+from crewday.files.storage import reserve_temporary_path
 from dev.demo.scenes import draw_scene
 
 VIDEO_SIZE = (640, 360)

@@ -1,6 +1,7 @@
 """Resumable uploads. Each chunk is its own object, and the storage is the only record of which ones arrived."""
 
 import asyncio
+from collections.abc import AsyncIterable
 from pathlib import Path
 from uuid import UUID
 
@@ -15,8 +16,15 @@ from crewday.core.queries import fetch_scalar_or_404
 from crewday.core.replay import detect_replay
 from crewday.files.models import ChunkedUpload, FileRecord
 from crewday.files.schemas import FileCreate, UploadCreate, UploadView
-from crewday.files.service import require_allowed_size, reserve_temporary_path, store_file
-from crewday.files.storage import delete_objects, has_object, read_object, write_object
+from crewday.files.service import require_allowed_size, store_file
+from crewday.files.storage import (
+    STREAM_CHUNK_BYTES,
+    append_stream,
+    delete_objects,
+    has_object,
+    reserve_temporary_path,
+    write_object,
+)
 
 CHUNK_BYTES = 4 * 1024 * 1024
 
@@ -47,11 +55,13 @@ async def get_upload(context: ServerContext, *, member: CurrentMember, upload_id
         return await fetch_scalar_or_404(session, select(ChunkedUpload).filter_by(id=upload_id, uploader_id=member.id))
 
 
-async def store_chunk(storage: ObjectStore, *, upload: ChunkedUpload, index: int, content: bytes) -> None:
+async def store_chunk(storage: ObjectStore, *, upload: ChunkedUpload, index: int, stream: AsyncIterable[bytes]) -> None:
     expected_size = min(CHUNK_BYTES, upload.size - index * CHUNK_BYTES)
-    if not content or len(content) != expected_size:
-        raise InvalidInputError("chunk_invalid", index=index, size=len(content), expected_size=expected_size)
-    await write_object(storage, list_chunk_keys(upload)[index], content)
+    async with reserve_temporary_path() as chunk_path:
+        size = await append_stream(chunk_path, stream)
+        if size == 0 or size != expected_size:
+            raise InvalidInputError("chunk_invalid", index=index, size=size, expected_size=expected_size)
+        await write_object(storage, list_chunk_keys(upload)[index], chunk_path)
 
 
 async def complete_upload(context: ServerContext, *, member: CurrentMember, upload_id: UUID) -> FileRecord:
@@ -77,6 +87,6 @@ async def _find_missing_indexes(storage: ObjectStore, upload: ChunkedUpload) -> 
 
 
 async def _join_chunks(storage: ObjectStore, upload: ChunkedUpload, destination: Path) -> None:
-    with await asyncio.to_thread(destination.open, "wb") as output:
-        for key in list_chunk_keys(upload):
-            await asyncio.to_thread(output.write, await read_object(storage, key))
+    for key in list_chunk_keys(upload):
+        chunk = await storage.get_async(key)
+        await append_stream(destination, chunk.stream(STREAM_CHUNK_BYTES))

@@ -12,9 +12,8 @@ from crewday.core.session import ServiceSession
 from crewday.files.access import FileAccess, get_file_access
 from crewday.files.media.mime import UNKNOWN_MIME
 from crewday.files.models import FileRecord
-from crewday.files.storage import Variant, get_content_key, read_object
+from crewday.files.storage import STREAM_CHUNK_BYTES, Variant, get_content_key, read_object
 
-STREAM_CHUNK_BYTES = 512 * 1024
 # HTML, SVG and other XML, and JavaScript.
 ACTIVE_MIME_SUFFIXES = ("html", "xml", "script")
 PREVIEW_HEADERS = {"Cache-Control": "private, max-age=31536000, immutable", "Vary": "Authorization"}

@@ -18,7 +18,7 @@ from crewday.core.frames import Resource
 from crewday.core.limits import MAX_FILE_BYTES
 from crewday.files import chunks, downloads, service
 from crewday.files.schemas import FileCreate, FileView, UploadCreate, UploadView
-from crewday.files.storage import Variant, translate_storage_errors
+from crewday.files.storage import Variant, reserve_temporary_path, translate_storage_errors
 
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
@@ -68,7 +68,7 @@ def save_part(part: UploadFile, destination: Path) -> None:
     openapi_extra={"requestBody": {"required": True, **FORM_CONTENT}},
 )
 async def create_file(request: Request, session: SessionDep, member: SessionlessMemberDep) -> FileView:
-    async with service.reserve_temporary_path() as source:
+    async with reserve_temporary_path() as source:
         async with request.form(max_files=1, max_fields=16) as form:
             part, body = parse_file_form(form)
             await asyncio.to_thread(save_part, part, source)
@@ -108,7 +108,7 @@ async def store_chunk(
     request: Request, context: ContextDep, member: SessionlessMemberDep, id: UUID, index: NonNegativeInt
 ) -> None:
     upload = await chunks.get_upload(context, member=member, upload_id=id)
-    await chunks.store_chunk(context.storage, upload=upload, index=index, content=await request.body())
+    await chunks.store_chunk(context.storage, upload=upload, index=index, stream=request.stream())
 
 
 @router.post("/uploads/{id}/complete", status_code=201)

@@ -1,12 +1,9 @@
 """Turns received bytes into a stored file. Whole and chunked uploads both end in `store_file`."""
 
 import asyncio
-from collections.abc import AsyncIterator
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import asynccontextmanager
 from functools import partial
 from pathlib import Path, PurePosixPath
-from tempfile import TemporaryDirectory
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete
@@ -22,26 +19,17 @@ from crewday.files.media.results import ProcessedMedia
 from crewday.files.models import FileKind, FileRecord, UnreferencedContent
 from crewday.files.schemas import FileCreate
 from crewday.files.signals import FileUploadedToFolder
-from crewday.files.storage import Variant, delete_content, get_content_key, write_object
+from crewday.files.storage import Variant, delete_content, get_content_key, reserve_temporary_path, write_object
 
 IMAGE_EXTENSIONS = {"image/jpeg": ".jpg", "image/png": ".png"}
 
 # Bounds the memory of concurrent decodes, and keeps them from occupying the threads that hash passwords.
-_media_executor = ThreadPoolExecutor(max_workers=3, thread_name_prefix="media")
+_media_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media")
 
 
 def require_allowed_size(size: int) -> None:
     if size > MAX_FILE_BYTES:
         raise ContentTooLargeError("request_too_large", limit_megabytes=MAX_FILE_BYTES // 1024**2)
-
-
-@asynccontextmanager
-async def reserve_temporary_path() -> AsyncIterator[Path]:
-    directory = TemporaryDirectory(prefix="crewday-")
-    try:
-        yield Path(directory.name, "content")
-    finally:
-        await asyncio.to_thread(directory.cleanup)
 
 
 async def store_file(session: ServiceSession, *, member: CurrentMember, source: Path, body: FileCreate) -> FileRecord:

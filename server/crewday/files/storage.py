@@ -3,10 +3,11 @@
 import asyncio
 import errno
 import os
-from collections.abc import Iterable, Iterator
-from contextlib import contextmanager, suppress
+from collections.abc import AsyncIterable, AsyncIterator, Iterable, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
 from enum import StrEnum
 from pathlib import Path
+from tempfile import TemporaryDirectory
 from uuid import UUID
 
 import structlog
@@ -17,7 +18,8 @@ from crewday.core.errors import ApiError, UnavailableError
 
 logger = structlog.get_logger()
 
-# Each concurrent part holds 5 MB in memory.
+STREAM_CHUNK_BYTES = 512 * 1024
+# Each concurrent part of an S3 upload holds 5 MB in memory, which is the smallest part that S3 accepts.
 MAX_CONCURRENT_PARTS = 2
 
 
@@ -42,18 +44,35 @@ def translate_storage_errors() -> Iterator[None]:
     try:
         yield
     except (OSError, ObjectStoreError) as error:
-        logger.exception("storage_failed")
+        logger.error("storage_failed", cause=str(error))
         # obstore has no errno attribute.
         if os.strerror(errno.ENOSPC) in str(error):
             raise InsufficientStorageError("storage_full") from error
         raise UnavailableError("service_unavailable") from error
 
 
+@asynccontextmanager
+async def reserve_temporary_path() -> AsyncIterator[Path]:
+    directory = TemporaryDirectory(prefix="crewday-")
+    try:
+        yield Path(directory.name, "content")
+    finally:
+        await asyncio.to_thread(directory.cleanup)
+
+
+async def append_stream(path: Path, stream: AsyncIterable[bytes]) -> int:
+    """Return the number of bytes written."""
+    with await asyncio.to_thread(path.open, "ab") as output:
+        return sum([await asyncio.to_thread(output.write, data) async for data in stream])
+
+
 async def write_object(storage: ObjectStore, key: str, content: Path | bytes) -> None:
     """Write the object atomically, and return once it would survive a power failure."""
-    await storage.put_async(key, content, max_concurrency=MAX_CONCURRENT_PARTS)
     if isinstance(storage, LocalStore) and storage.prefix:
+        await storage.put_async(key, content, chunk_size=STREAM_CHUNK_BYTES, max_concurrency=MAX_CONCURRENT_PARTS)
         await asyncio.to_thread(_sync_to_disk, storage.prefix, Path(key))
+    else:
+        await storage.put_async(key, content, max_concurrency=MAX_CONCURRENT_PARTS)
 
 
 def _sync_to_disk(root_directory: Path, key: Path) -> None:

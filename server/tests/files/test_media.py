@@ -102,6 +102,23 @@ def test_photo_copy_has_no_location(process_content, image_format):
     assert not read_photo_location(media.previews.display)
 
 
+def test_large_photo_copy_has_no_location(process_content, monkeypatch):
+    monkeypatch.setattr(images, "LARGE_IMAGE_PIXELS", 1000)
+
+    media = process_content(build_photo(orientation=6, has_location=True))
+
+    assert not read_photo_location(media.stripped_copy.path.read_bytes())
+
+
+def test_photo_with_malformed_exif_tag_has_a_preview(process_content):
+    # The entry of GPSLatitudeRef, with its type changed from text to a 16-bit integer.
+    valid_entry, malformed_entry = bytes.fromhex("0001 0002 00000002"), bytes.fromhex("0001 0003 00000002")
+    content = build_photo(orientation=6, has_location=True).replace(valid_entry, malformed_entry)
+
+    assert malformed_entry in content
+    assert is_scene_upright(process_content(content).previews.thumbnail)
+
+
 def test_photo_copy_drops_comment_xmp_and_appended_video(process_content):
     content = encode_image(draw_scene((60, 40)), "JPEG", comment=b"Seoul", xmp=b"Seoul") + b"Seoul"
 

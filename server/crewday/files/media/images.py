@@ -33,10 +33,21 @@ LOCATION_MARKERS = (
 )
 
 # Pillow's decoders signal malformed input with any of these.
-DECODE_ERRORS = (OSError, ValueError, SyntaxError, EOFError, RuntimeError, Image.DecompressionBombError)
+DECODE_ERRORS = (
+    OSError,
+    ValueError,
+    SyntaxError,
+    EOFError,
+    RuntimeError,
+    LookupError,
+    TypeError,
+    Image.DecompressionBombError,
+)
 
 pillow_heif.register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
+# glibc returns a freed block above 32 MB to the system. Blocks of Pillow's default size stay with each thread.
+Image.core.set_block_size(64 * 1024 * 1024)
 
 # A decoded image takes 4 bytes per pixel, so a process holds one large image at a time.
 _large_image_lock = threading.Lock()
@@ -53,11 +64,13 @@ def process_image(source: Path, *, mime: str, copy_path: Path) -> ProcessedMedia
         if pixel_count > (MAX_PHOTO_PIXELS if image.format in PHOTO_FORMATS else MAX_OTHER_PIXELS):
             return _describe_undecoded_image(source, mime=mime, cause=f"pixel_count={pixel_count}")
         is_large = pixel_count > LARGE_IMAGE_PIXELS
-        is_rewritable = _is_rewritable(image)
 
         with _large_image_lock if is_large else nullcontext():
             try:
+                is_rewritable = _is_rewritable(image)
                 image.load()
+                captured_at = _read_capture_time(image)
+                _reduce_exif_to_orientation(image)
                 # Rotating needs a second buffer, so the copy of a large image keeps the orientation tag instead.
                 if not is_large:
                     ImageOps.exif_transpose(image, in_place=True)
@@ -70,7 +83,7 @@ def process_image(source: Path, *, mime: str, copy_path: Path) -> ProcessedMedia
                 mime=mime,
                 width=image.height if is_transposed else image.width,
                 height=image.width if is_transposed else image.height,
-                captured_at=_read_capture_time(image),
+                captured_at=captured_at,
                 previews=previews,
                 stripped_copy=_write_stripped_copy(image, copy_path) if is_rewritable else None,
                 has_unremovable_location=not is_rewritable and _has_location_marker(source),
@@ -89,6 +102,14 @@ def _is_rewritable(image: Image.Image) -> bool:
     return image.format in ("PNG", "WEBP", "AVIF") and not getattr(image, "is_animated", False)
 
 
+def _reduce_exif_to_orientation(image: Image.Image) -> None:
+    """Delete every other tag. This also keeps `exif_transpose` from failing on a malformed one."""
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    image.info["exif"] = exif.tobytes()
+
+
 def _has_location_marker(source: Path) -> bool:
     with source.open("rb") as file, mmap.mmap(file.fileno(), 0, access=mmap.ACCESS_READ) as content:
         return any(content.find(marker) != -1 for marker in LOCATION_MARKERS)
@@ -96,10 +117,7 @@ def _has_location_marker(source: Path) -> bool:
 
 def _write_stripped_copy(image: Image.Image, copy_path: Path) -> StrippedCopy:
     """Encode the pixels again, which also drops the images and video that phones append to a photo."""
-    exif = Image.Exif()
-    if orientation := image.getexif().get(ExifTags.Base.Orientation):
-        exif[ExifTags.Base.Orientation] = orientation
-    options = {"exif": exif or b"", "icc_profile": image.info.get("icc_profile")}
+    options = {"exif": image.getexif() or b"", "icc_profile": image.info.get("icc_profile")}
 
     if image.format == "PNG" or image.has_transparency_data:
         image.save(copy_path, "PNG", compress_level=1, **options)

@@ -1,3 +1,4 @@
+import math
 from io import BytesIO
 
 import blurhash
@@ -11,6 +12,8 @@ THUMBNAIL_EDGE = 512
 THUMBNAIL_QUALITIES = (78, 65, 50, 35, 20, 10, 5)
 MAX_THUMBNAIL_BYTES = 40_000
 BLURHASH_EDGE = 16
+# Dividing a size by a whole number is several times faster than resampling, and worth a slightly smaller result.
+MIN_REDUCED_EDGE_RATIO = 0.9
 
 
 def create_previews(image: Image.Image) -> Previews:
@@ -24,12 +27,18 @@ def create_previews(image: Image.Image) -> Previews:
 
 
 def _shrink_image(image: Image.Image, long_edge: int) -> Image.Image:
-    if image.mode in ("1", "P"):
+    if image.mode.startswith("I"):
+        # `convert` would clip 16-bit values instead of scaling them.
+        image = image.convert("I").point(lambda value: value / 256).convert("L")
+    elif image.mode in ("1", "P"):
         # Pillow resizes these modes without interpolation, which makes the text of a scan unreadable.
         image = image.convert("RGBA")
     scale = long_edge / max(image.size)
     if scale >= 1:
         return image
+    factor = math.ceil(1 / scale)
+    if max(image.size) / factor >= long_edge * MIN_REDUCED_EDGE_RATIO:
+        return image.reduce(factor)
     size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     return image.resize(size, Image.Resampling.HAMMING, reducing_gap=1.5)
 
@@ -37,9 +46,6 @@ def _shrink_image(image: Image.Image, long_edge: int) -> Image.Image:
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.mode == "RGB":
         return image
-    if image.mode == "I;16":
-        # `convert` clips 16-bit values instead of scaling them.
-        image = image.point(lambda value: value / 256)
     rgba_image = image.convert("RGBA")
     background = Image.new("RGB", image.size, "white")
     background.paste(rgba_image, mask=rgba_image)
