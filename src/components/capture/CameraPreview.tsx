@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState, type Dispatch, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,8 @@ export function CameraPreview({ cameraRef, state, dispatch, isMuted }: Props): R
   const { t } = useTranslation('media');
   const { facing, mode, flash, isTorchOn, isLandscape } = state;
   const [zoomByFacing, setZoomByFacing] = useState({ back: 0, front: 0 });
+  // Auto-lock would otherwise end a long recording.
+  useKeepAwake('camera', { suppressDeactivateWarnings: true });
 
   function changeZoom(offset: number): void {
     setZoomByFacing((current) => ({ ...current, [facing]: clampFraction(current[facing] + offset) }));
