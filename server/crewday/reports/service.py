@@ -74,7 +74,7 @@ async def store_content(session: ServiceSession, report: Report, content: Report
     report.title = content.title
     report.body = content.body
     # Template headings are the same in every report, so a preview omits them.
-    report.preview = build_preview(extract_plain_text(remove_headings(content.body)))
+    report.preview = build_preview(extract_plain_text(remove_headings(content.body)).replace("\n", " · "))
     report.recipient_ids = [member_id for member_id in content.recipient_ids if member_id != report.author_id]
     report.state = content.state
     if report.state is ReportState.SUBMITTED and report.submitted_at is None:

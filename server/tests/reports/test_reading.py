@@ -71,6 +71,14 @@ async def test_preview_omits_template_headings(member_client):
     assert row["preview"] == "Counted bay C."
 
 
+async def test_preview_separates_list_items(member_client):
+    await create_report(member_client, body="<ul><li><p>Aisle 7</p></li><li><p>Aisle 8</p></li></ul>")
+
+    [row] = await member_client.get_items("/reports")
+
+    assert row["preview"] == "Aisle 7 · Aisle 8"
+
+
 @pytest.mark.parametrize(
     ("filters", "expected_titles"),
     [

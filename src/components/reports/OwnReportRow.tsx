@@ -49,14 +49,16 @@ export const OwnReportRow = memo(
       ['photos', photoCount],
       ['videos', videoCount],
       ['files', attachmentCount - photoCount - videoCount],
-      ['comments', commentCount],
     ] as const;
     const countTexts = counts.flatMap(([name, count]) => (count > 0 ? t(`counts.${name}`, { count }) : []));
     return (
       <ListRow
         leading={<IconTile {...TYPE_TILES[type]} />}
         title={title || t('sync:untitled')}
-        subtitle={joinDetails(t(`types.${type}`), countTexts.join(', '))}
+        subtitle={joinDetails(
+          t(`types.${type}`),
+          commentCount > 0 ? t('counts.comments', { count: commentCount }) : countTexts.join(', '),
+        )}
         meta={formatListTime(getDisplayTime(report))}
         status={<ReportBadge report={report} />}
         onPress={() =>

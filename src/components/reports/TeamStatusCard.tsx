@@ -17,7 +17,7 @@ import { Skeleton, SkeletonLine } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useQueryState } from '@/layout/queryState';
 import { addCalendarDays, type CalendarDate, getDaysFromToday, getToday } from '@/lib/calendarDate';
-import { formatNames } from '@/lib/directory/formatNames';
+import { formatShortNames } from '@/lib/directory/formatNames';
 import { formatDayLabel, formatShortDate } from '@/lib/formatDate';
 import { useDateTimePickers } from '@/modals/useDateTimePickers';
 import { useRemindTeam, useTeamDay } from '@/services/reports/team';
@@ -82,7 +82,7 @@ function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
           maxVisible={isComplete ? 4 : 2}
         />
         <Text variant="secondary" color="foreground-muted" numberOfLines={2} className="flex-1">
-          {isComplete ? t('team.complete') : t('team.waitingFor', { names: formatNames(missingMembers) })}
+          {isComplete ? t('team.complete') : t('team.waitingFor', { names: formatShortNames(missingMembers, 3) })}
         </Text>
       </Pressable>
       {canRemind && (

@@ -16,7 +16,6 @@ import {
 import { type DaySources, resolveDay } from '@/lib/reports/reportDays';
 import { useAccount } from '@/services/account';
 import { type DraftEditor, useDraft } from '@/services/drafts';
-import { usePermission } from '@/services/permissions';
 import { useSendWithoutPendingFiles } from '@/services/reports/ownReports';
 import { useDaySources, useReportOverview } from '@/services/reports/reportDays';
 import { showToast } from '@/stores/toast';
@@ -55,7 +54,6 @@ export function useReportEditor(reportId: string | undefined, initialKind: Repor
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const { uploads } = useAccount();
-  const notificationPermission = usePermission('notifications');
   const sendNow = useSendWithoutPendingFiles();
   const overviewQuery = useReportOverview();
   const sources = useDaySources(overviewQuery);
@@ -94,8 +92,6 @@ export function useReportEditor(reportId: string | undefined, initialKind: Repor
       confirmSubmission(outcome);
       // The author may have closed the editor while the server was answering.
       if (navigation.isFocused()) navigation.goBack();
-      // The first report under a rule is the first use of the reminder.
-      if (isExpected && notificationPermission.state === 'undetermined') void notificationPermission.requestAccess();
     },
   };
 }

@@ -9,3 +9,11 @@ export function formatNames(members: readonly { name: string }[], maxNameCount =
   const count = members.length - maxNameCount;
   return count > 0 ? i18n.t('editor:members.namesAndOthers', { names, count }) : names;
 }
+
+/** "Mina, Omar": the first word of each name, where space is short. */
+export function formatShortNames(members: readonly { name: string }[], maxNameCount?: number): string {
+  return formatNames(
+    members.map(({ name }) => ({ name: name.split(' ')[0] ?? name })),
+    maxNameCount,
+  );
+}

@@ -42,8 +42,8 @@ export function insertIntoFirstSection(body: string, blocksHtml: string): string
   return mergeRichText(body, (splitSections(body)[0]?.headingHtml ?? '') + blocksHtml);
 }
 
-/** Hides the parts of a template that the author left blank: a heading whose blocks have no text, and empty bullets. */
+/** Hides the sections that the author left blank, and empty bullets. A body that has only headings keeps them. */
 export function removeBlankSections(body: string): string {
   const sections = splitSections(body).filter(({ contentHtml }) => contentHtml === '' || !isRichTextEmpty(contentHtml));
-  return joinSections(sections).replaceAll('<li><p></p></li>', '');
+  return (joinSections(sections) || body).replaceAll('<li><p></p></li>', '');
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -41,7 +42,7 @@ function ProfileCard(): ReactNode {
 }
 
 function AdminSection(): ReactNode {
-  const { t } = useTranslation(['more', 'admin']);
+  const { t } = useTranslation(['more', 'admin', 'reports']);
   const navigation = useNavigation();
   const pendingDeviceCount = usePendingDeviceCount();
   return (
@@ -53,6 +54,11 @@ function AdminSection(): ReactNode {
           label={t('admin:devices.title')}
           badgeCount={pendingDeviceCount}
           onPress={() => navigation.navigate('AdminDevices')}
+        />
+        <SelectRow
+          icon={CalendarClock}
+          label={t('reports:rule.listTitle')}
+          onPress={() => navigation.navigate('ReportingRules')}
         />
       </RowGroup>
     </TitledSection>

@@ -13,7 +13,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { ComposeScaffold } from '@/layout/ComposeScaffold';
 import { getToday } from '@/lib/calendarDate';
 import { findMembers } from '@/lib/directory/directoryIndex';
-import { formatNames } from '@/lib/directory/formatNames';
+import { formatShortNames } from '@/lib/directory/formatNames';
 import { formatFullDate, formatShortDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { ReportContent } from '@/lib/reports/reportContent';
@@ -40,7 +40,7 @@ export function ReportEditorScreen({ route, navigation }: ScreenProps<'ReportEdi
   if (isResolvingDuplicate && !duplicate) setIsResolvingDuplicate(false);
 
   function getSummary(version: ReportContent): string {
-    const names = formatNames(findMembers(directory, version.recipientIds));
+    const names = formatShortNames(findMembers(directory, version.recipientIds));
     return joinDetails(formatShortDate(version.date), names && t('editor.toNames', { names }), version.title);
   }
 
