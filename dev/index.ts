@@ -6,7 +6,10 @@ import { createSyncEngine } from '@/sync/engine';
 
 import { exposeAutomation } from './automation';
 import { createDevAdapters } from './platform/adapters';
+import { applyBrowserHangulStyle } from './platform/hangulStyle';
 import { getDevServerUrl } from './serverUrl';
+
+applyBrowserHangulStyle();
 
 const engine = createSyncEngine(createDevAdapters(), getDevServerUrl());
 engine.start();

@@ -54,12 +54,12 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row items-start gap-2">
           <Text weight="semibold" numberOfLines={titleLines} className="flex-1">
             {title}
           </Text>
           {meta ? (
-            <Text variant="caption" color="foreground-muted">
+            <Text variant="caption" color="foreground-muted" className="pt-[3px]">
               {meta}
             </Text>
           ) : null}

@@ -5,12 +5,17 @@ import { Text } from './Text';
 
 export type SectionAction = { label: string; onPress: () => void };
 
-type Props = { title: string; action?: SectionAction };
+type Props = {
+  title: string;
+  action?: SectionAction;
+  /** Leaves out the space above, directly under a screen header or toolbar. */
+  isAtTop?: boolean;
+};
 
 /** Includes the space above and below it, so it needs no margin or gap. */
-export function SectionHeader({ title, action }: Props): ReactNode {
+export function SectionHeader({ title, action, isAtTop = false }: Props): ReactNode {
   return (
-    <View className="min-h-11 flex-row items-end gap-3 px-0.5">
+    <View className={`flex-row items-end gap-3 px-0.5 ${isAtTop ? '' : 'min-h-11'}`}>
       <Text role="heading" variant="label" color="foreground-muted" className="flex-1 py-2">
         {title}
       </Text>

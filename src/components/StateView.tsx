@@ -27,7 +27,7 @@ export function StateView({ icon, tone, title, message, action, secondaryAction 
         {title}
       </Text>
       {message ? (
-        <Text color="foreground-secondary" lineBreakStrategyIOS="hangul-word" className="mt-3 text-center">
+        <Text color="foreground-secondary" className="mt-3 text-center">
           {message}
         </Text>
       ) : null}

@@ -19,6 +19,7 @@ export function Span({ weight, color, style, ...textProps }: SpanProps): ReactNo
   const colors = useColors();
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       style={[weight && { fontFamily: FONT_FAMILIES[weight] }, color && { color: colors[color] }, style]}
       {...textProps}
     />

@@ -71,10 +71,13 @@ export function QueryList<Item>({
     [state, sections, items, getKey, rowStyle],
   );
 
+  const hasListHeader = Boolean(listHeader);
   const renderCell = useCallback<ListRenderItem<ListCell<Item>>>(
-    ({ item: cell }) => (
+    ({ item: cell, index }) => (
       <View className={`px-4 ${cell.type === 'cards' && !cell.isLast ? 'pb-3' : ''}`}>
-        {cell.type === 'header' && <SectionHeader title={cell.title} action={cell.action} />}
+        {cell.type === 'header' && (
+          <SectionHeader title={cell.title} action={cell.action} isAtTop={index === 0 && !hasListHeader} />
+        )}
         {cell.type === 'grouped' && (
           <GroupedRow isFirst={cell.isFirst} isLast={cell.isLast}>
             {renderItem(cell.item)}
@@ -83,7 +86,7 @@ export function QueryList<Item>({
         {(cell.type === 'cards' || cell.type === 'plain') && renderItem(cell.item)}
       </View>
     ),
-    [renderItem],
+    [renderItem, hasListHeader],
   );
 
   function loadNextPage(): void {
@@ -93,7 +96,7 @@ export function QueryList<Item>({
   const hasContent = state === 'ready' || cells.length > 0;
   const hasRefreshFailed = hasContent && Boolean(query.error) && !query.isFetchNextPageError;
   // A section header brings its own space above it.
-  const hasGapBelowHeader = (Boolean(listHeader) || hasRefreshFailed) && cells[0]?.type !== 'header';
+  const hasGapBelowHeader = (hasListHeader || hasRefreshFailed) && cells[0]?.type !== 'header';
 
   return (
     <FlashList

@@ -1,4 +1,10 @@
+import { buildProfile } from '@tests/profile';
+
+import { useSessionStore } from '@/stores/session';
+
 import { addCalendarMonths, getMonthWeeks, getWeekStart, toLocalDate } from './calendarDate';
+
+afterEach(() => useSessionStore.setState({ profile: null }));
 
 test('a calendar date is read as local midnight', () => {
   expect(toLocalDate('2027-01-08')).toEqual(new Date(2027, 0, 8));
@@ -20,4 +26,11 @@ test.each([
   const dates = getMonthWeeks(date).flat();
 
   expect([dates[0], dates.at(-1)]).toEqual([firstDate, lastDate]);
+});
+
+test('weeks follow an organization that starts them on Sunday', () => {
+  const profile = buildProfile();
+  useSessionStore.setState({ profile: { ...profile, organization: { ...profile.organization, firstDayOfWeek: 7 } } });
+
+  expect(getWeekStart('2027-01-08')).toBe('2027-01-03');
 });
