@@ -14,6 +14,25 @@ async function showEndedSession(page: Page, code: string, expectedText: string):
 
 defineScreens('auth', [
   { name: 'sign-in', login: null },
+  {
+    name: 'server-address',
+    login: null,
+    async prepare(page, app) {
+      await page.addInitScript(() => localStorage.setItem('crewday.dev.serverUrl', ''));
+      await app.restart();
+      await page.getByLabel('Server address').waitFor();
+    },
+  },
+  {
+    name: 'rate-limited',
+    login: null,
+    async prepare(page) {
+      const json = { code: 'too_many_attempts', message: 'Sign-in failed 10 times. Try again in 15 minutes.' };
+      await page.route('**/auth/sign-in', (route) => route.fulfill({ status: 429, json }));
+      await submitSignInForm(page, login);
+      await page.getByText(json.message).waitFor();
+    },
+  },
   { name: 'missing-fields', login: null, prepare: (page) => page.getByRole('button', { name: 'Sign in' }).click() },
   {
     name: 'wrong-password',

@@ -57,9 +57,10 @@ export function getErrorCode(error: unknown): string {
   return toApiFailure(error).code;
 }
 
-/** The record is deleted, or the member may not see it. */
+/** The record is deleted, or the member may not see it. A proxy's own 404 page says neither. */
 export function isNotFoundError(error: unknown): boolean {
-  return isAxiosError(error) && error.response?.status === 404;
+  const { status, code } = toApiFailure(error);
+  return status === 404 && code !== 'unexpected_response';
 }
 
 /** No response arrived: the device is offline, the connection failed or the request timed out. */

@@ -7,6 +7,13 @@ import { getDraftLabel } from './unsentItems';
 import type { QueuedWrite } from './writes/write';
 import type { WriteQueue } from './writes/writeQueue';
 
+const MAX_LABEL_LENGTH = 40;
+
+function truncateLabel(label: string): string {
+  const characters = [...label];
+  return characters.length > MAX_LABEL_LENGTH ? `${characters.slice(0, MAX_LABEL_LENGTH).join('')}…` : label;
+}
+
 /** Tells the user of a refusal that no open editor is waiting for. */
 export function createRefusalNotices(writeQueue: WriteQueue, drafts: DraftStore): AccountModule {
   function getLabel(write: QueuedWrite): string | null {
@@ -22,11 +29,4 @@ export function createRefusalNotices(writeQueue: WriteQueue, drafts: DraftStore)
       showErrorToast(i18n.t('sync:notSent', { label: truncateLabel(label), message: result.failure.message }));
     }),
   ]);
-}
-
-const MAX_LABEL_LENGTH = 40;
-
-function truncateLabel(label: string): string {
-  const characters = [...label];
-  return characters.length > MAX_LABEL_LENGTH ? `${characters.slice(0, MAX_LABEL_LENGTH).join('')}…` : label;
 }

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Stored with every value. A release that changes a stored shape raises it and converts in `parseValue`. */
 const FORMAT_VERSION = 1;
+/** Android writes a row over 2 MB and then cannot read it. A UTF-16 code unit takes at most 3 bytes in UTF-8. */
+const MAX_TEXT_LENGTH = 600_000;
 
 /** JSON values under one key prefix. Operations take effect in the order in which they are called. */
 export interface JsonStorage {
@@ -37,7 +39,10 @@ export function createJsonStorage(namespace: string): JsonStorage {
     },
     async write(key, value) {
       if (isClosed) return;
-      await AsyncStorage.setItem(prefix + key, JSON.stringify({ formatVersion: FORMAT_VERSION, value }));
+      const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
+      if (text.length > MAX_TEXT_LENGTH)
+        throw new Error(`key=${key} has length=${text.length}, over ${MAX_TEXT_LENGTH}`);
+      await AsyncStorage.setItem(prefix + key, text);
     },
     async remove(key) {
       if (isClosed) return;

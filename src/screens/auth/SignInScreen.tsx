@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { applyFieldErrors } from '@/api/errors';
+import { isAllowedServerUrl } from '@/api/serverUrl';
 import { AuthErrorBanner } from '@/components/auth/AuthErrorBanner';
 import { AuthFormFrame } from '@/components/auth/AuthFormFrame';
 import { ForgottenPasswordHelp } from '@/components/auth/ForgottenPasswordHelp';
@@ -58,7 +59,7 @@ export function SignInScreen(): ReactNode {
   return (
     <AuthFormFrame picture={<Logo />} title={t('signIn.title')} message={t('signIn.message')}>
       {signOutReason && <Banner icon={ShieldAlert} message={t(`signOutReason.${signOutReason}`)} />}
-      {serverUrl === null && (
+      {(serverUrl === null || !isAllowedServerUrl(serverUrl)) && (
         <FormTextField
           {...IDENTIFIER_INPUT_PROPS}
           control={form.control}

@@ -76,8 +76,9 @@ export function hasConflict(draft: Draft): boolean {
 }
 
 /** Whether the server has exactly this content. */
-export function isSavedOnServer({ refusal, lastAnswered, editCount, content }: Draft): boolean {
-  return !refusal && lastAnswered.editCount === editCount && lastAnswered.fileCount === content.attachments.length;
+export function isSavedOnServer({ revision, refusal, lastAnswered, editCount, content }: Draft): boolean {
+  if (revision === null || refusal) return false;
+  return lastAnswered.editCount === editCount && lastAnswered.fileCount === content.attachments.length;
 }
 
 export function isUnsentDraft(draft: Draft): boolean {

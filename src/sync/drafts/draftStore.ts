@@ -1,7 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
+import { isAxiosError } from 'axios';
 import type { StoreApi } from 'zustand/vanilla';
 
-import { isNotFoundError, isRetryableError } from '@/api/errors';
+import { isNotFoundError } from '@/api/errors';
 import { sendOperation } from '@/api/operations';
 
 import { type AccountContext, type AccountModule, manageSubscriptions } from '../accountModule';
@@ -118,9 +119,9 @@ export function createDraftStore(
       if (version.revision === draft.revision) return;
       refreshedDraft = buildDraft(kind.name, draft.id, version);
     } catch (error) {
+      if (!isAxiosError(error)) throw error;
       // The next reconnection refreshes it again.
-      if (isRetryableError(error)) return;
-      if (!isNotFoundError(error)) throw error;
+      if (!isNotFoundError(error)) return;
       refreshedDraft = { ...draft, phase: 'deleted', updatedAt: Date.now() };
     }
     if (getDraft(draft.id) === draft) await putDraft(refreshedDraft);

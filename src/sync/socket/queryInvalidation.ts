@@ -26,8 +26,7 @@ export function createQueryInvalidation(queryClient: QueryClient, socket: Socket
   return manageSubscriptions(() => [
     socket.subscribe('records.changed', ({ resource }) => addChangedTag(resource)),
     socket.subscribe('notification.new', () => addChangedTag('notifications')),
-    // A launch or a return to the foreground has just started requests, which are not worth restarting.
-    socket.subscribe('resync', () => void queryClient.invalidateQueries(undefined, { cancelRefetch: false })),
+    socket.subscribe('resync', () => void queryClient.invalidateQueries()),
     () => clearTimeout(timer),
   ]);
 }

@@ -1,6 +1,6 @@
 import { type AxiosInstance, isAxiosError } from 'axios';
 
-import { type ApiFailure, isRetryableStatus, toApiFailure } from '@/api/errors';
+import { type ApiFailure, isNotFoundError, isRetryableStatus, toApiFailure } from '@/api/errors';
 import { type OperationCall, type OperationName, sendOperation } from '@/api/operations';
 import type { ApiTag } from '@/api/tags';
 
@@ -91,7 +91,7 @@ export async function attemptWrite(
     // A 401 pauses the session, and the write is sent after the next sign-in.
     if (failure.status === 401 || isRetryableStatus(failure.status)) return { type: 'retry', failure };
     // A replayed delete finds the record gone.
-    if (failure.status === 404 && error.config?.method === 'delete') return { type: 'acknowledged', response: null };
+    if (isNotFoundError(error) && error.config?.method === 'delete') return { type: 'acknowledged', response: null };
     if (failure.code === 'file_missing' && (await uploads.reuploadFiles(failure.details.fileIds as string[]))) {
       return { type: 'retry', failure };
     }

@@ -143,6 +143,16 @@ test('a delete that finds the record gone succeeds', async () => {
   expect(writeQueue.countUnsent()).toBe(0);
 });
 
+test("a proxy's 404 page does not count as a successful delete", async () => {
+  server.on('DELETE /comments/:id', () => respondWith(404, '404 page not found'));
+  const { writeQueue } = await startSyncModules();
+
+  await writeQueue.enqueueWrite(buildDeleteWrite('a'));
+  await advanceTime();
+
+  expect(writeQueue.countUnsent()).toBe(1);
+});
+
 test('a held write is sent when its hold ends, unless it was cancelled', async () => {
   const { writeQueue } = await startSyncModules();
   const undoneWriteId = await writeQueue.enqueueWrite({ ...buildDeleteWrite('a'), holdMs: UNDO_HOLD_MS });
