@@ -79,6 +79,8 @@ export class AppDriver {
     await this.page.route(`${getServiceUrl('app')}/**`, async (route) =>
       route.fulfill({ response: await route.fetch() }),
     );
+    // Chromium treats a page from `route.fulfill` as a public site, which needs this permission to reach the test API.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.context().setOffline(true);
   }
 
