@@ -1,4 +1,13 @@
-import { createProject, createTask, createTodo, getProject, getTask, listTodos, type TaskCreate } from '@/api/generated';
+import {
+  createProject,
+  createTask,
+  createTodo,
+  getProject,
+  getTask,
+  listTodos,
+  sendMessage,
+  type TaskCreate,
+} from '@/api/generated';
 
 import { expect, test, type TestMember } from './fixtures';
 import { getEditorBody } from './support/editor';
@@ -52,7 +61,9 @@ test('a task finished offline survives a restart and reaches the server', async 
   await expect(app.page.getByText('1 of 1 task done')).toBeVisible();
   await app.goOnline();
 
-  await expect.poll(async () => (await getTask({ client: admin.client, path: { id: task.id } })).data.status).toBe('done');
+  await expect
+    .poll(async () => (await getTask({ client: admin.client, path: { id: task.id } })).data.status)
+    .toBe('done');
 });
 
 test('a to-do added and checked off offline reaches the server', async ({ organization, openApp }) => {
@@ -117,4 +128,17 @@ test('an admin transfers a project without belonging to it', async ({ organizati
   await expect
     .poll(async () => (await getProject({ client: jun.client, path: { id: project.id } })).data.ownerId)
     .toBe(jun.id);
+});
+
+test('the Chat tab counts and shows a new message of the project’s room', async ({ organization, openApp }) => {
+  const mina = await organization.createMember('Mina Kim');
+  const project = await startProject(mina, organization.admin);
+  const { page } = await openApp(organization.admin, { route: `projects/${project.id}` });
+  await expect(page.getByRole('heading', { name: project.name })).toBeVisible();
+
+  await sendMessage({ client: mina.client, path: { id: project.id }, body: { kind: 'text', text: 'Dock 3 is free' } });
+  await page.getByRole('tab', { name: 'Chat 1', exact: true }).click();
+
+  await expect(page.getByText('Dock 3 is free').last()).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Chat', exact: true, selected: true })).toBeVisible();
 });

@@ -34,6 +34,7 @@ defineScreens('projects', [
   { name: 'project-form', route: 'projects/new', states: [] },
   { name: 'tasks', route: routeToProject() },
   { name: 'project-todos', route: routeToProject('?tab=todos'), states: [] },
+  { name: 'chat', route: routeToProject('?tab=chat'), states: [] },
   { name: 'menu', login: 'admin', route: routeToProject(), prepare: pressButton('More options') },
   { name: 'members', login: 'admin', route: routeToProject('/members') },
   {

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Conversation } from '@/components/chat/Conversation';
 import { ProjectMenuButton } from '@/components/projects/ProjectMenuButton';
 import { ProjectSummary } from '@/components/projects/ProjectSummary';
 import { ProjectTaskList } from '@/components/projects/ProjectTaskList';
@@ -12,6 +13,7 @@ import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import type { TaskFilter } from '@/lib/projects/taskRules';
 import type { ScreenProps } from '@/navigation/types';
+import { useRoom } from '@/services/chat/rooms';
 import { useProject } from '@/services/projects';
 import { useProjectTasks } from '@/services/tasks';
 
@@ -22,6 +24,8 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
   const query = useProject(projectId);
   // Called here, so that the tasks load together with the project.
   const tasks = useProjectTasks(projectId, filter);
+  // A project's room has the project's id.
+  const unreadCount = useRoom(projectId).data?.unreadCount;
   const project = useQueryState(query) === 'ready' ? query.data : undefined;
 
   if (!project) {
@@ -42,6 +46,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
       options={[
         { value: 'tasks', label: t('tabs.tasks') },
         { value: 'todos', label: t('tabs.todos') },
+        { value: 'chat', label: t('tabs.chat'), count: unreadCount },
       ]}
       value={tab}
       onChange={(newTab) => navigation.setParams({ tab: newTab })}
@@ -58,8 +63,9 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
   return (
     <ScreenFrame
       header={<ScreenHeader title={project.name} actions={<ProjectMenuButton project={project} />} />}
+      toolbar={tab === 'chat' && tabs}
       floatingButton={tab === 'tasks' && project.status === 'active' ? addButton : undefined}
-      offlineMessage={t('offlineChanges')}
+      offlineMessage={tab === 'chat' ? undefined : t('offlineChanges')}
     >
       {tab === 'tasks' && (
         <ProjectTaskList
@@ -71,6 +77,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
         />
       )}
       {tab === 'todos' && <ProjectTodoList project={project} listHeader={listHeader} />}
+      {tab === 'chat' && <Conversation roomId={projectId} />}
     </ScreenFrame>
   );
 }
