@@ -1,14 +1,20 @@
 import { useMemo, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 
+import { listUnsentMessages } from '@/sync/unsentItems';
 import { groupUnsentItems, type UnsentGroups } from '@/sync/uploads/unsentGroups';
 
-import { useUploadQueue } from './uploads';
+import { useAccount } from './account';
 import { useUnsentItems } from './writes';
 
 /** Returns everything that the server does not have yet. Upload progress causes no render. */
 export function useUnsentGroups(): UnsentGroups {
+  const { chat, uploads } = useAccount();
   const items = useUnsentItems();
-  const queue = useUploadQueue();
-  const uploadsById = useSyncExternalStore(queue.subscribe, queue.state.getState);
-  return useMemo(() => groupUnsentItems(items, Object.values(uploadsById)), [items, uploadsById]);
+  const { messages } = useStore(chat.outbox.store);
+  const uploadsById = useSyncExternalStore(uploads.subscribe, uploads.state.getState);
+  return useMemo(
+    () => groupUnsentItems([...items, ...listUnsentMessages(messages)], Object.values(uploadsById)),
+    [items, messages, uploadsById],
+  );
 }

@@ -1,13 +1,17 @@
 import type { ApiFailure } from '@/api/errors';
 import type { ApiTag } from '@/api/tags';
 import { i18n } from '@/i18n';
+import { describeContent } from '@/lib/chat/chatText';
+import { type OutgoingMessage, toContentPreview } from '@/lib/chat/message';
 
 import { type Draft, type DraftKind, getFileIds } from './drafts/draft';
 import { isPendingWrite, isUnsentWrite, type QueuedWrite } from './writes/write';
 
 export type UnsentItem = {
-  /** The id of the write or of the draft. */
+  /** The id of the write, the draft or the chat message. */
   id: string;
+  /** Set for a chat message. */
+  roomId?: string;
   /** The name of the `DraftKind`, or null for a write. */
   draftKindName: string | null;
   tag: ApiTag | undefined;
@@ -48,6 +52,26 @@ function describeDraft(draft: Draft, kind: DraftKind, writes: QueuedWrite[]): Un
     isRefused: draft.refusal !== null,
     failure: draft.refusal ?? pendingWrite?.failure ?? null,
   };
+}
+
+function describeMessage(message: OutgoingMessage): UnsentItem {
+  const hasFailed = message.state === 'failed';
+  const reason = message.refusal ?? i18n.t('uploads:errors.messageFailed');
+  return {
+    id: message.id,
+    roomId: message.roomId,
+    draftKindName: null,
+    tag: 'chat',
+    label: describeContent(toContentPreview(message)),
+    fileIds: getFileIds(message),
+    createdAt: Date.parse(message.createdAt),
+    isRefused: hasFailed,
+    failure: hasFailed ? { status: null, code: 'message_failed', message: reason, fieldErrors: {}, details: {} } : null,
+  };
+}
+
+export function listUnsentMessages(messages: OutgoingMessage[]): UnsentItem[] {
+  return messages.filter(({ state }) => state !== 'acknowledged').map(describeMessage);
 }
 
 export function listUnsentItems(

@@ -8,8 +8,9 @@ import { formatFileSize } from '@/lib/formatNumber';
 import { joinDetails } from '@/lib/formatText';
 import { getAttachmentLabel } from '@/lib/media/attachmentText';
 import { formatUploadProgress } from '@/lib/media/uploadText';
+import { useAccount } from '@/services/account';
 import { useIsOnline } from '@/services/network';
-import { useUpload, useUploadQueue } from '@/services/uploads';
+import { useUpload } from '@/services/uploads';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -19,11 +20,15 @@ import { ProgressBar } from '../ProgressBar';
 import { RetryButton } from './RetryButton';
 import { UnsentStatus } from './UnsentStatus';
 
-type Props = { fileId: string };
+type Props = {
+  fileId: string;
+  /** The chat message that holds the file. It fails with the upload, so Retry sends both again. */
+  messageId?: string;
+};
 
-export const UploadRow = memo(function UploadRow({ fileId }: Props): ReactNode {
+export const UploadRow = memo(function UploadRow({ fileId, messageId }: Props): ReactNode {
   const { t } = useTranslation(['uploads', 'media']);
-  const queue = useUploadQueue();
+  const { chat, uploads } = useAccount();
   const upload = useUpload(fileId);
   const isOnline = useIsOnline();
   if (!upload) return null;
@@ -37,8 +42,13 @@ export const UploadRow = memo(function UploadRow({ fileId }: Props): ReactNode {
       ? formatUploadProgress(bytesSent, file.size, secondsLeft)
       : joinDetails(t(state === 'uploaded' ? 'status.uploaded' : 'status.waiting'), formatFileSize(file.size));
 
+  function retryUpload(): void {
+    if (messageId) chat.outbox.retryMessage(messageId);
+    else uploads.retryUpload(fileId);
+  }
+
   function renderAction(): ReactNode {
-    if (error) return <RetryButton name={label} onPress={() => queue.retryUpload(fileId)} />;
+    if (error) return <RetryButton name={label} onPress={retryUpload} />;
     if (state === 'uploaded') {
       return (
         <View className="w-11 items-center">
@@ -51,7 +61,7 @@ export const UploadRow = memo(function UploadRow({ fileId }: Props): ReactNode {
         icon={X}
         color="foreground-muted"
         label={t('media:attachments.cancelUploadOf', { name: label })}
-        onPress={() => queue.cancelUpload(fileId)}
+        onPress={() => uploads.cancelUpload(fileId)}
       />
     );
   }

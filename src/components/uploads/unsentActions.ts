@@ -43,11 +43,12 @@ function confirmDiscard(title: string): Promise<boolean> {
 
 export function useUnsentActions(): UnsentActions {
   const account = useAccount();
-  const { drafts, uploads, writeQueue } = account;
+  const { chat, drafts, uploads, writeQueue } = account;
   const handleStorageError = useStorageErrorHandler();
 
   function retryItem(item: UnsentItem): void {
-    if (item.draftKindName === null) writeQueue.retryWrite(item.id);
+    if (item.roomId) chat.outbox.retryMessage(item.id);
+    else if (item.draftKindName === null) writeQueue.retryWrite(item.id);
     else account.flush().catch(handleStorageError);
   }
 
@@ -56,8 +57,10 @@ export function useUnsentActions(): UnsentActions {
     else showErrorToast(i18n.t('uploads:actions.alreadyAttempted'));
   }
 
-  async function discardWrite(id: string): Promise<void> {
-    if (await confirmDiscard(i18n.t('uploads:discard.itemTitle'))) writeQueue.discardWrite(id);
+  async function discardItem({ id, roomId }: UnsentItem): Promise<void> {
+    if (!(await confirmDiscard(i18n.t('uploads:discard.itemTitle')))) return;
+    if (roomId) chat.outbox.discardMessage(id);
+    else writeQueue.discardWrite(id);
   }
 
   async function discardUploads(selectedUploads: Upload[]): Promise<void> {
@@ -66,8 +69,9 @@ export function useUnsentActions(): UnsentActions {
   }
 
   function showItemActions(item: UnsentItem): void {
-    const { id } = item;
-    const sourceType = DRAFT_SOURCE_TYPES.find((type) => type === item.draftKindName);
+    const { id, roomId } = item;
+    const draftType = DRAFT_SOURCE_TYPES.find((type) => type === item.draftKindName);
+    const sourceType = roomId ? 'room' : draftType;
     const isWaitingForUploads = !item.isRefused && uploads.getStatus(item.fileIds) !== 'ready';
     // Mail and approvals cannot take attachments once they are sent.
     const canSendEarly = sourceType === 'report' && isWaitingForUploads && !drafts.getDraft(id)?.isSubmitted;
@@ -79,7 +83,7 @@ export function useUnsentActions(): UnsentActions {
         sourceType && {
           label: i18n.t('uploads:actions.open'),
           icon: ArrowUpRight,
-          onPress: () => openItem({ sourceType, sourceId: id }),
+          onPress: () => openItem({ sourceType, sourceId: roomId ?? id }),
         },
         canSendEarly && {
           label: i18n.t('uploads:actions.sendNow'),
@@ -87,7 +91,7 @@ export function useUnsentActions(): UnsentActions {
           icon: Send,
           onPress: () => drafts.sendWithoutPendingFiles(id).catch(handleStorageError),
         },
-        sourceType &&
+        draftType &&
           !item.isRefused && {
             label: i18n.t('uploads:actions.moveToDrafts'),
             icon: Undo,
@@ -97,7 +101,7 @@ export function useUnsentActions(): UnsentActions {
           label: i18n.t('actions.discard'),
           icon: Trash,
           isDestructive: true,
-          onPress: () => discardWrite(id),
+          onPress: () => discardItem(item),
         },
       ],
     });

@@ -5,6 +5,7 @@ import { refuse } from '@tests/fakeServer';
 import { renderHookWithProviders, renderWithProviders } from '@tests/render';
 import { getTransfers, MEGABYTE, queueFile } from '@tests/uploads';
 
+import { buildMessageContent } from '@/lib/chat/message';
 import { useUnsentGroups } from '@/services/unsentGroups';
 import { useUpload } from '@/services/uploads';
 
@@ -64,6 +65,17 @@ test("a refused write shows the server's message", async () => {
   await act(queueComment);
 
   expect(await screen.findByText('Message for comment_not_author')).toBeOnTheScreen();
+});
+
+test('Retry sends a chat message that failed offline', async () => {
+  const { outbox } = app.account.chat;
+  act(() => setOnline(false));
+  await act(() => outbox.enqueueMessage(ROOM.id, buildMessageContent({ text: 'On it' })));
+  await act(async () => setOnline(true));
+
+  await pressButton('Retry On it');
+
+  expect(app.server.sockets.at(-1)?.sentEvents).toContainEqual(expect.objectContaining({ type: 'message.send' }));
 });
 
 test('discarding the last queued write shows the empty state', async () => {

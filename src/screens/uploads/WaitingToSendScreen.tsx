@@ -14,11 +14,6 @@ import { joinDetails } from '@/lib/formatText';
 import { useAccount } from '@/services/account';
 import { useUnsentGroups } from '@/services/unsentGroups';
 import type { ItemGroup, OwnerGroup } from '@/sync/uploads/unsentGroups';
-import type { Upload } from '@/sync/uploads/upload';
-
-function renderUploadRow({ file }: Upload): ReactElement {
-  return <UploadRow key={file.id} fileId={file.id} />;
-}
 
 export function WaitingToSendScreen(): ReactNode {
   const { t } = useTranslation('uploads');
@@ -27,12 +22,14 @@ export function WaitingToSendScreen(): ReactNode {
   const { showItemActions, getOwnerAction } = useUnsentActions();
 
   function buildItemSections({ item, uploads }: ItemGroup): ListSection<ReactElement>[] {
+    const messageId = item.roomId ? item.id : undefined;
+    const roomTitle = item.roomId ? uploads[0]?.owner.title : undefined;
     return [
       {
         key: item.id,
-        title: joinDetails(getUnsentCategory(item.tag).name, item.label),
+        title: joinDetails(getUnsentCategory(item.tag).name, roomTitle ?? item.label),
         action: { label: t('actions.options'), onPress: () => showItemActions(item) },
-        items: uploads.map(renderUploadRow),
+        items: uploads.map(({ file }) => <UploadRow key={file.id} fileId={file.id} messageId={messageId} />),
       },
       {
         key: `${item.id}/note`,
@@ -47,7 +44,7 @@ export function WaitingToSendScreen(): ReactNode {
       key: `${group.owner.id}/uploads`,
       title: joinDetails(getUnsentCategory(OWNER_TAGS[group.owner.type]).name, group.owner.title),
       action: getOwnerAction(group),
-      items: group.uploads.map(renderUploadRow),
+      items: group.uploads.map(({ file }) => <UploadRow key={file.id} fileId={file.id} />),
     };
   }
 
