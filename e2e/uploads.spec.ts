@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
-import { getReport } from '@/api/generated';
+import { downloadFile, getReport } from '@/api/generated';
 
 import { expect, test } from './fixtures';
 import { createReportDraft, submitWithFiles } from './support/uploads';
@@ -32,8 +32,10 @@ test('a large upload that is cut midway resumes after a restart and repeats one 
   await expect(page.getByText('Everything is sent')).toBeVisible();
   expect(sentChunkIndexes).toEqual(['0', '1', '1', '2']);
   const { data: report } = await getReport({ client: recipient.client, path: { id: reportId } });
-  const download = await recipient.client.instance.get<Buffer>(`/files/${report.fileIds[0]}`, {
-    responseType: 'arraybuffer',
+  const download = await downloadFile({
+    client: recipient.client,
+    path: { id: report.fileIds[0]! },
+    responseType: 'text',
   });
-  expect(content.equals(download.data)).toBe(true);
+  expect(content.equals(Buffer.from(String(download.data)))).toBe(true);
 });
