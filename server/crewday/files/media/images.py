@@ -47,7 +47,7 @@ DECODE_ERRORS = (
 pillow_heif.register_heif_opener()
 Image.MAX_IMAGE_PIXELS = MAX_PHOTO_PIXELS
 # glibc returns a freed block above 32 MB to the system. Blocks of Pillow's default size stay with each thread.
-Image.core.set_block_size(64 * 1024 * 1024)
+Image.core.set_block_size(64 * 1024 * 1024)  # type: ignore[attr-defined]
 
 # A decoded image takes 4 bytes per pixel, so a process holds one large image at a time.
 _large_image_lock = threading.Lock()
