@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { PHONE_VIEWPORT } from '../support/AppDriver';
@@ -37,11 +37,12 @@ export async function waitUntilSettled(page: Page, state: State): Promise<void> 
   );
 }
 
-/** Saves a screenshot and checks the accessibility of what it shows. */
-export async function captureScreen(page: Page, screenPath: string, state: State, variant: Variant): Promise<void> {
+/** Saves a screenshot and returns the accessibility violations in what it shows. */
+export async function captureScreen(page: Page, screenPath: string, state: State, variant: Variant): Promise<string[]> {
   await waitUntilSettled(page, state);
   const fileName = `${screenPath}.${state}.${variant}.png`;
   await page.screenshot({ path: path.join(selection.outputDirectory, fileName), animations: 'disabled' });
   // The Korean variant has the controls and colors of the light one.
-  if (variant !== 'korean') expect.soft(await findAccessibilityViolations(page), fileName).toEqual([]);
+  const violations = variant === 'korean' ? [] : await findAccessibilityViolations(page);
+  return violations.map((violation) => `${fileName} ${violation}`);
 }

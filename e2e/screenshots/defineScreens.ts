@@ -62,6 +62,10 @@ async function showScreen(
 
 /** Declares the screens and sheets of a feature for `npm run screenshots`. */
 export function defineScreens(feature: string, screens: ScreenDefinition[]): void {
+  // Violations are reported last, because Playwright restarts the browser after each failed test.
+  const violations: string[] = [];
+  test.afterAll(() => expect(violations, 'accessibility violations').toEqual([]));
+
   for (const screen of screens.filter(({ name }) => selection.screenNames?.includes(name) ?? true)) {
     const { name, login: screenLogin = 'member', states = getDefaultStates(screen) } = screen;
     for (const state of selection.states.filter((candidate) => candidate === 'loaded' || states.includes(candidate))) {
@@ -72,7 +76,7 @@ export function defineScreens(feature: string, screens: ScreenDefinition[]): voi
         for (const variant of selection.variants) {
           await applyVariant(app.page, variant);
           if (variant === 'korean') await screen.prepareKorean?.(app.page);
-          await captureScreen(app.page, `${feature}/${name}`, state, variant);
+          violations.push(...(await captureScreen(app.page, `${feature}/${name}`, state, variant)));
         }
         expect(
           app.uncaughtErrors.map((error) => error.stack),
