@@ -35,7 +35,7 @@ const config: ExpoConfig = {
     googleServicesFile: firebaseConfigFiles.ios,
     config: { usesNonExemptEncryption: false },
     // Save Image and Save Video in the share sheet require this key.
-    infoPlist: { NSPhotoLibraryAddUsageDescription: permissionTexts.en.NSPhotoLibraryAddUsageDescription },
+    infoPlist: { ...permissionTexts.en },
   },
   android: {
     package: APPLICATION_ID,
