@@ -32,7 +32,13 @@ async def get_member_without_session(context: ContextDep, bearer: BearerDep) -> 
         return await get_member(session, bearer)
 
 
+async def get_admin_without_session(context: ContextDep, bearer: BearerDep) -> CurrentMember:
+    async with context.open_read_session() as session:
+        return await get_admin(session, bearer)
+
+
 IdentityDep = Annotated[Identity, Depends(get_identity)]
 MemberDep = Annotated[CurrentMember, Depends(get_member)]
 AdminDep = Annotated[CurrentMember, Depends(get_admin)]
 SessionlessMemberDep = Annotated[CurrentMember, Depends(get_member_without_session)]
+SessionlessAdminDep = Annotated[CurrentMember, Depends(get_admin_without_session)]

@@ -105,15 +105,17 @@ async def change_password(session: ServiceSession, *, identity: Identity, body: 
     if body.new_password == body.current_password:
         raise InvalidInputError("password_unchanged", field="newPassword")
     member.password_hash = await hash_password(body.new_password, session.context.settings)
+    member.password_seed = None
     member.must_change_password = False
     await end_member_sessions(
         session, member_id=member.id, reason=SessionEndReason.EXPIRED, except_session_id=identity.session_id
     )
 
 
-async def reset_password(session: ServiceSession, *, member: Member, password: str, actor_id: UUID | None) -> None:
-    """Give `member` the temporary `password`, end their sessions and tell them."""
-    member.password_hash = await hash_password(password, session.context.settings)
+async def reset_password(session: ServiceSession, *, member: Member, password_hash: str, actor_id: UUID | None) -> None:
+    """Give `member` a temporary password, end their sessions and tell them."""
+    member.password_hash = password_hash
+    member.password_seed = None
     member.must_change_password = True
     await end_member_sessions(session, member_id=member.id, reason=SessionEndReason.EXPIRED)
     record_audit_entry(session, "audit_password_reset", org_id=member.org_id, actor_id=actor_id, name=member.name)

@@ -1,4 +1,6 @@
 from crewday.core.features import Feature
+from crewday.core.targets import TargetType
+from crewday.organization.access import MemberPolicy
 from crewday.organization.router import router
 
-ORGANIZATION = Feature(routers=[router])
+ORGANIZATION = Feature(routers=[router], policies={TargetType.MEMBER: MemberPolicy()})

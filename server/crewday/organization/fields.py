@@ -1,18 +1,21 @@
 """Input types of account and contact details."""
 
 import unicodedata
+from collections.abc import Iterable
 from typing import Annotated
 
 import phonenumbers
 from email_validator import EmailNotValidError, validate_email
-from pydantic import AfterValidator, StringConstraints
+from phonenumbers import PhoneNumberFormat, format_number
+from pydantic import AfterValidator, Field, StringConstraints
 from pydantic_core import PydanticCustomError
 
 from crewday.core.errors import InvalidInputError
-from crewday.core.schemas import normalize_text
+from crewday.core.schemas import RequiredLine, normalize_text
 
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 200
+MAX_PHONE_COUNT = 5
 
 
 def normalize_login_id(login_id: str) -> str:
@@ -36,15 +39,25 @@ def validate_phone_region(region: str) -> str:
     return region.upper()
 
 
-def normalize_phone(phone: str, region: str) -> str:
-    """Return the E.164 form of `phone`, reading a national number as one of `region`."""
+def parse_phone(phone: str, region: str) -> phonenumbers.PhoneNumber:
+    """Parse `phone`, reading a national number as one of `region`."""
     try:
         number = phonenumbers.parse(phone, region)
     except phonenumbers.NumberParseException as error:
         raise InvalidInputError("phone_invalid", field="phones", phone=phone) from error
     if number.extension or not phonenumbers.is_valid_number(number):
         raise InvalidInputError("phone_invalid", field="phones", phone=phone)
-    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+    return number
+
+
+def build_phone_columns(phones: Iterable[str], region: str) -> dict[str, list[str]]:
+    """Return the `phones` (E.164) and `formatted_phones` columns of a member, without duplicates."""
+    numbers = [parse_phone(phone, region) for phone in phones]
+    display_forms = {
+        format_number(number, PhoneNumberFormat.E164): format_number(number, PhoneNumberFormat.INTERNATIONAL)
+        for number in numbers
+    }
+    return {"phones": list(display_forms), "formatted_phones": list(display_forms.values())}
 
 
 LoginId = Annotated[
@@ -55,5 +68,6 @@ CompanyCode = Annotated[
 ]
 EmailAddress = Annotated[str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)]
 PhoneRegion = Annotated[str, StringConstraints(max_length=2), AfterValidator(validate_phone_region)]
+Phones = Annotated[list[RequiredLine], Field(max_length=MAX_PHONE_COUNT)]
 Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]

@@ -48,12 +48,16 @@ class Member(Record):
     login_id: Mapped[str]
     password_hash: Mapped[str]
     must_change_password: Mapped[bool]
+    # Set while the member has the password from their import. See `derive_temporary_password`.
+    password_seed: Mapped[UUID | None]
     name: Mapped[str]
     title: Mapped[str] = mapped_column(default="")
     email: Mapped[str | None]
     # `email`, or an address that works only inside the app for a member who has none.
     mail_address: Mapped[str]
     phones: Mapped[list[str]] = mapped_column(default=list)
+    # The display form of each of `phones`. Formatting is too slow to repeat for every directory request.
+    formatted_phones: Mapped[list[str]] = mapped_column(default=list)
     photo_file_id: Mapped[UUID | None]
     role: Mapped[MemberRole] = mapped_column(default=MemberRole.MEMBER)
     status: Mapped[MemberStatus] = mapped_column(default=MemberStatus.ACTIVE)

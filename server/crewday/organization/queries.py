@@ -26,6 +26,10 @@ def select_visible_members(member: MemberScope) -> Select[Member]:
     return select(Member).where(Member.org_id == member.org_id)
 
 
+def select_departments(org_id: UUID) -> Select[Department]:
+    return select(Department).where(Department.org_id == org_id).order_by(Department.sort, Department.name)
+
+
 def select_active_member_ids(org_id: UUID) -> Select[UUID]:
     return select(Member.id).where(Member.org_id == org_id, Member.status == MemberStatus.ACTIVE)
 

@@ -1,34 +1,51 @@
 from sqlalchemy import exists, select
 
+from crewday.auth.passwords import hash_password
 from crewday.core.errors import ConflictError
 from crewday.core.members import CurrentMember
 from crewday.core.queries import fetch_models, get_view_columns
 from crewday.core.session import ServiceSession
+from crewday.organization.access import lock_organization, queue_access_change
+from crewday.organization.audit import record_directory_change
 from crewday.organization.members import insert_member
 from crewday.organization.models import Department, Member, MemberRole, Organization
-from crewday.organization.queries import select_visible_members
-from crewday.organization.schemas import CompanyDirectory, DepartmentView, MemberView, OrganizationCreate
+from crewday.organization.queries import select_departments, select_visible_members
+from crewday.organization.schemas import CompanyDirectory, DepartmentView, MemberView, OrganizationCreate, OrganizationUpdate
+
+AUDIT_KEYS_BY_SETTING = {
+    "name": "audit_company_renamed",
+    "time_zone": "audit_time_zone_changed",
+    "phone_region": "audit_phone_region_changed",
+}
 
 
 async def create_organization(session: ServiceSession, body: OrganizationCreate) -> Member:
     """Create an organization and return its first admin."""
+    password_hash = await hash_password(body.admin.password, session.context.settings)
     if await session.scalar(select(exists().where(Organization.company_code == body.company_code))):
         raise ConflictError("company_code_taken", company_code=body.company_code)
     organization = Organization(**body.model_dump(exclude={"admin"}, by_alias=False))
     session.add(organization)
     await session.flush()
-    admin = await insert_member(session, organization=organization, body=body.admin)
+    admin = await insert_member(session, org_id=organization.id, body=body.admin, password_hash=password_hash)
     admin.role = MemberRole.ADMIN
     admin.must_change_password = False
     return admin
 
 
+async def update_organization(session: ServiceSession, *, admin: CurrentMember, body: OrganizationUpdate) -> Organization:
+    organization = await lock_organization(session, admin.org_id)
+    for setting, value in body:
+        if getattr(organization, setting) != value:
+            setattr(organization, setting, value)
+            record_directory_change(session, admin, AUDIT_KEYS_BY_SETTING[setting], value=value)
+    if session.is_modified(organization):
+        queue_access_change(session, [admin.org_id])
+    return organization
+
+
 async def get_directory(session: ServiceSession, *, member: CurrentMember) -> CompanyDirectory:
-    departments = (
-        select(*get_view_columns(Department, DepartmentView))
-        .where(Department.org_id == member.org_id)
-        .order_by(Department.sort, Department.name)
-    )
+    departments = select_departments(member.org_id).with_only_columns(*get_view_columns(Department, DepartmentView))
     members = select_visible_members(member).with_only_columns(*get_view_columns(Member, MemberView))
     return CompanyDirectory(
         departments=await fetch_models(session, DepartmentView, departments),
