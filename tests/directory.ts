@@ -12,6 +12,7 @@ export function buildMember(id: string, name: string, fields: Partial<MemberView
     deptId: null,
     title: '',
     phones: [],
+    formattedPhones: [],
     role: 'member',
     status: 'active',
     ...fields,

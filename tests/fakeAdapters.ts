@@ -19,6 +19,7 @@ export function createFakeSecureStorage(): SecureStorageAdapter {
 export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): PlatformAdapters {
   return {
     backgroundTask: { registerTask: jest.fn(async () => {}) },
+    contacts: { saveContact: jest.fn(async () => true), pickContact: jest.fn(async () => null) },
     crashReporter: { recordError: jest.fn() },
     dateTimePicker: { openDialog: jest.fn(async () => undefined) },
     device: { platform: 'ios', name: 'iPhone 16', getDeviceId: async () => 'device-1' },

@@ -13,6 +13,7 @@ export function buildProfile(member: Partial<Profile['member']> = {}): Profile {
       email: 'jun@example.com',
       mailAddress: 'jun@example.com',
       phones: [],
+      formattedPhones: [],
       role: 'member',
       status: 'active',
       ...member,

@@ -5,6 +5,7 @@ import { createNativeAdapters, type PlatformAdapters } from '@/platform/adapters
 import { createCrashReporterAdapter } from '@/platform/crashReporter';
 
 import { createInactiveBackgroundTaskAdapter } from './backgroundTask';
+import { createBrowserContactsAdapter } from './contacts';
 import { createBrowserDateTimePickerAdapter } from './dateTimePicker';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
 import { createBrowserFileAdapter } from './files';
@@ -22,6 +23,7 @@ function createBrowserAdapters(): PlatformAdapters {
   const files = createBrowserFileAdapter();
   return {
     backgroundTask: createInactiveBackgroundTaskAdapter(),
+    contacts: createBrowserContactsAdapter(),
     crashReporter: createCrashReporterAdapter(),
     dateTimePicker: createBrowserDateTimePickerAdapter(),
     device: createBrowserDeviceAdapter(),

@@ -7,6 +7,7 @@ from pathlib import Path
 from fastapi import FastAPI
 from sqlalchemy import select
 
+from crewday.auth.passwords import hash_password
 from crewday.composition import FEATURES
 from crewday.core.context import ServerContext
 from crewday.core.settings import Settings
@@ -29,9 +30,10 @@ async def create_organization(body: OrganizationCreate) -> None:
 @app.post("/organizations/{company_code}/members")
 async def create_member(company_code: CompanyCode, body: MemberCreate) -> None:
     """Create a member whose password is not temporary."""
+    password_hash = await hash_password(body.password, context.settings)
     async with context.begin_transaction() as session:
         organizations = await session.scalars(select(Organization).where(Organization.company_code == company_code))
-        member = await insert_member(session, organization=organizations.one(), body=body)
+        member = await insert_member(session, org_id=organizations.one().id, body=body, password_hash=password_hash)
         member.must_change_password = False
 
 

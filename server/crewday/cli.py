@@ -15,6 +15,7 @@ from crewday.api import render_openapi_document
 from crewday.auth import devices
 from crewday.auth import service as auth_service
 from crewday.auth.models import Device, DeviceState
+from crewday.auth.passwords import hash_password
 from crewday.composition import FEATURES
 from crewday.core.context import ServerContext
 from crewday.core.error_handlers import DATABASE_ERRORS
@@ -180,8 +181,9 @@ def reset_password(company_code: str, login_id: str, temporary_password: str) ->
 
     async def set_temporary_password(session: ServiceSession) -> None:
         password = TypeAdapter(NewPassword).validate_python(temporary_password)
+        password_hash = await hash_password(password, session.context.settings)
         member = await find_member(session, company_code, login_id)
-        await auth_service.reset_password(session, member=member, password=password, actor_id=None)
+        await auth_service.reset_password(session, member=member, password_hash=password_hash, actor_id=None)
 
     run_transaction(set_temporary_password)
     click.echo("The password is reset, and the member's sessions have ended.")

@@ -1,4 +1,5 @@
 import { type BackgroundTaskAdapter, createBackgroundTaskAdapter } from './backgroundTask';
+import { type ContactsAdapter, createContactsAdapter } from './contacts';
 import { type CrashReporterAdapter, createCrashReporterAdapter } from './crashReporter';
 import { createDateTimePickerAdapter, type DateTimePickerAdapter } from './dateTimePicker';
 import { createDeviceAdapter, type DeviceAdapter } from './device';
@@ -18,6 +19,7 @@ import { createVideoAdapter, type VideoAdapter } from './video';
 /** The device capabilities that the entry point passes to the app. */
 export interface PlatformAdapters {
   backgroundTask: BackgroundTaskAdapter;
+  contacts: ContactsAdapter;
   crashReporter: CrashReporterAdapter;
   dateTimePicker: DateTimePickerAdapter;
   device: DeviceAdapter;
@@ -41,6 +43,7 @@ export function createNativeAdapters(): PlatformAdapters {
   const secureStorage = createSecureStorageAdapter();
   return {
     backgroundTask: createBackgroundTaskAdapter(crashReporter),
+    contacts: createContactsAdapter(),
     crashReporter,
     dateTimePicker: createDateTimePickerAdapter(),
     device: createDeviceAdapter(secureStorage),

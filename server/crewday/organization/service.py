@@ -10,7 +10,13 @@ from crewday.organization.audit import record_directory_change
 from crewday.organization.members import insert_member
 from crewday.organization.models import Department, Member, MemberRole, Organization
 from crewday.organization.queries import select_departments, select_visible_members
-from crewday.organization.schemas import CompanyDirectory, DepartmentView, MemberView, OrganizationCreate, OrganizationUpdate
+from crewday.organization.schemas import (
+    CompanyDirectory,
+    DepartmentView,
+    MemberView,
+    OrganizationCreate,
+    OrganizationUpdate,
+)
 
 AUDIT_KEYS_BY_SETTING = {
     "name": "audit_company_renamed",
@@ -33,7 +39,9 @@ async def create_organization(session: ServiceSession, body: OrganizationCreate)
     return admin
 
 
-async def update_organization(session: ServiceSession, *, admin: CurrentMember, body: OrganizationUpdate) -> Organization:
+async def update_organization(
+    session: ServiceSession, *, admin: CurrentMember, body: OrganizationUpdate
+) -> Organization:
     organization = await lock_organization(session, admin.org_id)
     for setting, value in body:
         if getattr(organization, setting) != value:

@@ -1,5 +1,11 @@
 import type { ItemRoutes } from '../types';
 
-export type OrganizationParams = Record<never, never>;
+export type OrganizationParams = {
+  /** Without `departmentId` it lists the whole company. */
+  DepartmentMembers: { departmentId?: string } | undefined;
+  MemberCard: { memberId: string };
+};
 
-export const organizationItemRoutes: ItemRoutes = {};
+export const organizationItemRoutes: ItemRoutes = {
+  member: ({ sourceId }) => ({ name: 'MemberCard', params: { memberId: sourceId } }),
+};

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Bell from 'lucide-react-native/icons/bell';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,17 +10,16 @@ import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
+import { AdminSection } from '@/components/more/AdminSection';
 import { AppearanceRow, LanguageRow } from '@/components/more/PreferenceRows';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
 import { Text } from '@/components/Text';
-import { TitledSection } from '@/components/TitledSection';
 import { WaitingToSendRow } from '@/components/uploads/WaitingToSendRow';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
 import { joinDetails } from '@/lib/formatText';
-import { usePendingDeviceCount } from '@/services/devices';
 import { useCurrentMember, useCurrentOrganization, useIsAdmin } from '@/stores/session';
 
 function ProfileCard(): ReactNode {
@@ -38,30 +35,6 @@ function ProfileCard(): ReactNode {
         subtitleLines={2}
       />
     </Card>
-  );
-}
-
-function AdminSection(): ReactNode {
-  const { t } = useTranslation(['more', 'admin', 'reports']);
-  const navigation = useNavigation();
-  const pendingDeviceCount = usePendingDeviceCount();
-  return (
-    <TitledSection title={t('adminSection')}>
-      <RowGroup>
-        <SelectRow
-          icon={Smartphone}
-          tone="amber"
-          label={t('admin:devices.title')}
-          badgeCount={pendingDeviceCount}
-          onPress={() => navigation.navigate('AdminDevices')}
-        />
-        <SelectRow
-          icon={CalendarClock}
-          label={t('reports:rule.listTitle')}
-          onPress={() => navigation.navigate('ReportingRules')}
-        />
-      </RowGroup>
-    </TitledSection>
   );
 }
 

@@ -139,11 +139,13 @@ def upgrade() -> None:
         sa.Column("login_id", sa.Text(), nullable=False),
         sa.Column("password_hash", sa.Text(), nullable=False),
         sa.Column("must_change_password", sa.Boolean(), nullable=False),
+        sa.Column("password_seed", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
         sa.Column("mail_address", sa.Text(), nullable=False),
         sa.Column("phones", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("formatted_phones", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("photo_file_id", sa.Uuid(), nullable=True),
         sa.Column("role", sa.Enum("member", "admin", name="memberrole", native_enum=False, length=32), nullable=False),
         sa.Column(

@@ -1,0 +1,12 @@
+import type { ContactsAdapter } from '@/platform/contacts';
+
+/** A browser has no address book, so its dialogs stand in for the system's form and picker. */
+export function createBrowserContactsAdapter(): ContactsAdapter {
+  return {
+    saveContact: async (contact) => window.confirm(`Save this contact?\n${JSON.stringify(contact, null, 2)}`),
+    async pickContact() {
+      const email = window.prompt("The contact's email address");
+      return email ? { name: email, emails: [email] } : null;
+    },
+  };
+}

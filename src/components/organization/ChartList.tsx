@@ -1,0 +1,58 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryList } from '@/layout/QueryList';
+import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
+import { useDirectory } from '@/services/directory';
+import { useCurrentOrganization } from '@/stores/session';
+
+import { ChartNodeRow } from './ChartNodeRow';
+import { ColleagueRow } from './ColleagueRow';
+import { type ChartItem, useChartSections } from './useChartSections';
+
+type Props = { searchText: string };
+
+export const ChartList = memo(function ChartList({ searchText }: Props): ReactNode {
+  const { t } = useTranslation(['organization', 'common']);
+  const organization = useCurrentOrganization();
+  const query = useDirectory();
+  const directory = query.data;
+  const { sections, toggleDepartment } = useChartSections(directory, searchText);
+
+  function renderItem(item: ChartItem): ReactNode {
+    if (item.type === 'company') return <ChartNodeRow name={organization.name} memberCount={item.memberCount} />;
+    if (item.type === 'member') {
+      const departmentName = searchText ? findDepartmentName(directory, item.member.id) : undefined;
+      return <ColleagueRow member={item.member} departmentName={departmentName} />;
+    }
+    const { id, name, members, children } = item.department;
+    if (item.type === 'departmentMatch') {
+      const path = directory ? formatDepartmentPath(directory, id) : name;
+      return <ChartNodeRow departmentId={id} name={path} memberCount={members.length} />;
+    }
+    return (
+      <ChartNodeRow
+        departmentId={id}
+        name={name}
+        memberCount={members.length}
+        depth={item.depth}
+        isExpanded={item.isExpanded}
+        onToggle={children.length > 0 ? () => toggleDepartment(id) : undefined}
+      />
+    );
+  }
+
+  return (
+    <QueryList
+      // Search results start at the top, wherever the tree was scrolled to.
+      key={searchText ? 'results' : 'tree'}
+      query={query}
+      sections={sections}
+      getKey={({ key }) => key}
+      renderItem={renderItem}
+      empty={{ icon: SearchX, tone: 'gray', title: t('common:states.noResultsTitle'), message: t('chart.noResults') }}
+      errorTitle={t('loadError')}
+    />
+  );
+});

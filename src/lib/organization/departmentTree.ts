@@ -1,0 +1,32 @@
+import type { MemberView } from '@/api/generated/types.gen';
+import { type DepartmentNode, type DirectoryIndex, flattenDepartments } from '@/lib/directory/directoryIndex';
+
+export type TreeRow = { department: DepartmentNode; depth: number; isExpanded: boolean };
+export type MemberGroup = { department?: DepartmentNode; members: MemberView[] };
+
+/** Lists each department directly before its subdepartments, and omits those inside a collapsed one. */
+export function listVisibleDepartments(
+  departments: readonly DepartmentNode[],
+  expandedIds: readonly string[],
+  depth = 0,
+): TreeRow[] {
+  return departments.flatMap((department) => {
+    const isExpanded = expandedIds.includes(department.id);
+    const childRows = isExpanded ? listVisibleDepartments(department.children, expandedIds, depth + 1) : [];
+    return [{ department, depth, isExpanded }, ...childRows];
+  });
+}
+
+/** Groups the active members of `root`, or of the whole company, by their own department in the order of the tree. */
+export function groupMembersByDepartment(directory: DirectoryIndex, root?: DepartmentNode): MemberGroup[] {
+  const groups = flattenDepartments(root ? [root] : directory.rootDepartments).map(({ department }): MemberGroup => ({
+    department,
+    members: department.members.filter(({ deptId }) => deptId === department.id),
+  }));
+  if (!root) groups.push({ members: directory.activeMembers.filter(({ deptId }) => !deptId) });
+  return groups.filter(({ members }) => members.length > 0);
+}
+
+export function listChildDepartments(directory: DirectoryIndex, parentId: string | null): DepartmentNode[] {
+  return parentId ? (directory.departmentsById.get(parentId)?.children ?? []) : directory.rootDepartments;
+}

@@ -1,0 +1,52 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MemberView } from '@/api/generated/types.gen';
+import { ContactDetails } from '@/components/organization/ContactDetails';
+import { MemberActions } from '@/components/organization/MemberActions';
+import { MemberHeading } from '@/components/organization/MemberHeading';
+import { MemberScaffold } from '@/components/organization/MemberScaffold';
+import { SaveContactRow } from '@/components/organization/SaveContactRow';
+import { RowGroup } from '@/components/RowGroup';
+import { SelectRow } from '@/components/SelectRow';
+import { formatShortNames } from '@/lib/directory/formatNames';
+import type { ScreenProps } from '@/navigation/types';
+import { useCurrentMember } from '@/stores/session';
+
+export function MemberCardScreen({ route, navigation }: ScreenProps<'MemberCard'>): ReactNode {
+  const { t } = useTranslation('organization');
+  const { memberId } = route.params;
+  const isOwnCard = useCurrentMember().id === memberId;
+
+  function renderActions(): ReactNode {
+    return null;
+  }
+
+  function renderCard(member: MemberView): ReactNode {
+    const canContact = !isOwnCard && member.status === 'active';
+    return (
+      <>
+        <MemberHeading member={member} />
+        {canContact && <MemberActions member={member} />}
+        <ContactDetails member={member} />
+        <RowGroup>
+          {canContact && <SaveContactRow member={member} />}
+          <SelectRow
+            icon={FileText}
+            label={isOwnCard ? t('card.ownReports') : t('card.reports', { name: formatShortNames([member]) })}
+            onPress={() =>
+              navigation.push('Reports', isOwnCard ? { box: 'mine' } : { box: 'received', authorId: memberId })
+            }
+          />
+        </RowGroup>
+      </>
+    );
+  }
+
+  return (
+    <MemberScaffold memberId={memberId} renderActions={renderActions}>
+      {renderCard}
+    </MemberScaffold>
+  );
+}
