@@ -22,7 +22,7 @@ const route = buildRoomRoute('Warehouse move');
 
 defineScreens('chat', [
   { name: 'list', route: 'chat' },
-  { name: 'new', route: 'chat', prepare: pressButton('New'), prepareKorean: pressButton('새 채팅') },
+  { name: 'new', route: 'chat', prepare: pressButton('New') },
   { name: 'room', route },
   { name: 'unread-room', route: buildRoomRoute('Shift leads'), states: [] },
   { name: 'closed-room', route: buildRoomRoute('Year-end stocktake'), states: [] },

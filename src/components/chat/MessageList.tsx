@@ -8,6 +8,7 @@ import { RetryBanner } from '@/layout/RetryBanner';
 import type { MessageRowData } from '@/lib/chat/messageRows';
 import { matchesAnchor, type Timeline } from '@/lib/chat/timeline';
 import { type TimelineNavigation, type TimelinePaging, useTimelinePaging } from '@/services/chat/timeline';
+import { useIsOnline } from '@/services/network';
 
 import { Button } from '../Button';
 import { Spinner } from '../Spinner';
@@ -25,12 +26,13 @@ const getRowType = ({ message, isOwn }: MessageRowData): string => `${message.ki
 
 function PagingIndicator({ paging }: { paging: TimelinePaging }): ReactNode {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   return (
     <View className="min-h-11 justify-center px-4">
       {paging.hasFailed ? (
         <RetryBanner message={t('states.nextPageError')} onRetry={paging.loadPage} />
       ) : (
-        paging.hasMore && <Spinner />
+        paging.hasMore && isOnline && <Spinner />
       )}
     </View>
   );
@@ -68,6 +70,9 @@ export function MessageList({ timeline, rows, navigation, isDirect, actions, onV
   useEffect(() => {
     if (scrollRequest !== initialScroll.scrollRequest) scrollToTarget();
   }, [scrollRequest, initialScroll]);
+
+  // FlashList reports by index, so it would miss messages that replace others at the same indexes.
+  useEffect(() => listRef.current?.recomputeViewableItems(), [timeline.lastSequence]);
 
   const highlightedId = target && 'messageId' in target ? target.messageId : null;
   const renderRow = useCallback<ListRenderItem<MessageRowData>>(
