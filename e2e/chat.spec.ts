@@ -11,7 +11,10 @@ import {
   sendText,
 } from './support/chat';
 
-test('a mention notifies the member and opens the message, which then counts as read', async ({ organization, openApp }) => {
+test('a mention notifies the member and opens the message, which then counts as read', async ({
+  organization,
+  openApp,
+}) => {
   const { jun, mina, route } = await createTestGroup(organization);
   const { page: junPage } = await openApp(jun, { route });
   const { page: minaPage } = await openApp(mina);
@@ -55,7 +58,9 @@ test('a refused microphone is explained and text still works', async ({ organiza
   await page.getByRole('button', { name: 'Not now' }).click();
   await sendText(page, 'Typing instead');
 
-  await expect(minaPage.getByRole('button', { name: /Shift leads · 1 unread message · Jun: Typing instead/ })).toBeVisible();
+  await expect(
+    minaPage.getByRole('button', { name: /Shift leads · 1 unread message · Jun: Typing instead/ }),
+  ).toBeVisible();
 });
 
 test('sliding cancels a recording, and releasing sends one that plays', async ({ organization, openApp }) => {
@@ -118,7 +123,10 @@ test('an old mention opens in its history, which pages without moving', async ({
   await expect(getBubble(page, 'Line 54')).toBeInViewport();
 });
 
-test('a member starts a direct chat, then replies to, edits and deletes a message', async ({ organization, openApp }) => {
+test('a member starts a direct chat, then replies to, edits and deletes a message', async ({
+  organization,
+  openApp,
+}) => {
   const { jun } = await createTestGroup(organization);
   const { page } = await openApp(jun, { route: 'chat' });
   await page.getByRole('button', { name: 'New', exact: true }).click();

@@ -7,11 +7,25 @@ import { buildMessageRows } from './messageRows';
 
 function buildRows(messages: MessageView[], options: Partial<Parameters<typeof buildMessageRows>[0]> = {}) {
   const timeline = { messages, changeSequence: messages.length, lastSequence: messages.length };
-  return buildMessageRows({ timeline, outgoingMessages: [], members: [], memberId: OWN_ID, firstUnreadSequence: null, ...options });
+  return buildMessageRows({
+    timeline,
+    outgoingMessages: [],
+    members: [],
+    memberId: OWN_ID,
+    firstUnreadSequence: null,
+    ...options,
+  });
 }
 
 function buildFailedMessage(id: string): OutgoingMessage {
-  return { ...buildMessageContent({ text: id }), id, roomId: ROOM_ID, senderId: OWN_ID, createdAt: '2027-01-08T12:00:00Z', state: 'failed' };
+  return {
+    ...buildMessageContent({ text: id }),
+    id,
+    roomId: ROOM_ID,
+    senderId: OWN_ID,
+    createdAt: '2027-01-08T12:00:00Z',
+    state: 'failed',
+  };
 }
 
 test.each([

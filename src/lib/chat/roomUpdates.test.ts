@@ -25,5 +25,8 @@ test('the sender and members who joined later are not recipients', () => {
   const [reader, nonReader] = [buildRoomMember('reader', 5), buildRoomMember('nonReader', 4)];
   const members = [buildRoomMember(OWN_ID, 5), reader, nonReader, buildRoomMember('newcomer', 5, 5)];
 
-  expect(splitRecipients(members, buildMessage(5, { senderId: OWN_ID }))).toEqual({ readers: [reader], nonReaders: [nonReader] });
+  expect(splitRecipients(members, buildMessage(5, { senderId: OWN_ID }))).toEqual({
+    readers: [reader],
+    nonReaders: [nonReader],
+  });
 });

@@ -1,7 +1,15 @@
 import { buildMessage, buildPage } from '@tests/chat';
 
 import { toMessagePreview } from './message';
-import { addPage, applyChanges, applyMessageToTimeline, createTimeline, hasNewerMessages, type Timeline, trimTimeline } from './timeline';
+import {
+  addPage,
+  applyChanges,
+  applyMessageToTimeline,
+  createTimeline,
+  hasNewerMessages,
+  type Timeline,
+  trimTimeline,
+} from './timeline';
 
 const getSequences = (timeline: Timeline) => timeline.messages.map(({ sequence }) => sequence);
 
@@ -16,7 +24,10 @@ test('an event after a missing one asks for catch-up', () => {
 });
 
 test('catch-up orders messages by sequence, not by their latest change', () => {
-  const timeline = applyChanges(createTimeline(buildPage(1, 1)), [buildMessage(3), buildMessage(2, { changeSequence: 4 })]);
+  const timeline = applyChanges(createTimeline(buildPage(1, 1)), [
+    buildMessage(3),
+    buildMessage(2, { changeSequence: 4 }),
+  ]);
 
   expect(getSequences(timeline)).toEqual([1, 2, 3]);
 });

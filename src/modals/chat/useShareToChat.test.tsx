@@ -33,5 +33,8 @@ test('a shared item is sent to the chosen room, where it appears as a card', asy
   await userEvent.press(screen.getByRole('button', { name: 'Send' }));
 
   expect(await screen.findByRole('button', { name: /Safety briefing/ })).toBeOnTheScreen();
-  expect(app.server.sockets[0]?.sentEvents.at(-1)).toMatchObject({ type: 'message.send', data: { roomId: ROOM_ID, link } });
+  expect(app.server.sockets[0]?.sentEvents.at(-1)).toMatchObject({
+    type: 'message.send',
+    data: { roomId: ROOM_ID, link },
+  });
 });

@@ -13,15 +13,23 @@ function toMessageBody({ id, kind, text, link, mentionLabels, replyTo, attachmen
 }
 
 /** Resolves with null when the socket is closed, refuses the frame or does not answer. */
-function sendThroughSocket(socket: SocketClient, roomId: string, body: MessageCreate): Promise<MessageView | null> {
+function sendThroughSocket(
+  socket: SocketClient,
+  roomId: string,
+  body: MessageCreate,
+  signal: AbortSignal,
+): Promise<MessageView | null> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => settle(null), ACKNOWLEDGEMENT_TIMEOUT_MS);
+    const stopWaiting = (): void => settle(null);
+    const timer = setTimeout(stopWaiting, ACKNOWLEDGEMENT_TIMEOUT_MS);
+    signal.addEventListener('abort', stopWaiting);
     const unsubscribers = [
       socket.subscribe('message.new', (message) => message.id === body.id && settle(message)),
       socket.subscribe('error', (error) => error.id === body.id && settle(null)),
     ];
     function settle(message: MessageView | null): void {
       clearTimeout(timer);
+      signal.removeEventListener('abort', stopWaiting);
       for (const unsubscribe of unsubscribers) unsubscribe();
       resolve(message);
     }
@@ -34,9 +42,10 @@ export async function deliverMessage(
   { http }: AccountContext,
   socket: SocketClient,
   outgoingMessage: OutgoingMessage,
+  signal: AbortSignal,
 ): Promise<MessageView> {
   const { roomId } = outgoingMessage;
   const body = toMessageBody(outgoingMessage);
-  const message = await sendThroughSocket(socket, roomId, body);
-  return message ?? (await sendMessage({ axios: http, path: { id: roomId }, body, throwOnError: true })).data;
+  const message = await sendThroughSocket(socket, roomId, body, signal);
+  return message ?? (await sendMessage({ axios: http, path: { id: roomId }, body, signal, throwOnError: true })).data;
 }

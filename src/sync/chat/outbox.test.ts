@@ -99,3 +99,13 @@ test('a discarded message does not return after a restart', async () => {
 
   expect(getMessages()).toEqual([]);
 });
+
+test('an unanswered frame is not repeated after the session ends', async () => {
+  await enqueueText('Hello');
+
+  app.account.stop();
+  await advanceTime(ACKNOWLEDGEMENT_TIMEOUT_MS);
+
+  expect(app.server.getRequests(SEND_ROUTE)).toEqual([]);
+  expect(getStates()).toEqual(['failed']);
+});

@@ -38,6 +38,7 @@ export function createOutbox(context: AccountContext, { socket, uploads, cache }
   const store = createStore<{ messages: OutgoingMessage[] }>(() => ({ messages: [] }));
   // One delivery per room at a time keeps the messages in order.
   const deliveriesByRoomId = new Map<string, { messageId: string; completion: Promise<void> }>();
+  const sessionEnd = new AbortController();
   let isRunning = false;
 
   const listUnsentMessages = (): OutgoingMessage[] =>
@@ -77,7 +78,7 @@ export function createOutbox(context: AccountContext, { socket, uploads, cache }
 
   async function attemptDelivery(message: OutgoingMessage): Promise<void> {
     try {
-      const sentMessage = await deliverMessage(context, socket, message);
+      const sentMessage = await deliverMessage(context, socket, message, sessionEnd.signal);
       cache.applyMessage(sentMessage);
       acknowledgeMessage(sentMessage);
     } catch (error) {
@@ -149,6 +150,7 @@ export function createOutbox(context: AccountContext, { socket, uploads, cache }
         onlineManager.subscribe(sendWaitingMessages),
         socket.subscribe('message.new', acknowledgeMessage),
         () => (isRunning = false),
+        () => sessionEnd.abort(),
       ];
     }),
     async flush() {
