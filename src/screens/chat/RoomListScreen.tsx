@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { RoomFilter, RoomView } from '@/api/generated';
 import { RoomRow } from '@/components/chat/RoomRow';
 import { ChipRow } from '@/components/ChipRow';
+import { SearchButton } from '@/components/search/SearchButton';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { HeaderButton } from '@/layout/HeaderButton';
 import { ListScaffold } from '@/layout/ListScaffold';
@@ -33,7 +34,12 @@ export function RoomListScreen(): ReactNode {
         <ScreenHeader
           variant="tab"
           title={t('list.title')}
-          actions={<HeaderButton icon={Plus} label={t('list.new')} isLoading={isCreating} onPress={showNewChatMenu} />}
+          actions={
+            <>
+              <SearchButton scope="chat" />
+              <HeaderButton icon={Plus} label={t('list.new')} isLoading={isCreating} onPress={showNewChatMenu} />
+            </>
+          }
         />
       }
       toolbar={

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Conversation } from '@/components/chat/Conversation';
 import { IconButton } from '@/components/IconButton';
+import { SearchButton } from '@/components/search/SearchButton';
 import { useQueryState } from '@/layout/queryState';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -23,13 +24,16 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>): ReactNod
           title={room && getRoomTitle(room)}
           subtitle={room && (findDirectPeer(room)?.title || describeRoom(room))}
           actions={
-            room && (
-              <IconButton
-                icon={Ellipsis}
-                label={t('details.title')}
-                onPress={() => navigation.navigate('RoomDetails', { roomId })}
-              />
-            )
+            <>
+              <SearchButton scope="chat" roomId={roomId} />
+              {room && (
+                <IconButton
+                  icon={Ellipsis}
+                  label={t('details.title')}
+                  onPress={() => navigation.navigate('RoomDetails', { roomId })}
+                />
+              )}
+            </>
           }
         />
       }

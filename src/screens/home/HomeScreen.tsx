@@ -12,6 +12,7 @@ import { NotificationFilters } from '@/components/home/NotificationFilters';
 import { NOTIFICATION_KINDS } from '@/components/home/notificationKinds';
 import { NotificationRow } from '@/components/home/NotificationRow';
 import { SummaryGrid } from '@/components/home/SummaryGrid';
+import { SearchButton } from '@/components/search/SearchButton';
 import type { StateViewProps } from '@/components/StateView';
 import { UnsentBanner } from '@/components/uploads/UnsentBanner';
 import { ListScaffold } from '@/layout/ListScaffold';
@@ -84,7 +85,18 @@ export function HomeScreen(): ReactNode {
 
   return (
     <ListScaffold
-      header={<ScreenHeader variant="tab" title={t('common:tabs.Home')} actions={<ProfileButton />} />}
+      header={
+        <ScreenHeader
+          variant="tab"
+          title={t('common:tabs.Home')}
+          actions={
+            <>
+              <SearchButton />
+              <ProfileButton />
+            </>
+          }
+        />
+      }
       listHeader={
         <>
           <UnsentBanner />

@@ -12,6 +12,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { ProjectCard } from '@/components/projects/ProjectCard';
 import { useDueTaskSummary } from '@/components/projects/useDueTaskSummary';
+import { SearchButton } from '@/components/search/SearchButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { CardsSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
@@ -36,7 +37,17 @@ export function ProjectListScreen({ navigation }: ScreenProps<'Projects'>): Reac
   );
   return (
     <ListScaffold
-      header={<ScreenHeader title={t('list.title')} actions={isAdmin && ownersButton} />}
+      header={
+        <ScreenHeader
+          title={t('list.title')}
+          actions={
+            <>
+              {isAdmin && ownersButton}
+              <SearchButton scope="task" />
+            </>
+          }
+        />
+      }
       toolbar={
         <SegmentedControl
           options={PROJECT_STATUSES.map((value) => ({ value, label: t(`list.${value}.label`) }))}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
 import { ReportsWorkCard } from '@/components/reports/ReportsWorkCard';
+import { SearchButton } from '@/components/search/SearchButton';
 import { TileGrid } from '@/components/TileGrid';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -14,7 +15,7 @@ export function WorkScreen(): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   return (
-    <ScreenFrame header={<ScreenHeader variant="tab" title={t('tabs.Work')} />}>
+    <ScreenFrame header={<ScreenHeader variant="tab" title={t('tabs.Work')} actions={<SearchButton />} />}>
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <ReportsWorkCard />
         <TileGrid>

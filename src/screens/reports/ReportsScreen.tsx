@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { OwnReportList } from '@/components/reports/OwnReportList';
 import { ReceivedReportList } from '@/components/reports/ReceivedReportList';
 import { useStartReport } from '@/components/reports/useOpenReportDay';
+import { SearchButton } from '@/components/search/SearchButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -31,7 +32,17 @@ export function ReportsScreen({ route, navigation }: ScreenProps<'Reports'>): Re
 
   return (
     <ScreenFrame
-      header={<ScreenHeader title={t('title')} actions={boxAction} />}
+      header={
+        <ScreenHeader
+          title={t('title')}
+          actions={
+            <>
+              {boxAction}
+              <SearchButton scope="report" />
+            </>
+          }
+        />
+      }
       toolbar={
         <SegmentedControl
           options={[
