@@ -13,7 +13,7 @@ import { ThumbnailRow } from '@/components/media/ThumbnailRow';
 import { Text } from '@/components/Text';
 import { UnreadDot } from '@/components/UnreadDot';
 import { toCalendarDate } from '@/lib/calendarDate';
-import { formatDateTime, formatTime } from '@/lib/formatDate';
+import { formatShortDate, formatTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 
 function CountLabel({ icon, label }: { icon: IconComponent; label: string }): ReactNode {
@@ -36,7 +36,7 @@ export const ReceivedReportCard = memo(function ReceivedReportCard({ report }: P
   const timeText =
     toCalendarDate(submittedAt) === report.date
       ? formatTime(submittedAt)
-      : t('sentAt', { time: formatDateTime(submittedAt) });
+      : t('sentAt', { date: formatShortDate(submittedAt) });
   const mediaCount = report.photoCount + report.videoCount;
   const fileCount = report.attachmentCount - mediaCount;
   return (

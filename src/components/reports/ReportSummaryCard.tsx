@@ -23,7 +23,7 @@ export function ReportSummaryCard(): ReactNode {
       icon={day?.status === 'submitted' ? FileCheck : FilePenLine}
       tone="blue"
       label={t(day && day.date < getToday() ? 'today.yesterdayTitle' : 'today.title')}
-      value={day && statusLabel}
+      value={day && (statusLabel ?? '–')}
       onPress={() => (day ? openDay(day) : navigation.navigate('Reports'))}
     />
   );

@@ -80,7 +80,7 @@ export function TodayCard(): ReactNode {
             )}
           </Text>
         </View>
-        <Badge label={statusLabel} {...DAY_STYLES[day.status]} />
+        {statusLabel !== null && <Badge label={statusLabel} {...DAY_STYLES[day.status]} />}
       </View>
       <WeekStrip currentDate={day.date} sources={sources} onOpenDay={openDay} />
       <DayActions day={day} onOpen={() => openDay(day)} />

@@ -1,8 +1,8 @@
+import axios from 'axios';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { client } from '@/api/generated/client.gen';
 import type { AttachmentView, ExportReportsData, ReportView } from '@/api/generated/types.gen';
 import { getToday } from '@/lib/calendarDate';
 import { buildReportDocument } from '@/lib/reports/reportDocument';
@@ -66,7 +66,7 @@ export function useExportReports(): { exportReports: (filter: ReportFilter) => P
     isExporting: download.isDownloading,
     exportReports: (filter) =>
       download.saveFile({
-        path: client.buildUrl({ url: EXPORT_URL, baseURL: '', query: filter }),
+        path: axios.getUri({ url: EXPORT_URL, params: filter }),
         name: `${t('title')} ${getToday()}.xlsx`,
         mime: SPREADSHEET_MIME,
       }),
