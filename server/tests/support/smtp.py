@@ -15,16 +15,19 @@ class SmtpInbox:
 
     def __init__(self):
         self.messages = []
+        self.recipients = []
         self.refusal = None
+        self.refusals_by_address = {}
         self.context = None
 
     async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
-        if self.refusal:
-            return self.refusal
+        if refusal := self.refusals_by_address.get(address, self.refusal):
+            return refusal
         envelope.rcpt_tos.append(address)
         return "250 OK"
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
+        self.recipients.extend(envelope.rcpt_tos)
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
 

@@ -306,6 +306,56 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
     )
     op.create_table(
+        "mails",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("from_id", sa.Uuid(), nullable=False),
+        sa.Column("to", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("cc", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column("secure", sa.Boolean(), nullable=False),
+        sa.Column("send_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("approver_id", sa.Uuid(), nullable=True),
+        sa.Column("forwarded_mail_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "awaitingApproval",
+                "scheduled",
+                "sent",
+                "rejected",
+                name="mailstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejection_reason", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("recent_mutation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["approver_id"], ["members.id"], name=op.f("fk_mails_approver_id")),
+        sa.ForeignKeyConstraint(["from_id"], ["members.id"], name=op.f("fk_mails_from_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_mails_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mails")),
+    )
+    op.create_index("ix_mails_unsent", "mails", ["from_id"], unique=False, postgresql_where=sa.text("sent_at IS NULL"))
+    op.create_index(
+        "ix_mails_unsent_by_approver",
+        "mails",
+        ["approver_id"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_index(
+        "ix_mails_unsent_by_time", "mails", ["send_at"], unique=False, postgresql_where=sa.text("sent_at IS NULL")
+    )
+    op.create_table(
         "notification_settings",
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("muted_types", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -544,6 +594,68 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_login_sessions")),
     )
     op.create_index(op.f("ix_login_sessions_device_record_id"), "login_sessions", ["device_record_id"], unique=False)
+    op.create_table(
+        "mail_copies",
+        sa.Column("mail_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("is_in_inbox", sa.Boolean(), nullable=False),
+        sa.Column("is_in_sent", sa.Boolean(), nullable=False),
+        sa.Column("is_unread", sa.Boolean(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["mail_id"], ["mails.id"], name=op.f("fk_mail_copies_mail_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_mail_copies_member_id")),
+        sa.PrimaryKeyConstraint("mail_id", "member_id", name=op.f("pk_mail_copies")),
+    )
+    op.create_index(
+        "ix_mail_copies_inbox",
+        "mail_copies",
+        ["member_id", "sent_at", "mail_id"],
+        unique=False,
+        postgresql_where=sa.text("is_in_inbox"),
+    )
+    op.create_index(
+        "ix_mail_copies_sent",
+        "mail_copies",
+        ["member_id", "sent_at", "mail_id"],
+        unique=False,
+        postgresql_where=sa.text("is_in_sent"),
+    )
+    op.create_index(
+        "ix_mail_copies_unread", "mail_copies", ["member_id"], unique=False, postgresql_where=sa.text("is_unread")
+    )
+    op.create_table(
+        "mail_deliveries",
+        sa.Column("mail_id", sa.Uuid(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("pending", "delivered", "refused", "expired", name="deliverystate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_reply", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["mail_id"], ["mails.id"], name=op.f("fk_mail_deliveries_mail_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("mail_id", "address", name=op.f("pk_mail_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_mail_deliveries_next_attempt_at"),
+        "mail_deliveries",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("next_attempt_at IS NOT NULL"),
+    )
+    op.create_table(
+        "mail_recipients",
+        sa.Column("mail_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("is_cc", sa.Boolean(), nullable=False),
+        sa.Column("address", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["mail_id"], ["mails.id"], name=op.f("fk_mail_recipients_mail_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_mail_recipients_member_id")),
+        sa.PrimaryKeyConstraint("mail_id", "position", name=op.f("pk_mail_recipients")),
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
