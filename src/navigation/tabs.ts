@@ -15,14 +15,10 @@ import type { TabDefinition, TabName } from './types';
 
 export type Tab = TabDefinition & { name: TabName; icon: IconComponent };
 
-function defineTab(name: TabName, icon: IconComponent, definition: TabDefinition | null): Tab[] {
-  return definition ? [{ name, icon, ...definition }] : [];
-}
-
 export const TABS: Tab[] = [
-  ...defineTab('Home', House, homeTab),
-  ...defineTab('Chat', MessageCircle, chatTab),
-  ...defineTab('Organization', Network, organizationTab),
-  ...defineTab('Work', Briefcase, workTab),
-  ...defineTab('More', Menu, moreTab),
+  { name: 'Home', icon: House, ...homeTab },
+  { name: 'Chat', icon: MessageCircle, ...chatTab },
+  { name: 'Organization', icon: Network, ...organizationTab },
+  { name: 'Work', icon: Briefcase, ...workTab },
+  { name: 'More', icon: Menu, ...moreTab },
 ];

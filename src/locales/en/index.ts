@@ -6,6 +6,7 @@ import calendar from './calendar.json';
 import chat from './chat.json';
 import comments from './comments.json';
 import common from './common.json';
+import countries from './countries.json';
 import documents from './documents.json';
 import editor from './editor.json';
 import home from './home.json';
@@ -28,6 +29,7 @@ export const en = {
   chat,
   comments,
   common,
+  countries,
   documents,
   editor,
   home,

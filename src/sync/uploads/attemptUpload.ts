@@ -130,7 +130,7 @@ function checkResponse(
   return describeRefusal(failure);
 }
 
-function parseResponseBody(body: string): unknown {
+export function parseResponseBody(body: string): unknown {
   try {
     return JSON.parse(body);
   } catch {
