@@ -48,11 +48,10 @@ async def verify_credentials(context: ServerContext, body: SignInRequest, attemp
     async with context.open_read_session() as session:
         await enforce_failure_limit(session, attempt_key)
         member = await session.scalar(select_member_by_login(body.company_code, body.login_id))
-    if member is None:
-        # An unknown account must take as long as a wrong password.
+    if member is None or member.password_seed:
+        # An unknown account, and an imported one with its fast hash, must take as long as any other.
         await hash_password(body.password, context.settings)
-        return None
-    return member if await verify_password(body.password, member.password_hash) else None
+    return member if member and await verify_password(body.password, member.password_hash) else None
 
 
 async def sign_in(
