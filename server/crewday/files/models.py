@@ -25,7 +25,7 @@ class FileRecord(Record):
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id))
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey(Member.id))
     # Names the stored objects. `id` comes from the client, so two requests can use it at once.
-    content_id: Mapped[UUID] = mapped_column(default=uuid4)
+    content_id: Mapped[UUID] = mapped_column(default=uuid4, index=True)
     # Where the upload was filed. These do not follow a document that is moved later.
     folder_id: Mapped[UUID | None]
     version: Mapped[int] = mapped_column(server_default="1", default=1)

@@ -3,7 +3,7 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from pathlib import Path, PurePosixPath
+from pathlib import Path
 from uuid import UUID, uuid4
 
 from sqlalchemy import delete
@@ -14,14 +14,13 @@ from crewday.core.limits import MAX_FILE_BYTES
 from crewday.core.members import CurrentMember
 from crewday.core.replay import detect_replay
 from crewday.core.session import ServiceSession
+from crewday.files.copies import replace_extension
 from crewday.files.media.processing import process_media
 from crewday.files.media.results import ProcessedMedia
 from crewday.files.models import FileKind, FileRecord, UnreferencedContent
 from crewday.files.schemas import FileCreate
 from crewday.files.signals import FileUploadedToFolder
 from crewday.files.storage import Variant, delete_content, get_content_key, reserve_temporary_path, write_object
-
-IMAGE_EXTENSIONS = {"image/jpeg": ".jpg", "image/png": ".png"}
 
 # Bounds the memory of concurrent decodes, and keeps them from occupying the threads that hash passwords.
 _media_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media")
@@ -73,7 +72,7 @@ def _build_record(*, member: CurrentMember, source: Path, body: FileCreate, medi
         blurhash=media.previews.blurhash if media.previews else None,
         has_preview=media.previews is not None,
         captured_at=media.captured_at or body.captured_at,
-        shared_name=_replace_extension(body.name, copy.mime) if copy and copy.mime != media.mime else None,
+        shared_name=replace_extension(body.name, copy.mime) if copy and copy.mime != media.mime else None,
         shared_mime=copy.mime if copy else None,
         shared_size=copy.path.stat().st_size if copy else None,
         has_unremovable_location=media.has_unremovable_location,
@@ -85,10 +84,6 @@ def _get_kind(media: ProcessedMedia) -> FileKind:
     if media.duration_sec is None:
         return FileKind.IMAGE if media.previews else FileKind.OTHER
     return FileKind.VIDEO if media.previews else FileKind.AUDIO
-
-
-def _replace_extension(name: str, image_mime: str) -> str:
-    return name.removesuffix(PurePosixPath(name).suffix) + IMAGE_EXTENSIONS[image_mime]
 
 
 async def _write_content(context: ServerContext, *, content_id: UUID, source: Path, media: ProcessedMedia) -> None:

@@ -34,7 +34,7 @@ async def _delete_unattached_files(session: ServiceSession) -> int:
     is_attached = exists().where(Attachment.file_id == FileRecord.id)
     files = await _claim_batch(session, select(FileRecord).where(is_expired, ~is_attached))
     for file in files:
-        session.add(UnreferencedContent(id=file.content_id, created_at=file.created_at))
+        await session.merge(UnreferencedContent(id=file.content_id, created_at=file.created_at))
         await session.delete(file)
     return len(files)
 
@@ -52,6 +52,8 @@ async def _delete_unreferenced_content(session: ServiceSession) -> int:
     is_expired = UnreferencedContent.created_at < get_current_time() - UNREFERENCED_CONTENT_RETENTION
     contents = await _claim_batch(session, select(UnreferencedContent).where(is_expired))
     for content in contents:
-        await delete_content(session.context.storage, content.id)
+        # A copy of the deleted file may still use the content.
+        if not await session.scalar(select(exists().where(FileRecord.content_id == content.id))):
+            await delete_content(session.context.storage, content.id)
         await session.delete(content)
     return len(contents)

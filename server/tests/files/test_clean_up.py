@@ -6,6 +6,7 @@ import time_machine
 
 from crewday.core.clock import get_current_time
 from crewday.files.tasks import delete_abandoned_uploads
+from tests.support.documents import apply_action, create_folder, upload_document
 from tests.support.files import post_file, upload_file, upload_photo
 from tests.support.reports import create_report
 
@@ -70,3 +71,29 @@ async def test_content_of_refused_upload_is_deleted(member_client, list_stored_k
     await run_clean_up(days=1)
 
     assert list_stored_keys() == []
+
+
+async def delete_renamed_document(client, document):
+    """Renaming copies the file record, so two files with the same content lose their document."""
+    await apply_action(client, document, "rename", name="forecast.txt")
+    await apply_action(client, document, "trash")
+    await client.delete_json(f"/folder-entries/{document['id']}")
+
+
+async def test_content_is_deleted_with_its_last_file(member_client, list_stored_keys, run_clean_up):
+    document = await upload_document(member_client, await create_folder(member_client))
+    await delete_renamed_document(member_client, document)
+
+    await run_clean_up(days=8)
+
+    assert list_stored_keys() == []
+
+
+async def test_content_is_kept_while_another_file_uses_it(member_client, run_clean_up):
+    document = await upload_document(member_client, await create_folder(member_client))
+    await create_report(member_client, state="draft", fileIds=[document["file"]["id"]])
+    await delete_renamed_document(member_client, document)
+
+    await run_clean_up(days=8)
+
+    assert (await member_client.get(f"/files/{document['file']['id']}")).content == b"Budget"

@@ -305,6 +305,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["uploader_id"], ["members.id"], name=op.f("fk_files_uploader_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_files")),
     )
+    op.create_index(op.f("ix_files_content_id"), "files", ["content_id"], unique=False)
     op.create_table(
         "mails",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -573,6 +574,59 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_attachments_file_id"), "attachments", ["file_id"], unique=False)
     op.create_table(
+        "folder_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("company", "department", "project", "personal", name="folderscope", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("root_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=False),
+        sa.Column("ancestor_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("is_folder", sa.Boolean(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("sort_name", sa.Text(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("updated_by_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("trashed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("trashed_by_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_folder_entries_creator_id")),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_folder_entries_file_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_folder_entries_org_id")),
+        sa.ForeignKeyConstraint(["trashed_by_id"], ["members.id"], name=op.f("fk_folder_entries_trashed_by_id")),
+        sa.ForeignKeyConstraint(["updated_by_id"], ["members.id"], name=op.f("fk_folder_entries_updated_by_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_folder_entries")),
+    )
+    op.create_index(
+        op.f("ix_folder_entries_ancestor_ids"), "folder_entries", ["ancestor_ids"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(op.f("ix_folder_entries_file_id"), "folder_entries", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_folder_entries_org_id_updated_at_id"), "folder_entries", ["org_id", "updated_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_folder_entries_parent_id_is_folder_name_scope"),
+        "folder_entries",
+        ["parent_id", "is_folder", "name", "scope"],
+        unique=True,
+        postgresql_where=sa.text("trashed_at IS NULL"),
+    )
+    op.create_index(op.f("ix_folder_entries_root_id"), "folder_entries", ["root_id"], unique=False)
+    op.create_index(
+        op.f("ix_folder_entries_trashed_at_id"),
+        "folder_entries",
+        ["trashed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("trashed_by_id IS NOT NULL"),
+    )
+    op.create_table(
         "login_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("device_record_id", sa.Uuid(), nullable=False),
@@ -822,3 +876,21 @@ def upgrade() -> None:
     op.create_index(
         "ix_todos_member_order", "todos", ["member_id", "done", "date_rank", "created_at", "id"], unique=False
     )
+    op.create_table(
+        "document_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("file_id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column("restored_from_version", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["folder_entries.id"], name=op.f("fk_document_versions_document_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["file_id"], ["files.id"], name=op.f("fk_document_versions_file_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["members.id"], name=op.f("fk_document_versions_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_document_versions")),
+        sa.UniqueConstraint("document_id", "version", name=op.f("uq_document_versions_document_id_version")),
+    )
+    op.create_index(op.f("ix_document_versions_file_id"), "document_versions", ["file_id"], unique=False)
