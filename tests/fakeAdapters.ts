@@ -43,6 +43,7 @@ export function createFakeAdapters(overrides: Partial<PlatformAdapters> = {}): P
     pushService: createScriptedPushService(),
     reminders: { replaceReminders: jest.fn(async () => {}) },
     RichTextView: () => null,
+    screenProtection: { acquireProtection: jest.fn(async () => {}), releaseProtection: jest.fn(async () => {}) },
     secureStorage: createFakeSecureStorage(),
     SheetTextInput: TextInput,
     transfer: createFakeTransferAdapter(),

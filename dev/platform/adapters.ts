@@ -15,6 +15,7 @@ import { createBrowserPermissionsAdapter } from './permissions';
 import { createBrowserPrinterAdapter } from './printer';
 import { createBrowserReminderAdapter } from './reminders';
 import { IframeRichText } from './richTextView';
+import { createBrowserScreenProtectionAdapter } from './screenProtection';
 import { createBrowserSecureStorageAdapter } from './secureStorage';
 import { createBrowserTransferAdapter } from './transfer';
 import { createBrowserVideoAdapter } from './video';
@@ -34,6 +35,7 @@ function createBrowserAdapters(): PlatformAdapters {
     printer: createBrowserPrinterAdapter(),
     reminders: createBrowserReminderAdapter(),
     RichTextView: IframeRichText,
+    screenProtection: createBrowserScreenProtectionAdapter(),
     secureStorage: createBrowserSecureStorageAdapter(),
     SheetTextInput: TextInput,
     transfer: createBrowserTransferAdapter(files),

@@ -3,14 +3,17 @@
 import os
 from email import message_from_bytes, policy
 from pathlib import Path
+from uuid import UUID
 
 from fastapi import FastAPI
 from sqlalchemy import select
 
 from crewday.auth.passwords import hash_password
 from crewday.composition import FEATURES
+from crewday.core.clock import get_current_time
 from crewday.core.context import ServerContext
 from crewday.core.settings import Settings
+from crewday.mail.models import Mail
 from crewday.organization import service as organization_service
 from crewday.organization.fields import CompanyCode
 from crewday.organization.members import insert_member
@@ -35,6 +38,14 @@ async def create_member(company_code: CompanyCode, body: MemberCreate) -> None:
         organizations = await session.scalars(select(Organization).where(Organization.company_code == company_code))
         member = await insert_member(session, org_id=organizations.one().id, body=body, password_hash=password_hash)
         member.must_change_password = False
+
+
+@app.post("/mails/{mail_id}/due-now")
+async def make_mail_due(mail_id: UUID) -> None:
+    """Move the stored time of a scheduled mail to the present, and leave the sending to the worker."""
+    async with context.begin_transaction() as session:
+        mail = await session.get_one(Mail, mail_id)
+        mail.send_at = get_current_time()
 
 
 @app.get("/smtp-messages")

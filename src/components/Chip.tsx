@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { formatBadgeCount } from '@/lib/formatNumber';
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
 
@@ -15,6 +16,8 @@ type Props = {
   isSelected?: boolean;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
+  /** Shown after the label unless it is 0. */
+  count?: number;
   /** Shows selection as a solid or hollow dot of this color instead of filling the chip. */
   dotColor?: ColorName;
 };
@@ -26,6 +29,7 @@ export function Chip({
   isSelected = false,
   icon,
   trailingIcon,
+  count = 0,
   dotColor,
 }: Props): ReactNode {
   const colors = useColors();
@@ -53,6 +57,11 @@ export function Chip({
         <Text variant="secondary" weight="medium" color={color} numberOfLines={1}>
           {label}
         </Text>
+        {count > 0 && (
+          <Text variant="secondary" weight="bold" color={isFilled ? 'white' : 'link'}>
+            {formatBadgeCount(count)}
+          </Text>
+        )}
         {trailingIcon && <Icon icon={trailingIcon} size={15} color={color} />}
       </View>
     </Pressable>

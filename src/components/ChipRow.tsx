@@ -24,7 +24,7 @@ export function ChipScroller({ children }: ScrollerProps): ReactNode {
 }
 
 type Props<Value extends string> = {
-  options: readonly { value: Value; label: string; icon?: IconComponent }[];
+  options: readonly { value: Value; label: string; icon?: IconComponent; count?: number }[];
   value: Value | null;
   onChange: (value: Value) => void;
   /** Further chips after the options. */
@@ -42,6 +42,7 @@ export function ChipRow<Value extends string>({ options, value, onChange, childr
             role="tab"
             label={option.label}
             icon={option.icon}
+            count={option.count}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
           />

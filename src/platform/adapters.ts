@@ -11,6 +11,7 @@ import { createPrinterAdapter, type PrinterAdapter } from './printer';
 import type { PushService } from './push';
 import { createReminderAdapter, type ReminderAdapter } from './reminders';
 import { type RichTextViewAdapter, WebViewRichText } from './richTextView';
+import { createScreenProtectionAdapter, type ScreenProtectionAdapter } from './screenProtection';
 import { createSecureStorageAdapter, type SecureStorageAdapter } from './secureStorage';
 import { KeyboardAwareSheetInput, type SheetTextInputAdapter } from './sheetTextInput';
 import { createTransferAdapter, type TransferAdapter } from './transfer';
@@ -32,6 +33,7 @@ export interface PlatformAdapters {
   pushService?: PushService;
   reminders: ReminderAdapter;
   RichTextView: RichTextViewAdapter;
+  screenProtection: ScreenProtectionAdapter;
   secureStorage: SecureStorageAdapter;
   SheetTextInput: SheetTextInputAdapter;
   transfer: TransferAdapter;
@@ -54,6 +56,7 @@ export function createNativeAdapters(): PlatformAdapters {
     printer: createPrinterAdapter(),
     reminders: createReminderAdapter(),
     RichTextView: WebViewRichText,
+    screenProtection: createScreenProtectionAdapter(),
     secureStorage,
     SheetTextInput: KeyboardAwareSheetInput,
     transfer: createTransferAdapter(),

@@ -25,7 +25,7 @@ def request_approval(member_client, colleague_client, approver_client):
 
 
 @pytest.fixture
-async def mail(request_approval):
+async def waiting_mail(request_approval):
     return await request_approval()
 
 
@@ -33,12 +33,12 @@ async def post_action(client, mail, action, **fields):
     return await client.post(f"/mails/{mail['id']}/{action}", json={"revision": mail["revision"], **fields})
 
 
-async def test_waiting_mail_is_listed_for_sender_and_approver(member_client, approver_client, mail):
-    assert await list_mail_ids(member_client, "awaitingApproval") == [mail["id"]]
-    assert await list_mail_ids(approver_client, "awaitingApproval") == [mail["id"]]
+async def test_waiting_mail_is_listed_for_sender_and_approver(member_client, approver_client, waiting_mail):
+    assert await list_mail_ids(member_client, "awaitingApproval") == [waiting_mail["id"]]
+    assert await list_mail_ids(approver_client, "awaitingApproval") == [waiting_mail["id"]]
 
 
-@pytest.mark.usefixtures("mail")
+@pytest.mark.usefixtures("waiting_mail")
 async def test_request_notifies_approver(approver_client):
     assert await list_notification_titles(approver_client) == ["Jun Park asks you to approve a mail"]
 
@@ -49,10 +49,10 @@ async def test_approver_cannot_see_draft(approver_client, request_approval):
     assert (await approver_client.get(f"/mails/{draft['id']}")).status_code == 404
 
 
-async def test_approval_sends_mail(member_client, colleague_client, approver_client, mail):
-    await post_action(approver_client, mail, "approve")
+async def test_approval_sends_mail(member_client, colleague_client, approver_client, waiting_mail):
+    await post_action(approver_client, waiting_mail, "approve")
 
-    assert await list_mail_ids(colleague_client, "inbox") == [mail["id"]]
+    assert await list_mail_ids(colleague_client, "inbox") == [waiting_mail["id"]]
     assert await list_notification_titles(member_client) == ["Omar Haddad approved your mail"]
 
 
@@ -66,27 +66,27 @@ async def test_approval_respects_send_time(approver_client, request_approval, el
     assert response.json()["state"] == expected_state
 
 
-async def test_rejected_mail_is_in_drafts_with_reason(member_client, approver_client, mail):
-    await post_action(approver_client, mail, "reject", reason="Wrong price")
+async def test_rejected_mail_is_in_drafts_with_reason(member_client, approver_client, waiting_mail):
+    await post_action(approver_client, waiting_mail, "reject", reason="Wrong price")
 
     drafts = await member_client.get_items("/mails", box="drafts")
     assert [(draft["state"], draft["rejectionReason"]) for draft in drafts] == [("rejected", "Wrong price")]
 
 
-async def test_blank_reason_returns_422(approver_client, mail):
-    assert (await post_action(approver_client, mail, "reject", reason=" \n")).status_code == 422
+async def test_blank_reason_returns_422(approver_client, waiting_mail):
+    assert (await post_action(approver_client, waiting_mail, "reject", reason=" \n")).status_code == 422
 
 
-async def test_rejected_mail_can_be_submitted_again(member_client, approver_client, mail):
-    await post_action(approver_client, mail, "reject", reason="Wrong price")
+async def test_rejected_mail_can_be_submitted_again(member_client, approver_client, waiting_mail):
+    await post_action(approver_client, waiting_mail, "reject", reason="Wrong price")
 
-    revised_mail = await update_mail(member_client, mail, body="<p>Corrected</p>")
+    revised_mail = await update_mail(member_client, waiting_mail, body="<p>Corrected</p>")
 
     assert (revised_mail["state"], revised_mail["rejectionReason"]) == ("awaitingApproval", None)
 
 
-async def test_sender_cannot_approve(member_client, mail):
-    assert get_refusal(await post_action(member_client, mail, "approve")) == (403, "mail_not_approver")
+async def test_sender_cannot_approve(member_client, waiting_mail):
+    assert get_refusal(await post_action(member_client, waiting_mail, "approve")) == (403, "mail_not_approver")
 
 
 async def test_sender_cannot_be_approver(member_client, colleague_client):
@@ -101,37 +101,42 @@ async def test_approver_of_other_organization_returns_422(member_client, other_c
     assert get_refusal(response) == (422, "member_unavailable")
 
 
-async def test_waiting_mail_cannot_be_edited(member_client, mail):
-    response = await member_client.put(f"/mails/{mail['id']}", json=build_mail_update(mail, approverId=None))
+async def test_waiting_mail_cannot_be_edited(member_client, waiting_mail):
+    response = await member_client.put(
+        f"/mails/{waiting_mail['id']}", json=build_mail_update(waiting_mail, approverId=None)
+    )
 
     assert get_refusal(response) == (409, "mail_not_editable")
 
 
-async def test_cancel_withdraws_request(member_client, approver_client, mail):
-    await post_action(member_client, mail, "cancel")
+async def test_cancel_withdraws_request(member_client, approver_client, waiting_mail):
+    await post_action(member_client, waiting_mail, "cancel")
 
     assert await list_mail_ids(approver_client, "awaitingApproval") == []
     assert await list_notification_titles(approver_client) == []
 
 
-async def test_approval_of_earlier_revision_returns_409(member_client, approver_client, mail):
-    await post_action(member_client, mail, "cancel")
-    await update_mail(member_client, mail, body="<p>Other terms</p>")
+async def test_approval_of_earlier_revision_returns_409(member_client, approver_client, waiting_mail):
+    await post_action(member_client, waiting_mail, "cancel")
+    await update_mail(member_client, waiting_mail, body="<p>Other terms</p>")
 
-    assert get_refusal(await post_action(approver_client, mail, "approve")) == (409, "mail_changed")
+    assert get_refusal(await post_action(approver_client, waiting_mail, "approve")) == (409, "mail_changed")
 
 
-async def test_double_approval_sends_once(colleague_client, approver_client, mail):
-    responses = await asyncio.gather(*(post_action(approver_client, mail, "approve") for _ in range(2)))
+async def test_double_approval_sends_once(colleague_client, approver_client, waiting_mail):
+    responses = await asyncio.gather(*(post_action(approver_client, waiting_mail, "approve") for _ in range(2)))
 
     assert sorted(response.status_code for response in responses) == [200, 409]
     assert await list_notification_titles(colleague_client) == ["Mail from Jun Park"]
 
 
-async def test_approval_against_cancel_ends_in_one_state(member_client, approver_client, mail):
+async def test_approval_against_cancel_ends_in_one_state(member_client, approver_client, waiting_mail):
     responses = await asyncio.gather(
-        post_action(approver_client, mail, "approve"), post_action(member_client, mail, "cancel")
+        post_action(approver_client, waiting_mail, "approve"), post_action(member_client, waiting_mail, "cancel")
     )
 
-    outcome = (*(response.status_code for response in responses), (await get_mail(member_client, mail))["state"])
+    outcome = (
+        *(response.status_code for response in responses),
+        (await get_mail(member_client, waiting_mail))["state"],
+    )
     assert outcome in [(200, 409, "sent"), (404, 200, "draft")]

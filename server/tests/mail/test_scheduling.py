@@ -19,7 +19,7 @@ from tests.support.mail import (
 
 
 @pytest.fixture
-async def mail(member_client, colleague_client):
+async def scheduled_mail(member_client, colleague_client):
     return await create_mail(member_client, colleague_client, sendAt=get_future_time(10))
 
 
@@ -43,20 +43,20 @@ async def test_replay_succeeds_when_time_has_become_too_near(member_client, coll
         assert (await member_client.post_json("/mails", body))["state"] == "scheduled"
 
 
-async def test_mail_stays_scheduled_before_its_time(context, member_client, mail):
+async def test_mail_stays_scheduled_before_its_time(context, member_client, scheduled_mail):
     await run_workers(context, minutes=9)
 
-    assert await list_mail_ids(member_client, "scheduled") == [mail["id"]]
+    assert await list_mail_ids(member_client, "scheduled") == [scheduled_mail["id"]]
 
 
-async def test_concurrent_workers_send_due_mail_once(context, colleague_client, mail):
+async def test_concurrent_workers_send_due_mail_once(context, colleague_client, scheduled_mail):
     await run_workers(context, minutes=10, worker_count=3)
 
-    assert await list_mail_ids(colleague_client, "inbox") == [mail["id"]]
+    assert await list_mail_ids(colleague_client, "inbox") == [scheduled_mail["id"]]
     assert await list_notification_titles(colleague_client) == ["Mail from Jun Park"]
 
 
-@pytest.mark.usefixtures("mail")
+@pytest.mark.usefixtures("scheduled_mail")
 async def test_run_after_interrupted_run_sends_once(context, colleague_client):
     with patch("crewday.mail.sending.notify_members", side_effect=ConnectionError), pytest.raises(ConnectionError):
         await run_workers(context, minutes=10)
@@ -66,35 +66,37 @@ async def test_run_after_interrupted_run_sends_once(context, colleague_client):
     assert await list_notification_titles(colleague_client) == ["Mail from Jun Park"]
 
 
-async def test_cancelled_mail_stays_in_drafts(context, member_client, colleague_client, mail):
-    await member_client.post_json(f"/mails/{mail['id']}/cancel")
+async def test_cancelled_mail_stays_in_drafts(context, member_client, colleague_client, scheduled_mail):
+    await member_client.post_json(f"/mails/{scheduled_mail['id']}/cancel")
 
     await run_workers(context, minutes=10)
 
-    assert await list_mail_ids(member_client, "drafts") == [mail["id"]]
+    assert await list_mail_ids(member_client, "drafts") == [scheduled_mail["id"]]
     assert await list_mail_ids(colleague_client, "inbox") == []
 
 
-async def test_cancel_after_sending_returns_409(context, member_client, mail):
+async def test_cancel_after_sending_returns_409(context, member_client, scheduled_mail):
     await run_workers(context, minutes=10)
 
-    assert get_refusal(await member_client.post(f"/mails/{mail['id']}/cancel")) == (409, "mail_already_sent")
+    assert get_refusal(await member_client.post(f"/mails/{scheduled_mail['id']}/cancel")) == (409, "mail_already_sent")
 
 
-async def test_cancel_against_send_ends_in_one_state(context, member_client, colleague_client, mail):
+async def test_cancel_against_send_ends_in_one_state(context, member_client, colleague_client, scheduled_mail):
     with advance_clock(10):
-        response, _ = await asyncio.gather(member_client.post(f"/mails/{mail['id']}/cancel"), send_due_mails(context))
+        response, _ = await asyncio.gather(
+            member_client.post(f"/mails/{scheduled_mail['id']}/cancel"), send_due_mails(context)
+        )
 
-    state = (await get_mail(member_client, mail))["state"]
+    state = (await get_mail(member_client, scheduled_mail))["state"]
     inbox_ids = await list_mail_ids(colleague_client, "inbox")
-    assert (response.status_code, state, inbox_ids) in [(200, "draft", []), (409, "sent", [mail["id"]])]
+    assert (response.status_code, state, inbox_ids) in [(200, "draft", []), (409, "sent", [scheduled_mail["id"]])]
 
 
-async def test_scheduled_mail_cannot_be_deleted(member_client, mail):
-    assert get_refusal(await member_client.delete(f"/mails/{mail['id']}")) == (409, "mail_not_editable")
+async def test_scheduled_mail_cannot_be_deleted(member_client, scheduled_mail):
+    assert get_refusal(await member_client.delete(f"/mails/{scheduled_mail['id']}")) == (409, "mail_not_editable")
 
 
-@pytest.mark.usefixtures("mail")
+@pytest.mark.usefixtures("scheduled_mail")
 async def test_mail_of_disabled_sender_is_not_sent(context, member_client, colleague_client):
     await disable_member(context, member_client)
 

@@ -11,7 +11,7 @@ from tests.support.reports import build_report
 
 
 @pytest.fixture
-async def mail(member_client, colleague_client):
+async def secure_mail(member_client, colleague_client):
     """A secure mail with a photo and a PDF of two pages."""
     files = [await upload_photo(member_client), await upload_file(member_client, build_pdf(page_count=2), "lease.pdf")]
     return await create_mail(member_client, colleague_client, secure=True, fileIds=[file["id"] for file in files])
@@ -37,21 +37,23 @@ async def test_file_without_pages_returns_422(member_client, colleague_client, n
     assert get_refusal(response) == (422, "mail_secure_file_unsupported")
 
 
-async def test_forward_returns_403(colleague_client, unrelated_client, mail):
-    response = await post_mail(colleague_client, unrelated_client, forwardedMailId=mail["id"])
+async def test_forward_returns_403(colleague_client, unrelated_client, secure_mail):
+    response = await post_mail(colleague_client, unrelated_client, forwardedMailId=secure_mail["id"])
 
     assert get_refusal(response) == (403, "mail_secure_not_forwardable")
 
 
 @pytest.mark.parametrize("suffix", ["", "/thumbnail", "/display"])
-async def test_download_returns_403(colleague_client, mail, suffix):
-    response = await colleague_client.get(f"/files/{mail['fileIds'][0]}{suffix}")
+async def test_download_returns_403(colleague_client, secure_mail, suffix):
+    response = await colleague_client.get(f"/files/{secure_mail['fileIds'][0]}{suffix}")
 
     assert get_refusal(response) == (403, "file_view_only")
 
 
-async def test_attaching_elsewhere_returns_403(colleague_client, unrelated_client, mail):
-    response = await colleague_client.post("/reports", json=build_report(unrelated_client, fileIds=mail["fileIds"]))
+async def test_attaching_elsewhere_returns_403(colleague_client, unrelated_client, secure_mail):
+    response = await colleague_client.post(
+        "/reports", json=build_report(unrelated_client, fileIds=secure_mail["fileIds"])
+    )
 
     assert get_refusal(response) == (403, "file_view_only")
 
@@ -68,21 +70,21 @@ async def test_only_sender_downloads_from_rejected_mail(member_client, colleague
 
 
 @pytest.mark.parametrize("path", ["/mails", "/notifications", "/search?q=lease"])
-async def test_lists_omit_body_text(colleague_client, mail, path):
+async def test_lists_omit_body_text(colleague_client, secure_mail, path):
     response = await colleague_client.get(path)
 
-    assert mail["id"] in response.text
+    assert secure_mail["id"] in response.text
     assert "landlord" not in response.text
 
 
-@pytest.mark.usefixtures("mail")
+@pytest.mark.usefixtures("secure_mail")
 async def test_search_does_not_match_body(colleague_client):
     assert await colleague_client.get_items("/search", q="landlord") == []
 
 
 @pytest.mark.parametrize(("file_index", "page_count"), [(0, 1), (1, 2)])
-async def test_each_listed_page_is_an_image(colleague_client, mail, file_index, page_count):
-    path = get_pages_path(mail, file_index)
+async def test_each_listed_page_is_an_image(colleague_client, secure_mail, file_index, page_count):
+    path = get_pages_path(secure_mail, file_index)
 
     last_page = await colleague_client.get(f"{path}/{page_count - 1}")
 
@@ -93,28 +95,28 @@ async def test_each_listed_page_is_an_image(colleague_client, mail, file_index, 
 
 @pytest.mark.parametrize("is_thumbnail", [False, True])
 @pytest.mark.parametrize("file_index", [0, 1])
-async def test_page_differs_by_viewer(member_client, colleague_client, mail, file_index, is_thumbnail):
-    path = f"{get_pages_path(mail, file_index)}/0?isThumbnail={is_thumbnail}"
+async def test_page_differs_by_viewer(member_client, colleague_client, secure_mail, file_index, is_thumbnail):
+    path = f"{get_pages_path(secure_mail, file_index)}/0?isThumbnail={is_thumbnail}"
 
     pages = [(await client.get(path)).content for client in (colleague_client, colleague_client, member_client)]
 
     assert pages[0] == pages[1] != pages[2]
 
 
-async def test_mail_and_pages_are_not_cacheable(colleague_client, mail):
-    for path in (f"/mails/{mail['id']}", f"{get_pages_path(mail, 0)}/0"):
+async def test_mail_and_pages_are_not_cacheable(colleague_client, secure_mail):
+    for path in (f"/mails/{secure_mail['id']}", f"{get_pages_path(secure_mail, 0)}/0"):
         assert (await colleague_client.get(path)).headers["Cache-Control"] == "no-store"
 
 
-async def test_pages_are_404_without_access(unrelated_client, other_company, mail):
+async def test_pages_are_404_without_access(unrelated_client, other_company, secure_mail):
     for client in (unrelated_client, other_company.admin_client):
-        assert (await client.get(f"{get_pages_path(mail, 0)}/0")).status_code == 404
+        assert (await client.get(f"{get_pages_path(secure_mail, 0)}/0")).status_code == 404
 
 
-async def test_file_of_another_mail_is_404(unrelated_client, mail):
+async def test_file_of_another_mail_is_404(unrelated_client, secure_mail):
     own_mail = await create_mail(unrelated_client, unrelated_client, secure=True)
 
-    response = await unrelated_client.get(f"/mails/{own_mail['id']}/files/{mail['fileIds'][0]}/pages/0")
+    response = await unrelated_client.get(f"/mails/{own_mail['id']}/files/{secure_mail['fileIds'][0]}/pages/0")
 
     assert response.status_code == 404
 

@@ -3,39 +3,19 @@ import { View } from 'react-native';
 
 import type { AttachmentView } from '@/api/generated';
 
-import { FileRow, ViewOnlyFileRow } from './FileRow';
+import { FileRow } from './FileRow';
 import { MediaMosaic } from './MediaMosaic';
-import { canShowInViewer, useOpenViewer } from './useOpenViewer';
+import { useOpenViewer } from './useOpenViewer';
 
 type Props = {
   attachments: AttachmentView[];
-  /** Makes the attachments view-only: nothing is cached, saved or shared, and the viewer shows this text. */
-  watermark?: string;
   onLongPress?: () => void;
 };
 
 /** The attachments of a sent item: photos and videos as a mosaic that opens the viewer, and other files as rows. */
-export function AttachmentGrid({ attachments, watermark, onLongPress }: Props): ReactNode {
+export function AttachmentGrid({ attachments, onLongPress }: Props): ReactNode {
   const openViewer = useOpenViewer();
   if (attachments.length === 0) return null;
-
-  if (watermark !== undefined) {
-    return (
-      <View className="gap-2">
-        {attachments.map((attachment) => (
-          <ViewOnlyFileRow
-            key={attachment.id}
-            attachment={attachment}
-            onPress={
-              canShowInViewer(attachment, watermark)
-                ? () => openViewer(attachments, attachment.id, watermark)
-                : undefined
-            }
-          />
-        ))}
-      </View>
-    );
-  }
 
   const media = attachments.filter(({ hasPreview }) => hasPreview);
   const otherFiles = attachments.filter(({ hasPreview }) => !hasPreview);

@@ -9,17 +9,15 @@ type Props = {
   attachment: AttachmentView;
   /** Draws the display-size image over the thumbnail once it has loaded. */
   isLarge?: boolean;
-  /** Keeps the image out of every cache. */
-  isViewOnly?: boolean;
 };
 
 /** Fills its parent with a photo or a video's poster. */
-export const AttachmentImage = memo(function AttachmentImage({ attachment, isLarge, isViewOnly }: Props): ReactNode {
+export const AttachmentImage = memo(function AttachmentImage({ attachment, isLarge }: Props): ReactNode {
   const thumbnailSource = useImageSource(attachment, 'thumbnail');
   const displaySource = useImageSource(isLarge ? attachment : null, 'display');
   const sharedProps = {
     alt: '',
-    cachePolicy: isViewOnly ? 'none' : 'memory-disk',
+    cachePolicy: 'memory-disk',
     recyclingKey: attachment.id,
     style: StyleSheet.absoluteFill,
     transition: 120,

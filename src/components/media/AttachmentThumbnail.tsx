@@ -7,15 +7,15 @@ import { useImageSource } from '@/services/fileSources';
 import { AttachmentImage } from './AttachmentImage';
 import { FileTypeTile } from './FileTypeTile';
 
-type Props = { attachment: AttachmentView; size?: number; isViewOnly?: boolean };
+type Props = { attachment: AttachmentView; size?: number };
 
 /** The leading square of a row: the file's picture, or its type icon when it has none. */
-export function AttachmentThumbnail({ attachment, size = 40, isViewOnly }: Props): ReactNode {
+export function AttachmentThumbnail({ attachment, size = 40 }: Props): ReactNode {
   const hasPicture = useImageSource(attachment, 'thumbnail') !== null;
   if (!hasPicture) return <FileTypeTile file={attachment} size={size} />;
   return (
     <View className="overflow-hidden rounded-control bg-fill" style={{ width: size, height: size }}>
-      <AttachmentImage attachment={attachment} isViewOnly={isViewOnly} />
+      <AttachmentImage attachment={attachment} />
     </View>
   );
 }

@@ -1,6 +1,4 @@
 import Download from 'lucide-react-native/icons/download';
-import Eye from 'lucide-react-native/icons/eye';
-import Lock from 'lucide-react-native/icons/lock';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +11,6 @@ import { showActionSheet } from '@/modals/showActionSheet';
 import { useDownload } from '@/services/downloads';
 import { useUpload } from '@/services/uploads';
 
-import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 import { Span } from '../Text';
@@ -77,30 +74,6 @@ export function FileRow({ attachment, onLongPress }: Props): ReactNode {
         action={renderAction()}
         onPress={() => download.openFile(attachment)}
         onLongPress={onLongPress}
-      />
-    </View>
-  );
-}
-
-type ViewOnlyProps = {
-  attachment: AttachmentView;
-  /** Left out for a file that the app cannot show without downloading it. */
-  onPress?: () => void;
-};
-
-export function ViewOnlyFileRow({ attachment, onPress }: ViewOnlyProps): ReactNode {
-  const { t } = useTranslation('media');
-  return (
-    <View className={FRAME_CLASS_NAME}>
-      <ListRow
-        title={attachment.name}
-        subtitle={joinDetails(
-          t(onPress ? 'attachments.viewOnly' : 'attachments.locked'),
-          formatFileSize(attachment.size),
-        )}
-        leading={<AttachmentThumbnail attachment={attachment} isViewOnly />}
-        trailing={<Icon icon={onPress ? Eye : Lock} />}
-        onPress={onPress}
       />
     </View>
   );

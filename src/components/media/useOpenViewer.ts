@@ -3,22 +3,16 @@ import { Keyboard } from 'react-native';
 
 import type { AttachmentView } from '@/api/generated';
 
-type OpenViewer = (attachments: AttachmentView[], initialFileId: string, watermark?: string) => void;
+type OpenViewer = (attachments: AttachmentView[], initialFileId: string) => void;
 
-/** Playing a video downloads it, so a view-only item shows only its photos. */
-export function canShowInViewer({ hasPreview, kind }: AttachmentView, watermark?: string): boolean {
-  return hasPreview && (watermark === undefined || kind === 'image');
-}
-
-/** Returns a function that opens the photos and videos of `attachments`. A `watermark` makes them view-only. */
+/** Returns a function that opens the photos and videos of `attachments`. */
 export function useOpenViewer(): OpenViewer {
   const navigation = useNavigation();
-  return (attachments, initialFileId, watermark) => {
+  return (attachments, initialFileId) => {
     Keyboard.dismiss();
     navigation.navigate('MediaViewer', {
-      attachments: attachments.filter((attachment) => canShowInViewer(attachment, watermark)),
+      attachments: attachments.filter(({ hasPreview }) => hasPreview),
       initialFileId,
-      watermark,
     });
   };
 }

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Phone from 'lucide-react-native/icons/phone';
@@ -36,6 +38,7 @@ type Props = { member: MemberView };
 
 export function MemberActions({ member }: Props): ReactNode {
   const { t } = useTranslation('organization');
+  const navigation = useNavigation();
   const callMember = usePhoneLink('tel');
   const textMember = usePhoneLink('sms');
   const { openDirectRoom, isOpening } = useOpenDirectRoom();
@@ -54,6 +57,11 @@ export function MemberActions({ member }: Props): ReactNode {
         label={t('card.chat')}
         isDisabled={isOpening}
         onPress={() => openDirectRoom(member.id)}
+      />
+      <ActionTile
+        icon={Mail}
+        label={t('card.mail')}
+        onPress={() => navigation.navigate('MailCompose', { to: member.mailAddress })}
       />
     </View>
   );

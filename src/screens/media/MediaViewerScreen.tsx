@@ -17,7 +17,6 @@ import { ProgressRing } from '@/components/media/ProgressRing';
 import { VideoControls } from '@/components/media/VideoControls';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { Watermark } from '@/components/Watermark';
 import { formatDateTime } from '@/lib/formatDate';
 import { getMediaSize } from '@/lib/media/captureItem';
 import type { ScreenProps } from '@/navigation/types';
@@ -42,7 +41,7 @@ function DownloadActions({ attachment }: { attachment: AttachmentView }): ReactN
 }
 
 export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewer'>): ReactNode {
-  const { attachments, initialFileId, watermark } = route.params;
+  const { attachments, initialFileId } = route.params;
   const { t } = useTranslation(['media', 'common']);
   const { crashReporter } = usePlatform();
   const isFocused = useIsFocused();
@@ -104,12 +103,11 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
           index={index}
           onIndexChange={setIndex}
           getSize={getMediaSize}
-          renderPicture={(item) => <AttachmentImage attachment={item} isLarge isViewOnly={watermark !== undefined} />}
+          renderPicture={(item) => <AttachmentImage attachment={item} isLarge />}
           player={playback.source && player}
           onTap={() => setAreControlsVisible(!areControlsVisible)}
           onSwipeDown={navigation.goBack}
         />
-        {watermark !== undefined && <Watermark text={watermark} opacity={0.6} />}
         <View
           className="absolute top-0 min-h-14 w-full flex-row items-center gap-1 bg-black/60 px-1.5"
           style={barStyle}
@@ -125,7 +123,7 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
               {capturedAt ? t('viewer.capturedAt', { time: formatDateTime(capturedAt) }) : name}
             </Text>
           </View>
-          {watermark === undefined && <DownloadActions attachment={attachment} />}
+          <DownloadActions attachment={attachment} />
         </View>
         {caption || kind === 'video' ? (
           <View className="absolute bottom-0 w-full gap-3 bg-black/60 p-4" style={barStyle}>

@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MailTile } from '@/components/mail/MailTile';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
 import { ReportsWorkCard } from '@/components/reports/ReportsWorkCard';
@@ -20,6 +21,7 @@ export function WorkScreen(): ReactNode {
         <ReportsWorkCard />
         <TileGrid>
           <ProjectsTile />
+          <MailTile />
         </TileGrid>
         <OpenTodosSection />
       </ScrollBody>

@@ -1,5 +1,6 @@
 import type { DraftKind } from './draft';
+import { mailDraftKind } from './mailDraftKind';
 import { reportDraftKind } from './reportDraftKind';
 
 /** Every draftable record type. A background launch sends drafts without loading their screens. */
-export const DRAFT_KINDS: DraftKind[] = [reportDraftKind];
+export const DRAFT_KINDS: DraftKind[] = [reportDraftKind, mailDraftKind];

@@ -1,0 +1,73 @@
+import type { Page } from '@playwright/test';
+
+import { getMail, listMails, type MailBox } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
+
+import { defineScreens } from '../screenshots/defineScreens';
+
+async function findMailId(client: Client, box: MailBox, subject: string): Promise<string> {
+  const { data } = await listMails({ client, query: { box } });
+  const mail = data.items.find((item) => item.subject.startsWith(subject));
+  if (!mail) throw new Error(`The demo has no mail with subject=${subject} in box=${box}`);
+  return mail.id;
+}
+
+const getDetailRoute = (box: MailBox, subject: string) => async (client: Client) =>
+  `mail/${await findMailId(client, box, subject)}`;
+
+const getDraftRoute = (subject: string) => async (client: Client) =>
+  `mail/write?mailId=${await findMailId(client, 'drafts', subject)}`;
+
+const getPagesRoute = (fileIndex: number) => async (client: Client) => {
+  const { data: mail } = await getMail({ client, path: { id: await findMailId(client, 'inbox', 'Lease') } });
+  const file = mail.attachments[fileIndex];
+  return `mail/${mail.id}/files/${file?.id}?name=${file?.name}`;
+};
+
+const typeRecipients = (text: string) => (page: Page) => page.getByRole('textbox', { name: 'To' }).fill(text);
+const pressButton = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).first().click();
+const pressSwitch = (name: string) => (page: Page) => page.getByRole('switch', { name }).click();
+
+defineScreens('mail', [
+  { name: 'inbox', route: 'mail' },
+  { name: 'sent', route: 'mail?box=sent', states: ['empty'] },
+  { name: 'scheduled', route: 'mail?box=scheduled', states: ['empty'] },
+  { name: 'awaiting', route: 'mail?box=awaitingApproval', states: ['empty'] },
+  { name: 'drafts', route: 'mail?box=drafts', states: ['empty'] },
+  { name: 'detail', route: getDetailRoute('inbox', 'Shift rota') },
+  { name: 'detail-menu', route: getDetailRoute('inbox', 'Shift rota'), prepare: pressButton('More options') },
+  { name: 'recipients', route: getDetailRoute('inbox', 'Thank you'), prepare: pressButton(/Grace Whitfield/) },
+  { name: 'detail-scheduled', route: getDetailRoute('scheduled', 'Stocktake'), states: [] },
+  { name: 'decision', login: 'admin', route: getDetailRoute('awaitingApproval', 'North'), states: [] },
+  {
+    name: 'reject',
+    login: 'admin',
+    route: getDetailRoute('awaitingApproval', 'North'),
+    prepare: pressButton('Reject'),
+  },
+  { name: 'secure', route: getDetailRoute('inbox', 'Lease'), states: [] },
+  { name: 'secure-photo', route: getPagesRoute(0), states: [] },
+  { name: 'secure-pdf', route: getPagesRoute(1), states: ['error'] },
+  { name: 'compose', route: 'mail/write', states: [] },
+  { name: 'compose-rejected', route: getDraftRoute('Overtime'), states: [] },
+  { name: 'compose-sources', route: 'mail/write', prepare: pressButton('Add recipients: To') },
+  { name: 'compose-send-time', route: 'mail/write', prepare: pressSwitch('Send later') },
+  { name: 'compose-suggestions', login: 'approver', route: 'mail/write', prepare: typeRecipients('kim') },
+  {
+    name: 'compose-addresses',
+    login: 'approver',
+    route: 'mail/write',
+    prepare: typeRecipients('mina@harbor.example, sales@northline.example, jun,'),
+  },
+  {
+    name: 'compose-options',
+    route: getDraftRoute('Label printer'),
+    async prepare(page) {
+      await pressSwitch('Send later')(page);
+      await page.getByRole('radio', { name: /Tomorrow morning/ }).click();
+      await pressSwitch('Requires approval')(page);
+      await page.getByRole('dialog').getByRole('searchbox').fill('Mina');
+      await page.getByRole('dialog').getByText('Mina Kim').click();
+    },
+  },
+]);

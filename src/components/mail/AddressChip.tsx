@@ -1,0 +1,38 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { MemberView } from '@/api/generated/types.gen';
+import { Icon } from '@/components/Icon';
+import { MemberChip } from '@/components/members/MemberChip';
+import { Text } from '@/components/Text';
+
+type Props = { address: string; member: MemberView | undefined; isRefused: boolean; onRemove: () => void };
+
+export function AddressChip({ address, member, isRefused, onRemove }: Props): ReactNode {
+  const { t } = useTranslation('editor');
+  if (member && !isRefused) return <MemberChip member={member} onRemove={onRemove} />;
+  const name = member?.name ?? address;
+  const color = isRefused ? 'red' : undefined;
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('members.remove', { name })}
+      onPress={() => onRemove()}
+      className="min-h-11 max-w-full justify-center active:opacity-60"
+    >
+      <View
+        className={`min-h-[30px] flex-row items-center gap-1.5 rounded-full px-2.5 ${isRefused ? 'bg-red-tint' : 'bg-fill'}`}
+      >
+        <Icon icon={isRefused ? CircleAlert : AtSign} size={14} color={color} />
+        <Text variant="secondary" weight="medium" color={color} numberOfLines={1} className="shrink">
+          {name}
+        </Text>
+        <Icon icon={X} size={14} color={color} />
+      </View>
+    </Pressable>
+  );
+}

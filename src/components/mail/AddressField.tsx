@@ -1,0 +1,124 @@
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type TextInput, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { ComposeError } from '@/components/editor/ComposeRow';
+import { IconButton } from '@/components/IconButton';
+import { Input } from '@/components/Input';
+import { Text } from '@/components/Text';
+import { findMemberByAddress, hasOnlyAddresses, isEntryFinished, parseAddresses } from '@/lib/mail/addresses';
+import { type AddressEntry, buildAddressEntry } from '@/lib/mail/mailContent';
+import { useAddressPicker } from '@/modals/mail/useAddressPicker';
+import { useDirectory } from '@/services/directory';
+
+import { AddressChip } from './AddressChip';
+import { AddressSuggestions } from './AddressSuggestions';
+
+const COLLAPSED_CHIP_COUNT = 6;
+
+type Props = {
+  label: string;
+  placeholder?: string;
+  value: AddressEntry;
+  onChange: (entry: AddressEntry) => void;
+  isRefused: (address: string) => boolean;
+  error?: string;
+  autoFocus?: boolean;
+};
+
+/** To or Cc: chips, an input that suggests members and accepts addresses, and a button for the pickers. */
+export function AddressField({ label, placeholder, value, onChange, isRefused, error, autoFocus }: Props): ReactNode {
+  const { t } = useTranslation('mail');
+  const directory = useDirectory().data;
+  const pickAddresses = useAddressPicker();
+  const inputRef = useRef<TextInput>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const { addresses, typedText } = value;
+  const hiddenCount = isExpanded ? 0 : Math.max(0, addresses.length - COLLAPSED_CHIP_COUNT);
+
+  function addAddresses(newAddresses: string[]): void {
+    onChange(buildAddressEntry([...addresses, ...newAddresses]));
+  }
+
+  function changeText(text: string): void {
+    if (isEntryFinished(text)) addAddresses(parseAddresses(text));
+    else onChange({ addresses, typedText: text });
+  }
+
+  // Part of a name stays in the input, because its suggestions are still needed.
+  function finishTypedAddress(): void {
+    if (typedText && hasOnlyAddresses(typedText)) addAddresses(parseAddresses(typedText));
+  }
+
+  function removeAddress(removedAddress: string | undefined): void {
+    onChange({ addresses: addresses.filter((address) => address !== removedAddress), typedText });
+  }
+
+  async function openPicker(): Promise<void> {
+    const pickedAddresses = await pickAddresses();
+    const typedAddresses = hasOnlyAddresses(typedText) ? parseAddresses(typedText) : [];
+    if (pickedAddresses.length > 0) addAddresses([...typedAddresses, ...pickedAddresses]);
+  }
+
+  return (
+    <View className={`border-b ${error ? 'border-red' : 'border-border'}`}>
+      <View className="-me-2.5 flex-row items-start gap-2 py-0.5">
+        <Text variant="secondary" color="foreground-muted" className="min-w-[38px] py-3">
+          {label}
+        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
+          {hiddenCount > 0 && (
+            <Chip label={t('compose.moreAddresses', { count: hiddenCount })} onPress={() => setIsExpanded(true)} />
+          )}
+          {addresses.slice(hiddenCount).map((address) => (
+            <AddressChip
+              key={address}
+              address={address}
+              member={findMemberByAddress(directory, address)}
+              isRefused={isRefused(address)}
+              onRemove={() => removeAddress(address)}
+            />
+          ))}
+          <Input
+            ref={inputRef}
+            variant="row"
+            aria-label={label}
+            placeholder={addresses.length === 0 ? placeholder : undefined}
+            value={typedText}
+            onChangeText={changeText}
+            onBlur={finishTypedAddress}
+            onSubmitEditing={finishTypedAddress}
+            onKeyPress={({ nativeEvent }) =>
+              nativeEvent.key === 'Backspace' && !typedText && removeAddress(addresses.at(-1))
+            }
+            autoFocus={autoFocus}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            inputMode="email"
+            returnKeyType="done"
+            submitBehavior="submit"
+            style={{ flexGrow: 1, width: typedText ? 160 : 32, minHeight: 44 }}
+          />
+        </View>
+        <IconButton
+          icon={CirclePlus}
+          iconSize={20}
+          color="link"
+          label={t('compose.addTo', { label })}
+          onPress={openPicker}
+        />
+      </View>
+      <AddressSuggestions
+        entry={value}
+        onSelect={(address) => {
+          addAddresses([address]);
+          inputRef.current?.focus();
+        }}
+      />
+      <ComposeError message={error} />
+    </View>
+  );
+}
