@@ -194,6 +194,29 @@ def upgrade() -> None:
         op.f("ix_audit_entries_org_id_created_at_id"), "audit_entries", ["org_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "boards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("notice", "general", "gallery", "qa", name="boardtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "writer_role", sa.Enum("all", "admin", name="writerrole", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("sort", sa.Integer(), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_boards_creator_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_boards_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_boards")),
+    )
+    op.create_index(op.f("ix_boards_org_id"), "boards", ["org_id"], unique=False)
+    op.create_table(
         "chunked_uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
@@ -755,6 +778,37 @@ def upgrade() -> None:
         postgresql_where=sa.text("messages.kind IN ('image', 'video', 'file')"),
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("board_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("preview", sa.Text(), nullable=False),
+        sa.Column("pinned", sa.Boolean(), nullable=False),
+        sa.Column("accepted_comment_id", sa.Uuid(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("edited_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("recent_mutation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["accepted_comment_id"], ["comments.id"], name=op.f("fk_posts_accepted_comment_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["author_id"], ["members.id"], name=op.f("fk_posts_author_id")),
+        sa.ForeignKeyConstraint(["board_id"], ["boards.id"], name=op.f("fk_posts_board_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+    )
+    op.create_index(op.f("ix_posts_accepted_comment_id"), "posts", ["accepted_comment_id"], unique=False)
+    op.create_index(
+        op.f("ix_posts_board_id_pinned_published_at_id"),
+        "posts",
+        ["board_id", "pinned", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_posts_board_id_published_at"), "posts", ["board_id", "published_at"], unique=False)
+    op.create_table(
         "project_members",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -894,3 +948,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("document_id", "version", name=op.f("uq_document_versions_document_id_version")),
     )
     op.create_index(op.f("ix_document_versions_file_id"), "document_versions", ["file_id"], unique=False)
+    op.create_table(
+        "post_reads",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_post_reads_member_id")),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_post_reads_post_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "member_id", name=op.f("pk_post_reads")),
+    )
