@@ -13,6 +13,20 @@ import { ScreenHeader } from './ScreenHeader';
 /** Leaves room for the error line under the focused field. */
 const FOCUSED_FIELD_OFFSET = 56;
 
+/** Scrolls the focused field above the keyboard. Its `ScreenFrame` needs `avoidsKeyboard={false}`. */
+export function FormBody({ children }: { children: ReactNode }): ReactNode {
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={FOCUSED_FIELD_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+    >
+      <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
+    </KeyboardAwareScrollView>
+  );
+}
+
 type Props = Pick<ScreenFrameProps, 'offlineMessage'> & {
   title: string;
   /** Defaults to "Save". */
@@ -35,7 +49,6 @@ export function FormScaffold({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const bottomInset = useBottomInset();
   useDiscardConfirmation(isDirty);
   const submitButton = (
     <HeaderButton label={submitLabel ?? t('actions.save')} isLoading={isSubmitting} onPress={onSubmit} />
@@ -46,13 +59,7 @@ export function FormScaffold({
       offlineMessage={offlineMessage === undefined ? t('states.offlineForm') : offlineMessage}
       avoidsKeyboard={false}
     >
-      <KeyboardAwareScrollView
-        bottomOffset={FOCUSED_FIELD_OFFSET}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: bottomInset }}
-      >
-        <View className="gap-4 px-4 pb-4 pt-2">{children}</View>
-      </KeyboardAwareScrollView>
+      <FormBody>{children}</FormBody>
     </ScreenFrame>
   );
 }

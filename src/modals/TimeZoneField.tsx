@@ -1,21 +1,15 @@
 import { getCalendars } from 'expo-localization';
 import Globe from 'lucide-react-native/icons/globe';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { SearchField } from '@/components/SearchField';
 import { SelectField, type SelectFieldProps } from '@/components/SelectField';
 import { RowsSkeleton } from '@/components/Skeleton';
-import { StateView } from '@/components/StateView';
 import { QueryFallback } from '@/layout/QueryFallback';
-import { searchByName } from '@/lib/directory/searchDirectory';
 import { useTimeZones } from '@/services/timeZones';
 
+import { SearchableOptions } from './SearchableOptions';
 import { Sheet } from './Sheet';
-import { SheetList } from './SheetList';
-import { SheetRow } from './SheetRow';
 import { presentSheet } from './sheetStore';
 
 /** "Los Angeles, America" for "America/Los_Angeles" */
@@ -26,48 +20,24 @@ function formatTimeZone(name: string): string {
 type PickerProps = { value: string; onChange: (timeZone: string) => void };
 
 function TimeZonePicker({ value, onChange }: PickerProps): ReactNode {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const query = useTimeZones();
-  const [searchText, setSearchText] = useState('');
   const likelyNames = [value, getCalendars()[0].timeZone];
-  const zones = searchByName(query.data ?? [], searchText).sort(
+  const zones = [...(query.data ?? [])].sort(
     (first, second) => Number(likelyNames.includes(second.name)) - Number(likelyNames.includes(first.name)),
   );
   return (
-    <>
-      <SearchField
-        placeholder={t('timeZoneSearch')}
-        value={searchText}
-        onChangeText={setSearchText}
-        className="mx-5 mb-2"
-      />
-      <SheetList
-        data={zones}
-        keyExtractor={({ name }) => name}
-        renderItem={({ item: { name, utcOffset } }) => (
-          <SheetRow
-            role="radio"
-            label={formatTimeZone(name)}
-            description={`GMT${utcOffset}`}
-            isChecked={name === value}
-            onPress={() => onChange(name)}
-          />
-        )}
-        ListEmptyComponent={
-          <View className="px-5">
-            <QueryFallback query={query} skeleton={<RowsSkeleton />} />
-            {query.data && (
-              <StateView
-                icon={SearchX}
-                tone="gray"
-                title={t('common:states.noResultsTitle')}
-                message={t('common:states.noResultsMessage')}
-              />
-            )}
-          </View>
-        }
-      />
-    </>
+    <SearchableOptions
+      placeholder={t('timeZoneSearch')}
+      options={zones.map(({ name, utcOffset }) => ({
+        value: name,
+        label: formatTimeZone(name),
+        description: `GMT${utcOffset}`,
+      }))}
+      value={value}
+      onChange={onChange}
+      fallback={!query.data && <QueryFallback query={query} skeleton={<RowsSkeleton />} />}
+    />
   );
 }
 

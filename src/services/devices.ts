@@ -5,7 +5,9 @@ import {
   approveDeviceMutation,
   countDevicesOptions,
   listDevicesInfiniteOptions,
+  listOwnDevicesInfiniteOptions,
   revokeDeviceMutation,
+  revokeOwnDeviceMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import { useIsAdmin } from '@/stores/session';
@@ -24,6 +26,10 @@ export function useDeviceList(searchText: string): UseInfiniteQueryResult<Device
   });
 }
 
+export function useOwnDevices(): UseInfiniteQueryResult<DeviceView[], unknown> {
+  return useInfiniteQuery({ ...listOwnDevicesInfiniteOptions(), ...CURSOR_PAGING, select: flattenPages });
+}
+
 /** Returns undefined for a member who is not an admin. */
 export function useDeviceCounts(): DeviceCounts | undefined {
   const isAdmin = useIsAdmin();
@@ -35,10 +41,16 @@ export function usePendingDeviceCount(): number {
   return useDeviceCounts()?.pending ?? 0;
 }
 
+const DEVICE_MUTATIONS = {
+  approve: approveDeviceMutation,
+  revoke: revokeDeviceMutation,
+  revokeOwn: revokeOwnDeviceMutation,
+};
+
 type DeviceWrite = { isPending: boolean; send: () => void };
 
-export function useDeviceWrite(action: 'approve' | 'revoke', id: string, onSuccess: () => void): DeviceWrite {
-  const { mutationFn } = action === 'approve' ? approveDeviceMutation() : revokeDeviceMutation();
+export function useDeviceWrite(action: keyof typeof DEVICE_MUTATIONS, id: string, onSuccess: () => void): DeviceWrite {
+  const { mutationFn } = DEVICE_MUTATIONS[action]();
   const { mutate, isPending, variables } = useOnlineMutation({ mutationFn, invalidates: ['devices'], onSuccess });
   // A recycled list row keeps this hook's state when it shows another device.
   return { isPending: isPending && variables.path.id === id, send: () => mutate({ path: { id } }) };

@@ -1,8 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { PermissionName, PermissionState } from '@/platform/permissions';
 import { usePlatform } from '@/platform/PlatformContext';
+import { MEMORY_ONLY } from '@/sync/queryCache';
+
+export const PERMISSION_NAMES: readonly PermissionName[] = ['notifications', 'camera', 'microphone', 'contacts'];
 
 type PermissionControls = {
   /** Undefined until the system has answered. */
@@ -32,4 +36,17 @@ export function usePermission(name: PermissionName): PermissionControls {
   }, [name, permissions]);
 
   return { state, requestAccess };
+}
+
+/** Reads again whenever `isVisible` turns true or the app returns to the foreground. */
+export function useDeniedPermissionCount(isVisible: boolean): number {
+  const { permissions } = usePlatform();
+  const { data: states = [] } = useQuery({
+    queryKey: ['permissionStates'],
+    queryFn: () => Promise.all(PERMISSION_NAMES.map((name) => permissions.getState(name))),
+    enabled: isVisible,
+    staleTime: 0,
+    meta: MEMORY_ONLY,
+  });
+  return states.filter((state) => state === 'denied').length;
 }

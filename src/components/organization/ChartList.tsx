@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FirstMembersPrompt } from '@/components/admin/FirstMembersPrompt';
 import { QueryList } from '@/layout/QueryList';
 import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
 import { useDirectory } from '@/services/directory';
@@ -52,6 +53,8 @@ export const ChartList = memo(function ChartList({ searchText }: Props): ReactNo
       getKey={({ key }) => key}
       renderItem={renderItem}
       empty={{ icon: SearchX, tone: 'gray', title: t('common:states.noResultsTitle'), message: t('chart.noResults') }}
+      // The only member of a company is its admin.
+      listFooter={!searchText && directory?.membersById.size === 1 && <FirstMembersPrompt />}
       errorTitle={t('loadError')}
     />
   );

@@ -4,7 +4,7 @@ import type { TodoView } from '@/api/generated/types.gen';
 import { Checkbox } from '@/components/Checkbox';
 import { ListRow } from '@/components/ListRow';
 import { Span } from '@/components/Text';
-import { pickChangedFields } from '@/lib/projects/formSchemas';
+import { pickChangedFields } from '@/lib/pickChangedFields';
 import { promptTodo } from '@/modals/projects/promptTodo';
 import { useTodoWrites } from '@/services/todos';
 

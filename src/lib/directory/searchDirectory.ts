@@ -1,8 +1,11 @@
 import type { MemberView } from '@/api/generated/types.gen';
 
 const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g;
+/** iOS keyboards and word processors replace the straight apostrophe with these. */
+const CURLY_APOSTROPHE_PATTERN = /[‘’]/g;
 const HANGUL_INITIAL_PATTERN = /[\u1100-\u1112]/g;
-const PHONE_QUERY_PATTERN = /^[\d\s+().-]+$/;
+/** A number copied from the phone's contacts has typographic dashes and invisible direction marks. */
+const PHONE_QUERY_PATTERN = /^[\d\s+()./\u200e-\u2015\u202a-\u202e-]+$/;
 /** A shorter stored number is an extension, which could end any longer query by chance. */
 const MIN_NATIONAL_NUMBER_LENGTH = 7;
 
@@ -10,7 +13,7 @@ type SearchKeys = { name: string; text: string; phoneDigits: string[] };
 
 /** NFKD also splits Hangul into letters, so a syllable that is still being composed matches. */
 function foldText(text: string): string {
-  return text.normalize('NFKD').replace(LATIN_ACCENT_PATTERN, '').toLowerCase();
+  return text.normalize('NFKD').replace(LATIN_ACCENT_PATTERN, '').replace(CURLY_APOSTROPHE_PATTERN, "'").toLowerCase();
 }
 
 /** Drops leading zeros, which the international spelling of a number omits. */

@@ -1,5 +1,10 @@
 import type { MemberView } from '@/api/generated/types.gen';
-import { type DepartmentNode, type DirectoryIndex, flattenDepartments } from '@/lib/directory/directoryIndex';
+import {
+  type DepartmentNode,
+  type DirectoryIndex,
+  flattenDepartments,
+  getDepartmentPath,
+} from '@/lib/directory/directoryIndex';
 
 export type TreeRow = { department: DepartmentNode; depth: number; isExpanded: boolean };
 export type MemberGroup = { department?: DepartmentNode; members: MemberView[] };
@@ -29,4 +34,21 @@ export function groupMembersByDepartment(directory: DirectoryIndex, root?: Depar
 
 export function listChildDepartments(directory: DirectoryIndex, parentId: string | null): DepartmentNode[] {
   return parentId ? (directory.departmentsById.get(parentId)?.children ?? []) : directory.rootDepartments;
+}
+
+/** Lists, in the order of the tree, every department except `excludedId` and those below it. */
+export function listDepartmentsOutside(directory: DirectoryIndex, excludedId?: string): DepartmentNode[] {
+  return flattenDepartments(directory.rootDepartments)
+    .map(({ department }) => department)
+    .filter((department) => !getDepartmentPath(directory, department.id).some(({ id }) => id === excludedId));
+}
+
+export function hasSiblingNamed(
+  directory: DirectoryIndex,
+  { id, parentId }: Pick<DepartmentNode, 'id' | 'parentId'>,
+  name: string,
+): boolean {
+  return listChildDepartments(directory, parentId).some(
+    (sibling) => sibling.id !== id && sibling.name.toLowerCase() === name.toLowerCase(),
+  );
 }

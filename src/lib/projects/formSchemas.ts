@@ -33,12 +33,3 @@ export type TaskFormValues = z.infer<typeof taskFormSchema>;
 export type TodoFormValues = z.infer<typeof todoFormSchema>;
 
 export const EMPTY_TODO: TodoFormValues = { text: '', due: null };
-
-/** Sending only these fields keeps the changes that others made to the rest while the form was open. */
-export function pickChangedFields<Values extends object>(initialValues: Values, values: Values): Partial<Values> {
-  const changedFields: Partial<Values> = {};
-  for (const name in values) {
-    if (values[name] !== initialValues[name]) changedFields[name] = values[name];
-  }
-  return changedFields;
-}

@@ -1,5 +1,15 @@
 import type { ItemRoutes } from '../types';
 
-export type AdminParams = { AdminDevices: undefined };
+export type AdminParams = {
+  AdminMembers: undefined;
+  AdminMember: { memberId: string };
+  MemberNew: undefined;
+  MemberEdit: { memberId: string };
+  MemberImport: undefined;
+  AdminDepartments: undefined;
+  AdminDevices: undefined;
+  CompanySettings: undefined;
+  AuditLog: undefined;
+};
 
 export const adminItemRoutes: ItemRoutes = { device: () => ({ name: 'AdminDevices', params: undefined }) };

@@ -1,1 +1,7 @@
-export type MoreParams = Record<never, never>;
+export type MoreParams = {
+  OwnProfile: undefined;
+  OwnPhones: undefined;
+  OwnPassword: undefined;
+  OwnDevices: undefined;
+  PermissionStatus: undefined;
+};

@@ -15,24 +15,29 @@ import { AppearanceRow, LanguageRow } from '@/components/more/PreferenceRows';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
 import { Text } from '@/components/Text';
-import { WaitingToSendRow } from '@/components/uploads/WaitingToSendRow';
+import { AccountSection } from '@/components/more/AccountSection';
+import { PermissionsRow } from '@/components/more/PermissionsRow';
+import { useOwnProfile } from '@/services/profile';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
 import { joinDetails } from '@/lib/formatText';
-import { useCurrentMember, useCurrentOrganization, useIsAdmin } from '@/stores/session';
+import { useCurrentOrganization, useIsAdmin } from '@/stores/session';
 
 function ProfileCard(): ReactNode {
-  const member = useCurrentMember();
+  const navigation = useNavigation();
+  const member = useOwnProfile();
   const organization = useCurrentOrganization();
   return (
-    <Card padding="none" className="py-1">
+    <Card padding="none">
       <ListRow
-        leading={<Avatar member={member} size={52} />}
+        leading={<Avatar member={member} size={56} />}
         title={member.name}
         titleLines={2}
         subtitle={joinDetails(member.title, organization.name)}
         subtitleLines={2}
+        hasChevron
+        onPress={() => navigation.navigate('OwnProfile')}
       />
     </Card>
   );
@@ -54,11 +59,12 @@ export function MoreScreen(): ReactNode {
             label={t('home:settings.title')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          <PermissionsRow />
           <AppearanceRow />
           <LanguageRow />
-          <WaitingToSendRow />
         </RowGroup>
         {isAdmin && <AdminSection />}
+        <AccountSection />
         <Button variant="destructive" icon={LogOut} label={t('auth:signOut.action')} onPress={signOut} />
         <Text variant="caption" color="foreground-muted" className="text-center">
           {t('version', { version: Constants.expoConfig?.version })}

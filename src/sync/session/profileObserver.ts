@@ -10,9 +10,11 @@ import { MEMORY_ONLY } from '../queryCache';
 /** The operation's own tag is `auth`, but edits of the member and the organization are announced as `organization`. */
 const PROFILE_TAGS: ApiTag[] = ['auth', 'organization'];
 
+export const PROFILE_QUERY_KEY = [{ _id: 'profile', tags: PROFILE_TAGS }];
+
 export function createProfileObserver({ queryClient, http }: AccountContext): QueryObserver<Profile> {
   return new QueryObserver<Profile>(queryClient, {
-    queryKey: [{ _id: 'profile', tags: PROFILE_TAGS }],
+    queryKey: PROFILE_QUERY_KEY,
     queryFn: async ({ signal }) => (await getAccount({ axios: http, signal })).data,
     // The session stores the profile.
     meta: MEMORY_ONLY,

@@ -1,0 +1,82 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SearchField } from '@/components/SearchField';
+import { StateView } from '@/components/StateView';
+import { searchByName } from '@/lib/directory/searchDirectory';
+import { joinDetails } from '@/lib/formatText';
+
+import type { OptionValue, PickerOption } from './pickOption';
+import { Sheet } from './Sheet';
+import { SheetList } from './SheetList';
+import { SheetRow } from './SheetRow';
+import { presentSheet } from './sheetStore';
+
+type ListOptions<Value> = {
+  placeholder: string;
+  options: readonly Pick<PickerOption<Value>, 'value' | 'label' | 'description'>[];
+  value: Value;
+};
+
+type Props<Value> = ListOptions<Value> & {
+  onChange: (value: Value) => void;
+  /** Shown in place of "No matches" until the options have loaded. */
+  fallback?: ReactNode;
+};
+
+/** The content of a tall sheet that picks one of many options. */
+export function SearchableOptions<Value extends OptionValue>({
+  placeholder,
+  options,
+  value,
+  onChange,
+  fallback,
+}: Props<Value>): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const namedOptions = options.map((option) => ({ ...option, name: joinDetails(option.label, option.description) }));
+  return (
+    <>
+      <SearchField placeholder={placeholder} value={searchText} onChangeText={setSearchText} className="mx-5 mb-2" />
+      <SheetList
+        data={searchByName(namedOptions, searchText)}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item: option }) => (
+          <SheetRow
+            role="radio"
+            label={option.label}
+            description={option.description}
+            isChecked={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        )}
+        ListEmptyComponent={
+          <View className="px-5">
+            {fallback || (
+              <StateView
+                icon={SearchX}
+                tone="gray"
+                title={t('states.noResultsTitle')}
+                message={t('states.noResultsMessage')}
+              />
+            )}
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+/** Like `pickOption`, for a list that is too long to scan. */
+export function pickSearchableOption<Value extends OptionValue>({
+  title,
+  ...listOptions
+}: ListOptions<Value> & { title: string }): Promise<Value | undefined> {
+  return presentSheet<Value>((controls, finish) => (
+    <Sheet {...controls} size="tall" title={title}>
+      <SearchableOptions {...listOptions} onChange={finish} />
+    </Sheet>
+  ));
+}
