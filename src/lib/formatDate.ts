@@ -1,5 +1,6 @@
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -15,6 +16,11 @@ const LOCALES = { en: enUS, ko };
 const PATTERNS = {
   time12: { en: 'h:mm a', ko: 'a h:mm' },
   time24: { en: 'HH:mm', ko: 'HH:mm' },
+  time12RangeStart: { en: 'h:mm', ko: 'a h:mm' },
+  time12RangeEnd: { en: 'h:mm a', ko: 'h:mm' },
+  time12Hour: { en: 'h a', ko: 'a h' },
+  time24Hour: { en: 'HH:mm', ko: 'HH:mm' },
+  dayOfMonth: { en: 'd', ko: 'd일' },
   date: { en: 'MMM d', ko: 'M월 d일' },
   dateWithYear: { en: 'MMM d, yyyy', ko: 'yyyy년 M월 d일' },
   fullDate: { en: 'EEEE, MMM d', ko: 'M월 d일 EEEE' },
@@ -22,6 +28,7 @@ const PATTERNS = {
   mediumDate: { en: 'EEE, MMM d', ko: 'M월 d일 (EEE)' },
   mediumDateWithYear: { en: 'EEE, MMM d, yyyy', ko: 'yyyy년 M월 d일 (EEE)' },
   month: { en: 'MMMM yyyy', ko: 'yyyy년 M월' },
+  longWeekday: { en: 'EEEE', ko: 'EEEE' },
   shortWeekday: { en: 'EEE', ko: 'EEE' },
   narrowWeekday: { en: 'EEEEE', ko: 'EEEEE' },
   listWeekday: { en: 'EEE', ko: 'EEEE' },
@@ -60,6 +67,26 @@ export function formatClockTime(time: ClockTime): string {
   return formatTime(combineDateAndTime(getToday(), time));
 }
 
+/** The label of a full hour: "5 PM", or "17:00". */
+export function formatHour(time: ClockTime): string {
+  // The date has no DST change, so every hour exists on it.
+  return applyPattern(combineDateAndTime('2020-01-15', time), `${TIME_PATTERN}Hour`);
+}
+
+/** Two times of one day: "3:00 – 3:45 PM", "11:00 AM – 1:00 PM" or "15:00 – 15:45". */
+export function formatTimeRange(start: DateInput, end: DateInput): string {
+  const isMorning = (value: DateInput): boolean => toLocalDate(value).getHours() < 12;
+  if (TIME_PATTERN === 'time24' || isMorning(start) !== isMorning(end))
+    return `${formatTime(start)} – ${formatTime(end)}`;
+  return `${applyPattern(start, 'time12RangeStart')} – ${applyPattern(end, 'time12RangeEnd')}`;
+}
+
+/** "Jan 4 – 10" or "Jan 28 – Feb 3", without the year. */
+export function formatDateRange(start: DateInput, end: DateInput): string {
+  const endPattern = isSameMonth(toLocalDate(start), toLocalDate(end)) ? 'dayOfMonth' : 'date';
+  return `${applyPattern(start, 'date')} – ${applyPattern(end, endPattern)}`;
+}
+
 /** "Jan 8" */
 export function formatShortDate(value: DateInput): string {
   return applyDatePattern(value, 'date');
@@ -80,8 +107,8 @@ export function formatMonth(value: DateInput): string {
   return applyPattern(value, 'month');
 }
 
-/** "Fri" or "F" */
-export function formatWeekday(value: DateInput, width: 'short' | 'narrow' = 'short'): string {
+/** "Friday", "Fri" or "F" */
+export function formatWeekday(value: DateInput, width: 'long' | 'short' | 'narrow' = 'short'): string {
   return applyPattern(value, `${width}Weekday`);
 }
 

@@ -72,7 +72,14 @@ export type RouteTable<Params> = { [Name in keyof Params & RouteName]: RouteDefi
 export type TabDefinition = { component: ComponentType; useBadgeCount?: () => number };
 
 /** What a notification, a search result or a shared link points to. */
-export type ItemReference = { sourceType: TargetType; sourceId: string; parentId?: string | null };
+export type ItemReference = {
+  sourceType: TargetType;
+  sourceId: string;
+  parentId?: string | null;
+  /** These select one occurrence of a repeating event: `startsAt` a timed one, `date` an all-day one. */
+  startsAt?: string | null;
+  date?: string | null;
+};
 
 export type RouteTarget = { [Name in RouteName]: { name: Name; params: RootParams[Name] } }[RouteName];
 

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { startOfHour } from 'date-fns/startOfHour';
+import { startOfMinute } from 'date-fns/startOfMinute';
 import { useMemo, useSyncExternalStore } from 'react';
 
 const CHECK_INTERVAL_MS = 30_000;
@@ -17,4 +18,9 @@ function subscribeToClock(onChange: () => void): () => void {
 export function useCurrentHour(): Date {
   const time = useSyncExternalStore(subscribeToClock, () => startOfHour(Date.now()).getTime());
   return useMemo(() => new Date(time), [time]);
+}
+
+/** Returns the start of the current minute in epoch milliseconds. */
+export function useCurrentMinute(): number {
+  return useSyncExternalStore(subscribeToClock, () => startOfMinute(Date.now()).getTime());
 }

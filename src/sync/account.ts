@@ -7,6 +7,7 @@ import type { Profile } from '@/stores/session';
 
 import { type AccountContext, type AccountModule, combineModules, manageSubscriptions } from './accountModule';
 import { createDirectoryFile, type DirectoryFile } from './directoryFile';
+import { createEventReminders } from './calendar/eventReminders';
 import { type ChatModule, createChatModule } from './chat/chatModule';
 import { DRAFT_KINDS } from './drafts/draftKinds';
 import { createDraftStore, type DraftStore } from './drafts/draftStore';
@@ -84,6 +85,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     drafts,
     directoryFile,
     createReportReminders(context, { drafts, writeQueue, values }),
+    createEventReminders(context),
     chat,
     createQueryInvalidation(queryClient, socket),
     createPushDisplay(platform, platform.pushService ?? createServerPushService(context, socket), token),

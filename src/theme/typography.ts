@@ -17,6 +17,7 @@ export const TYPE_SCALE = {
   secondary: { fontSize: 14, lineHeight: 20, letterSpacing: 0, weight: 'regular' },
   label: { fontSize: 13, lineHeight: 18, letterSpacing: 0, weight: 'semibold' },
   caption: { fontSize: 12, lineHeight: 16, letterSpacing: 0, weight: 'regular' },
+  micro: { fontSize: 11, lineHeight: 14, letterSpacing: -0.1, weight: 'semibold' },
 } as const;
 
 export type TextVariant = keyof typeof TYPE_SCALE;

@@ -13,6 +13,7 @@ import { type Draft, isFinishedDraft } from '@/sync/drafts/draft';
 import type { DraftStore } from '@/sync/drafts/draftStore';
 import { reportDraftKind } from '@/sync/drafts/reportDraftKind';
 import type { MemberValues } from '@/sync/memberValues';
+import { createReminderScheduler, subscribeToLanguage } from '@/sync/reminderScheduler';
 import type { WriteQueue } from '@/sync/writes/writeQueue';
 
 import { getQueuedDaysOff, toLocalReport } from './localChanges';
@@ -47,14 +48,7 @@ export function createReportReminders(
   { drafts, writeQueue, values }: Dependencies,
 ): AccountModule {
   const overviewOptions = getReportOverviewOptions({ axios: http });
-  let scheduledJson: string | undefined;
-
-  async function scheduleReminders(reminders: Reminder[]): Promise<void> {
-    const json = JSON.stringify(reminders);
-    if (json === scheduledJson) return;
-    scheduledJson = json;
-    await platform.reminders.replaceReminders({ id: 'reports', name: i18n.t('reports:reminder.channel') }, reminders);
-  }
+  const scheduleReminders = createReminderScheduler(platform.reminders, 'reports');
 
   async function refreshReminders(): Promise<void> {
     const isEnabled = (await values.loadValue<boolean>(REMINDER_PREFERENCE_KEY)) ?? true;
@@ -80,16 +74,13 @@ export function createReportReminders(
   const handleChange = (): void => void refreshReminders().catch(platform.crashReporter.recordError);
 
   return {
-    ...manageSubscriptions(() => {
-      i18n.on('languageChanged', handleChange);
-      return [
-        () => i18n.off('languageChanged', handleChange),
-        new QueryObserver(queryClient, overviewOptions).subscribe(handleChange),
-        drafts.store.subscribe(handleChange),
-        writeQueue.store.subscribe(handleChange),
-        values.store.subscribe(handleChange),
-      ];
-    }),
+    ...manageSubscriptions(() => [
+      subscribeToLanguage(handleChange),
+      new QueryObserver(queryClient, overviewOptions).subscribe(handleChange),
+      drafts.store.subscribe(handleChange),
+      writeQueue.store.subscribe(handleChange),
+      values.store.subscribe(handleChange),
+    ]),
     // In the background no socket reports that another device has sent the day's report.
     async flush() {
       if (focusManager.isFocused()) return;

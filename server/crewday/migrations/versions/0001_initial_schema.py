@@ -217,6 +217,15 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_boards_org_id"), "boards", ["org_id"], unique=False)
     op.create_table(
+        "calendar_shares",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("viewer_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["members.id"], name=op.f("fk_calendar_shares_owner_id")),
+        sa.ForeignKeyConstraint(["viewer_id"], ["members.id"], name=op.f("fk_calendar_shares_viewer_id")),
+        sa.PrimaryKeyConstraint("owner_id", "viewer_id", name=op.f("pk_calendar_shares")),
+    )
+    op.create_index(op.f("ix_calendar_shares_viewer_id"), "calendar_shares", ["viewer_id"], unique=False)
+    op.create_table(
         "chunked_uploads",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
@@ -296,6 +305,47 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
         sa.UniqueConstraint("member_id", "device_id", name=op.f("uq_devices_member_id_device_id")),
     )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "layer",
+            sa.Enum("company", "department", "project", "personal", name="eventlayer", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("owner_ref", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("location", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("reminder_minutes", sa.Integer(), nullable=True),
+        sa.Column("all_day", sa.Boolean(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "repeat",
+            sa.Enum(
+                "daily", "weekdays", "weekly", "monthly", "yearly", name="eventrepeat", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("repeat_until", sa.Date(), nullable=True),
+        sa.Column("excluded_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("last_end_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
+        sa.Column("original_date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("end_at >= start_at", name=op.f("ck_events_end_not_before_start")),
+        sa.ForeignKeyConstraint(["creator_id"], ["members.id"], name=op.f("fk_events_creator_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_events_org_id")),
+        sa.ForeignKeyConstraint(["series_id"], ["events.id"], name=op.f("fk_events_series_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_org_id_last_end_at"), "events", ["org_id", "last_end_at"], unique=False)
+    op.create_index(op.f("ix_events_owner_ref"), "events", ["owner_ref"], unique=False)
+    op.create_index(op.f("ix_events_series_id"), "events", ["series_id"], unique=False)
     op.create_table(
         "files",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -596,6 +646,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("target_id", "target_type", "file_id", name=op.f("pk_attachments")),
     )
     op.create_index(op.f("ix_attachments_file_id"), "attachments", ["file_id"], unique=False)
+    op.create_table(
+        "event_attendees",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "response",
+            sa.Enum("pending", "accepted", "declined", name="attendeeresponse", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_event_attendees_event_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["member_id"], ["members.id"], name=op.f("fk_event_attendees_member_id")),
+        sa.PrimaryKeyConstraint("event_id", "member_id", name=op.f("pk_event_attendees")),
+    )
+    op.create_index(op.f("ix_event_attendees_member_id"), "event_attendees", ["member_id"], unique=False)
     op.create_table(
         "folder_entries",
         sa.Column("id", sa.Uuid(), nullable=False),

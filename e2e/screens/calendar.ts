@@ -1,0 +1,50 @@
+import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns/addDays';
+
+import { listEvents } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
+
+import { defineScreens } from '../screenshots/defineScreens';
+
+function routeToEvent(title: string, suffix = ''): (client: Client) => Promise<string> {
+  return async (client) => {
+    const query = { start: addDays(Date.now(), -7).toISOString(), end: addDays(Date.now(), 7).toISOString() };
+    const { items } = (await listEvents({ client, query })).data;
+    return `events/${items.find((event) => event.title === title)?.id}${suffix}`;
+  };
+}
+
+function selectView(name: string): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('tab', { name }).click();
+}
+
+defineScreens('calendar', [
+  { name: 'month', route: 'calendar' },
+  { name: 'layers', route: 'calendar', prepare: (page) => page.getByRole('button', { name: 'Layers' }).click() },
+  { name: 'week', route: 'calendar', prepare: selectView('Week') },
+  {
+    name: 'day',
+    route: 'calendar',
+    async prepare(page) {
+      await selectView('Week')(page);
+      await page.getByRole('button', { name: /^Tuesday/ }).click();
+    },
+  },
+  { name: 'agenda', route: 'calendar', prepare: selectView('Agenda') },
+  { name: 'invitation', route: routeToEvent('Safety walk') },
+  {
+    name: 'scope-sheet',
+    login: 'admin',
+    route: routeToEvent('Team sync'),
+    prepare: (page) => page.getByRole('button', { name: 'Edit event' }).click(),
+  },
+  { name: 'new-event', route: 'events/new', states: [] },
+  {
+    name: 'layer-picker',
+    route: 'events/new',
+    prepare: (page) => page.getByRole('button', { name: /^Layer,/ }).click(),
+  },
+  { name: 'edit-series', login: 'admin', route: routeToEvent('Team sync', '/edit'), states: [] },
+  { name: 'settings', login: 'admin', route: 'calendar/settings' },
+  { name: 'holiday-form', login: 'admin', route: 'calendar/settings/holiday', states: [] },
+]);

@@ -1,0 +1,89 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Repeat from 'lucide-react-native/icons/repeat';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { FormTextField } from '@/components/FormTextField';
+import { FormScaffold } from '@/layout/FormScaffold';
+import { eventFormSchema, type EventFormValues } from '@/lib/calendar/eventForm';
+import { playHaptic } from '@/lib/haptics';
+import { MembersField } from '@/modals/members/memberFields';
+import { useOnlineMutation } from '@/services/useOnlineMutation';
+
+import { LayerFields } from './form/LayerFields';
+import { ReminderField } from './form/ReminderField';
+import { ScheduleFields } from './form/ScheduleFields';
+
+type Props = {
+  title: string;
+  submitLabel?: string;
+  /** Read once: a later change to the event does not replace what the member has typed. */
+  defaultValues: EventFormValues;
+  /** What is edited of a repeating event. One occurrence keeps the layer and the repeat of its series. */
+  scope?: 'occurrence' | 'series';
+  saveValues: (values: EventFormValues, initialValues: EventFormValues) => Promise<unknown>;
+  onSaved: (values: EventFormValues, initialValues: EventFormValues) => void;
+};
+
+export function EventForm({ title, submitLabel, defaultValues, scope, saveValues, onSaved }: Props): ReactNode {
+  const { t } = useTranslation('calendar');
+  const [initialValues] = useState(defaultValues);
+  const form = useForm<EventFormValues>({ defaultValues, resolver: zodResolver(eventFormSchema) });
+  const { control } = form;
+  const save = useOnlineMutation({
+    mutationFn: (values: EventFormValues) => saveValues(values, initialValues),
+    invalidates: ['calendar'],
+    form,
+  });
+
+  function submitValues(values: EventFormValues): void {
+    save.mutate(values, {
+      onSuccess() {
+        playHaptic('success');
+        onSaved(values, initialValues);
+      },
+    });
+  }
+
+  return (
+    <FormScaffold
+      title={title}
+      submitLabel={submitLabel}
+      isDirty={form.formState.isDirty}
+      isSubmitting={save.isPending || save.isSuccess}
+      onSubmit={form.handleSubmit(submitValues, () => playHaptic('error'))}
+    >
+      {scope && <Banner tone="violet" icon={Repeat} message={t(`scope.${scope}Hint`)} />}
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('form.title')}
+        placeholder={t('form.titlePlaceholder')}
+        autoFocus={initialValues.title === ''}
+        returnKeyType="done"
+      />
+      <ScheduleFields form={form} canRepeat={scope !== 'occurrence'} />
+      {scope !== 'occurrence' && <LayerFields control={control} />}
+      <Controller
+        control={control}
+        name="attendeeIds"
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <MembersField
+            label={t('form.attendees')}
+            placeholder={t('form.attendeesPlaceholder')}
+            error={error?.message}
+            value={value}
+            onChange={onChange}
+            onClear={() => onChange([])}
+          />
+        )}
+      />
+      <FormTextField control={control} name="location" icon={MapPin} label={t('form.location')} returnKeyType="done" />
+      <ReminderField control={control} />
+      <FormTextField control={control} name="description" label={t('form.notes')} multiline />
+    </FormScaffold>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { type DayMarking, MonthGrid } from '@/components/MonthGrid';
+import { RowsSkeleton } from '@/components/Skeleton';
+import { getEntriesOnDate } from '@/lib/calendar/entries';
+import { HOLIDAY_STYLE } from '@/lib/calendar/layers';
+import type { CalendarDate } from '@/lib/calendarDate';
+import { joinDetails } from '@/lib/formatText';
+import { useMonthEntries } from '@/services/calendar/entries';
+
+import { EntryList } from './EntryList';
+import { SwipePager } from './SwipePager';
+import type { CalendarViewProps } from './viewProps';
+
+export function MonthView({ date, onSelectDate, onPage }: CalendarViewProps): ReactNode {
+  const { t } = useTranslation('calendar');
+  const query = useMonthEntries(date);
+
+  function getMarking(day: CalendarDate): DayMarking {
+    const entries = getEntriesOnDate(query.data ?? [], day);
+    const holiday = entries.find(({ kind }) => kind === 'holiday');
+    const activeEntries = entries.filter(({ kind, isInactive }) => kind !== 'holiday' && !isInactive);
+    const count = activeEntries.length;
+    return {
+      dotColors: [...new Set(activeEntries.map(({ style }) => style.color))],
+      tone: holiday && HOLIDAY_STYLE.tone,
+      description: joinDetails(holiday?.title, count > 0 && t('entry.count', { count })),
+    };
+  }
+
+  return (
+    <EntryList
+      query={query}
+      dates={[date]}
+      emptyTitle={t('empty.day')}
+      skeleton={<RowsSkeleton rowCount={3} />}
+      listHeader={
+        <Card padding="none" className="px-1.5 pb-1 pt-2.5">
+          <SwipePager onPage={onPage}>
+            <MonthGrid month={date} selectedDate={date} onSelect={onSelectDate} getMarking={getMarking} />
+          </SwipePager>
+        </Card>
+      }
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import Building from 'lucide-react-native/icons/building';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import Network from 'lucide-react-native/icons/network';
+import User from 'lucide-react-native/icons/user';
+import { type ReactNode, useEffect } from 'react';
+import { type Control, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { EventLayer } from '@/api/generated';
+import { EVENT_LAYERS, type EventFormValues } from '@/lib/calendar/eventForm';
+import { LAYER_STYLES } from '@/lib/calendar/layers';
+import { flattenDepartments, formatDepartmentPath } from '@/lib/directory/directoryIndex';
+import { OptionField } from '@/modals/OptionField';
+import type { PickerOption } from '@/modals/pickOption';
+import { useDirectory } from '@/services/directory';
+import { useProjects } from '@/services/projects';
+import { useCurrentMember, useIsAdmin } from '@/stores/session';
+
+const LAYER_ICONS = { personal: User, project: FolderKanban, department: Network, company: Building };
+
+function useProjectOptions(): PickerOption<string>[] | undefined {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useProjects('active');
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return data?.map(({ id, name }) => ({ value: id, label: name }));
+}
+
+function useDepartmentOptions(): PickerOption<string>[] {
+  const directory = useDirectory().data;
+  if (!directory) return [];
+  return flattenDepartments(directory.rootDepartments).map(({ department }) => ({
+    value: department.id,
+    label: department.name,
+    description: formatDepartmentPath(directory, department.parentId),
+  }));
+}
+
+type Props = { control: Control<EventFormValues> };
+
+/** The layer, and the project or department where the layer needs one. */
+export function LayerFields({ control }: Props): ReactNode {
+  const { t } = useTranslation('calendar');
+  const isAdmin = useIsAdmin();
+  const { deptId } = useCurrentMember();
+  const layer = useController({ control, name: 'layer' }).field;
+  const owner = useController({ control, name: 'ownerRef' });
+  const ownerOptions = { project: useProjectOptions(), department: useDepartmentOptions() };
+
+  function findRestriction(value: EventLayer): string | undefined {
+    if (value === 'project') return ownerOptions.project?.length === 0 ? t('form.noProjects') : undefined;
+    return value === 'personal' || isAdmin ? undefined : t('form.adminsOnly');
+  }
+
+  function changeLayer(value: EventLayer): void {
+    if (value === layer.value) return;
+    const onlyProjectId = ownerOptions.project?.length === 1 ? ownerOptions.project[0]?.value : undefined;
+    const defaultOwners = { project: onlyProjectId, department: deptId, personal: null, company: null };
+    layer.onChange(value);
+    owner.field.onChange(defaultOwners[value] ?? null);
+  }
+
+  return (
+    <>
+      <OptionField
+        icon={LAYER_ICONS[layer.value]}
+        label={t('form.layer')}
+        hint={t(`audience.${layer.value}`)}
+        options={EVENT_LAYERS.map((value) => ({
+          value,
+          label: t(`layers.${value}`),
+          description: findRestriction(value) ?? t(`audience.${value}`),
+          icon: LAYER_ICONS[value],
+          tone: LAYER_STYLES[value].tone,
+          isDisabled: findRestriction(value) !== undefined,
+        }))}
+        value={layer.value}
+        onChange={changeLayer}
+      />
+      {(layer.value === 'project' || layer.value === 'department') && (
+        <OptionField
+          label={t(`layers.${layer.value}`)}
+          error={owner.fieldState.error?.message}
+          options={ownerOptions[layer.value] ?? []}
+          value={owner.field.value ?? undefined}
+          onChange={owner.field.onChange}
+        />
+      )}
+    </>
+  );
+}

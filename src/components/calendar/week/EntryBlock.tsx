@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { describeEntry, formatEntryTime } from '@/lib/calendar/calendarText';
+import type { CalendarEntry } from '@/lib/calendar/entries';
+import type { CalendarDate } from '@/lib/calendarDate';
+import { formatFullDate } from '@/lib/formatDate';
+import { joinDetails } from '@/lib/formatText';
+import { useCurrentMember } from '@/stores/session';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
+import { useColors } from '@/theme/useColors';
+
+import { useOpenEntry } from '../useOpenEntry';
+
+const MAX_WORD_COUNT = 8;
+
+type Props = {
+  entry: CalendarEntry;
+  date: CalendarDate;
+  /** `bar` has one line, `narrow` wraps its title, and `wide` also has the time and the location. */
+  variant: 'bar' | 'narrow' | 'wide';
+  style: StyleProp<ViewStyle>;
+};
+
+export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
+  const colors = useColors();
+  const openEntry = useOpenEntry(entry);
+  const details = joinDetails(formatEntryTime(entry, date), describeEntry(entry, useCurrentMember().id));
+  const { tone } = entry.style;
+  const isUnanswered = entry.kind === 'event' && entry.event.response === 'pending';
+  // One Text per word clips a word that is wider than the column, where a single Text would break it in the middle.
+  const titleParts = variant === 'narrow' ? entry.title.split(' ', MAX_WORD_COUNT) : [entry.title];
+  const textProps = { color: tone, numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${entry.title}, ${formatFullDate(date)}, ${details}`}
+      disabled={!openEntry}
+      onPress={openEntry}
+      className="p-px active:opacity-60"
+      style={style}
+    >
+      <View
+        className={`flex-1 overflow-hidden rounded-md border ${isUnanswered ? 'border-dashed' : ''} ${variant === 'wide' ? 'px-2' : 'ps-0.5'} ${variant === 'bar' ? 'justify-center' : 'pt-0.5'}`}
+        style={{
+          backgroundColor: colors[`${tone}-tint`],
+          borderColor: colors[isUnanswered ? tone : (`${tone}-tint` as const)],
+        }}
+      >
+        <View className="flex-row flex-wrap gap-x-[3px]">
+          {titleParts.map((part, index) => (
+            <Text
+              key={index}
+              variant={variant === 'wide' ? 'label' : 'micro'}
+              className={`max-w-full ${entry.isInactive ? 'line-through' : ''}`}
+              {...textProps}
+            >
+              {part}
+            </Text>
+          ))}
+        </View>
+        {variant === 'wide' && (
+          <Text variant="caption" className="pt-1" {...textProps}>
+            {details}
+          </Text>
+        )}
+      </View>
+    </Pressable>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EventActions } from '@/components/calendar/EventActions';
+import { EventDetails } from '@/components/calendar/EventDetails';
+import { EventPeople } from '@/components/calendar/EventPeople';
+import { InvitationBar } from '@/components/calendar/InvitationBar';
+import { RowsSkeleton } from '@/components/Skeleton';
+import { DetailScaffold } from '@/layout/DetailScaffold';
+import type { ScreenProps } from '@/navigation/types';
+import { useEvent, useListedEvent } from '@/services/calendar/events';
+
+export function EventScreen({ route: { params } }: ScreenProps<'EventDetail'>): ReactNode {
+  const { t } = useTranslation('calendar');
+  const { data: loadedEvent, error, fetchStatus, refetch } = useEvent(params);
+  const listedEvent = useListedEvent(params);
+  return (
+    <DetailScaffold
+      title={t('event.label')}
+      query={{ data: loadedEvent ?? listedEvent, error, fetchStatus, refetch }}
+      errorTitle={t('event.loadError')}
+      unavailableTitle={t('event.unavailable')}
+      renderActions={() => loadedEvent && <EventActions event={loadedEvent} reference={params} />}
+      renderFooter={({ id, response }) => response && <InvitationBar eventId={id} response={response} />}
+    >
+      {(event) => (
+        <>
+          <EventDetails event={event} />
+          {loadedEvent && <EventPeople event={loadedEvent} />}
+          {!loadedEvent && fetchStatus === 'fetching' && <RowsSkeleton leading="avatar" rowCount={2} />}
+        </>
+      )}
+    </DetailScaffold>
+  );
+}

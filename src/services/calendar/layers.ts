@@ -1,0 +1,35 @@
+import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { type CalendarSharing, updateCalendarSharing } from '@/api/generated';
+import { getCalendarSharingOptions } from '@/api/generated/@tanstack/react-query.gen';
+
+import { useMemberValue } from '../useMemberValue';
+import { useOnlineMutation } from '../useOnlineMutation';
+
+const NO_HIDDEN_IDS: string[] = [];
+
+type HiddenLayers = {
+  /** Layer names, and the ids of colleagues who share their personal layer. */
+  hiddenIds: string[];
+  isLoaded: boolean;
+  toggleLayer: (id: string) => void;
+};
+
+export function useHiddenLayers(): HiddenLayers {
+  const [hiddenIds, setHiddenIds, isLoaded] = useMemberValue('calendar.hiddenLayers', NO_HIDDEN_IDS);
+  function toggleLayer(id: string): void {
+    setHiddenIds(hiddenIds.includes(id) ? hiddenIds.filter((hiddenId) => hiddenId !== id) : [...hiddenIds, id]);
+  }
+  return { hiddenIds, isLoaded, toggleLayer };
+}
+
+export function useCalendarSharing(): UseQueryResult<CalendarSharing> {
+  return useQuery(getCalendarSharingOptions());
+}
+
+export function useCalendarSharingUpdate(): UseMutationResult<unknown, Error, string[]> {
+  return useOnlineMutation({
+    mutationFn: (viewerIds: string[]) => updateCalendarSharing({ body: { viewerIds } }),
+    invalidates: ['calendar'],
+  });
+}
