@@ -92,6 +92,19 @@ test('autosave does not interrupt a Korean syllable that is being composed', asy
   await expect(getEditorBody(page).locator('li').first()).toHaveText('A한');
 });
 
+test('an empty report shows an error beside each field until that field is corrected', async ({
+  organization,
+  openApp,
+}) => {
+  const { page } = await openApp(organization.admin, { route: 'reports/write?type=adhoc' });
+
+  await pressButton(page, 'Submit');
+  await expect(page.getByRole('alert')).toHaveCount(3);
+  await page.getByLabel('Title').fill('Dock 3');
+
+  await expect(page.getByRole('alert')).toHaveText([/^Choose who/, /^Write something/]);
+});
+
 test('the toolbar formats an ad-hoc report to a whole department', async ({ organization, openApp }) => {
   const { author: recipient, manager: sender } = await createReportingTeam(organization);
   const { page } = await openApp(sender, { route: 'reports/write?type=adhoc' });

@@ -26,14 +26,14 @@ function buildEditorDocument(editor: EditorBridge): string {
     contentInjected: true,
   };
   const styles = [
-    buildFontFace(Inter_400Regular, 400),
-    buildFontFace(Inter_600SemiBold, 600),
-    ...bridges.map(({ extendCSS }) => extendCSS ?? ''),
+    `<style>${buildFontFace(Inter_400Regular, 400)}${buildFontFace(Inter_600SemiBold, 600)}</style>`,
+    ...bridges.map(({ name, extendCSS }) => `<style data-tag="${name}">${extendCSS ?? ''}</style>`),
   ];
   const script =
     `Object.assign(window, ${JSON.stringify(globals).replaceAll('<', '\\u003c')});` +
     'window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, parent.origin) };';
-  return `${editorHtml}<style>${styles.join('\n')}</style><script>${script}</script>`;
+  const bodyIndex = editorHtml.lastIndexOf('<body>');
+  return `${editorHtml.slice(0, bodyIndex)}${styles.join('')}<script>${script}</script>${editorHtml.slice(bodyIndex)}`;
 }
 
 /** Runs tentap's real editor document in an iframe, since a browser has no WebView. */

@@ -26,12 +26,13 @@ export function useDraftForm<Content extends ComposeContent>(
     resolver: zodResolver(schema),
   });
   const { errors } = formState;
-  const hasErrors = Object.keys(errors).length > 0;
 
-  // An error disappears as soon as its field is corrected.
+  // An error disappears as soon as its field is corrected. The content is compared by value, because before the first
+  // edit it can be a new object in every render.
+  const invalidContentJson = Object.keys(errors).length > 0 ? JSON.stringify(content) : null;
   useEffect(() => {
-    if (hasErrors) void trigger();
-  }, [content, hasErrors, trigger]);
+    if (invalidContentJson !== null) void trigger();
+  }, [invalidContentJson, trigger]);
 
   return {
     getError: (path) => getFieldState(path, formState).error?.message ?? refusal?.fieldErrors[path],

@@ -1,6 +1,6 @@
 import { CoreBridge, type EditorBridge, useEditorBridge } from '@10play/tentap-editor';
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, Platform, useWindowDimensions } from 'react-native';
 
 import { findFirstEmptyPosition } from '@/lib/richText/findFirstEmptyPosition';
 import { useSheetStore } from '@/modals/sheetStore';
@@ -40,7 +40,8 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
   const [isWriting, setIsWriting] = useState(autoFocus);
   const [initialOptions] = useState(() => ({
     initialContent: value,
-    autofocus: autoFocus,
+    // Android opens the keyboard only through tentap's own autofocus, which starts at the end of the document.
+    autofocus: autoFocus && Platform.OS === 'android',
     bridgeExtensions: createEditorBridges(css, {
       onLoad: () => setLoadCount((count) => count + 1),
       onFocus: () => setIsWriting(true),
@@ -82,7 +83,7 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
   const prepareDocument = useEffectEvent(async () => {
     if (value !== initialOptions.initialContent) editor.setContent(value);
     await resetChanges();
-    if (initialOptions.autofocus) editor.focus(findFirstEmptyPosition(await editor.getJSON()) ?? 'end');
+    if (isWriting) editor.focus(findFirstEmptyPosition(await editor.getJSON()) ?? 'end');
   });
   useEffect(() => {
     if (loadCount > 0) void prepareDocument();

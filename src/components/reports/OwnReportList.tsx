@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowsSkeleton } from '@/components/Skeleton';
@@ -17,11 +17,10 @@ export function OwnReportList(): ReactNode {
   const { query, reports } = useOwnReports();
   const refetch = useRefreshReports();
   const today = toCalendarDate(useCurrentHour());
-  const sections = useMemo(() => groupByWeek(reports, today), [reports, today]);
   return (
     <QueryList
       query={{ ...query, refetch }}
-      sections={sections}
+      sections={groupByWeek(reports, today)}
       getKey={({ id }) => id}
       renderItem={(report) => <OwnReportRow report={report} />}
       listHeader={<TodayCard />}

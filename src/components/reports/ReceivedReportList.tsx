@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CardsSkeleton } from '@/components/Skeleton';
@@ -32,7 +32,6 @@ export function ReceivedReportList({ filter, onFilterChange }: Props): ReactNode
   const refetch = useRefreshReports();
   const hasTeam = useReportOverview().data?.hasTeam ?? false;
   const [teamDate, setTeamDate] = useState(getToday);
-  const sections = useMemo(() => groupByDay(reports, ({ date }) => date), [reports]);
   const isFiltered = isFilterActive(filter);
   usePrefetchUnreadReports();
 
@@ -47,7 +46,7 @@ export function ReceivedReportList({ filter, onFilterChange }: Props): ReactNode
   return (
     <QueryList
       query={{ ...query, refetch }}
-      sections={sections}
+      sections={groupByDay(reports, ({ date }) => date)}
       rowStyle="cards"
       getKey={({ id }) => id}
       renderItem={(report) => <ReceivedReportCard report={report} />}

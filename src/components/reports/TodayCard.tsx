@@ -68,19 +68,19 @@ export function TodayCard(): ReactNode {
 
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-2">
-        <View className="flex-1">
-          <Text role="heading" variant="header">
+      <View>
+        <View className="flex-row items-center gap-2">
+          <Text role="heading" variant="header" className="flex-1">
             {t(day.date === sources.today ? 'today.title' : 'today.yesterdayTitle')}
           </Text>
-          <Text variant="secondary" color="foreground-muted">
-            {joinDetails(
-              formatFullDate(day.date),
-              day.dueAt && isOutstanding(day) && t('today.due', { time: formatTime(day.dueAt) }),
-            )}
-          </Text>
+          {statusLabel !== null && <Badge label={statusLabel} {...DAY_STYLES[day.status]} />}
         </View>
-        {statusLabel !== null && <Badge label={statusLabel} {...DAY_STYLES[day.status]} />}
+        <Text variant="secondary" color="foreground-muted">
+          {joinDetails(
+            formatFullDate(day.date),
+            day.dueAt && isOutstanding(day) && t('today.due', { time: formatTime(day.dueAt) }),
+          )}
+        </Text>
       </View>
       <WeekStrip currentDate={day.date} sources={sources} onOpenDay={openDay} />
       <DayActions day={day} onOpen={() => openDay(day)} />
