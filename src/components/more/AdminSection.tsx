@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Building from 'lucide-react-native/icons/building';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import Network from 'lucide-react-native/icons/network';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
@@ -15,7 +16,7 @@ import { usePendingDeviceCount } from '@/services/devices';
 import { useDirectory } from '@/services/directory';
 
 export function AdminSection(): ReactNode {
-  const { t } = useTranslation(['more', 'admin', 'organization', 'reports']);
+  const { t } = useTranslation(['more', 'admin', 'boards', 'organization', 'reports']);
   const navigation = useNavigation();
   const pendingDeviceCount = usePendingDeviceCount();
   const memberCount = useDirectory().data?.activeMembers.length;
@@ -40,6 +41,12 @@ export function AdminSection(): ReactNode {
           label={t('admin:devices.title')}
           badgeCount={pendingDeviceCount}
           onPress={() => navigation.navigate('AdminDevices')}
+        />
+        <SelectRow
+          icon={Megaphone}
+          tone="pink"
+          label={t('boards:title')}
+          onPress={() => navigation.navigate('AdminBoards')}
         />
         <SelectRow
           icon={CalendarClock}

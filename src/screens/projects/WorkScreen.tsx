@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BoardsTile } from '@/components/boards/BoardsTile';
 import { MailTile } from '@/components/mail/MailTile';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
@@ -22,6 +23,7 @@ export function WorkScreen(): ReactNode {
         <TileGrid>
           <ProjectsTile />
           <MailTile />
+          <BoardsTile />
         </TileGrid>
         <OpenTodosSection />
       </ScrollBody>

@@ -1,6 +1,7 @@
 import type { DraftKind } from './draft';
 import { mailDraftKind } from './mailDraftKind';
+import { postDraftKind } from './postDraftKind';
 import { reportDraftKind } from './reportDraftKind';
 
 /** Every draftable record type. A background launch sends drafts without loading their screens. */
-export const DRAFT_KINDS: DraftKind[] = [reportDraftKind, mailDraftKind];
+export const DRAFT_KINDS: DraftKind[] = [reportDraftKind, mailDraftKind, postDraftKind];

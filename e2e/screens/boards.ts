@@ -1,0 +1,52 @@
+import type { Page } from '@playwright/test';
+
+import { listBoards, listPosts } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
+
+import { defineScreens } from '../screenshots/defineScreens';
+
+type RouteLookup = (client: Client) => Promise<string>;
+
+async function findBoardId(client: Client, boardName: string): Promise<string> {
+  const { items } = (await listBoards({ client })).data;
+  return String(items.find(({ name }) => name === boardName)?.id);
+}
+
+function routeToBoard(boardName: string, suffix = ''): RouteLookup {
+  return async (client) => `boards/${await findBoardId(client, boardName)}${suffix}`;
+}
+
+function routeToPost(boardName: string, index: number, suffix = ''): RouteLookup {
+  return async (client) => {
+    const { items } = (await listPosts({ client, path: { id: await findBoardId(client, boardName) } })).data;
+    return `posts/${items[index]?.id}${suffix}`;
+  };
+}
+
+const pressButton = (name: string) => (page: Page) => page.getByRole('button', { name }).click();
+
+defineScreens('boards', [
+  { name: 'list', route: 'boards' },
+  { name: 'notices', login: 'admin', route: routeToBoard('Notices') },
+  { name: 'general', route: routeToBoard('Lounge'), states: [] },
+  { name: 'gallery', route: routeToBoard('Team photos'), states: [] },
+  { name: 'questions', route: routeToBoard('Ask anything'), states: [] },
+  { name: 'archived', route: routeToBoard('Office renovation'), states: [] },
+  { name: 'notice', login: 'admin', route: routeToPost('Notices', 0) },
+  { name: 'readers', login: 'admin', route: routeToPost('Notices', 0, '/readers') },
+  { name: 'post-menu', login: 'admin', route: routeToPost('Notices', 0), prepare: pressButton('More options') },
+  { name: 'post', route: routeToPost('Lounge', 1), states: [] },
+  { name: 'answered-question', route: routeToPost('Ask anything', 0), states: [] },
+  { name: 'open-question', route: routeToPost('Ask anything', 1), states: [] },
+  { name: 'editor', login: 'admin', route: routeToBoard('Notices', '/write'), states: [] },
+  { name: 'admin', login: 'admin', route: 'admin/boards' },
+  { name: 'admin-reorder', login: 'admin', route: 'admin/boards', prepare: pressButton('Reorder') },
+  { name: 'admin-menu', login: 'admin', route: 'admin/boards', prepare: pressButton('Options for Lounge') },
+  { name: 'board-new', login: 'admin', route: 'admin/boards/new', states: [] },
+  {
+    name: 'board-edit',
+    login: 'admin',
+    route: async (client) => `admin/boards/${await findBoardId(client, 'Notices')}`,
+    states: [],
+  },
+]);

@@ -1,0 +1,21 @@
+import Images from 'lucide-react-native/icons/images';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+
+import type { BoardSummary, BoardType } from '@/api/generated/types.gen';
+import type { IconComponent } from '@/components/Icon';
+import type { Tone } from '@/theme/colors';
+
+type Appearance = { icon: IconComponent; tone: Tone };
+
+export const BOARD_APPEARANCES: Record<BoardType, Appearance> = {
+  notice: { icon: Megaphone, tone: 'pink' },
+  general: { icon: Newspaper, tone: 'blue' },
+  gallery: { icon: Images, tone: 'violet' },
+  qa: { icon: MessageCircleQuestionMark, tone: 'green' },
+};
+
+export function getBoardAppearance({ type, isArchived }: BoardSummary): Appearance {
+  return isArchived ? { ...BOARD_APPEARANCES[type], tone: 'gray' } : BOARD_APPEARANCES[type];
+}
