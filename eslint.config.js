@@ -6,12 +6,14 @@ const LAYERS = [['screens'], ['components', 'modals', 'layout'], ['services'], [
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'tests/**'];
 
-/** Metro bundles everything that a barrel file exports: lucide's alone adds 1.9 MB of bytecode. */
-const BARREL_IMPORTS = [
+/** Metro bundles everything that an entry point exports: lucide's alone adds 1.9 MB of bytecode. */
+const LARGE_IMPORTS = [
   { name: 'lucide-react-native', message: "Import one icon: 'lucide-react-native/icons/pencil'." },
   { name: 'date-fns', message: "Import one function: 'date-fns/format'." },
   { name: 'date-fns/locale', message: "Import one locale: 'date-fns/locale/ko'." },
-].map((barrelImport) => ({ ...barrelImport, allowTypeImports: true }));
+  { name: 'zod', message: "Import 'zod/v3'. Zod 4 bundles all of its locales and its compiler." },
+  { name: '@hookform/resolvers/zod', message: "Use createFormResolver from '@/lib/formResolver'." },
+].map((largeImport) => ({ ...largeImport, allowTypeImports: true }));
 
 const COLOR_PATTERN = String.raw`/(^|\[|: ?)#([0-9a-f]{3}|[0-9a-f]{6}|[0-9a-f]{8})($|[\];])|(rgb|hsl)a?\(\d/i`;
 
@@ -27,7 +29,7 @@ function restrictImports(files, higherDirectories = []) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: BARREL_IMPORTS, patterns }] },
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: LARGE_IMPORTS, patterns }] },
   };
 }
 

@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { i18n } from '@/i18n';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** Turns a typed address into a base URL: https is the default scheme, and there is no trailing slash. */
 export function normalizeServerUrl(address: string): string {
@@ -8,7 +8,8 @@ export function normalizeServerUrl(address: string): string {
 
 /** A release build accepts only https, and so only wss for the socket. */
 export function isAllowedServerUrl(serverUrl: string): boolean {
-  return z.url({ protocol: __DEV__ ? /^https?$/ : /^https$/ }).safeParse(serverUrl).success;
+  const schemePattern = __DEV__ ? /^https?:\/\// : /^https:\/\//;
+  return z.string().url().regex(schemePattern).safeParse(serverUrl).success;
 }
 
 export function buildSocketUrl(serverUrl: string, token: string): string {

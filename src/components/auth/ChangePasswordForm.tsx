@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +8,7 @@ import { View } from 'react-native';
 import { applyFieldErrors } from '@/api/errors';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
+import { createFormResolver } from '@/lib/formResolver';
 import { useChangePassword } from '@/services/auth';
 import { showToast } from '@/stores/toast';
 
@@ -26,7 +26,7 @@ export function ChangePasswordForm({ isTemporary = false, onChanged }: Props): R
   const changePassword = useChangePassword();
   const [formError, setFormError] = useState<unknown>(null);
   const form = useForm<PasswordChangeValues>({
-    resolver: zodResolver(buildPasswordChangeSchema(t)),
+    resolver: createFormResolver(buildPasswordChangeSchema(t)),
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
   });
 

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isAllowedServerUrl, normalizeServerUrl } from '@/api/serverUrl';
 import type { Credentials } from '@/stores/session';
@@ -13,11 +13,11 @@ function buildPasswordField(t: TFunction<'auth'>): z.ZodString {
   return z.string().min(1, t('validation.password'));
 }
 
-export function buildPasswordSchema(t: TFunction<'auth'>): z.ZodType<PasswordValues, PasswordValues> {
+export function buildPasswordSchema(t: TFunction<'auth'>): z.ZodType<PasswordValues> {
   return z.object({ password: buildPasswordField(t) });
 }
 
-export function buildSignInSchema(t: TFunction<'auth'>): z.ZodType<Credentials, Credentials> {
+export function buildSignInSchema(t: TFunction<'auth'>): z.ZodType<Credentials> {
   return z.object({
     serverUrl: z.string().transform(normalizeServerUrl).refine(isAllowedServerUrl, t('validation.serverUrl')),
     companyCode: z.string().trim().min(1, t('validation.companyCode')),
@@ -26,7 +26,7 @@ export function buildSignInSchema(t: TFunction<'auth'>): z.ZodType<Credentials, 
   });
 }
 
-export function buildPasswordChangeSchema(t: TFunction<'auth'>): z.ZodType<PasswordChangeValues, PasswordChangeValues> {
+export function buildPasswordChangeSchema(t: TFunction<'auth'>): z.ZodType<PasswordChangeValues> {
   return z
     .object({
       currentPassword: buildPasswordField(t),
@@ -35,10 +35,10 @@ export function buildPasswordChangeSchema(t: TFunction<'auth'>): z.ZodType<Passw
     })
     .refine((values) => values.newPassword !== values.currentPassword, {
       path: ['newPassword'],
-      error: t('validation.samePassword'),
+      message: t('validation.samePassword'),
     })
     .refine((values) => values.confirmation === values.newPassword, {
       path: ['confirmation'],
-      error: t('validation.confirmation'),
+      message: t('validation.confirmation'),
     });
 }

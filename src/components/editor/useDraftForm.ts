@@ -1,9 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { type FieldValues, useForm } from 'react-hook-form';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v3';
 
 import type { AttachmentView } from '@/api/generated/types.gen';
+import { createFormResolver } from '@/lib/formResolver';
 import type { DraftEditor } from '@/services/drafts';
 
 export type ComposeContent = { body: string; attachments: AttachmentView[] };
@@ -18,12 +18,12 @@ export type DraftForm = {
 /** Validates a draft's content. The draft stays the only owner of the values: fields write with `draft.update`. */
 export function useDraftForm<Content extends ComposeContent>(
   { content, refusal }: Pick<DraftEditor<Content>, 'content' | 'refusal'>,
-  schema: ZodType<FieldValues, FieldValues>,
+  schema: ZodType<FieldValues>,
 ): DraftForm {
   const { formState, getFieldState, setValue, trigger } = useForm<FieldValues>({
     values: content,
     resetOptions: { keepErrors: true },
-    resolver: zodResolver(schema),
+    resolver: createFormResolver(schema),
   });
   const { errors } = formState;
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -8,6 +7,7 @@ import type { ProjectView } from '@/api/generated/types.gen';
 import { FormTextField } from '@/components/FormTextField';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import { projectFormSchema, type ProjectFormValues } from '@/lib/projects/formSchemas';
 import { MembersField } from '@/modals/members/memberFields';
 import { useSaveProject } from '@/services/projects';
@@ -28,7 +28,7 @@ export function ProjectForm({ project, onSaved }: Props): ReactNode {
   const [projectId] = useState(() => project?.id ?? randomUUID());
   const form = useForm<ProjectFormValues>({
     defaultValues: { name: project?.name ?? '', description: project?.description ?? '', memberIds: [] },
-    resolver: zodResolver(projectFormSchema),
+    resolver: createFormResolver(projectFormSchema),
   });
   const save = useSaveProject({ id: projectId, isNew: !project }, form);
 

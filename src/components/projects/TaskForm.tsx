@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import { taskFormSchema, type TaskFormValues } from '@/lib/projects/formSchemas';
 import { MemberField } from '@/modals/members/memberFields';
@@ -34,7 +34,7 @@ export function TaskForm({ title, submitLabel, projectId, defaultValues, onSave 
   const memberIds = useProjectMemberIds(projectId);
   const [initialValues] = useState(defaultValues);
   const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, handleSubmit } = useForm({ defaultValues, resolver: zodResolver(taskFormSchema) });
+  const { control, formState, handleSubmit } = useForm({ defaultValues, resolver: createFormResolver(taskFormSchema) });
 
   function addAssignee(values: TaskFormValues): TaskFields {
     return { ...values, assignee: (values.assigneeId && directory?.membersById.get(values.assigneeId)) || null };

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
@@ -12,6 +11,7 @@ import { RichTextReader } from '@/components/editor/RichTextReader';
 import { Field } from '@/components/Field';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import {
   buildDefaultRule,
   findEffectiveRule,
@@ -41,7 +41,7 @@ export function ReportingRuleForm({ directory, rules, departmentId }: Props): Re
   const isOwnRule = rule?.deptId === departmentId;
   const form = useForm<ReportingRuleValues>({
     defaultValues: rule ?? buildDefaultRule(timeZone),
-    resolver: zodResolver(reportingRuleSchema),
+    resolver: createFormResolver(reportingRuleSchema),
   });
   const { control, formState } = form;
   const template = useController({ control, name: 'template' }).field;

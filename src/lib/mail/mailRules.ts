@@ -1,4 +1,4 @@
-import { z, type ZodType } from 'zod';
+import { z, type ZodType } from 'zod/v3';
 
 import type { AttachmentView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
@@ -64,7 +64,7 @@ function findRecipientCountError({ to, cc }: MailContent): string | undefined {
   return i18n.t('mail:errors.tooManyRecipients', { max: MAX_RECIPIENT_COUNT });
 }
 
-export function buildMailSchema(inputs: MailRuleInputs): ZodType<MailContent, MailContent> {
+export function buildMailSchema(inputs: MailRuleInputs): ZodType<MailContent> {
   return z.custom<MailContent>().superRefine((content, context) => {
     const errors = {
       to: findRecipientCountError(content) ?? findAddressError(listAddresses(content.to), content, inputs),

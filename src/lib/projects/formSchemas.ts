@@ -1,16 +1,12 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { i18n } from '@/i18n';
-import { titleSchema } from '@/lib/richText/contentSchemas';
+import { buildTextSchema, titleSchema } from '@/lib/richText/contentSchemas';
 
 import { TASK_STATUSES } from './taskRules';
 
 const MAX_DESCRIPTION_LENGTH = 10_000;
 
-const descriptionSchema = z
-  .string()
-  .trim()
-  .max(MAX_DESCRIPTION_LENGTH, { error: () => i18n.t('validation.tooLong', { max: MAX_DESCRIPTION_LENGTH }) });
+const descriptionSchema = buildTextSchema(MAX_DESCRIPTION_LENGTH);
 
 export const projectFormSchema = z.object({
   name: titleSchema,

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ReportOverview, ReportType, ReportView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
@@ -52,7 +52,7 @@ export function buildReportSchema({
 }: {
   template: string;
   isDuplicate: boolean;
-}): z.ZodType<object, object> {
+}): z.ZodType<object> {
   return z
     .object({
       date: z.string().refine(() => !isDuplicate),
@@ -65,6 +65,6 @@ export function buildReportSchema({
       // A template can be a checklist, which is filled in without typing.
       ({ body, attachments }) =>
         attachments.length > 0 || body.includes('data-checked="true"') || hasOwnText(body, template),
-      { path: ['body'], error: i18n.t('reports:editor.contentRequired') },
+      { path: ['body'], message: i18n.t('reports:editor.contentRequired') },
     );
 }

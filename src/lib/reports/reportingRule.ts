@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ReportingRuleView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
@@ -13,7 +13,9 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const REFERENCE_SUNDAY = '2023-12-31';
 
 export const reportingRuleSchema = z.object({
-  workingDays: z.array(z.number()).min(1, { error: () => i18n.t('reports:rule.workingDaysRequired') }),
+  workingDays: z
+    .array(z.number(), { errorMap: () => ({ message: i18n.t('reports:rule.workingDaysRequired') }) })
+    .min(1),
   dueTime: z.string(),
   timeZone: z.string(),
   recipientIds: z.array(z.string()),

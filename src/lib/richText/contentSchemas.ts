@@ -1,17 +1,18 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { i18n } from '@/i18n';
 
 const MAX_TITLE_LENGTH = 255;
 const MAX_BODY_LENGTH = 100_000;
 
-// Messages are functions, so that they follow a change of language.
-export const titleSchema = z
-  .string()
-  .trim()
-  .min(1, { error: () => i18n.t('validation.required') })
-  .max(MAX_TITLE_LENGTH, { error: () => i18n.t('validation.tooLong', { max: MAX_TITLE_LENGTH }) });
+/** Trimmed text, which `.min(1)` makes required. Messages are translated on validation, so they follow the language. */
+export function buildTextSchema(maxLength: number): z.ZodString {
+  const errorMap: z.ZodErrorMap = ({ code }) => ({
+    message: code === 'too_big' ? i18n.t('validation.tooLong', { max: maxLength }) : i18n.t('validation.required'),
+  });
+  return z.string({ errorMap }).trim().max(maxLength);
+}
 
-export const bodySchema = z
-  .string()
-  .max(MAX_BODY_LENGTH, { error: () => i18n.t('validation.tooLong', { max: MAX_BODY_LENGTH }) });
+export const titleSchema = buildTextSchema(MAX_TITLE_LENGTH).min(1);
+
+export const bodySchema = buildTextSchema(MAX_BODY_LENGTH);

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -10,6 +9,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { IconButton } from '@/components/IconButton';
 import { DueDateField } from '@/components/projects/DueDateField';
 import { i18n } from '@/i18n';
+import { createFormResolver } from '@/lib/formResolver';
 import { todoFormSchema, type TodoFormValues } from '@/lib/projects/formSchemas';
 import { confirmDiscard } from '@/modals/confirmAction';
 import { Sheet } from '@/modals/Sheet';
@@ -23,7 +23,7 @@ function TodoForm({ initialValues, onChange, onSave, onDelete }: Props): ReactNo
   const { t } = useTranslation(['projects', 'common']);
   const { control, handleSubmit, subscribe } = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(todoFormSchema),
+    resolver: createFormResolver(todoFormSchema),
   });
   const submitForm = handleSubmit((values) => onSave(values));
 

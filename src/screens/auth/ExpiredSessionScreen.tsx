@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
@@ -15,6 +14,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { Logo } from '@/components/Logo';
+import { createFormResolver } from '@/lib/formResolver';
 import { playHaptic } from '@/lib/haptics';
 import { useAccount } from '@/services/account';
 import { useSignIn } from '@/services/auth';
@@ -29,7 +29,7 @@ export function ExpiredSessionScreen({ identity }: Props): ReactNode {
   const signIn = useSignIn();
   const { signOut } = useSignOut();
   const form = useForm<PasswordValues>({
-    resolver: zodResolver(buildPasswordSchema(t)),
+    resolver: createFormResolver(buildPasswordSchema(t)),
     defaultValues: { password: '' },
   });
 

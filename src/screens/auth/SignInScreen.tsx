@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
@@ -19,6 +18,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { Logo } from '@/components/Logo';
+import { createFormResolver } from '@/lib/formResolver';
 import { playHaptic } from '@/lib/haptics';
 import { useSyncEngine } from '@/services/account';
 import { useSignIn } from '@/services/auth';
@@ -37,7 +37,7 @@ export function SignInScreen(): ReactNode {
   const { identity, signOutReason } = useSessionStore();
   const signIn = useSignIn();
   const form = useForm<Credentials>({
-    resolver: zodResolver(buildSignInSchema(t)),
+    resolver: createFormResolver(buildSignInSchema(t)),
     defaultValues: {
       serverUrl: serverUrl ?? identity?.serverUrl ?? '',
       companyCode: identity?.companyCode ?? '',

@@ -1,0 +1,19 @@
+import { toNestErrors } from '@hookform/resolvers';
+import type { FieldError, FieldValues, Resolver } from 'react-hook-form';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
+
+/**
+ * Validates a form with `schema` and keeps each field's first error. Metro resolves `@hookform/resolvers/zod` to its
+ * CommonJS build, which would bundle a second copy of react-hook-form.
+ */
+export function createFormResolver<Input extends FieldValues, Output>(
+  schema: ZodType<Output, ZodTypeDef, Input>,
+): Resolver<Input, unknown, Output> {
+  return (values, _context, options) => {
+    const result = schema.safeParse(values);
+    if (result.success) return { values: result.data, errors: {} };
+    const errorsByPath: Record<string, FieldError> = {};
+    for (const { path, code, message } of result.error.issues) errorsByPath[path.join('.')] ??= { type: code, message };
+    return { values: {}, errors: toNestErrors(errorsByPath, options) };
+  };
+}
