@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -11,6 +10,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
 import { boardFormSchema, type BoardFormValues, WRITER_ROLES } from '@/lib/boards/schemas';
+import { createFormResolver } from '@/lib/formResolver';
 import { useSaveBoard } from '@/services/boards/boards';
 
 import { BoardTypeField } from './BoardTypeField';
@@ -26,7 +26,10 @@ export function BoardForm({ board }: Props): ReactNode {
   const { t } = useTranslation(['boards', 'common']);
   const { closeForm } = useFormExit();
   const [id] = useState(() => board?.id ?? randomUUID());
-  const form = useForm<BoardFormValues>({ defaultValues: board ?? NEW_BOARD, resolver: zodResolver(boardFormSchema) });
+  const form = useForm<BoardFormValues>({
+    defaultValues: board ?? NEW_BOARD,
+    resolver: createFormResolver(boardFormSchema),
+  });
   const { control } = form;
   const typeField = useController({ control, name: 'type' }).field;
   const writerRoleField = useController({ control, name: 'writerRole' }).field;

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { BoardType, PostView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
-import { bodySchema, titleSchema } from '@/lib/richText/contentSchemas';
+import { bodySchema, buildTextSchema, titleSchema } from '@/lib/richText/contentSchemas';
 
 const MAX_DESCRIPTION_LENGTH = 255;
 
@@ -11,10 +11,7 @@ export const WRITER_ROLES = ['all', 'admin'] as const;
 
 export const boardFormSchema = z.object({
   name: titleSchema,
-  description: z
-    .string()
-    .trim()
-    .max(MAX_DESCRIPTION_LENGTH, { error: () => i18n.t('validation.tooLong', { max: MAX_DESCRIPTION_LENGTH }) }),
+  description: buildTextSchema(MAX_DESCRIPTION_LENGTH),
   type: z.enum(BOARD_TYPES),
   writerRole: z.enum(WRITER_ROLES),
 });
@@ -29,13 +26,12 @@ export type PostContent = Pick<PostView, 'boardId' | 'title' | 'body' | 'attachm
 const postSchema = z.object({ title: titleSchema, body: bodySchema });
 
 const galleryPostSchema = postSchema.extend({
-  attachments: z
-    .array(z.object({ kind: z.string() }))
-    .refine((files) => files.some(({ kind }) => kind === 'image' || kind === 'video'), {
-      error: () => i18n.t('boards:editor.mediaRequired'),
-    }),
+  attachments: z.array(z.object({ kind: z.string() })).refine(
+    (files) => files.some(({ kind }) => kind === 'image' || kind === 'video'),
+    () => ({ message: i18n.t('boards:editor.mediaRequired') }),
+  ),
 });
 
-export function getPostSchema(boardType: BoardType): z.ZodType<object, object> {
+export function getPostSchema(boardType: BoardType): z.ZodType<object> {
   return boardType === 'gallery' ? galleryPostSchema : postSchema;
 }
