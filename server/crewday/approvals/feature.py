@@ -1,3 +1,6 @@
+from crewday.approvals.access import ApprovalPolicy
+from crewday.approvals.router import router
 from crewday.core.features import Feature
+from crewday.core.targets import TargetType
 
-APPROVALS = Feature()
+APPROVALS = Feature(routers=[router], policies={TargetType.APPROVAL: ApprovalPolicy()})
