@@ -1,0 +1,122 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ComposeRow } from '@/components/editor/ComposeRow';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { MAX_STEP_COUNT, moveApprover } from '@/lib/approvals/approvalLine';
+import { formatShortNames } from '@/lib/directory/formatNames';
+import { pickMembers } from '@/modals/members/pickMembers';
+import { useMembers } from '@/services/directory';
+import { useCurrentMember } from '@/stores/session';
+
+const MAX_SUGGESTED_NAME_COUNT = 3;
+const ROW_BUTTON_STYLE = { iconSize: 18, color: 'foreground-muted' } as const;
+
+type LineProps = { approverIds: string[]; onChange: (approverIds: string[]) => void };
+
+function ApproverRow({ approverId, approverIds, onChange }: LineProps & { approverId: string }): ReactNode {
+  const { t } = useTranslation('approvals');
+  const [member] = useMembers([approverId]);
+  const index = approverIds.indexOf(approverId);
+  const name = member?.name ?? t('line.approver');
+  const isDisabled = member?.status === 'disabled';
+  const subtitle = isDisabled ? t('line.disabled') : member?.title;
+  return (
+    <View className="flex-row items-center rounded-control bg-background py-1 ps-3">
+      <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-blue-tint">
+        <Text variant="caption" weight="semibold" color="blue">
+          {index + 1}
+        </Text>
+      </View>
+      <View className="flex-1 ps-2.5">
+        <Text variant="secondary" weight="semibold" numberOfLines={1}>
+          {name}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={isDisabled ? 'red' : 'foreground-muted'} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton
+        {...ROW_BUTTON_STYLE}
+        icon={ArrowUp}
+        label={t('line.moveUp', { name })}
+        isDisabled={index === 0}
+        onPress={() => onChange(moveApprover(approverIds, approverId, index - 1))}
+      />
+      <IconButton
+        {...ROW_BUTTON_STYLE}
+        icon={ArrowDown}
+        label={t('line.moveDown', { name })}
+        isDisabled={index === approverIds.length - 1}
+        onPress={() => onChange(moveApprover(approverIds, approverId, index + 1))}
+      />
+      <IconButton
+        {...ROW_BUTTON_STYLE}
+        icon={X}
+        label={t('line.remove', { name })}
+        onPress={() => onChange(approverIds.filter((id) => id !== approverId))}
+      />
+    </View>
+  );
+}
+
+type Props = LineProps & {
+  /** Offered while the line is empty, without the members who have since been disabled. */
+  lastApproverIds: string[];
+  error: string | undefined;
+};
+
+export function ApprovalLineEditor({ approverIds, lastApproverIds, error, onChange }: Props): ReactNode {
+  const { t } = useTranslation('approvals');
+  const currentMemberId = useCurrentMember().id;
+  const lastApprovers = useMembers(lastApproverIds).filter(({ status }) => status === 'active');
+  const isEmpty = approverIds.length === 0;
+
+  async function pickApprovers(): Promise<void> {
+    const memberIds = await pickMembers({
+      title: t('line.pickerTitle'),
+      selectedIds: approverIds,
+      excludedIds: [currentMemberId],
+      limit: MAX_STEP_COUNT,
+    });
+    if (memberIds) onChange(memberIds);
+  }
+
+  return (
+    <View className="gap-1.5">
+      <ComposeRow
+        label={t('line.title')}
+        value={isEmpty ? '' : t('line.stepCount', { count: approverIds.length })}
+        placeholder={t('line.add')}
+        icon={CirclePlus}
+        iconColor="link"
+        error={error}
+        onPress={pickApprovers}
+      />
+      {approverIds.map((id) => (
+        <ApproverRow key={id} approverId={id} approverIds={approverIds} onChange={onChange} />
+      ))}
+      {isEmpty && lastApprovers.length > 0 && (
+        <Button
+          variant="tinted"
+          size="small"
+          isPill
+          icon={RotateCcw}
+          label={t('line.useLast', { names: formatShortNames(lastApprovers, MAX_SUGGESTED_NAME_COUNT) })}
+          onPress={() => onChange(lastApprovers.map(({ id }) => id))}
+          className="max-w-full self-start"
+        />
+      )}
+    </View>
+  );
+}
