@@ -5,14 +5,14 @@ import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
 
-function buildRouteFinder(box: ApprovalBox, title: string, routePrefix = 'approvals/') {
-  return async (client: Client) => {
+function buildRouteFinder(box: ApprovalBox, title: string, routePrefix = 'approvals/'): (client: Client) => Promise<string> {
+  return async (client) => {
     const { items } = (await listApprovals({ client, query: { box } })).data;
     return `${routePrefix}${items.find((item) => item.title === title)?.id}`;
   };
 }
 
-function clickButton(page: Page, name: string | RegExp) {
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
 }
 

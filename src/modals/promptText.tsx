@@ -16,6 +16,8 @@ type Options = Pick<TextFieldProps, 'label' | 'placeholder' | 'multiline' | 'key
   initialValue?: string;
   /** Defaults to "Save". */
   confirmLabel?: string;
+  /** Defaults to true. */
+  autoFocus?: boolean;
   isDestructive?: boolean;
   isOptional?: boolean;
   maxLength?: number;

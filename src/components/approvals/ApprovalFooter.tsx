@@ -41,7 +41,13 @@ export function ApprovalFooter({ approval, actions, onShowNext, onCommentSent }:
       <IconButton icon={X} variant="filled" label={t('common:actions.close')} onPress={() => setIsCommenting(false)} />
     );
     const nextButton = onShowNext && approval.drafterId !== currentMemberId && (
-      <Button label={t('common:actions.next')} trailingIcon={ArrowRight} isPill onPress={onShowNext} className="-my-0.5" />
+      <Button
+        label={t('common:actions.next')}
+        trailingIcon={ArrowRight}
+        isPill
+        onPress={onShowNext}
+        className="-my-0.5"
+      />
     );
     return (
       <CommentComposer

@@ -19,13 +19,14 @@ type Props = {
   /** The members who can read the target. Without it, everyone can be mentioned. */
   memberIds?: readonly string[];
   placeholder?: string;
+  autoFocus?: boolean;
   /** Shown in place of the Send button while the input is empty. */
   idleAction?: ReactNode;
   onSent?: () => void;
 };
 
 /** The footer of a screen with comments. Its text is kept for each target until it is sent. */
-export function CommentComposer({ target, memberIds, placeholder, idleAction, onSent }: Props): ReactNode {
+export function CommentComposer({ target, memberIds, placeholder, autoFocus, idleAction, onSent }: Props): ReactNode {
   const { t } = useTranslation(['comments', 'common']);
   const { addComment } = useCommentWrites();
   const [draft, setDraft] = useMemberValue(`commentDraft.${target.targetId}`, EMPTY_MENTION_DRAFT);
@@ -52,7 +53,7 @@ export function CommentComposer({ target, memberIds, placeholder, idleAction, on
             className="-me-1.5 -ms-2.5"
           />
         )}
-        <ComposerInput placeholder={placeholder ?? t('placeholder')} {...input.inputProps} />
+        <ComposerInput placeholder={placeholder ?? t('placeholder')} autoFocus={autoFocus} {...input.inputProps} />
         {isEmpty ? (
           idleAction
         ) : (

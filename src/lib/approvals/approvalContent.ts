@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ApprovalFormType, ApprovalView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';

@@ -44,7 +44,10 @@ export function ApprovalReassignmentScreen(): ReactNode {
       confirmLabel: t('reassignment.confirm'),
     });
     if (!isConfirmed) return;
-    reassignment.mutate({ approverId: approver.id, newApproverId }, { onSuccess: (result) => showResult(result, name) });
+    reassignment.mutate(
+      { approverId: approver.id, newApproverId },
+      { onSuccess: (result) => showResult(result, name) },
+    );
   }
 
   return (
@@ -69,7 +72,12 @@ export function ApprovalReassignmentScreen(): ReactNode {
         />
       )}
       skeleton={<RowsSkeleton leading="avatar" />}
-      empty={{ icon: Stamp, tone: 'amber', title: t('reassignment.emptyTitle'), message: t('reassignment.emptyMessage') }}
+      empty={{
+        icon: Stamp,
+        tone: 'amber',
+        title: t('reassignment.emptyTitle'),
+        message: t('reassignment.emptyMessage'),
+      }}
       errorTitle={t('reassignment.loadError')}
     />
   );

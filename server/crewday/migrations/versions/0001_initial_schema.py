@@ -107,6 +107,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_unreferenced_contents")),
     )
     op.create_table(
+        "approval_counters",
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.Integer(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_approval_counters_org_id")),
+        sa.PrimaryKeyConstraint("org_id", "year", name=op.f("pk_approval_counters")),
+    )
+    op.create_table(
         "company_holidays",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -178,6 +186,63 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("dept_id", name=op.f("pk_reporting_rules")),
     )
     op.create_index(op.f("ix_reporting_rules_org_id"), "reporting_rules", ["org_id"], unique=False)
+    op.create_table(
+        "approval_docs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("drafter_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=True),
+        sa.Column(
+            "form_type",
+            sa.Enum("general", "leave", "expense", "purchase", name="approvalformtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("amount", sa.Numeric(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=True),
+        sa.Column("approver_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("reader_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "inProgress",
+                "approved",
+                "rejected",
+                "withdrawn",
+                name="approvalstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("current_step", sa.Integer(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("recent_mutation_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["drafter_id"], ["members.id"], name=op.f("fk_approval_docs_drafter_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_approval_docs_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_docs")),
+    )
+    op.create_index(
+        op.f("ix_approval_docs_drafter_id_form_type_submitted_at"),
+        "approval_docs",
+        ["drafter_id", "form_type", "submitted_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_approval_docs_reader_ids"),
+        "approval_docs",
+        ["reader_ids"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
     op.create_table(
         "audit_entries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -612,6 +677,65 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_rooms_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
         sa.UniqueConstraint("direct_member_ids", name=op.f("uq_rooms_direct_member_ids")),
+    )
+    op.create_table(
+        "approval_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("doc_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "submitted",
+                "approved",
+                "rejected",
+                "withdrawn",
+                "passed",
+                "reassigned",
+                name="approvaleventkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("step_order", sa.Integer(), nullable=True),
+        sa.Column("previous_approver_id", sa.Uuid(), nullable=True),
+        sa.Column("new_approver_id", sa.Uuid(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["members.id"], name=op.f("fk_approval_events_actor_id")),
+        sa.ForeignKeyConstraint(["doc_id"], ["approval_docs.id"], name=op.f("fk_approval_events_doc_id")),
+        sa.ForeignKeyConstraint(["new_approver_id"], ["members.id"], name=op.f("fk_approval_events_new_approver_id")),
+        sa.ForeignKeyConstraint(
+            ["previous_approver_id"], ["members.id"], name=op.f("fk_approval_events_previous_approver_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_approval_events")),
+    )
+    op.create_index(op.f("ix_approval_events_doc_id"), "approval_events", ["doc_id"], unique=False)
+    op.create_table(
+        "approval_steps",
+        sa.Column("doc_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("approver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "waiting", "pending", "approved", "rejected", name="approvalstepstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("acted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["approver_id"], ["members.id"], name=op.f("fk_approval_steps_approver_id")),
+        sa.ForeignKeyConstraint(["doc_id"], ["approval_docs.id"], name=op.f("fk_approval_steps_doc_id")),
+        sa.PrimaryKeyConstraint("doc_id", "order", name=op.f("pk_approval_steps")),
+    )
+    op.create_index(
+        "ix_approval_steps_undecided",
+        "approval_steps",
+        ["approver_id"],
+        unique=False,
+        postgresql_where=sa.text("acted_at IS NULL"),
     )
     op.create_table(
         "attachments",
