@@ -38,11 +38,12 @@ export async function renderAttachmentEditor(adapters: Partial<PlatformAdapters>
       drafts.setState((state) => ({ [openDraftId]: update(state[openDraftId]) }));
     const picker = useAttachmentPicker({
       owner: { type: 'report', id: openDraftId },
-      attachedCount: attachments.length,
+      attachments,
       onAttach: (added) => updateAttachments((current) => [...current, ...added]),
     });
     return (
       <>
+        <Button label="Open sheet" onPress={picker.openSheet} />
         <Button label="Open camera" onPress={picker.openCamera} />
         <Button label="Open library" onPress={picker.openLibrary} />
         <Button label="Open files" onPress={picker.openFiles} />

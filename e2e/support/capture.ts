@@ -4,9 +4,14 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-/** Opens the camera from a compose screen. In a browser, expo-camera reports that it is ready before it has a frame. */
+/** Opens the camera from a compose screen. */
 export async function openCamera(page: Page): Promise<void> {
   await pressButton(page, 'Take a photo or video');
+  await waitForCameraFrame(page);
+}
+
+/** In a browser, expo-camera reports that it is ready before it has a frame. */
+export async function waitForCameraFrame(page: Page): Promise<void> {
   await page.waitForFunction(() => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA);
 }
 

@@ -84,7 +84,7 @@ function ComposeForm<Content extends ComposeContent>({
   });
   const picker = useAttachmentPicker({
     owner: { type: ownerType, id: draft.id, title: titleInput.value },
-    attachedCount: attachments.length,
+    attachments,
     onAttach: (addedFiles) => updateAttachments((files) => [...files, ...addedFiles]),
   });
 

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
+import Folder from 'lucide-react-native/icons/folder';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import type { AttachmentView } from '@/api/generated';
 import { formatFileSize } from '@/lib/formatNumber';
 import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@/lib/media/limits';
 import type { RootNavigation } from '@/navigation/types';
@@ -13,31 +15,33 @@ import { attachDeviceFiles, showAttachmentLimit, type AttachmentRequest } from '
 import { openCaptureSession } from '@/services/capture/captureSession';
 import { useUploadQueue } from '@/services/uploads';
 
+import { attachStoredDocuments } from './documents/attachStoredDocuments';
 import { showActionSheet } from './showActionSheet';
 
 type Options = Pick<AttachmentRequest, 'owner' | 'onAttach'> & {
-  /** How many attachments the owner has already. */
-  attachedCount?: number;
+  /** The attachments that the owner has already. */
+  attachments?: AttachmentView[];
 };
 
 export type AttachmentPicker = Record<'openSheet' | 'openCamera' | 'openLibrary' | 'openFiles', () => void>;
 
 /**
- * `onAttach` receives files that are already in the upload queue. It is the `onAttach` of the render in which the
- * picker was opened, so it must append to the current list and not to one from that render.
+ * `onAttach` receives files that are on the server or in the upload queue. It is the `onAttach` of the render in which
+ * the picker was opened, so it must append to the current list and not to one from that render.
  */
-export function useAttachmentPicker({ owner, attachedCount = 0, onAttach }: Options): AttachmentPicker {
-  const { t } = useTranslation('media');
+export function useAttachmentPicker({ owner, attachments = [], onAttach }: Options): AttachmentPicker {
+  const { t } = useTranslation(['media', 'documents']);
   const navigation = useNavigation<RootNavigation>();
   const platform = usePlatform();
   const uploads = useUploadQueue();
   const isProfilePhoto = owner.type === 'member';
+  const isRecord = !isProfilePhoto && owner.type !== 'folder';
   const request: AttachmentRequest = {
     owner,
     onAttach,
-    freeCount: isProfilePhoto ? 1 : MAX_ATTACHMENT_COUNT - attachedCount,
+    freeCount: isProfilePhoto ? 1 : MAX_ATTACHMENT_COUNT - attachments.length,
     isPhotoOnly: isProfilePhoto,
-    hasCaptions: !isProfilePhoto && owner.type !== 'folder',
+    hasCaptions: isRecord,
   };
 
   function openCapture(source: 'camera' | 'library'): void {
@@ -71,6 +75,12 @@ export function useAttachmentPicker({ owner, attachedCount = 0, onAttach }: Opti
           onPress: openLibrary,
         },
         !isProfilePhoto && { label: t('sources.files'), description: filesHint, icon: Paperclip, onPress: openFiles },
+        isRecord && {
+          label: t('documents:attach.source'),
+          description: t('documents:attach.sourceHint'),
+          icon: Folder,
+          onPress: () => attachStoredDocuments(request, attachments),
+        },
       ],
     });
   }

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { AttachmentView } from '@/api/generated';
-import type { Upload } from '@/sync/uploads/upload';
+import type { Upload, UploadOwner } from '@/sync/uploads/upload';
 import type { UploadQueue } from '@/sync/uploads/uploadQueue';
 
 import { useAccount } from './account';
@@ -25,12 +25,12 @@ export function usePendingUploadCount(fileIds: readonly string[]): number {
 }
 
 /** Lists the queued files of one owner, oldest first. Progress causes no render. */
-export function useQueuedFiles(ownerId: string): AttachmentView[] {
+export function useQueuedFiles(ownerType: UploadOwner['type'], ownerId: string | undefined): AttachmentView[] {
   return useStore(
     useUploadQueue().state,
     useShallow((uploads) =>
       Object.values(uploads)
-        .filter((upload) => upload.owner.id === ownerId)
+        .filter(({ owner }) => owner.type === ownerType && owner.id === ownerId)
         .map((upload) => upload.file),
     ),
   );

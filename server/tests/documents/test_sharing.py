@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.chat import list_messages, open_direct_room, send_message
 from tests.support.documents import apply_action, upload_document
+from tests.support.mail import create_mail
 from tests.support.media import build_photo, read_photo_location
 
 
@@ -42,6 +43,16 @@ async def test_rename_leaves_earlier_share_unchanged(room, shared_document, memb
     [message] = await list_messages(colleague_client, room)
 
     assert message["attachments"][0]["name"] == "budget.txt"
+
+
+async def test_mailed_version_outlives_its_document(personal_folder, member_client, colleague_client):
+    document = await upload_document(member_client, personal_folder)
+    await create_mail(member_client, colleague_client, fileIds=[document["file"]["id"]])
+
+    await apply_action(member_client, document, "trash")
+    await member_client.delete_json(f"/folder-entries/{document['id']}")
+
+    assert (await download_document(colleague_client, document)).content == b"Budget"
 
 
 async def test_stored_photo_is_downloaded_byte_for_byte(folder, member_client, colleague_client):

@@ -89,7 +89,7 @@ export function ReviewFooter({ session, item, onSelect, onMarkUp, onAttach }: Pr
         )}
       </View>
       <Button
-        label={t('review.attach', { count: items.length })}
+        label={t(session.request.owner.type === 'folder' ? 'review.upload' : 'review.attach', { count: items.length })}
         isLoading={isBusy}
         onPress={() => {
           Keyboard.dismiss();

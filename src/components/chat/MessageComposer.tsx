@@ -34,7 +34,7 @@ export function MessageComposer({ ref, room, onTyping, onSent }: Props): ReactNo
   const owner: UploadOwner = { type: 'room', id: room.id, title: getRoomTitle(room) };
   const picker = useAttachmentPicker({
     owner,
-    attachedCount: draft.attachments.length,
+    attachments: draft.attachments,
     onAttach: (added) => updateDraft({ attachments: [...getDraft().attachments, ...added] }),
   });
   const input = useMentionInput({

@@ -1,5 +1,12 @@
 import type { ItemRoutes } from '../types';
 
-export type DocumentsParams = Record<never, never>;
+export type DocumentsParams = {
+  Documents: undefined;
+  DocumentTrash: undefined;
+  Folder: { folderId: string };
+  Document: { documentId: string };
+};
 
-export const documentsItemRoutes: ItemRoutes = {};
+export const documentsItemRoutes: ItemRoutes = {
+  document: ({ sourceId }) => ({ name: 'Document', params: { documentId: sourceId } }),
+};

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Conversation } from '@/components/chat/Conversation';
+import { ProjectFolderButton } from '@/components/documents/ProjectFolderButton';
 import { ProjectMenuButton } from '@/components/projects/ProjectMenuButton';
 import { ProjectSummary } from '@/components/projects/ProjectSummary';
 import { ProjectTaskList } from '@/components/projects/ProjectTaskList';
@@ -58,11 +59,17 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
       {tabs}
     </>
   );
+  const actions = (
+    <>
+      <ProjectFolderButton projectId={projectId} />
+      <ProjectMenuButton project={project} />
+    </>
+  );
   const addButton = { label: t('task.new'), onPress: () => navigation.navigate('TaskNew', { projectId }) };
 
   return (
     <ScreenFrame
-      header={<ScreenHeader title={project.name} actions={<ProjectMenuButton project={project} />} />}
+      header={<ScreenHeader title={project.name} actions={actions} />}
       toolbar={tab === 'chat' && tabs}
       floatingButton={tab === 'tasks' && project.status === 'active' ? addButton : undefined}
       offlineMessage={tab === 'chat' ? undefined : t('offlineChanges')}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoardsTile } from '@/components/boards/BoardsTile';
+import { DocumentsTile } from '@/components/documents/DocumentsTile';
 import { MailTile } from '@/components/mail/MailTile';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
@@ -24,6 +25,7 @@ export function WorkScreen(): ReactNode {
           <ProjectsTile />
           <MailTile />
           <BoardsTile />
+          <DocumentsTile />
         </TileGrid>
         <OpenTodosSection />
       </ScrollBody>

@@ -41,7 +41,7 @@ export function WaitingToSendScreen(): ReactNode {
 
   function buildOwnerSection(group: OwnerGroup): ListSection<ReactElement> {
     return {
-      key: `${group.owner.id}/uploads`,
+      key: `${group.owner.type}/${group.owner.id}/uploads`,
       title: joinDetails(getUnsentCategory(OWNER_TAGS[group.owner.type]).name, group.owner.title),
       action: getOwnerAction(group),
       items: group.uploads.map(({ file }) => <UploadRow key={file.id} fileId={file.id} />),

@@ -51,7 +51,12 @@ export function openCaptureSession(
 ): CaptureSession {
   const sessionId = randomUUID();
   const directory: LocalPath = `cache/Camera/${sessionId}`;
-  const store = createStore<CaptureSessionState>(() => ({ items: [], isOriginalQuality: false, status: 'editing' }));
+  const store = createStore<CaptureSessionState>(() => ({
+    items: [],
+    // Documents stores a file unchanged unless the user asks for a smaller one.
+    isOriginalQuality: request.owner.type === 'folder',
+    status: 'editing',
+  }));
 
   async function addMedia(media: CapturedMedia): Promise<void> {
     const id = randomUUID();

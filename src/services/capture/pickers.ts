@@ -42,7 +42,7 @@ function convertLibraryAsset(asset: ImagePickerAsset): CapturedMedia {
   };
 }
 
-export async function pickDeviceFiles(): Promise<PickedFile[]> {
-  const { assets } = await getDocumentAsync({ multiple: true, copyToCacheDirectory: true, base64: false });
+export async function pickDeviceFiles({ multiple = true } = {}): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: true, base64: false });
   return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType || UNKNOWN_MIME }));
 }

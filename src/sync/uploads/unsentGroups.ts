@@ -21,8 +21,10 @@ export function groupUnsentItems(items: UnsentItem[], uploads: Upload[]): Unsent
   const ownerGroups = new Map<string, OwnerGroup>();
   for (const upload of uploads) {
     if (upload.state === 'uploaded' || heldFileIds.has(upload.file.id)) continue;
-    const earlierUploads = ownerGroups.get(upload.owner.id)?.uploads ?? [];
-    ownerGroups.set(upload.owner.id, { owner: upload.owner, uploads: [...earlierUploads, upload] });
+    // A project's room and folder have the same id.
+    const ownerKey = `${upload.owner.type}/${upload.owner.id}`;
+    const earlierUploads = ownerGroups.get(ownerKey)?.uploads ?? [];
+    ownerGroups.set(ownerKey, { owner: upload.owner, uploads: [...earlierUploads, upload] });
   }
 
   return {

@@ -1,0 +1,67 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DocumentVersionView } from '@/api/generated';
+import { Avatar } from '@/components/Avatar';
+import { Badge } from '@/components/Badge';
+import { ListRow } from '@/components/ListRow';
+import { AttachmentThumbnail } from '@/components/media/AttachmentThumbnail';
+import { Text } from '@/components/Text';
+import { formatVersion } from '@/lib/documents/documentText';
+import { formatDateTime } from '@/lib/formatDate';
+import { formatFileSize } from '@/lib/formatNumber';
+import { joinDetails } from '@/lib/formatText';
+import { showActionSheet } from '@/modals/showActionSheet';
+import { useRestoreVersion } from '@/services/documents';
+
+import { RowMenuButton } from './RowMenuButton';
+import { useFileActions } from './useFileActions';
+
+type Props = { documentId: string; version: DocumentVersionView; isLatest: boolean; isReadOnly: boolean };
+
+export const VersionRow = memo(function VersionRow({ documentId, version, isLatest, isReadOnly }: Props): ReactNode {
+  const { t } = useTranslation('documents');
+  const { file, uploader, restoredFromVersion } = version;
+  const fileActions = useFileActions(file);
+  const restoreVersion = useRestoreVersion(documentId);
+  const title = formatVersion(version.version);
+  const canRestore = !isLatest && !isReadOnly;
+
+  function showMenu(): void {
+    showActionSheet({
+      title: file.name,
+      subtitle: joinDetails(uploader.name, title),
+      leading: <AttachmentThumbnail attachment={file} />,
+      actions: [
+        ...fileActions.shareActions,
+        canRestore && {
+          label: t('versions.restore'),
+          description: t('versions.restoreHint'),
+          icon: RotateCcw,
+          isDisabled: restoreVersion.isPending,
+          onPress: () => restoreVersion.mutate(version),
+        },
+      ],
+    });
+  }
+
+  return (
+    <ListRow
+      title={title}
+      subtitle={joinDetails(uploader.name, formatFileSize(file.size))}
+      leading={<Avatar member={uploader} />}
+      trailing={isLatest && <Badge label={t('versions.latest')} tone="blue" />}
+      action={<RowMenuButton name={title} fileActions={fileActions} onPress={showMenu} />}
+      onPress={fileActions.openFile}
+      onLongPress={showMenu}
+    >
+      <Text variant="caption" color="foreground-muted">
+        {joinDetails(
+          formatDateTime(version.createdAt),
+          restoredFromVersion !== null && t('versions.restoredFrom', { version: restoredFromVersion }),
+        )}
+      </Text>
+    </ListRow>
+  );
+});

@@ -1,0 +1,72 @@
+import History from 'lucide-react-native/icons/history';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Breadcrumbs } from '@/components/documents/Breadcrumbs';
+import { DocumentFooter } from '@/components/documents/DocumentFooter';
+import { DocumentMenuButton } from '@/components/documents/DocumentMenuButton';
+import { DocumentSummary } from '@/components/documents/DocumentSummary';
+import { FolderUploads } from '@/components/documents/FolderUploads';
+import { useOpenFolder } from '@/components/documents/useOpenFolder';
+import { useVersionUpload } from '@/components/documents/useVersionUpload';
+import { VersionRow } from '@/components/documents/VersionRow';
+import { CardsSkeleton } from '@/components/Skeleton';
+import { ListScaffold } from '@/layout/ListScaffold';
+import { useQueryState } from '@/layout/queryState';
+import { ScreenHeader } from '@/layout/ScreenHeader';
+import { getDocumentPath } from '@/lib/documents/documentText';
+import type { ScreenProps } from '@/navigation/types';
+import { useDocument, useDocumentVersions } from '@/services/documents';
+import { useQueuedFiles } from '@/services/uploads';
+
+export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
+  const { documentId } = route.params;
+  const { t } = useTranslation('documents');
+  const openFolder = useOpenFolder();
+  const uploadVersion = useVersionUpload();
+  const versions = useDocumentVersions(documentId);
+  const documentQuery = useDocument(documentId);
+  const document = useQueryState(documentQuery) === 'ready' ? documentQuery.data : undefined;
+  const queuedFiles = useQueuedFiles('folder', document?.parentId).filter(({ name }) => name === document?.name);
+
+  const uploadAction =
+    document && !document.isReadOnly
+      ? { label: t('versions.upload'), onPress: () => uploadVersion(document) }
+      : undefined;
+  const toolbar = document && (
+    <View className="-my-2">
+      <Breadcrumbs path={getDocumentPath(document)} onOpen={openFolder} />
+    </View>
+  );
+  const listHeader = document && (
+    <>
+      <DocumentSummary document={document} />
+      {queuedFiles.length > 0 && <FolderUploads files={queuedFiles} />}
+    </>
+  );
+
+  return (
+    <ListScaffold
+      header={<ScreenHeader title={t('file.title')} actions={document && <DocumentMenuButton document={document} />} />}
+      toolbar={toolbar}
+      listHeader={listHeader}
+      footer={document && <DocumentFooter file={document.file} />}
+      query={{ ...versions, refetch: () => Promise.all([versions.refetch(), documentQuery.refetch()]) }}
+      sections={[{ key: 'versions', title: t('versions.title'), action: uploadAction, items: versions.data ?? [] }]}
+      getKey={({ id }) => id}
+      renderItem={(version) => (
+        <VersionRow
+          documentId={documentId}
+          version={version}
+          isLatest={version === versions.data?.[0]}
+          isReadOnly={document?.isReadOnly ?? true}
+        />
+      )}
+      empty={{ icon: History, tone: 'gray', title: t('file.unavailable') }}
+      skeleton={<CardsSkeleton cardCount={2} />}
+      errorTitle={t('file.loadError')}
+      unavailableTitle={t('file.unavailable')}
+    />
+  );
+}
