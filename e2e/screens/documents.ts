@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+
+import { type DocumentView, getDocument, listRootFolders, searchRecords } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
+
+import { defineScreens } from '../screenshots/defineScreens';
+import type { AppDriver } from '../support/AppDriver';
+import { pressButton } from '../support/capture';
+
+type RouteLookup = (client: Client) => Promise<string>;
+
+async function findDocument(client: Client, name: string): Promise<DocumentView> {
+  const { data } = await searchRecords({ client, query: { q: name, scope: 'document' } });
+  return (await getDocument({ client, path: { id: data.items[0]?.sourceId ?? '' } })).data;
+}
+
+function routeToDocument(name: string): RouteLookup {
+  return async (client) => `documents/${(await findDocument(client, name)).id}`;
+}
+
+function routeToFolderOf(documentName: string): RouteLookup {
+  return async (client) => `folders/${(await findDocument(client, documentName)).parentId}`;
+}
+
+function routeToRoot(name: string): RouteLookup {
+  return async (client) =>
+    `folders/${(await listRootFolders({ client })).data.items.find((root) => root.name === name)?.id}`;
+}
+
+function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
+  return async (page) => {
+    for (const name of names) await pressButton(page, name);
+  };
+}
+
+async function queueUpload(page: Page, app: AppDriver): Promise<void> {
+  await pressButton(page, 'Upload');
+  await app.goOffline();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, /^Files/)]);
+  await chooser.setFiles({ name: 'Fuel invoices.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(480_000) });
+  await page.getByText('Uploading 1 file').waitFor();
+}
+
+async function browseToFinance(page: Page): Promise<void> {
+  for (const name of [/^Company/, /^Finance/]) await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+async function chooseDestination(page: Page): Promise<void> {
+  await pressButtons(/^Options for Handover/, 'Move')(page);
+  await browseToFinance(page);
+}
+
+async function chooseStoredDocument(page: Page): Promise<void> {
+  await pressButtons('Attach a file', /^Stored document/)(page);
+  await browseToFinance(page);
+  await page.getByRole('checkbox', { name: /^Travel policy/ }).click();
+}
+
+const financeRoute = routeToFolderOf('Travel policy');
+const personalRoute = routeToFolderOf('Handover notes');
+const budgetRoute = routeToDocument('logistics budget');
+
+defineScreens('documents', [
+  { name: 'roots', route: 'documents' },
+  { name: 'folder', route: financeRoute },
+  { name: 'photos', route: routeToFolderOf('Aisle racks'), states: [] },
+  { name: 'empty-folder', route: routeToRoot('Operations'), states: [] },
+  { name: 'closed-project', route: routeToRoot('Year-end stocktake'), states: [] },
+  { name: 'uploading', route: financeRoute, prepare: queueUpload },
+  { name: 'folder-menu', login: 'admin', route: financeRoute, prepare: pressButtons('More options') },
+  { name: 'file-menu', route: financeRoute, prepare: pressButtons(/^Options for logistics/) },
+  { name: 'rename', route: personalRoute, prepare: pressButtons(/^Options for Handover/, 'Rename') },
+  { name: 'move', route: personalRoute, prepare: chooseDestination },
+  { name: 'attach', route: { name: 'MailCompose', params: undefined }, prepare: chooseStoredDocument },
+  { name: 'document', route: budgetRoute },
+  { name: 'photo-document', route: routeToDocument('Aisle racks'), states: [] },
+  { name: 'version-menu', route: budgetRoute, prepare: pressButtons('Options for Version 2') },
+  { name: 'trash', route: 'documents/trash' },
+  { name: 'delete', route: 'documents/trash', prepare: pressButtons(/^Options for Old/, 'Delete forever') },
+]);
