@@ -66,7 +66,10 @@ export const RichTextReader = memo(function RichTextReader({ html, isSelectable 
     () => ({
       tagsStyles: buildReaderStyles(colors),
       defaultTextProps: { selectable: isSelectable },
-      renderersProps: { a: { onPress: (_event: unknown, url: string) => openLink(url) } },
+      renderersProps: {
+        a: { onPress: (_event: unknown, url: string) => openLink(url) },
+        ul: { markerBoxStyle: { paddingEnd: 5 } },
+      },
     }),
     [colors, isSelectable, openLink],
   );
