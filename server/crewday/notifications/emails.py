@@ -48,7 +48,10 @@ async def send_unread_emails(context: ServerContext) -> None:
         async with context.begin_transaction() as session:
             email = await claim_unread_email(session, member_id)
         if email and context.settings.smtp_url:
-            await deliver_email(context, context.settings.smtp_url, email)
+            error = await deliver_email(context, context.settings.smtp_url, email)
+            # Runs that keep waiting for a stalled server would overlap and take the threads of scheduled mail.
+            if isinstance(error, TimeoutError):
+                return
 
 
 async def claim_unread_email(session: ServiceSession, member_id: UUID) -> UnreadEmail | None:
@@ -89,7 +92,8 @@ def is_permanent_refusal(error: Exception) -> bool:
     return isinstance(error, SMTPRecipientsRefused) and error.recipients[0].code >= MIN_PERMANENT_SMTP_CODE
 
 
-async def deliver_email(context: ServerContext, smtp_url: str, email: UnreadEmail) -> None:
+async def deliver_email(context: ServerContext, smtp_url: str, email: UnreadEmail) -> Exception | None:
+    """Return the failure, if any, after scheduling its retry."""
     try:
         async with create_smtp_client(smtp_url) as client:
             await client.send_message(build_message(email, context.settings.mail_from))
@@ -97,6 +101,8 @@ async def deliver_email(context: ServerContext, smtp_url: str, email: UnreadEmai
         logger.warning("Unread email failed for member_id=%s: %s", email.notifications[0].member_id, error)
         if not is_permanent_refusal(error):
             await reschedule_email(context, email)
+        return error
+    return None
 
 
 async def reschedule_email(context: ServerContext, email: UnreadEmail) -> None:

@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
@@ -132,3 +133,13 @@ async def test_notifications_from_before_smtp_was_configured_are_not_emailed(con
         await send_unread_emails(context)
 
     assert await run_job(11) == []
+
+
+async def test_run_stops_at_first_timeout(context, recipient_client, colleague_client, run_job):
+    await send_notice(context, recipient_client)
+    await send_notice(context, colleague_client)
+
+    with patch("crewday.notifications.emails.create_smtp_client", side_effect=TimeoutError) as create_client:
+        await run_job(10)
+
+    assert create_client.call_count == 1
