@@ -1,4 +1,4 @@
-import { createMail, getMail } from '@/api/generated';
+import { createMail } from '@/api/generated';
 
 import { expect, test } from './fixtures';
 import { getEditorBody } from './support/editor';
@@ -8,10 +8,14 @@ import { listSmtpMessages } from './support/smtp';
 const WORKER_TIMEOUT = { timeout: 15_000 };
 const LEASE_MAIL = { subject: 'Lease terms', body: '<p>The landlord agreed.</p>', isDraft: false };
 
-test('a time 2 minutes ahead is refused, and mail for 10 minutes ahead is sent when due', async ({ organization, openApp }) => {
+test('a time 2 minutes ahead is refused, and mail for 10 minutes ahead is sent when due', async ({
+  organization,
+  openApp,
+}) => {
   const mina = await organization.createMember('Mina Kim');
+  const jun = await organization.createMember('Jun Park');
   const timezoneId = getMiddayTimeZone();
-  const { page } = await openApp(await organization.createMember('Jun Park'), { route: 'mail?box=scheduled', timezoneId });
+  const { page } = await openApp(jun, { route: 'mail?box=scheduled', timezoneId });
   await page.getByRole('button', { name: 'New mail' }).click();
   await fillMailFields(page, mina.email, 'North route');
 
@@ -69,7 +73,10 @@ test('a rejected mail is revised, approved and sent', async ({ organization, ope
 test('a forward reaches an outside address through the worker', async ({ organization, openApp }) => {
   const jun = await organization.createMember('Jun Park');
   const outsideAddress = `${jun.id}@example.org`;
-  const { data: mail } = await createMail({ client: organization.admin.client, body: { ...LEASE_MAIL, to: [jun.email] } });
+  const { data: mail } = await createMail({
+    client: organization.admin.client,
+    body: { ...LEASE_MAIL, to: [jun.email] },
+  });
   const { page } = await openApp(jun, { route: `mail/${mail.id}` });
 
   await page.getByRole('button', { name: 'Forward' }).click();
@@ -100,7 +107,9 @@ test('a reply written offline is sent on reconnection', async ({ organization, o
 
   await expect
     .poll(() => listBox(admin, 'inbox'))
-    .toMatchObject([{ subject: 'Re: Lease terms', preview: expect.stringMatching(/^Good news .* The landlord agreed/) }]);
+    .toMatchObject([
+      { subject: 'Re: Lease terms', preview: expect.stringMatching(/^Good news .* The landlord agreed/) },
+    ]);
 });
 
 test('secure mail is watermarked and, unlike other mail, not kept on the phone', async ({ organization, openApp }) => {

@@ -27,7 +27,10 @@ export async function fillMailFields(page: Page, to: string, subject: string): P
 }
 
 export async function pickSendTime(page: Page, minutesAhead: number, timeZone: string): Promise<void> {
-  const time = new Date(Date.now() + minutesAhead * 60_000).toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
+  const time = new Date(Date.now() + minutesAhead * 60_000).toLocaleTimeString('en-GB', {
+    timeZone,
+    timeStyle: 'short',
+  });
   await page.getByRole('switch', { name: 'Send later', checked: false }).click();
   await page.getByRole('radio', { name: 'Pick a date and time' }).click();
   await page.getByRole('dialog').filter({ hasText: 'Send on' }).getByRole('button', { name: 'Done' }).click();

@@ -1,17 +1,18 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from './Chip';
 import type { IconComponent } from './Icon';
 
-type ScrollerProps = { children: ReactNode };
+type ScrollerProps = { scrollRef?: Ref<ScrollView>; children: ReactNode };
 
 /** Scrolls chips from screen edge to screen edge. Its parent must have the 16-point page margin. */
-export function ChipScroller({ children }: ScrollerProps): ReactNode {
+export function ChipScroller({ scrollRef, children }: ScrollerProps): ReactNode {
   return (
     // The vertical margin cancels the part of each 44-point touch target that is outside the visible chip.
     <View className="-mx-4 -my-[5px]">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -31,21 +32,36 @@ type Props<Value extends string> = {
   children?: ReactNode;
 };
 
-/** A row of exclusive filters. */
+/** A row of exclusive filters. It scrolls the selected one toward the center, which reveals its neighbors. */
 export function ChipRow<Value extends string>({ options, value, onChange, children }: Props<Value>): ReactNode {
+  const scrollRef = useRef<ScrollView>(null);
+  const windowWidth = useWindowDimensions().width;
+  const [centersByValue, setCentersByValue] = useState<Record<string, number>>({});
+  const selectedCenter = value === null ? undefined : centersByValue[value];
+
+  useEffect(() => {
+    if (selectedCenter !== undefined) scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
+
   return (
-    <ChipScroller>
+    <ChipScroller scrollRef={scrollRef}>
       <View role="tablist" className="flex-row gap-2">
         {options.map((option) => (
-          <Chip
+          <View
             key={option.value}
-            role="tab"
-            label={option.label}
-            icon={option.icon}
-            count={option.count}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+            onLayout={({ nativeEvent: { layout } }) =>
+              setCentersByValue((centers) => ({ ...centers, [option.value]: layout.x + layout.width / 2 }))
+            }
+          >
+            <Chip
+              role="tab"
+              label={option.label}
+              icon={option.icon}
+              count={option.count}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
       </View>
       {children}

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 const ROW_COUNT = 9;
+const OPACITY = 0.17;
 
-type Props = { text: string; opacity?: number };
+type Props = { text: string };
 
 /** Repeats `text` diagonally over its parent and lets touches through. */
-export function Watermark({ text, opacity = 0.25 }: Props): ReactNode {
+export function Watermark({ text }: Props): ReactNode {
   const label = (
     <Text
       weight="semibold"
@@ -22,8 +23,9 @@ export function Watermark({ text, opacity = 0.25 }: Props): ReactNode {
   return (
     <View
       aria-hidden
+      testID="watermark"
       className="absolute inset-0 justify-around overflow-hidden"
-      style={{ opacity, pointerEvents: 'none' }}
+      style={{ opacity: OPACITY, pointerEvents: 'none' }}
     >
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} className={`flex-row justify-around ${rowIndex % 2 === 0 ? 'pe-16' : 'ps-16'}`}>

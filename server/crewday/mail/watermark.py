@@ -10,8 +10,8 @@ FONT_SIZE = 64
 TEXT_SIZE_RATIO = 1 / 45
 ROTATION_DEGREES = 24
 # Dark text with a light outline shows on any background.
-TEXT_COLOR = (40, 40, 40, 80)
-OUTLINE_COLOR = (255, 255, 255, 90)
+TEXT_COLOR = (40, 40, 40, 56)
+OUTLINE_COLOR = (255, 255, 255, 70)
 OUTLINE_WIDTH = 3
 
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildDirectory } from '@tests/directory';
 import { startSignedInEngine } from '@tests/engine';
 import { createFakePermissionsAdapter } from '@tests/fakeCapture';
-import { createFakeServer } from '@tests/fakeServer';
+import { installFakeServer } from '@tests/fakeServer';
 import { renderWithProviders } from '@tests/render';
 import { pressButton } from '@tests/renderAttachmentEditor';
 import { useState } from 'react';
@@ -17,7 +17,7 @@ function ToField() {
 }
 
 async function renderField() {
-  const server = createFakeServer();
+  const server = installFakeServer();
   server.on('GET /directory', buildDirectory);
   const app = await startSignedInEngine({ server });
   renderWithProviders(<ToField />, app);

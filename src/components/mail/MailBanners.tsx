@@ -1,13 +1,14 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import Globe from 'lucide-react-native/icons/globe';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { MailDeliveryView, MailView } from '@/api/generated/types.gen';
+import type { MailView } from '@/api/generated/types.gen';
 import { Banner } from '@/components/Banner';
 import { formatNames } from '@/lib/directory/formatNames';
 import { formatMailTime } from '@/lib/mail/sendTime';
@@ -18,8 +19,8 @@ import { RejectionBanner } from './RejectionBanner';
 
 type Props = { mail: MailView };
 
-function formatAddresses(deliveries: MailDeliveryView[]): string {
-  return formatNames(deliveries.map(({ address }) => ({ name: address })));
+function formatAddresses(entries: { address: string }[]): string {
+  return formatNames(entries.map(({ address }) => ({ name: address })));
 }
 
 function DeliveryBanners({ mail }: Props): ReactNode {
@@ -74,11 +75,19 @@ export function MailBanners({ mail }: Props): ReactNode {
   const { t } = useTranslation('mail');
   const { state, sendAt, secure } = mail;
   const isWaiting = state === 'scheduled' || state === 'awaitingApproval';
+  const outsideRecipients = mail.recipients.filter(({ member }) => !member);
   return (
     <>
       <ApprovalBanner mail={mail} />
       {isWaiting && sendAt !== null && (
         <Banner tone="violet" icon={Clock} message={t('banners.scheduled', { time: formatMailTime(sendAt) })} />
+      )}
+      {state === 'awaitingApproval' && outsideRecipients.length > 0 && (
+        <Banner
+          tone="blue"
+          icon={Globe}
+          message={t('banners.outside', { addresses: formatAddresses(outsideRecipients) })}
+        />
       )}
       <DeliveryBanners mail={mail} />
       {secure && <Banner tone="teal" icon={ShieldCheck} message={t('banners.secure')} />}

@@ -12,8 +12,6 @@ import { formatDateTime } from '@/lib/formatDate';
 import { showRecipients } from '@/modals/mail/showRecipients';
 import { useCurrentMember } from '@/stores/session';
 
-const MAX_NAME_COUNT = 3;
-
 type Props = { mail: MailView };
 
 export function MailByline({ mail }: Props): ReactNode {
@@ -41,9 +39,7 @@ export function MailByline({ mail }: Props): ReactNode {
         </View>
         <View className="flex-row items-center gap-1">
           <Text variant="secondary" color="foreground-muted" numberOfLines={2} className="shrink">
-            {recipients.length > 0
-              ? t('toNames', { names: formatNames(recipients, MAX_NAME_COUNT) })
-              : t('list.noRecipients')}
+            {recipients.length > 0 ? t('toNames', { names: formatNames(recipients) }) : t('list.noRecipients')}
           </Text>
           <Icon icon={ChevronDown} size={14} />
         </View>

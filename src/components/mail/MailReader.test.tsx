@@ -27,7 +27,9 @@ test('marks an unread mail read', async () => {
 });
 
 test('names an address that the mail did not reach', async () => {
-  await renderMail({ deliveries: [{ address: 'carrier@example.org', state: 'refused', attemptCount: 1, serverReply: '' }] });
+  await renderMail({
+    deliveries: [{ address: 'carrier@example.org', state: 'refused', attemptCount: 1, serverReply: '' }],
+  });
 
   expect(screen.getByText('Not delivered to carrier@example.org.')).toBeVisible();
 });

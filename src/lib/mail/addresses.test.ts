@@ -27,7 +27,10 @@ test.each([
 });
 
 test('counts an address that is still in the input', () => {
-  expect(listAddresses({ addresses: ['a@example.com'], typedText: 'b@example.com' })).toEqual(['a@example.com', 'b@example.com']);
+  expect(listAddresses({ addresses: ['a@example.com'], typedText: 'b@example.com' })).toEqual([
+    'a@example.com',
+    'b@example.com',
+  ]);
 });
 
 test('counts an address once, whatever its case', () => {

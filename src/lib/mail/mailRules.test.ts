@@ -24,7 +24,11 @@ test.each<[string, Partial<MailContent>, string]>([
   ['a blank subject', { subject: ' ' }, 'subject'],
   ['secure mail to an outside address', { secure: true, to: OUTSIDE_ENTRY }, 'to'],
   ['secure mail with a video', { secure: true, attachments: [buildFile('dock.mp4', 'video/mp4')] }, 'attachments'],
-  ['30 MB to an outside address', { to: OUTSIDE_ENTRY, attachments: [buildFile('dock.mp4', 'video/mp4', 30e6)] }, 'attachments'],
+  [
+    '30 MB to an outside address',
+    { to: OUTSIDE_ENTRY, attachments: [buildFile('dock.mp4', 'video/mp4', 30e6)] },
+    'attachments',
+  ],
 ])('refuses %s', (_description, fields, expectedField) => {
   expect(listInvalidFields(fields)).toEqual([expectedField]);
 });

@@ -7,8 +7,19 @@ import { buildMailboxItems, type LocalMail } from './mailboxItems';
 const SERVER_DRAFT = buildMail({ fromId: 'member-1', state: 'draft', sentAt: null });
 
 function listItems(box: MailBox, fields: Partial<LocalMail>) {
-  const localMail: LocalMail = { id: SERVER_DRAFT.id, content: buildMailContent(), phase: 'editing', refusal: null, updatedAt: 0, ...fields };
-  return buildMailboxItems(box === 'drafts' ? [SERVER_DRAFT] : [], [localMail], { box, memberId: 'member-1', directory: undefined });
+  const localMail: LocalMail = {
+    id: SERVER_DRAFT.id,
+    content: buildMailContent(),
+    phase: 'editing',
+    refusal: null,
+    updatedAt: 0,
+    ...fields,
+  };
+  return buildMailboxItems(box === 'drafts' ? [SERVER_DRAFT] : [], [localMail], {
+    box,
+    memberId: 'member-1',
+    directory: undefined,
+  });
 }
 
 test('a local edit replaces the row from the server', () => {

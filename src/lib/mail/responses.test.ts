@@ -4,11 +4,18 @@ import { buildForward, buildReply, buildReplyToAll, canReplyToAll } from './resp
 
 const MEMBER_ID = 'member-1';
 const GROUP_MAIL = buildMail({
-  recipients: [buildRecipient(MEMBER_ID, 'Jun Park'), buildRecipient('mina', 'Mina Kim'), buildRecipient('daniel', 'Daniel Kim', true)],
+  recipients: [
+    buildRecipient(MEMBER_ID, 'Jun Park'),
+    buildRecipient('mina', 'Mina Kim'),
+    buildRecipient('daniel', 'Daniel Kim', true),
+  ],
 });
 
 test('a reply goes to the sender only', () => {
-  expect(buildReply(GROUP_MAIL, MEMBER_ID)).toMatchObject({ to: { addresses: ['omar@harbor.example'] }, cc: { addresses: [] } });
+  expect(buildReply(GROUP_MAIL, MEMBER_ID)).toMatchObject({
+    to: { addresses: ['omar@harbor.example'] },
+    cc: { addresses: [] },
+  });
 });
 
 test('a reply to all keeps To and Cc without the member', () => {
