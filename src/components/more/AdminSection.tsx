@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Building from 'lucide-react-native/icons/building';
 import Megaphone from 'lucide-react-native/icons/megaphone';
@@ -16,7 +17,7 @@ import { usePendingDeviceCount } from '@/services/devices';
 import { useDirectory } from '@/services/directory';
 
 export function AdminSection(): ReactNode {
-  const { t } = useTranslation(['more', 'admin', 'boards', 'organization', 'reports']);
+  const { t } = useTranslation(['more', 'admin', 'boards', 'calendar', 'organization', 'reports']);
   const navigation = useNavigation();
   const pendingDeviceCount = usePendingDeviceCount();
   const memberCount = useDirectory().data?.activeMembers.length;
@@ -47,6 +48,12 @@ export function AdminSection(): ReactNode {
           tone="pink"
           label={t('boards:title')}
           onPress={() => navigation.navigate('AdminBoards')}
+        />
+        <SelectRow
+          icon={Calendar}
+          tone="violet"
+          label={t('calendar:settings.title')}
+          onPress={() => navigation.navigate('CalendarSettings')}
         />
         <SelectRow
           icon={CalendarClock}

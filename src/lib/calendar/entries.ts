@@ -17,7 +17,7 @@ export type CalendarEntry = TimeSpan & {
   style: LayerStyle;
   isAllDay: boolean;
   /** A declined event or a finished task. */
-  isInactive?: boolean;
+  isInactive: boolean;
   /** The colleague whose shared layer is the only reason that the entry is visible. */
   sharedById?: string;
 } & ({ kind: 'event'; event: EventSummary } | { kind: 'task'; task: DueTask } | { kind: 'holiday' });
@@ -66,6 +66,7 @@ export function toHolidayEntry({ date, name }: CompanyHolidayView): CalendarEntr
     title: name,
     layer: 'company',
     style: HOLIDAY_STYLE,
+    isInactive: false,
     isAllDay: true,
     ...getDateSpan(date),
   };
@@ -82,7 +83,8 @@ export function compareEntries(first: CalendarEntry, second: CalendarEntry): num
     KIND_ORDER[first.kind] - KIND_ORDER[second.kind] ||
     Number(second.isAllDay) - Number(first.isAllDay) ||
     first.startTime - second.startTime ||
-    second.endTime - first.endTime
+    second.endTime - first.endTime ||
+    Number(first.isInactive) - Number(second.isInactive)
   );
 }
 

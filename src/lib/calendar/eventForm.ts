@@ -2,15 +2,15 @@ import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { startOfHour } from 'date-fns/startOfHour';
-import { z } from 'zod';
-import { shallow } from 'zustand/shallow';
+import { z } from 'zod/v3';
 
 import type { EventCreate, EventUpdate, EventView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
 import { type CalendarDate, getToday, toCalendarDate } from '@/lib/calendarDate';
 import { type ClockTime, combineDateAndTime } from '@/lib/clockTime';
-import { pickChangedFields, projectFormSchema } from '@/lib/projects/formSchemas';
-import { titleSchema } from '@/lib/richText/contentSchemas';
+import { pickChangedFields } from '@/lib/pickChangedFields';
+import { descriptionSchema } from '@/lib/projects/formSchemas';
+import { lineSchema, titleSchema } from '@/lib/richText/contentSchemas';
 
 export const EVENT_LAYERS = ['personal', 'project', 'department', 'company'] as const;
 export const EVENT_REPEATS = ['daily', 'weekdays', 'weekly', 'monthly', 'yearly'] as const;
@@ -33,22 +33,31 @@ export const eventFormSchema = z
     layer: z.enum(EVENT_LAYERS),
     ownerRef: z.string().nullable(),
     attendeeIds: z.array(z.string()),
-    location: titleSchema.or(z.literal('')),
+    location: lineSchema,
     reminderMinutes: z.number().nullable(),
-    description: projectFormSchema.shape.description,
+    description: descriptionSchema,
   })
-  .refine(({ allDay, start, end }) => (allDay ? toCalendarDate(end) >= toCalendarDate(start) : end >= start), {
-    path: ['end'],
-    error: () => i18n.t('calendar:form.endBeforeStart'),
-  })
-  .refine(({ start, repeat, repeatUntil }) => !repeat || !repeatUntil || repeatUntil >= toCalendarDate(start), {
-    path: ['repeatUntil'],
-    error: () => i18n.t('calendar:form.repeatEndsBeforeStart'),
-  })
-  .refine(({ layer, ownerRef }) => ownerRef !== null || layer === 'personal' || layer === 'company', {
-    path: ['ownerRef'],
-    error: () => i18n.t('validation.required'),
-  });
+  .refine(
+    ({ allDay, start, end }) => (allDay ? toCalendarDate(end) >= toCalendarDate(start) : end >= start),
+    () => ({
+      path: ['end'],
+      message: i18n.t('calendar:form.endBeforeStart'),
+    }),
+  )
+  .refine(
+    ({ start, repeat, repeatUntil }) => !repeat || !repeatUntil || repeatUntil >= toCalendarDate(start),
+    () => ({
+      path: ['repeatUntil'],
+      message: i18n.t('calendar:form.repeatEndsBeforeStart'),
+    }),
+  )
+  .refine(
+    ({ layer, ownerRef }) => ownerRef !== null || layer === 'personal' || layer === 'company',
+    () => ({
+      path: ['ownerRef'],
+      message: i18n.t('validation.required'),
+    }),
+  );
 
 export type EventFormValues = z.infer<typeof eventFormSchema>;
 
@@ -106,12 +115,11 @@ export function toEventBody(values: EventFormValues): EventCreate {
 /** Returns the changed fields. Fields that are only valid together are sent together. */
 export function toEventUpdate(initialValues: EventFormValues, values: EventFormValues): EventUpdate {
   const body = toEventBody(values);
-  const { attendeeIds, ...changes } = pickChangedFields(toEventBody(initialValues), body);
+  const changes = pickChangedFields(toEventBody(initialValues), body);
   return {
     ...changes,
     ...(('start' in changes || 'end' in changes) && { start: body.start, end: body.end, allDay: body.allDay }),
     ...('ownerRef' in changes && { layer: body.layer }),
-    ...(!shallow(initialValues.attendeeIds, values.attendeeIds) && { attendeeIds }),
   };
 }
 

@@ -6,7 +6,7 @@ import { TASK_STATUSES } from './taskRules';
 
 const MAX_DESCRIPTION_LENGTH = 10_000;
 
-const descriptionSchema = buildTextSchema(MAX_DESCRIPTION_LENGTH);
+export const descriptionSchema = buildTextSchema(MAX_DESCRIPTION_LENGTH);
 
 export const projectFormSchema = z.object({
   name: titleSchema,

@@ -13,6 +13,8 @@ export function buildTextSchema(maxLength: number): z.ZodString {
   return z.string({ errorMap }).trim().max(maxLength);
 }
 
-export const titleSchema = buildTextSchema(MAX_TITLE_LENGTH).min(1);
+export const lineSchema = buildTextSchema(MAX_TITLE_LENGTH);
+
+export const titleSchema = lineSchema.min(1);
 
 export const bodySchema = buildTextSchema(MAX_BODY_LENGTH);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { AgendaView } from '@/components/calendar/AgendaView';
 import { CalendarHeader } from '@/components/calendar/CalendarHeader';
@@ -21,7 +21,7 @@ export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): 
   const { t } = useTranslation('calendar');
   const { firstDayOfWeek } = useCurrentOrganization();
   const [view, setView, isViewLoaded] = useMemberValue<CalendarView>('calendar.view', 'month');
-  const date = z.iso.date().catch(useToday()).parse(route.params?.date);
+  const date = z.string().date().catch(useToday()).parse(route.params?.date);
 
   const selectDate = (newDate: CalendarDate): void => navigation.setParams({ date: newDate });
   const viewProps: CalendarViewProps = {

@@ -1,20 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { FormTextField } from '@/components/FormTextField';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import { titleSchema } from '@/lib/richText/contentSchemas';
 import { CalendarDateField } from '@/modals/dateTimeFields';
 import type { ScreenProps } from '@/navigation/types';
 import { useCompanyHolidays, useHolidaySave } from '@/services/calendar/settings';
 
 /** Adds a holiday, or renames the one in the route's params. */
-export function HolidayFormScreen({ route: { params: holiday } }: ScreenProps<'HolidayForm'>): ReactNode {
+export function HolidayFormScreen({ route: { params } }: ScreenProps<'HolidayForm'>): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
+  const holiday = params?.date ? params : undefined;
   const { closeForm } = useFormExit();
   const holidays = useCompanyHolidays().data?.items ?? [];
   const save = useHolidaySave();
@@ -24,7 +25,7 @@ export function HolidayFormScreen({ route: { params: holiday } }: ScreenProps<'H
     .refine((date) => date === holiday?.date || holidays.every((other) => other.date !== date), t('holiday.dateTaken'));
   const { control, formState, handleSubmit } = useForm({
     defaultValues: holiday ?? { name: '', date: '' },
-    resolver: zodResolver(z.object({ name: titleSchema, date: dateSchema })),
+    resolver: createFormResolver(z.object({ name: titleSchema, date: dateSchema })),
   });
   return (
     <FormScaffold

@@ -7,11 +7,14 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { EventLayer } from '@/api/generated';
+import type { FieldProps } from '@/components/Field';
+import { SelectField } from '@/components/SelectField';
 import { EVENT_LAYERS, type EventFormValues } from '@/lib/calendar/eventForm';
 import { LAYER_STYLES } from '@/lib/calendar/layers';
 import { flattenDepartments, formatDepartmentPath } from '@/lib/directory/directoryIndex';
 import { OptionField } from '@/modals/OptionField';
 import type { PickerOption } from '@/modals/pickOption';
+import { pickSearchableOption } from '@/modals/SearchableOptions';
 import { useDirectory } from '@/services/directory';
 import { useProjects } from '@/services/projects';
 import { useCurrentMember, useIsAdmin } from '@/stores/session';
@@ -34,6 +37,28 @@ function useDepartmentOptions(): PickerOption<string>[] {
     label: department.name,
     description: formatDepartmentPath(directory, department.parentId),
   }));
+}
+
+type OwnerFieldProps = FieldProps & {
+  options: PickerOption<string>[];
+  value: string | null;
+  onChange: (ownerRef: string) => void;
+};
+
+function OwnerField({ options, value, onChange, ...fieldProps }: OwnerFieldProps): ReactNode {
+  const { t } = useTranslation();
+  async function openPicker(): Promise<void> {
+    const ownerRef = await pickSearchableOption({
+      title: fieldProps.label,
+      placeholder: t('actions.search'),
+      options,
+      value,
+    });
+    if (ownerRef) onChange(ownerRef);
+  }
+  return (
+    <SelectField value={options.find((option) => option.value === value)?.label} onPress={openPicker} {...fieldProps} />
+  );
 }
 
 type Props = { control: Control<EventFormValues> };
@@ -78,11 +103,11 @@ export function LayerFields({ control }: Props): ReactNode {
         onChange={changeLayer}
       />
       {(layer.value === 'project' || layer.value === 'department') && (
-        <OptionField
+        <OwnerField
           label={t(`layers.${layer.value}`)}
           error={owner.fieldState.error?.message}
           options={ownerOptions[layer.value] ?? []}
-          value={owner.field.value ?? undefined}
+          value={owner.field.value}
           onChange={owner.field.onChange}
         />
       )}

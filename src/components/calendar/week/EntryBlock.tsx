@@ -6,7 +6,6 @@ import { describeEntry, formatEntryTime } from '@/lib/calendar/calendarText';
 import type { CalendarEntry } from '@/lib/calendar/entries';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatFullDate } from '@/lib/formatDate';
-import { joinDetails } from '@/lib/formatText';
 import { useCurrentMember } from '@/stores/session';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
@@ -26,7 +25,8 @@ type Props = {
 export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
   const colors = useColors();
   const openEntry = useOpenEntry(entry);
-  const details = joinDetails(formatEntryTime(entry, date), describeEntry(entry, useCurrentMember().id));
+  const time = formatEntryTime(entry, date);
+  const details = describeEntry(entry, useCurrentMember().id);
   const { tone } = entry.style;
   const isUnanswered = entry.kind === 'event' && entry.event.response === 'pending';
   // One Text per word clips a word that is wider than the column, where a single Text would break it in the middle.
@@ -35,7 +35,7 @@ export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={`${entry.title}, ${formatFullDate(date)}, ${details}`}
+      aria-label={`${entry.title}, ${formatFullDate(date)}, ${time}, ${details}`}
       disabled={!openEntry}
       onPress={openEntry}
       className="p-px active:opacity-60"
@@ -61,9 +61,14 @@ export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
           ))}
         </View>
         {variant === 'wide' && (
-          <Text variant="caption" className="pt-1" {...textProps}>
-            {details}
-          </Text>
+          <View className="gap-2 pt-1">
+            <Text variant="caption" {...textProps}>
+              {time}
+            </Text>
+            <Text variant="caption" {...textProps}>
+              {details}
+            </Text>
+          </View>
         )}
       </View>
     </Pressable>

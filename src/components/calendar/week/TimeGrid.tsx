@@ -11,7 +11,7 @@ import { formatHour } from '@/lib/formatDate';
 import { getMinuteOffset, GUTTER_WIDTH, HOUR_HEIGHT, HOUR_TIMES } from './geometry';
 import { TimeColumn } from './TimeColumn';
 
-const FIRST_VISIBLE_HOUR = 8;
+const WORKING_DAY_MINUTES = { start: 8 * 60, end: 18 * 60 };
 
 type Props = { columns: DayColumn[]; onShowMore: (date: CalendarDate) => void; onRefresh: () => Promise<unknown> };
 
@@ -21,13 +21,15 @@ export function TimeGrid({ columns, onShowMore, onRefresh }: Props): ReactNode {
   const paddingBottom = useScrollEndPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
-  /** Starts at the working day, moved as little as is needed to show the current time. */
+  /** Starts at the working day or an earlier event. On a short screen, it moves on as far as the current time needs. */
   function scrollToWorkingDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
-    const nowOffset = getMinuteOffset(getMinuteOfDay(Date.now()));
-    const offset = Math.max(FIRST_VISIBLE_HOUR * HOUR_HEIGHT, nowOffset + HOUR_HEIGHT / 2 - layout.height);
-    scrollRef.current?.scrollTo({ y: Math.min(offset, Math.max(0, nowOffset - HOUR_HEIGHT / 2)), animated: false });
+    // A block that starts at minute 0 continues from the previous day.
+    const startMinutes = columns.flatMap(({ blocks }) => blocks.map((block) => block.startMinute)).filter(Boolean);
+    const firstOffset = getMinuteOffset(Math.min(WORKING_DAY_MINUTES.start, ...startMinutes));
+    const nowOffset = getMinuteOffset(Math.min(WORKING_DAY_MINUTES.end, getMinuteOfDay(Date.now())));
+    scrollRef.current?.scrollTo({ y: Math.max(firstOffset, nowOffset + HOUR_HEIGHT - layout.height), animated: false });
   }
 
   return (
