@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { ToApproveCard } from '@/components/approvals/entryPoints';
 import { TasksDueCard } from '@/components/projects/TasksDueCard';
 import { ReportSummaryCard } from '@/components/reports/ReportSummaryCard';
 import { TileGrid } from '@/components/TileGrid';
@@ -9,6 +10,7 @@ export function SummaryGrid(): ReactNode {
   return (
     <TileGrid>
       <ReportSummaryCard />
+      <ToApproveCard />
       <TasksDueCard />
     </TileGrid>
   );

@@ -10,6 +10,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReassignmentRow } from '@/components/approvals/entryPoints';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
 import { TitledSection } from '@/components/TitledSection';
@@ -72,6 +73,7 @@ export function AdminSection(): ReactNode {
           label={t('admin:audit.title')}
           onPress={() => navigation.navigate('AuditLog')}
         />
+        <ReassignmentRow />
       </RowGroup>
     </TitledSection>
   );

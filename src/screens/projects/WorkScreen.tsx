@@ -6,6 +6,7 @@ import { BoardsTile } from '@/components/boards/BoardsTile';
 import { DocumentsTile } from '@/components/documents/DocumentsTile';
 import { MailTile } from '@/components/mail/MailTile';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
+import { ApprovalsTile } from '@/components/approvals/entryPoints';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
 import { ReportsWorkCard } from '@/components/reports/ReportsWorkCard';
 import { SearchButton } from '@/components/search/SearchButton';
@@ -22,6 +23,7 @@ export function WorkScreen(): ReactNode {
       <ScrollBody onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
         <ReportsWorkCard />
         <TileGrid>
+          <ApprovalsTile />
           <ProjectsTile />
           <MailTile />
           <BoardsTile />
