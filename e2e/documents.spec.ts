@@ -122,7 +122,7 @@ test('Undo restores a trashed document', async ({ organization, openApp }) => {
   await storeFile(admin, admin.id);
   const { page } = await openApp(admin, { route: `folders/${admin.id}` });
   await chooseMenuAction(page, 'plan.txt', 'Move to trash');
-  await expect(page.getByText('Nothing here yet')).toBeVisible();
+  await expect(page.getByText('This folder is empty')).toBeVisible();
 
   await pressButton(page, 'Undo');
 

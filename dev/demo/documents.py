@@ -40,6 +40,7 @@ async def load_company_files(demo: Demo) -> None:
     handbooks_id = await add_folder(demo, "grace", "Handbooks", FolderScope.COMPANY)
     await add_pdf(demo, "omar", 25, finance_id, "Travel policy", "Book rail for trips under four hours. Keep receipts.")
     await add_pdf(demo, "omar", 12, contracts_id, "Carrier agreement", "Rates are fixed for twelve months.")
+    await add_pdf(demo, "omar", 18, finance_id, "Expense claim form", "Submit claims by the fifth of each month.")
     await add_pdf(demo, "grace", 20, handbooks_id, "Staff handbook", "Shifts start at 7:00 and 15:00.")
     for line_count, (login_id, days_ago) in enumerate([("jun", 16), ("omar", 9), ("priya", 3)], start=2):
         budget = build_spreadsheet(["Item", "Budget"], BUDGET_LINES[:line_count])

@@ -1,6 +1,7 @@
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useIsMutating,
   type UseMutationResult,
   useQuery,
   type UseQueryResult,
@@ -34,6 +35,7 @@ import {
   listTrashedEntriesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
+import type { ApiTag } from '@/api/tags';
 import { i18n } from '@/i18n';
 import { getFolderName } from '@/lib/documents/documentText';
 import { playHaptic } from '@/lib/haptics';
@@ -42,6 +44,7 @@ import { showToast, showUndoToast } from '@/stores/toast';
 import { useOnlineMutation } from './useOnlineMutation';
 
 const RECENT_DOCUMENT_COUNT = 3;
+const WRITE_OPTIONS = { mutationKey: ['documents'], invalidates: ['documents', 'search'] satisfies ApiTag[] };
 
 type Mutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 
@@ -82,9 +85,13 @@ export function useTrashedEntries(): UseInfiniteQueryResult<TrashedEntryView[]> 
   return useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<TrashedEntryView> });
 }
 
+export function useHasPendingWrite(): boolean {
+  return useIsMutating({ mutationKey: WRITE_OPTIONS.mutationKey }) > 0;
+}
+
 /** Shows no error toast: the name prompt opens again with the error. */
 function useNameMutation<Variables>(mutationFn: (variables: Variables) => Promise<unknown>): Mutation<Variables> {
-  return useOnlineMutation({ mutationFn, invalidates: ['documents', 'search'], onError: () => playHaptic('error') });
+  return useOnlineMutation({ mutationFn, ...WRITE_OPTIONS, onError: () => playHaptic('error') });
 }
 
 export function useCreateFolder(): Mutation<FolderCreate> {
@@ -97,7 +104,7 @@ export function useRenameEntry(): Mutation<{ id: string; name: string }> {
 
 /** `mutationFn` shows its own confirmation, because the row that started it may be unmounted by the change. */
 function useEntryMutation<Variables>(mutationFn: (variables: Variables) => Promise<unknown>): Mutation<Variables> {
-  return useOnlineMutation({ mutationFn, invalidates: ['documents', 'search'] });
+  return useOnlineMutation({ mutationFn, ...WRITE_OPTIONS });
 }
 
 export function useMoveEntry(): Mutation<{ id: string; destination: FolderLink }> {

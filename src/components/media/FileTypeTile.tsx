@@ -13,14 +13,15 @@ import type { Tone } from '@/theme/colors';
 import type { IconComponent } from '../Icon';
 import { IconTile } from '../IconTile';
 
-type TypedFile = { name: string; mime: string };
+/** A search result has only the name. */
+type TypedFile = { name: string; mime?: string };
 type FileAppearance = { icon: IconComponent; tone: Tone };
 
-const FILE_APPEARANCES: (FileAppearance & { mimePrefix?: string; namePattern?: RegExp })[] = [
-  { mimePrefix: 'image/', icon: FileImage, tone: 'violet' },
-  { mimePrefix: 'video/', icon: FilePlay, tone: 'pink' },
-  { mimePrefix: 'audio/', icon: FileMusic, tone: 'teal' },
-  { mimePrefix: 'application/pdf', icon: FileText, tone: 'red' },
+const FILE_APPEARANCES: (FileAppearance & { mimePrefix?: string; namePattern: RegExp })[] = [
+  { mimePrefix: 'image/', namePattern: /\.(jpe?g|png|gif|heic|webp)$/i, icon: FileImage, tone: 'violet' },
+  { mimePrefix: 'video/', namePattern: /\.(mp4|mov|webm)$/i, icon: FilePlay, tone: 'pink' },
+  { mimePrefix: 'audio/', namePattern: /\.(m4a|mp3|wav)$/i, icon: FileMusic, tone: 'teal' },
+  { mimePrefix: 'application/pdf', namePattern: /\.pdf$/i, icon: FileText, tone: 'red' },
   { namePattern: /\.(xls[xm]?|csv|ods|numbers)$/i, icon: FileSpreadsheet, tone: 'green' },
   { namePattern: /\.(pptx?|odp|key)$/i, icon: Presentation, tone: 'amber' },
   { namePattern: /\.(docx?|hwpx?|odt|pages|rtf|txt|md)$/i, icon: FileText, tone: 'blue' },
@@ -28,9 +29,9 @@ const FILE_APPEARANCES: (FileAppearance & { mimePrefix?: string; namePattern?: R
 ];
 
 export function getFileAppearance({ name, mime }: TypedFile): FileAppearance {
-  const appearance = FILE_APPEARANCES.find(({ mimePrefix, namePattern }) =>
-    mimePrefix ? mime.startsWith(mimePrefix) : namePattern?.test(name),
-  );
+  const appearance =
+    FILE_APPEARANCES.find(({ mimePrefix }) => mimePrefix && mime?.startsWith(mimePrefix)) ??
+    FILE_APPEARANCES.find(({ namePattern }) => namePattern.test(name));
   return appearance ?? { icon: FileIcon, tone: 'gray' };
 }
 

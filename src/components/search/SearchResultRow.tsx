@@ -6,6 +6,7 @@ import type { SearchResult, TextSegment } from '@/api/generated';
 import { NOTIFICATION_KINDS } from '@/components/home/notificationKinds';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { Span, Text } from '@/components/Text';
 import { formatDayLabel } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
@@ -32,7 +33,11 @@ export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }:
     <ListRow
       leading={
         <View className="self-start">
-          <IconTile {...NOTIFICATION_KINDS[result.scope]} />
+          {result.scope === 'document' ? (
+            <FileTypeTile file={{ name: result.title.map(({ text }) => text).join('') }} />
+          ) : (
+            <IconTile {...NOTIFICATION_KINDS[result.scope]} />
+          )}
         </View>
       }
       title={renderSegments(result.title)}

@@ -8,6 +8,7 @@ import { DocumentFooter } from '@/components/documents/DocumentFooter';
 import { DocumentMenuButton } from '@/components/documents/DocumentMenuButton';
 import { DocumentSummary } from '@/components/documents/DocumentSummary';
 import { FolderUploads } from '@/components/documents/FolderUploads';
+import { PendingWriteSpinner } from '@/components/documents/PendingWriteSpinner';
 import { useOpenFolder } from '@/components/documents/useOpenFolder';
 import { useVersionUpload } from '@/components/documents/useVersionUpload';
 import { VersionRow } from '@/components/documents/VersionRow';
@@ -34,6 +35,12 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
     document && !document.isReadOnly
       ? { label: t('versions.upload'), onPress: () => uploadVersion(document) }
       : undefined;
+  const actions = document && (
+    <>
+      <PendingWriteSpinner />
+      <DocumentMenuButton document={document} />
+    </>
+  );
   const toolbar = document && (
     <View className="-my-2">
       <Breadcrumbs path={getDocumentPath(document)} onOpen={openFolder} />
@@ -48,7 +55,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
 
   return (
     <ListScaffold
-      header={<ScreenHeader title={t('file.title')} actions={document && <DocumentMenuButton document={document} />} />}
+      header={<ScreenHeader title={t('file.title')} actions={actions} />}
       toolbar={toolbar}
       listHeader={listHeader}
       footer={document && <DocumentFooter file={document.file} />}

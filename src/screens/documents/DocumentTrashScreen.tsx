@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { PendingWriteSpinner } from '@/components/documents/PendingWriteSpinner';
 import { TrashRow } from '@/components/documents/TrashRow';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -13,7 +14,7 @@ export function DocumentTrashScreen(): ReactNode {
   const query = useTrashedEntries();
   return (
     <ListScaffold
-      header={<ScreenHeader title={t('trash.title')} />}
+      header={<ScreenHeader title={t('trash.title')} actions={<PendingWriteSpinner />} />}
       listHeader={Boolean(query.data?.length) && <Banner tone="gray" icon={Trash} message={t('trash.retention')} />}
       query={query}
       items={query.data}

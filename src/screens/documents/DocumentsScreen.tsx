@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { FolderEntryView, RootFolderView } from '@/api/generated';
 import { DocumentRow } from '@/components/documents/DocumentRow';
+import { PendingWriteSpinner } from '@/components/documents/PendingWriteSpinner';
 import { RootFolderRow } from '@/components/documents/RootFolderRow';
 import { IconButton } from '@/components/IconButton';
 import { SearchButton } from '@/components/search/SearchButton';
@@ -36,6 +37,7 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): React
   ];
   const actions = (
     <>
+      <PendingWriteSpinner />
       <SearchButton scope="document" />
       <IconButton icon={Trash} label={t('trash.title')} onPress={() => navigation.navigate('DocumentTrash')} />
     </>

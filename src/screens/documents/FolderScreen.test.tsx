@@ -10,6 +10,9 @@ import type { RootParams } from '@/navigation/types';
 
 import { FolderScreen } from './FolderScreen';
 
+// The first render of a test file also loads React Native's lazy modules.
+const FIRST_RENDER_TIMEOUT_MS = 30_000;
+
 const Stack = createNativeStackNavigator<RootParams>();
 
 async function renderFolder(rights: { canManage?: boolean; isReadOnly?: boolean } = {}) {
@@ -22,7 +25,7 @@ async function renderFolder(rights: { canManage?: boolean; isReadOnly?: boolean 
     </Stack.Navigator>,
     app,
   );
-  await screen.findByText('Rates.pdf');
+  await screen.findByText('Rates.pdf', {}, { timeout: FIRST_RENDER_TIMEOUT_MS });
   return app;
 }
 
@@ -70,6 +73,6 @@ test('a document of another member can be shared but not deleted', async () => {
 test('a closed project’s folder explains why it has no upload button', async () => {
   await renderFolder({ canManage: false, isReadOnly: true });
 
-  expect(await screen.findByText(/read-only/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Read-only/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Upload' })).toBeNull();
 });

@@ -11,6 +11,7 @@ import { DocumentRow } from '@/components/documents/DocumentRow';
 import { FolderMenuButton } from '@/components/documents/FolderMenuButton';
 import { FolderRow } from '@/components/documents/FolderRow';
 import { FolderUploads } from '@/components/documents/FolderUploads';
+import { PendingWriteSpinner } from '@/components/documents/PendingWriteSpinner';
 import { useFolderAdditions } from '@/components/documents/useFolderAdditions';
 import { useOpenFolder } from '@/components/documents/useOpenFolder';
 import { IconButton } from '@/components/IconButton';
@@ -40,6 +41,7 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>): ReactNode {
 
   const actions = folder && (
     <>
+      <PendingWriteSpinner />
       <SearchButton scope="document" />
       {additions && <IconButton {...additions.upload} />}
       <FolderMenuButton folder={folder} newFolderAction={additions?.newFolder} sort={sort} onSortChange={setSort} />
@@ -53,9 +55,10 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>): ReactNode {
       {folder?.isReadOnly && <Banner tone="gray" icon={Lock} message={t('folder.readOnly')} />}
     </>
   );
-  const audienceNote = folder && Boolean(entries.data?.length) && (
+  const audience = folder && describeAudience(folder.scope, (folder.path[0] ?? folder).name);
+  const audienceNote = Boolean(entries.data?.length) && (
     <Text variant="label" weight="regular" color="foreground-muted" className="text-center">
-      {describeAudience(folder.scope, (folder.path[0] ?? folder).name)}
+      {audience}
     </Text>
   );
 
@@ -79,7 +82,7 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>): ReactNode {
         icon: FolderOpen,
         tone: 'amber',
         title: t('folder.emptyTitle'),
-        message: emptyActions && t('folder.emptyMessage'),
+        message: audience,
         action: emptyActions?.upload,
         secondaryAction: emptyActions?.newFolder,
       }}
