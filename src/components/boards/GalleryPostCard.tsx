@@ -41,11 +41,10 @@ export const GalleryPostCard = memo(function GalleryPostCard({ post }: Props): R
         title={post.title}
         titleLines={2}
         subtitle={joinDetails(
-          post.author.name,
+          post.author.name, formatListTime(post.publishedAt ?? post.createdAt),
           post.commentCount > 0 && t('counts.comments', { count: post.commentCount }),
         )}
-        meta={formatListTime(post.publishedAt ?? post.createdAt)}
-        status={post.isNew && <UnreadDot />}
+        trailing={post.isNew && <UnreadDot />}
         onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
       />
       {rows.map((row, rowIndex) => (

@@ -30,13 +30,13 @@ export const NoticeRow = memo(function NoticeRow({ post }: Props): ReactNode {
       titleLines={2}
       subtitle={post.preview}
       subtitleLines={2}
-      meta={formatListTime(post.publishedAt ?? post.createdAt)}
-      status={post.isNew && <UnreadDot />}
+      trailing={post.isNew && <UnreadDot />}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     >
       <Text variant="caption" color="foreground-muted" numberOfLines={1} className="pt-1">
         {joinDetails(
           post.author.name,
+          formatListTime(post.publishedAt ?? post.createdAt),
           post.attachmentCount > 0 && t('counts.files', { count: post.attachmentCount }),
           post.commentCount > 0 && t('counts.comments', { count: post.commentCount }),
         )}
