@@ -9,7 +9,7 @@ from crewday.mail.access import lock_visible_mail
 from crewday.mail.models import Mail, MailState
 from crewday.mail.queries import get_mail
 from crewday.mail.schemas import MailDecision, MailRejection, MailView
-from crewday.mail.sending import change_state, send_or_schedule_mail
+from crewday.mail.sending import change_state, index_mail, send_or_schedule_mail
 from crewday.notifications.delivery import Notice, mark_source_read, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.models import Member, MemberStatus
@@ -17,6 +17,7 @@ from crewday.organization.models import Member, MemberStatus
 
 async def request_approval(session: ServiceSession, mail: Mail, sender: CurrentMember) -> None:
     change_state(session, mail, MailState.AWAITING_APPROVAL)
+    await index_mail(session, mail)
     notice = Notice(
         NotificationType.MAIL,
         mail.target,

@@ -1,5 +1,8 @@
 """State changes of a submitted mail. Each caller holds the lock on its row."""
 
+from collections.abc import Collection
+from uuid import UUID
+
 from sqlalchemy import insert, select
 
 from crewday.core.clock import get_current_time
@@ -13,7 +16,7 @@ from crewday.mail.queries import list_recipients, select_attached_files
 from crewday.notifications.delivery import Notice, delete_notifications, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.models import Member, MemberStatus
-from crewday.search.index import SearchDocument, index_document
+from crewday.search.index import SearchDocument, index_document, remove_document
 from crewday.search.models import SearchScope
 
 
@@ -25,12 +28,14 @@ def change_state(session: ServiceSession, mail: Mail, state: MailState) -> None:
 
 async def return_to_drafts(session: ServiceSession, mail: Mail) -> None:
     change_state(session, mail, MailState.DRAFT)
+    await remove_document(session, mail.target)
     await delete_notifications(session, mail.target, mail.approver_ids)
 
 
 async def send_or_schedule_mail(session: ServiceSession, mail: Mail, *, sender_name: str) -> None:
     if mail.send_at and mail.send_at > get_current_time():
         change_state(session, mail, MailState.SCHEDULED)
+        await index_mail(session, mail)
     else:
         await send_mail(session, mail, sender_name=sender_name)
 
@@ -58,20 +63,24 @@ async def send_mail(session: ServiceSession, mail: Mail, *, sender_name: str) ->
         for recipient in recipients
         if recipient.member_id is None
     )
+    await index_mail(session, mail, recipient_ids)
+    title_key = "notice_secure_mail" if mail.secure else "notice_mail"
+    notice = Notice(NotificationType.MAIL, mail.target, title_key, {"name": sender_name}, preview=mail.subject)
+    await notify_members(session, recipient_ids, notice)
+    session.queue_change(recipient_ids, Resource.MAIL)
+
+
+async def index_mail(session: ServiceSession, mail: Mail, recipient_ids: Collection[UUID] = ()) -> None:
     document = SearchDocument(
         source=mail.target,
         scope=SearchScope.MAIL,
         title=mail.subject,
         text="" if mail.secure else await build_search_text(session, mail),
         author_id=mail.from_id,
-        occurred_at=mail.sent_at,
-        access_ids={mail.from_id, *recipient_ids},
+        occurred_at=mail.updated_at,
+        access_ids={mail.from_id, *recipient_ids, *mail.approver_ids},
     )
     await index_document(session, document)
-    title_key = "notice_secure_mail" if mail.secure else "notice_mail"
-    notice = Notice(NotificationType.MAIL, mail.target, title_key, {"name": sender_name}, preview=mail.subject)
-    await notify_members(session, recipient_ids, notice)
-    session.queue_change(recipient_ids, Resource.MAIL)
 
 
 async def build_search_text(session: ServiceSession, mail: Mail) -> str:

@@ -41,6 +41,8 @@ async def update_mail(session: ServiceSession, *, member: CurrentMember, mail_id
 
 async def save_mail(session: ServiceSession, sender: CurrentMember, mail: Mail, content: MailContent) -> None:
     await validate_references(session, sender, content)
+    if mail.state is MailState.REJECTED:
+        await remove_document(session, mail.target)
     await store_content(session, mail, content)
     await store_recipients(session, mail, is_draft=content.is_draft)
     await replace_attachments(session, member=sender, target=mail.target, body=content)
