@@ -58,7 +58,7 @@ def select_ancestor_department_ids(dept_id: UUID | SQLColumnExpression[UUID] | N
     """Select `dept_id` and every department above it. A member belongs to all of them."""
     ancestors = select(Department.id, Department.parent_id).where(Department.id == dept_id).cte(recursive=True)
     ancestors = ancestors.union(
-        select(Department.id, Department.parent_id).where(Department.id == ancestors.c.parent_id)
+        select(Department.id, Department.parent_id).join(ancestors, Department.id == ancestors.c.parent_id)
     )
     return select(ancestors.c.id)
 

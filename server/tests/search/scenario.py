@@ -75,7 +75,11 @@ class Scenario:
     async def create(cls, company, seed):
         scenario = cls(company, seed)
         parent_id = await company.add_department("Operations")
-        scenario.dept_ids = [parent_id, await company.add_department("Logistics", parent_id), await company.add_department("Finance")]
+        scenario.dept_ids = [
+            parent_id,
+            await company.add_department("Logistics", parent_id),
+            await company.add_department("Finance"),
+        ]
         for name in MEMBER_NAMES:
             scenario.members.append(await company.add_member(name, deptId=scenario.random.choice(scenario.dept_ids)))
         for _ in range(2):

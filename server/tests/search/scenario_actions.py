@@ -111,11 +111,16 @@ async def change_folder(scenario):
     root_ids = [str(scenario.company.id), *scenario.dept_ids, *(project["id"] for project in scenario.projects)]
     body = {"parentId": scenario.random.choice([*root_ids, scenario.choose_member().member_id])}
     action = scenario.random.choice(["move", "move", "trash", "restore"])
-    await request_as_any_member(scenario, "POST", f"/folder-entries/{scenario.random.choice(scenario.folder_ids)}/{action}", body)
+    await request_as_any_member(
+        scenario, "POST", f"/folder-entries/{scenario.random.choice(scenario.folder_ids)}/{action}", body
+    )
 
 
 async def change_project_members(scenario):
-    path, member_id = f"/projects/{scenario.random.choice(scenario.projects)['id']}/members", scenario.choose_member().member_id
+    path, member_id = (
+        f"/projects/{scenario.random.choice(scenario.projects)['id']}/members",
+        scenario.choose_member().member_id,
+    )
     if scenario.choose_boolean(0.5):
         await request_as_any_member(scenario, "POST", path, {"memberIds": [member_id]})
     else:
@@ -132,7 +137,10 @@ async def change_room_members(scenario):
 
 async def change_department_and_role(scenario):
     member = scenario.choose_colleagues(scenario.admin)[0]
-    body = {"deptId": scenario.random.choice(scenario.dept_ids), "role": "admin" if scenario.choose_boolean(0.25) else "member"}
+    body = {
+        "deptId": scenario.random.choice(scenario.dept_ids),
+        "role": "admin" if scenario.choose_boolean(0.25) else "member",
+    }
     await scenario.admin.patch_json(f"/members/{member.member_id}", body)
 
 

@@ -41,7 +41,8 @@ export const GalleryPostCard = memo(function GalleryPostCard({ post }: Props): R
         title={post.title}
         titleLines={2}
         subtitle={joinDetails(
-          post.author.name, formatListTime(post.publishedAt ?? post.createdAt),
+          post.author.name,
+          formatListTime(post.publishedAt ?? post.createdAt),
           post.commentCount > 0 && t('counts.comments', { count: post.commentCount }),
         )}
         trailing={post.isNew && <UnreadDot />}
