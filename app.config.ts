@@ -54,6 +54,7 @@ const config: ExpoConfig = {
     // Mods run in reverse order, so this plugin must precede expo-notifications.
     './config/withoutPushEntitlement',
     ['./config/withAsyncStorageSize', { sizeInMegabytes: 64 }],
+    './modules/caller-id/app.plugin.js',
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     'expo-background-task',
     [

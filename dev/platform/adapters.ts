@@ -5,6 +5,7 @@ import { createNativeAdapters, type PlatformAdapters } from '@/platform/adapters
 import { createCrashReporterAdapter } from '@/platform/crashReporter';
 
 import { createInactiveBackgroundTaskAdapter } from './backgroundTask';
+import { createBrowserCallerIdAdapter } from './callerId';
 import { createBrowserContactsAdapter } from './contacts';
 import { createBrowserDateTimePickerAdapter } from './dateTimePicker';
 import { applyDemoDeviceId, createBrowserDeviceAdapter } from './device';
@@ -24,6 +25,7 @@ function createBrowserAdapters(): PlatformAdapters {
   const files = createBrowserFileAdapter();
   return {
     backgroundTask: createInactiveBackgroundTaskAdapter(),
+    callerId: createBrowserCallerIdAdapter(),
     contacts: createBrowserContactsAdapter(),
     crashReporter: createCrashReporterAdapter(),
     dateTimePicker: createBrowserDateTimePickerAdapter(),

@@ -2,6 +2,7 @@ import { adminRoutes } from './routes/admin';
 import { approvalsRoutes } from './routes/approvals';
 import { boardsRoutes } from './routes/boards';
 import { calendarRoutes } from './routes/calendar';
+import { callerIdRoutes } from './routes/callerId';
 import { chatRoutes } from './routes/chat';
 import { documentsRoutes } from './routes/documents';
 import { homeRoutes } from './routes/home';
@@ -20,6 +21,7 @@ export const STACK_ROUTES: RouteTable<Omit<RootParams, 'Tabs'>> = {
   ...approvalsRoutes,
   ...boardsRoutes,
   ...calendarRoutes,
+  ...callerIdRoutes,
   ...chatRoutes,
   ...documentsRoutes,
   ...homeRoutes,

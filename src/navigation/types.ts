@@ -12,6 +12,7 @@ import type { AdminParams } from './params/admin';
 import type { ApprovalsParams } from './params/approvals';
 import type { BoardsParams } from './params/boards';
 import type { CalendarParams } from './params/calendar';
+import type { CallerIdParams } from './params/callerId';
 import type { ChatParams } from './params/chat';
 import type { DocumentsParams } from './params/documents';
 import type { HomeParams } from './params/home';
@@ -32,6 +33,7 @@ export type RootParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } 
   ApprovalsParams &
   BoardsParams &
   CalendarParams &
+  CallerIdParams &
   ChatParams &
   DocumentsParams &
   HomeParams &

@@ -1,4 +1,5 @@
 import { type BackgroundTaskAdapter, createBackgroundTaskAdapter } from './backgroundTask';
+import { type CallerIdAdapter, createCallerIdAdapter } from './callerId';
 import { type ContactsAdapter, createContactsAdapter } from './contacts';
 import { type CrashReporterAdapter, createCrashReporterAdapter } from './crashReporter';
 import { createDateTimePickerAdapter, type DateTimePickerAdapter } from './dateTimePicker';
@@ -20,6 +21,8 @@ import { createVideoAdapter, type VideoAdapter } from './video';
 /** The device capabilities that the entry point passes to the app. */
 export interface PlatformAdapters {
   backgroundTask: BackgroundTaskAdapter;
+  /** Absent where the incoming-call pop-up is not supported. */
+  callerId?: CallerIdAdapter;
   contacts: ContactsAdapter;
   crashReporter: CrashReporterAdapter;
   dateTimePicker: DateTimePickerAdapter;
@@ -45,6 +48,7 @@ export function createNativeAdapters(): PlatformAdapters {
   const secureStorage = createSecureStorageAdapter();
   return {
     backgroundTask: createBackgroundTaskAdapter(crashReporter),
+    callerId: createCallerIdAdapter(),
     contacts: createContactsAdapter(),
     crashReporter,
     dateTimePicker: createDateTimePickerAdapter(),

@@ -6,6 +6,7 @@ import type { PlatformAdapters } from '@/platform/adapters';
 import type { Profile } from '@/stores/session';
 
 import { type AccountContext, type AccountModule, combineModules, manageSubscriptions } from './accountModule';
+import { createCallerDirectorySync } from './callerDirectory';
 import { createDirectoryFile, type DirectoryFile } from './directoryFile';
 import { createEventReminders } from './calendar/eventReminders';
 import { type ChatModule, createChatModule } from './chat/chatModule';
@@ -87,6 +88,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     createReportReminders(context, { drafts, writeQueue, values }),
     createEventReminders(context),
     chat,
+    platform.callerId ? createCallerDirectorySync(context, { callerId: platform.callerId, values }) : {},
     createQueryInvalidation(queryClient, socket),
     createPushDisplay(platform, platform.pushService ?? createServerPushService(context, socket), token),
     subscriptions,

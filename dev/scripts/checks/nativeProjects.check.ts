@@ -34,6 +34,7 @@ test('the Android manifest requests only the permissions that the app uses', () 
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
     'READ_CONTACTS',
     'READ_EXTERNAL_STORAGE',
     'RECORD_AUDIO',
@@ -47,6 +48,34 @@ test('the Android manifest requests only the permissions that the app uses', () 
 test('the Android manifest removes the media permission that a library declares', () => {
   assert.match(manifest, /READ_MEDIA_IMAGES" tools:node="remove"/);
 });
+
+test('only the system can bind the call screening service', () => {
+  const [service = ''] = listCaptures(manifest, /(<service [^>]*CallerIdScreeningService.*?<\/service>)/gs);
+
+  assert.match(service, /android:exported="true"/);
+  assert.match(service, /android:permission="android\.permission\.BIND_SCREENING_SERVICE"/);
+  assert.match(service, /<action android:name="android\.telecom\.CallScreeningService"/);
+});
+
+test('the manifest names the call screening service once, by the name of its class', () => {
+  const classNames = listCaptures(manifest, /<service android:name="(expo\.modules\.callerid\.\w+)"/g);
+  const sourcePath = `modules/caller-id/android/src/main/java/${classNames[0]?.replaceAll('.', '/')}.kt`;
+
+  assert.equal(classNames.length, 1);
+  assert.match(readProjectFile(sourcePath), /: CallScreeningService\(\)/);
+});
+
+for (const [platform, isLinked] of Object.entries({ android: true, apple: false })) {
+  test(`the caller ID module is ${isLinked ? '' : 'not '}linked on ${platform}`, async () => {
+    const { stdout } = await runInProject`expo-modules-autolinking resolve --platform ${platform} --json`;
+    const { modules }: { modules: { packageName: string }[] } = JSON.parse(stdout);
+
+    assert.equal(
+      modules.some(({ packageName }) => packageName === 'caller-id'),
+      isLinked,
+    );
+  });
+}
 
 test('Android backups are disabled', () => {
   assert.match(manifest, /android:allowBackup="false"/);

@@ -3,6 +3,7 @@ import approvals from './approvals.json';
 import auth from './auth.json';
 import boards from './boards.json';
 import calendar from './calendar.json';
+import callerId from './callerId.json';
 import chat from './chat.json';
 import comments from './comments.json';
 import common from './common.json';
@@ -26,6 +27,7 @@ export const en = {
   auth,
   boards,
   calendar,
+  callerId,
   chat,
   comments,
   common,

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,7 @@ import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
 import { joinDetails } from '@/lib/formatText';
+import { usePlatform } from '@/platform/PlatformContext';
 import { useCurrentOrganization, useIsAdmin } from '@/stores/session';
 
 function ProfileCard(): ReactNode {
@@ -44,9 +46,10 @@ function ProfileCard(): ReactNode {
 }
 
 export function MoreScreen(): ReactNode {
-  const { t } = useTranslation(['more', 'auth', 'home', 'common']);
+  const { t } = useTranslation(['more', 'auth', 'home', 'callerId', 'common']);
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
+  const { callerId } = usePlatform();
   const { signOut } = useSignOut();
   return (
     <ScreenFrame header={<ScreenHeader variant="tab" title={t('common:tabs.More')} />}>
@@ -59,6 +62,14 @@ export function MoreScreen(): ReactNode {
             label={t('home:settings.title')}
             onPress={() => navigation.navigate('NotificationSettings')}
           />
+          {callerId && (
+            <SelectRow
+              icon={PhoneIncoming}
+              tone="teal"
+              label={t('callerId:title')}
+              onPress={() => navigation.navigate('CallerId')}
+            />
+          )}
           <PermissionsRow />
           <AppearanceRow />
           <LanguageRow />

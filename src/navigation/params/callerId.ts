@@ -1,0 +1,1 @@
+export type CallerIdParams = { CallerId: undefined };
