@@ -1,6 +1,83 @@
+import type { Client } from '@/api/generated/client';
+
 import { defineScreens } from '../screenshots/defineScreens';
+import { chooseMemberFile, findMemberId } from '../support/organization';
+
+const MEMBER_FILE = [
+  'Login ID,Name,Department,Job title,Phone,Start date',
+  'hana.cho,Hana Cho,Operations / Night shift,Shift lead,202-555-0190',
+  'erik.lund,Erik Lund,Operations / Night shift,Picker,555-01',
+  'zoe.hart,Zoe Hart,Finance,Analyst',
+  'leo,Leo Rossi,Logistics,Senior shift lead',
+];
+
+const getMemberRoute = (loginId: string) => async (client: Client): Promise<string> => `admin/members/${await findMemberId(client, loginId)}`;
 
 defineScreens('admin', [
+  { name: 'members', login: 'admin', route: 'admin/members', states: ['offline', 'empty'] },
+  { name: 'member', login: 'admin', route: getMemberRoute('jun'), states: [] },
+  { name: 'member-disabled', login: 'admin', route: getMemberRoute('bruno.costa'), states: [] },
+  { name: 'member-new', login: 'admin', route: 'admin/members/new', states: [] },
+  {
+    name: 'member-department',
+    login: 'admin',
+    route: getMemberRoute('jun'),
+    prepare: (page) => page.getByRole('button', { name: 'Department' }).click(),
+  },
+  {
+    name: 'sign-in-details',
+    login: 'admin',
+    route: getMemberRoute('wren.adler'),
+    async prepare(page) {
+      await page.getByRole('button', { name: 'Reset password' }).click();
+      await page.getByRole('button', { name: 'Reset', exact: true }).click();
+      await page.getByRole('button', { name: 'Copy all' }).waitFor();
+    },
+  },
+  { name: 'departments', login: 'admin', route: 'admin/departments', states: ['empty'] },
+  {
+    name: 'department-menu',
+    login: 'admin',
+    route: 'admin/departments',
+    prepare: (page) => page.getByRole('button', { name: 'Logistics' }).click(),
+  },
+  {
+    name: 'department-order',
+    login: 'admin',
+    route: 'admin/departments',
+    prepare: (page) => page.getByRole('button', { name: 'Reorder' }).click(),
+  },
+  { name: 'import', login: 'admin', route: 'admin/import', states: [] },
+  {
+    name: 'import-refused',
+    login: 'admin',
+    route: 'admin/import',
+    async prepare(page) {
+      await chooseMemberFile(page, MEMBER_FILE.slice(1));
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'import-preview',
+    login: 'admin',
+    route: 'admin/import',
+    async prepare(page) {
+      await chooseMemberFile(page, MEMBER_FILE);
+      await page.getByRole('heading', { name: 'Import preview' }).waitFor();
+    },
+  },
+  {
+    name: 'import-result',
+    login: 'admin',
+    route: 'admin/import',
+    async prepare(page) {
+      await chooseMemberFile(page, ['Login ID,Name', 'yuna.seo,Yuna Seo']);
+      await page.getByRole('button', { name: 'Import 1 member' }).click();
+      await page.getByRole('heading', { name: 'Import complete' }).waitFor();
+    },
+  },
+  { name: 'company', login: 'admin', route: 'admin/company', states: [] },
+  { name: 'audit-log', login: 'admin', route: 'admin/audit-log', states: ['offline', 'loading', 'error'] },
   { name: 'devices', login: 'admin', route: 'admin/devices', states: ['offline', 'loading', 'error'] },
   {
     name: 'revoke-device',

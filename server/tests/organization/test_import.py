@@ -87,6 +87,7 @@ async def test_preview_names_fields_that_update_changes(admin_client, member_cli
         ("1.23E+11,Ana", "Excel shortened"),
         ("ana,Ana,#N/A", "formula error"),
         ("ana,Silva,Ana,Sales,Lead,ana@example.com,202-555-0143", "stray comma"),
+        ("ana,\x1b[31mAna", "characters"),
         ("ana," + "a" * 256, "too long"),
         ("ana,Ana," + " / ".join("a" * 21), "20 levels"),
     ],

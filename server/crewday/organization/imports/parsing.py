@@ -15,6 +15,7 @@ from crewday.organization.imports.spreadsheets import MAX_MEMBER_COUNT, read_row
 
 MAX_QUOTED_LENGTH = 60
 PHONE_SEPARATOR_PATTERN = re.compile(r"[,;\n]| / ")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x1f\x7f]")
 HANGUL_PATTERN = re.compile("[가-힣]+")
 EMPTY_VALUE_PATTERN = re.compile(r"[-\u2013\u2014]+|n/a", re.IGNORECASE)
 # A formula error, or a long number that Excel has rounded to scientific notation.
@@ -83,6 +84,8 @@ def parse_fields(header: Header, cells: Sequence[str], phone_region: str) -> Mem
     for value in (value for column in Column for value in header.get_values(cells, column)):
         if DAMAGED_VALUE_PATTERN.fullmatch(value):
             raise InvalidInputError("import_value_damaged", value=value)
+        if CONTROL_CHARACTER_PATTERN.search(value):
+            raise InvalidInputError("import_value_invalid", value=value[:MAX_QUOTED_LENGTH])
     if not (login_id := header.get_value(cells, Column.LOGIN_ID)):
         raise InvalidInputError("import_login_id_missing")
     if not (name := read_name(header, cells)):
