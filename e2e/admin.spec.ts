@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
+import path from 'node:path';
 
 import { createDepartment, getAccount, getDirectory } from '@/api/generated';
 
@@ -9,16 +10,21 @@ import { chooseMemberFile } from './support/organization';
 import { submitSignInForm } from './support/signInForm';
 
 const TEMPORARY_PASSWORD_PATTERN = /\b[a-z2-9]{4}(-[a-z2-9]{4}){2,}\b/;
+const PYTHON_PATH = path.join(__dirname, '../server/.venv/bin/python');
 const PRINT_WORKBOOK = 'import sys, openpyxl; print(*openpyxl.load_workbook(open(sys.argv[1], "rb")).active.values)';
 
 async function downloadFirstPassword(page: Page): Promise<string> {
   const download = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Save password list' }).click();
-  const cells = execFileSync('server/.venv/bin/python', ['-c', PRINT_WORKBOOK, await (await download).path()]);
+  const cells = execFileSync(PYTHON_PATH, ['-c', PRINT_WORKBOOK, await (await download).path()]);
   return TEMPORARY_PASSWORD_PATTERN.exec(cells.toString())?.[0] ?? '';
 }
 
-test('a new admin sets up the company, and an imported member signs in', async ({ organization, openApp, openSignedOutApp }) => {
+test('a new admin sets up the company, and an imported member signs in', async ({
+  organization,
+  openApp,
+  openSignedOutApp,
+}) => {
   test.slow();
   const { page } = await openApp(organization.admin, { route: 'more' });
   await page.getByRole('button', { name: 'Company settings' }).click();
@@ -29,7 +35,13 @@ test('a new admin sets up the company, and an imported member signs in', async (
 
   await page.getByRole('tab', { name: 'Organization' }).click();
   await page.getByRole('button', { name: 'Import members' }).click();
-  await chooseMemberFile(page, ['\ufeffStaff list', '', 'LOGIN ID;Name;Department;Mobile', 'mina;Mina Kim;Operations / Logistics;010-1234-5678', 'leo;;Sales;']);
+  await chooseMemberFile(page, [
+    '\ufeffStaff list',
+    '',
+    'LOGIN ID;Name;Department;Mobile',
+    'mina;Mina Kim;Operations / Logistics;010-1234-5678',
+    'leo;;Sales;',
+  ]);
   await expect(page.getByText('Row 5 · leo')).toBeVisible();
   await page.getByRole('button', { name: 'Import 1 member' }).click();
   const password = await downloadFirstPassword(page);
@@ -38,7 +50,7 @@ test('a new admin sets up the company, and an imported member signs in', async (
   await submitSignInForm(memberPage, { companyCode: organization.companyCode, loginId: 'mina', password });
   await memberPage.getByLabel('Temporary password').fill(password);
   await memberPage.getByLabel('New password', { exact: true }).fill('my own password');
-  await memberPage.getByLabel('Confirm new password').fill('my own password');
+  await memberPage.getByLabel('Repeat new password').fill('my own password');
   await memberPage.keyboard.press('Enter');
   await memberPage.getByRole('tab', { name: 'Organization' }).click();
 
@@ -67,7 +79,10 @@ test('the passwords of an import outlast a lost response', async ({ organization
   await expect(createApiSession(login)).resolves.toHaveProperty('id');
 });
 
-test('an added member signs in with the temporary password that the admin is shown', async ({ organization, openApp }) => {
+test('an added member signs in with the temporary password that the admin is shown', async ({
+  organization,
+  openApp,
+}) => {
   const { page } = await openApp(organization.admin, { route: 'admin/members' });
 
   await page.getByRole('button', { name: 'Add member' }).click();
@@ -102,7 +117,8 @@ test('an admin disables a member after confirming', async ({ organization, openA
 
 test.describe('departments', () => {
   test.beforeEach(async ({ organization }) => {
-    for (const name of ['Sales', 'Finance']) await createDepartment({ client: organization.admin.client, body: { name } });
+    for (const name of ['Sales', 'Finance'])
+      await createDepartment({ client: organization.admin.client, body: { name } });
   });
 
   test('an admin moves a department below another', async ({ organization, openApp }) => {

@@ -11,7 +11,10 @@ const MEMBER_FILE = [
   'leo,Leo Rossi,Logistics,Senior shift lead',
 ];
 
-const getMemberRoute = (loginId: string) => async (client: Client): Promise<string> => `admin/members/${await findMemberId(client, loginId)}`;
+const getMemberRoute =
+  (loginId: string) =>
+  async (client: Client): Promise<string> =>
+    `admin/members/${await findMemberId(client, loginId)}`;
 
 defineScreens('admin', [
   { name: 'members', login: 'admin', route: 'admin/members', states: ['offline', 'empty'] },

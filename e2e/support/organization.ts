@@ -11,5 +11,7 @@ export async function findMemberId(client: Client, loginId: string): Promise<str
 export async function chooseMemberFile(page: Page, lines: string[]): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
-  await (await fileChooser).setFiles({ name: 'Staff list.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'Staff list.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) });
 }

@@ -15,7 +15,10 @@ test('a contact without an email address is saved with no email entry', async ()
 });
 
 test('a picked contact lists only the email entries that have an address', async () => {
-  const contact = { getFullName: async () => 'Sam Lee', getEmails: async () => [{ id: '1' }, { id: '2', address: 'sam@example.com' }] };
+  const contact = {
+    getFullName: async () => 'Sam Lee',
+    getEmails: async () => [{ id: '1' }, { id: '2', address: 'sam@example.com' }],
+  };
   jest.mocked(Contact.presentPicker).mockResolvedValue(contact as Contact);
 
   expect(await contacts.pickContact()).toEqual({ name: 'Sam Lee', emails: ['sam@example.com'] });

@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 
 from crewday.auth.dependencies import AdminDep, MemberDep, SessionlessAdminDep
 from crewday.core.dependencies import LanguageDep, SessionDep
 from crewday.core.frames import Resource
 from crewday.core.pagination import Page, PageDep
-from crewday.organization import audit, departments, members, profile, service, time_zones
+from crewday.organization import audit, departments, directory, members, profile, service, time_zones
 from crewday.organization.models import MemberStatus
 from crewday.organization.schemas import (
     AuditEntryView,
@@ -27,9 +27,9 @@ from crewday.organization.schemas import (
 router = APIRouter(tags=[Resource.ORGANIZATION])
 
 
-@router.get("/directory")
-async def get_directory(session: SessionDep, member: MemberDep) -> CompanyDirectory:
-    return await service.get_directory(session, member=member)
+@router.get("/directory", response_model=CompanyDirectory)
+async def get_directory(session: SessionDep, member: MemberDep) -> Response:
+    return Response(await directory.fetch_directory_json(session, member=member), media_type="application/json")
 
 
 @router.put("/me/phones", status_code=204)

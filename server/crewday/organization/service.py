@@ -3,17 +3,12 @@ from sqlalchemy import exists, select
 from crewday.auth.passwords import hash_password
 from crewday.core.errors import ConflictError
 from crewday.core.members import CurrentMember
-from crewday.core.queries import fetch_models, get_view_columns
 from crewday.core.session import ServiceSession
 from crewday.organization.access import lock_organization, queue_access_change
 from crewday.organization.audit import record_directory_change
 from crewday.organization.members import insert_member
-from crewday.organization.models import Department, Member, MemberRole, Organization
-from crewday.organization.queries import select_departments, select_visible_members
+from crewday.organization.models import Member, MemberRole, Organization
 from crewday.organization.schemas import (
-    CompanyDirectory,
-    DepartmentView,
-    MemberView,
     OrganizationCreate,
     OrganizationUpdate,
 )
@@ -50,12 +45,3 @@ async def update_organization(
     if session.is_modified(organization):
         queue_access_change(session, [admin.org_id])
     return organization
-
-
-async def get_directory(session: ServiceSession, *, member: CurrentMember) -> CompanyDirectory:
-    departments = select_departments(member.org_id).with_only_columns(*get_view_columns(Department, DepartmentView))
-    members = select_visible_members(member).with_only_columns(*get_view_columns(Member, MemberView))
-    return CompanyDirectory(
-        departments=await fetch_models(session, DepartmentView, departments),
-        members=await fetch_models(session, MemberView, members.order_by(Member.name, Member.id)),
-    )

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from crewday.organization import members
+from crewday.organization.schemas import CompanyDirectory
 from tests.organization.support import get_members, list_audit_messages
 from tests.support.company import PASSWORD
 
@@ -176,6 +177,14 @@ async def test_password_reset_notifies_member(company, admin_client, member_clie
     client = await company.sign_in(member_client.login_id, deviceId=member_client.device_id, password="temporary-1")
 
     assert [item["title"] for item in await client.get_items("/notifications")] == ["An admin reset your password"]
+
+
+async def test_directory_matches_its_schema(company, admin_client):
+    await company.add_member("Mina Kim", deptId=await company.add_department("Sales"), phones=["2025550142"])
+
+    directory = await admin_client.get_json("/directory")
+
+    assert directory == CompanyDirectory.model_validate(directory).model_dump(mode="json")
 
 
 async def test_directory_query_count_does_not_grow_with_members(company, admin_client, count_queries):

@@ -15,7 +15,7 @@ import { confirmAction } from '@/modals/confirmAction';
 import { promptText } from '@/modals/promptText';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useAddDepartment, useChangeDepartment, useRemoveDepartment } from '@/services/admin/organization';
-import { showToast } from '@/stores/toast';
+import { showErrorToast, showToast } from '@/stores/toast';
 
 type DepartmentActions = {
   promptNewDepartment: (parent?: DepartmentNode) => Promise<void>;
@@ -71,7 +71,8 @@ export function useDepartmentActions(directory: DirectoryIndex | undefined): Dep
     change.mutate({ id, parentId }, { onSuccess: () => showToast(t('departments.moved')) });
   }
 
-  async function confirmRemoval({ id, name }: DepartmentNode): Promise<void> {
+  async function confirmRemoval({ id, name, members, children }: DepartmentNode): Promise<void> {
+    if (members.length > 0 || children.length > 0) return showErrorToast(t('departments.inUse'));
     const isConfirmed = await confirmAction({
       title: t('departments.deleteTitle', { name }),
       message: t('departments.deleteMessage'),
@@ -82,7 +83,6 @@ export function useDepartmentActions(directory: DirectoryIndex | undefined): Dep
   }
 
   function showDepartmentMenu(department: DepartmentNode): void {
-    const isInUse = department.members.length > 0 || department.children.length > 0;
     showActionSheet({
       title: department.name,
       subtitle: t('organization:memberCount', { count: department.members.length }),
@@ -97,10 +97,8 @@ export function useDepartmentActions(directory: DirectoryIndex | undefined): Dep
         { label: t('departments.move'), icon: CornerDownRight, onPress: () => pickNewParent(department) },
         {
           label: t('common:actions.delete'),
-          description: isInUse ? t('departments.inUse') : undefined,
           icon: Trash,
           isDestructive: true,
-          isDisabled: isInUse,
           onPress: () => confirmRemoval(department),
         },
       ],

@@ -3,7 +3,7 @@ import { buildDirectory, buildMember } from '@tests/directory';
 import { startSignedInEngine } from '@tests/engine';
 import { createFakeAdapters } from '@tests/fakeAdapters';
 import { createFakePermissionsAdapter } from '@tests/fakeCapture';
-import { createFakeServer } from '@tests/fakeServer';
+import { installFakeServer } from '@tests/fakeServer';
 import { renderWithProviders } from '@tests/render';
 import type { ReactElement } from 'react';
 
@@ -16,7 +16,7 @@ const MINA = buildMember('mina', 'Mina Kim', {
 });
 
 async function renderSignedIn(element: ReactElement, platform = createFakeAdapters()) {
-  const server = createFakeServer();
+  const server = installFakeServer();
   server.on('GET /directory', buildDirectory);
   await renderWithProviders(element, await startSignedInEngine({ server, platform }));
   return platform;

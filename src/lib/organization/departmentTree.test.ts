@@ -2,7 +2,12 @@ import { buildDirectory, buildMember } from '@tests/directory';
 
 import { buildDirectoryIndex } from '@/lib/directory/directoryIndex';
 
-import { groupMembersByDepartment, hasSiblingNamed, listDepartmentsOutside, listVisibleDepartments } from './departmentTree';
+import {
+  groupMembersByDepartment,
+  hasSiblingNamed,
+  listDepartmentsOutside,
+  listVisibleDepartments,
+} from './departmentTree';
 
 const { departments, members } = buildDirectory();
 const directory = buildDirectoryIndex({ departments, members: [...members, buildMember('zoe', 'Zoe Hart')] });

@@ -15,11 +15,11 @@ from crewday.core.session import ServiceSession
 from crewday.core.settings import Settings
 from crewday.core.translations import Language, translate_message
 from crewday.organization.audit import record_audit_entry
+from crewday.organization.directory import get_directory
 from crewday.organization.imports.department_paths import DepartmentPaths
 from crewday.organization.imports.spreadsheets import write_workbook
 from crewday.organization.models import Member, MemberStatus, Organization
 from crewday.organization.queries import select_department_name, select_visible_members
-from crewday.organization.service import get_directory
 
 TEMPLATE_COLUMNS = ("login_id", "name", "department", "title", "email", "phone")
 PASSWORD_COLUMNS = ("name", "department", "email", "company_code", "login_id", "password")

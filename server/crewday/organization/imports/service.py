@@ -15,12 +15,12 @@ from crewday.core.session import ServiceSession
 from crewday.core.settings import Settings
 from crewday.core.translations import Language
 from crewday.organization.access import lock_organization, queue_access_change
-from crewday.organization.audit import record_directory_change
+from crewday.organization.audit import record_audit_entry, record_directory_change
+from crewday.organization.directory import get_directory
 from crewday.organization.imports.parsing import MemberFile, parse_member_file
 from crewday.organization.imports.planning import ImportPlan, MemberChange
 from crewday.organization.imports.schemas import ImportReport
 from crewday.organization.models import Department, Member, Organization
-from crewday.organization.service import get_directory
 
 # Preparing a statement's rows blocks the event loop, so other requests run between batches.
 BATCH_SIZE = 250
@@ -81,12 +81,15 @@ async def apply_plan(session: ServiceSession, *, admin: CurrentMember, plan: Imp
     await execute_in_batches(session, insert(get_table(Department)), new_departments)
     await execute_in_batches(session, insert(get_table(Member)), new_members)
     await execute_in_batches(session, update(Member), changed_members)
+    for department in plan.departments.new_departments:
+        record_audit_entry(
+            session, "audit_department_added", org_id=admin.org_id, actor_id=admin.id, name=department.name
+        )
     record_directory_change(
         session,
         admin,
         "audit_members_imported",
         added_count=f"{len(new_members):,}",
         updated_count=f"{len(changed_members):,}",
-        department_count=f"{len(new_departments):,}",
     )
     queue_access_change(session, [change.member_id for change in plan.updates if "dept_id" in change.columns])
