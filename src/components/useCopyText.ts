@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePlatform } from '@/platform/PlatformContext';
@@ -8,5 +9,8 @@ import { showToast } from '@/stores/toast';
 export function useCopyText(): (text: string) => void {
   const { t } = useTranslation();
   const { crashReporter } = usePlatform();
-  return (text) => void setStringAsync(text).then(() => showToast(t('copied')), crashReporter.recordError);
+  return useCallback(
+    (text) => void setStringAsync(text).then(() => showToast(t('copied')), crashReporter.recordError),
+    [crashReporter, t],
+  );
 }

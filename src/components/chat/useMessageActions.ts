@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -9,6 +8,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MessageView } from '@/api/generated';
+import { useCopyText } from '@/components/useCopyText';
 import { describeContent } from '@/lib/chat/chatText';
 import { type ShownMessage, toContentPreview } from '@/lib/chat/message';
 import { formatDateTime } from '@/lib/formatDate';
@@ -19,7 +19,6 @@ import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useAccount } from '@/services/account';
 import { useDeleteMessage } from '@/services/chat/messages';
-import { showToast } from '@/stores/toast';
 
 export type MessageActions = {
   showMenu: (message: ShownMessage) => void;
@@ -39,15 +38,12 @@ type Options = {
 /** Every row receives the result, so the callbacks in `options` must be stable. */
 export function useMessageActions({ isReadOnly, onReply, onEdit, onShowMessage }: Options): MessageActions {
   const { t } = useTranslation(['chat', 'common']);
-  const { chat, memberId, platform } = useAccount();
+  const { chat, memberId } = useAccount();
+  const copyText = useCopyText();
   const deleteMessage = useDeleteMessage();
 
   return useMemo(() => {
     const { retryMessage, discardMessage } = chat.outbox;
-
-    function copyText(text: string): void {
-      setStringAsync(text).then(() => showToast(t('common:copied')), platform.crashReporter.recordError);
-    }
 
     async function confirmDeletion(message: ShownMessage): Promise<void> {
       const isConfirmed = await confirmAction({
@@ -97,5 +93,5 @@ export function useMessageActions({ isReadOnly, onReply, onEdit, onShowMessage }
     }
 
     return { showMenu, showMessage: onShowMessage, showReaders, retryMessage, confirmDeletion };
-  }, [t, chat, memberId, platform, deleteMessage, isReadOnly, onReply, onEdit, onShowMessage]);
+  }, [t, chat, memberId, copyText, deleteMessage, isReadOnly, onReply, onEdit, onShowMessage]);
 }

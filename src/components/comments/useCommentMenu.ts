@@ -1,15 +1,14 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
+import { useCopyText } from '@/components/useCopyText';
 import { promptCommentEdit } from '@/modals/comments/promptCommentEdit';
 import { confirmAction } from '@/modals/confirmAction';
 import { type SheetAction, showActionSheet } from '@/modals/showActionSheet';
 import { type ThreadComment, useCommentWrites } from '@/services/comments';
 import { useCurrentMember } from '@/stores/session';
-import { showToast } from '@/stores/toast';
 
 export type CommentMenuOptions = {
   /** The members who can be mentioned in an edit. */
@@ -29,11 +28,7 @@ export function useCommentMenu({
   const { t } = useTranslation(['comments', 'common']);
   const currentMemberId = useCurrentMember().id;
   const { editComment, removeComment } = useCommentWrites();
-
-  async function copyText({ text }: ThreadComment): Promise<void> {
-    await setStringAsync(text);
-    showToast(t('common:copied'));
-  }
+  const copyText = useCopyText();
 
   async function startEditing(comment: ThreadComment): Promise<void> {
     const draft = await promptCommentEdit({ text: comment.text, mentions: comment.mentionLabels }, memberIds);
@@ -54,7 +49,7 @@ export function useCommentMenu({
       subtitle: comment.text,
       actions: [
         ...extraActions,
-        { label: t('common:actions.copy'), icon: Copy, onPress: () => copyText(comment) },
+        { label: t('common:actions.copy'), icon: Copy, onPress: () => copyText(comment.text) },
         canEdit && { label: t('common:actions.edit'), icon: Pencil, onPress: () => startEditing(comment) },
         canDelete && {
           label: t('common:actions.delete'),
