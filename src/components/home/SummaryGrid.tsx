@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { ToApproveCard } from '@/components/approvals/entryPoints';
+import { NextEventCard } from '@/components/calendar/NextEventCard';
 import { TasksDueCard } from '@/components/projects/TasksDueCard';
 import { ReportSummaryCard } from '@/components/reports/ReportSummaryCard';
 import { TileGrid } from '@/components/TileGrid';
@@ -12,6 +13,7 @@ export function SummaryGrid(): ReactNode {
       <ReportSummaryCard />
       <ToApproveCard />
       <TasksDueCard />
+      <NextEventCard />
     </TileGrid>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BoardsTile } from '@/components/boards/BoardsTile';
+import { CalendarTile } from '@/components/calendar/CalendarTile';
 import { DocumentsTile } from '@/components/documents/DocumentsTile';
 import { MailTile } from '@/components/mail/MailTile';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
@@ -25,6 +26,7 @@ export function WorkScreen(): ReactNode {
         <TileGrid>
           <ApprovalsTile />
           <ProjectsTile />
+          <CalendarTile />
           <MailTile />
           <BoardsTile />
           <DocumentsTile />
