@@ -96,3 +96,18 @@ export function CardsSkeleton({ cardCount = 3 }: CardsProps): ReactNode {
     </Skeleton>
   );
 }
+
+/** A title, a byline and a paragraph, for a reading screen that has no cards. */
+export function ArticleSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-4 pt-1">
+        <SkeletonBlock className="h-5 w-3/4 rounded-full" />
+        <SkeletonHeading leading="avatar" widthPercent={40} />
+        {[96, 88, 92, 54].map((widthPercent) => (
+          <SkeletonLine key={widthPercent} widthPercent={widthPercent} />
+        ))}
+      </View>
+    </Skeleton>
+  );
+}

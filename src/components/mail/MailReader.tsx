@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MailBox, MailView } from '@/api/generated/types.gen';
+import { ArticleSkeleton } from '@/components/Skeleton';
 import { Watermark } from '@/components/Watermark';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import { getToday } from '@/lib/calendarDate';
@@ -51,6 +52,7 @@ export function MailReader({ mailId }: Props): ReactNode {
         title={box ? t(`boxes.${box}`) : t('title')}
         query={query}
         background="surface"
+        skeleton={<ArticleSkeleton />}
         errorTitle={t('detail.loadError')}
         unavailableTitle={t('detail.unavailable')}
         renderActions={(mail) => <MailHeaderActions mail={mail} />}

@@ -1,5 +1,4 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
 
 import {
   getMailOptions,
@@ -41,13 +40,9 @@ export function useMailbox(box: MailBox): { query: UseInfiniteQueryResult<MailSu
   const deletions = useQueuedWrites(['deleteMail'], query.dataUpdatedAt);
   const directory = useDirectory().data;
   const memberId = useCurrentMember().id;
-  const items = useMemo(
-    () =>
-      buildMailboxItems(query.data ?? [], drafts, { box, memberId, directory })
-        .filter(({ id }) => !deletions.some(({ input }) => input.path.id === id))
-        .map((item) => ({ ...item, isUnread: isUnreadAfterMarks(item, readMarks) })),
-    [query.data, drafts, readMarks, deletions, box, memberId, directory],
-  );
+  const items = buildMailboxItems(query.data ?? [], drafts, { box, memberId, directory })
+    .filter(({ id }) => !deletions.some(({ input }) => input.path.id === id))
+    .map((item) => ({ ...item, isUnread: isUnreadAfterMarks(item, readMarks) }));
   return { query, items };
 }
 
