@@ -1,4 +1,6 @@
-import type { MixedStyleRecord } from '@native-html/render';
+import { Platform, type TextStyle } from 'react-native';
+
+import type { TextBlock, TextFormat } from '@/lib/richText/parseBlocks';
 
 import type { ColorScheme, Palette } from './colors';
 import { FONT_FAMILIES, TYPE_SCALE } from './typography';
@@ -50,36 +52,30 @@ export function buildEditorCss(options: {
   `;
 }
 
+const HEADING_STYLE = { fontFamily: FONT_FAMILIES.semibold, marginTop: 2, marginBottom: 2 };
+
 /** The native reader, with the same measurements as the editor. */
-export function buildReaderStyles(colors: Palette): MixedStyleRecord {
-  const strong = { fontFamily: FONT_FAMILIES.semibold, fontWeight: 'normal' } as const;
-  const block = { marginTop: 0, marginBottom: 8 };
-  const heading = { ...strong, fontSize, marginTop: 2, marginBottom: 2 };
-  const largeHeading = { ...heading, fontSize: 18, lineHeight: 27 };
-  const list = { ...block, paddingLeft: 22 };
+export const READER_TEXT_STYLES: Record<TextBlock['type'], TextStyle> = {
+  paragraph: {},
+  heading: HEADING_STYLE,
+  largeHeading: { ...HEADING_STYLE, fontSize: 18, lineHeight: 27 },
+};
+
+function getDecorationLine({ isUnderlined, isStruck, href }: TextFormat): TextStyle['textDecorationLine'] {
+  if (isUnderlined || href) return isStruck ? 'underline line-through' : 'underline';
+  return isStruck ? 'line-through' : 'none';
+}
+
+export function buildRunStyle(format: TextFormat, colors: Palette): TextStyle {
+  const { isBold, isItalic, isCode } = format;
   return {
-    body: { fontFamily: FONT_FAMILIES.regular, fontSize, lineHeight, color: colors.foreground },
-    p: block,
-    h1: largeHeading,
-    h2: largeHeading,
-    h3: heading,
-    h4: heading,
-    h5: heading,
-    h6: heading,
-    strong,
+    textDecorationLine: getDecorationLine(format),
+    ...(isBold && { fontFamily: FONT_FAMILIES.semibold }),
     // The app loads no italic Inter, and iOS does not synthesize one.
-    em: { fontFamily: 'System' },
-    ul: list,
-    ol: list,
-    a: { color: colors.link, textDecorationColor: colors.link },
-    code: { backgroundColor: colors.fill },
-    blockquote: {
-      ...block,
-      marginLeft: 0,
-      marginRight: 0,
-      paddingLeft: 12,
-      borderLeftWidth: 3,
-      borderLeftColor: colors.border,
-    },
+    ...(isItalic && { fontFamily: 'System', fontStyle: 'italic', fontWeight: isBold ? '600' : 'normal' }),
+    ...(isCode && {
+      fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+      backgroundColor: colors.fill,
+    }),
   };
 }

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { FormTextField } from '@/components/FormTextField';
 import { FormScaffold } from '@/layout/FormScaffold';
 import { eventFormSchema, type EventFormValues } from '@/lib/calendar/eventForm';
+import { createFormResolver } from '@/lib/formResolver';
 import { playHaptic } from '@/lib/haptics';
 import { MembersField } from '@/modals/members/memberFields';
 import { useOnlineMutation } from '@/services/useOnlineMutation';
@@ -31,7 +31,7 @@ type Props = {
 export function EventForm({ title, submitLabel, defaultValues, scope, saveValues, onSaved }: Props): ReactNode {
   const { t } = useTranslation('calendar');
   const [initialValues] = useState(defaultValues);
-  const form = useForm<EventFormValues>({ defaultValues, resolver: zodResolver(eventFormSchema) });
+  const form = useForm<EventFormValues>({ defaultValues, resolver: createFormResolver(eventFormSchema) });
   const { control } = form;
   const save = useOnlineMutation({
     mutationFn: (values: EventFormValues) => saveValues(values, initialValues),

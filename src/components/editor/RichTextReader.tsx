@@ -1,79 +1,89 @@
-import {
-  type CustomBlockRenderer,
-  defaultSystemFonts,
-  RenderHTML,
-  type TNode,
-  TNodeChildrenRenderer,
-} from '@native-html/render';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
+import { Span, Text } from '@/components/Text';
 import { useOpenLink } from '@/components/useOpenLink';
-import { buildReaderStyles } from '@/theme/richText';
-import { FONT_FAMILIES } from '@/theme/typography';
+import { type Block, type ListItem, parseBlocks, type TextRun } from '@/lib/richText/parseBlocks';
+import { buildRunStyle, READER_TEXT_STYLES } from '@/theme/richText';
 import { useColors } from '@/theme/useColors';
 
-const READER_FONTS = [...defaultSystemFonts, 'System', ...Object.values(FONT_FAMILIES)];
-
-function ChecklistItem({ item }: { item: TNode }): ReactNode {
-  const { t } = useTranslation('editor');
-  const isChecked = item.attributes['data-checked'] === 'true';
+function FormattedRun({ run }: { run: TextRun }): ReactNode {
+  const colors = useColors();
+  const openLink = useOpenLink();
+  const { href, text } = run;
+  const style = buildRunStyle(run, colors);
+  if (!href) return <Span style={style}>{text}</Span>;
   return (
-    <View className="flex-row gap-2">
-      <View role="img" aria-label={t(isChecked ? 'reader.checked' : 'reader.unchecked')} className="pt-[3px]">
-        <Icon icon={isChecked ? SquareCheck : Square} size={18} color={isChecked ? 'link' : 'foreground-muted'} />
-      </View>
-      <View className="flex-1">
-        <TNodeChildrenRenderer tnode={item} />
-      </View>
+    <Span role="link" color="link" style={style} onPress={() => openLink(href)}>
+      {text}
+    </Span>
+  );
+}
+
+function ListMarker({ item: { number, isChecked } }: { item: ListItem }): ReactNode {
+  const { t } = useTranslation('editor');
+  if (isChecked === undefined) {
+    return (
+      <Text variant="reading" className="min-w-[18px] text-center" style={{ fontVariant: ['tabular-nums'] }}>
+        {number === undefined ? '•' : `${number}.`}
+      </Text>
+    );
+  }
+  return (
+    <View accessible role="img" aria-label={t(isChecked ? 'reader.checked' : 'reader.unchecked')} className="pt-[3px]">
+      <Icon icon={isChecked ? SquareCheck : Square} size={18} color={isChecked ? 'link' : 'foreground-muted'} />
     </View>
   );
 }
 
-const UnorderedList: CustomBlockRenderer = ({ InternalRenderer, ...props }) => {
-  if (props.tnode.attributes['data-type'] !== 'taskList') return <InternalRenderer {...props} />;
+type BlockOptions = { isSelectable: boolean; isInList: boolean };
+
+function renderBlocks(blocks: Block[], options: BlockOptions): ReactNode {
+  return blocks.map((block, index) => <BlockView key={index} block={block} {...options} />);
+}
+
+function BlockView({ block, isSelectable, isInList }: BlockOptions & { block: Block }): ReactNode {
+  const spacing = { marginBottom: isInList ? 0 : 8 };
+  if (block.type === 'quote') {
+    return (
+      <View className="border-border ps-3" style={[spacing, { borderStartWidth: 3 }]}>
+        {renderBlocks(block.blocks, { isSelectable, isInList })}
+      </View>
+    );
+  }
+  if (block.type === 'list') {
+    return (
+      <View style={spacing}>
+        {block.items.map((item, index) => (
+          <View key={index} className="flex-row gap-2">
+            <ListMarker item={item} />
+            <View className="flex-1">{renderBlocks(item.blocks, { isSelectable, isInList: true })}</View>
+          </View>
+        ))}
+      </View>
+    );
+  }
   return (
-    <View style={[props.style, { paddingLeft: 0 }]}>
-      {props.tnode.children.map((item) => (
-        <ChecklistItem key={item.nodeIndex} item={item} />
+    <Text
+      variant="reading"
+      role={block.type === 'paragraph' ? undefined : 'heading'}
+      selectable={isSelectable}
+      style={[spacing, READER_TEXT_STYLES[block.type]]}
+    >
+      {block.runs.map((run, index) => (
+        <FormattedRun key={index} run={run} />
       ))}
-    </View>
+    </Text>
   );
-};
-
-/** The editor wraps the text of each list item in a paragraph, which takes no paragraph spacing. */
-const Paragraph: CustomBlockRenderer = ({ TDefaultRenderer, style, ...props }) => {
-  const { ulNestLevel, olNestLevel } = props.tnode.markers;
-  const isInList = ulNestLevel >= 0 || olNestLevel >= 0;
-  return <TDefaultRenderer {...props} style={isInList ? { ...style, marginBottom: 0 } : style} />;
-};
-
-const RENDERERS = { p: Paragraph, ul: UnorderedList };
+}
 
 type Props = { html: string; isSelectable?: boolean };
 
 /** Shows the editor's HTML with native views. */
 export const RichTextReader = memo(function RichTextReader({ html, isSelectable = true }: Props): ReactNode {
-  const colors = useColors();
-  const openLink = useOpenLink();
-  const { width } = useWindowDimensions();
-  // The library rebuilds its engine whenever one of these objects changes identity.
-  const config = useMemo(
-    () => ({
-      tagsStyles: buildReaderStyles(colors),
-      defaultTextProps: { selectable: isSelectable },
-      renderersProps: {
-        a: { onPress: (_event: unknown, url: string) => openLink(url) },
-        ul: { markerBoxStyle: { paddingEnd: 5 } },
-      },
-    }),
-    [colors, isSelectable, openLink],
-  );
-  return (
-    <RenderHTML source={{ html }} contentWidth={width} systemFonts={READER_FONTS} renderers={RENDERERS} {...config} />
-  );
+  return <View>{renderBlocks(parseBlocks(html), { isSelectable, isInList: false })}</View>;
 });

@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { MemberView } from '@/api/generated/types.gen';
-import { i18n } from '@/i18n';
+import { buildTextSchema } from '@/lib/richText/contentSchemas';
 
 export const MAX_PHONE_COUNT = 5;
 export const MAX_NAME_LENGTH = 255;
@@ -9,25 +9,14 @@ const MAX_LOGIN_ID_LENGTH = 100;
 
 export const MEMBER_ROLES = ['member', 'admin'] as const;
 
-function buildTextSchema(max: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(max, { error: () => i18n.t('validation.tooLong', { max }) });
-}
-
-function buildRequiredTextSchema(max: number): z.ZodString {
-  return buildTextSchema(max).min(1, { error: () => i18n.t('validation.required') });
-}
-
 // The server validates phone numbers and email addresses, and its messages appear beside their fields.
 const phonesSchema = z.array(z.string().trim()).transform((phones) => phones.filter(Boolean));
 
 export const phonesFormSchema = z.object({ phones: phonesSchema });
 
 export const memberFormSchema = z.object({
-  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
-  loginId: buildRequiredTextSchema(MAX_LOGIN_ID_LENGTH),
+  name: buildTextSchema(MAX_NAME_LENGTH).min(1),
+  loginId: buildTextSchema(MAX_LOGIN_ID_LENGTH).min(1),
   deptId: z.string().nullable(),
   title: buildTextSchema(MAX_NAME_LENGTH),
   email: z
@@ -40,7 +29,7 @@ export const memberFormSchema = z.object({
 });
 
 export const companyFormSchema = z.object({
-  name: buildRequiredTextSchema(MAX_NAME_LENGTH),
+  name: buildTextSchema(MAX_NAME_LENGTH).min(1),
   timeZone: z.string(),
   phoneRegion: z.string(),
 });

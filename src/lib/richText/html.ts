@@ -1,5 +1,5 @@
 import { escapeUTF8 } from 'entities';
-import { DomUtils, parseDocument } from 'htmlparser2';
+import { DomUtils, ElementType, parseDocument } from 'htmlparser2';
 
 /** A heading and the blocks up to the next heading. Blocks before the first heading have an empty heading. */
 export type RichTextSection = { headingHtml: string; headingText: string; contentHtml: string };
@@ -38,7 +38,7 @@ export function splitSections(html: string): RichTextSection[] {
   for (const node of parseDocument(html).children) {
     const nodeHtml = serializeNodes(node);
     const currentSection = sections.at(-1);
-    if (DomUtils.isTag(node) && HEADING_TAG_PATTERN.test(node.name)) {
+    if (node.type === ElementType.Tag && HEADING_TAG_PATTERN.test(node.name)) {
       sections.push({ headingHtml: nodeHtml, headingText: DomUtils.textContent(node).trim(), contentHtml: '' });
     } else if (currentSection) {
       currentSection.contentHtml += nodeHtml;

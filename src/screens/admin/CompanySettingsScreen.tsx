@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { FormTextField } from '@/components/FormTextField';
 import { CopyableRow } from '@/components/organization/CopyableRow';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import { companyFormSchema, type CompanyFormValues } from '@/lib/organization/formSchemas';
 import { CountryField } from '@/modals/admin/CountryField';
 import { TimeZoneField } from '@/modals/TimeZoneField';
@@ -22,7 +22,7 @@ export function CompanySettingsScreen(): ReactNode {
   const { name, timeZone, phoneRegion, companyCode } = useCurrentOrganization();
   const form = useForm<CompanyFormValues>({
     defaultValues: { name, timeZone, phoneRegion },
-    resolver: zodResolver(companyFormSchema),
+    resolver: createFormResolver(companyFormSchema),
   });
   const save = useSaveCompanySettings(form);
 

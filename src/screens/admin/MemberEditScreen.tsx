@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { MemberFormFields } from '@/components/admin/MemberFormFields';
 import { useFormExit } from '@/layout/formExit';
 import { FormFallback } from '@/layout/FormFallback';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import { memberFormSchema, type MemberFormValues, toMemberFormValues } from '@/lib/organization/formSchemas';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import type { ScreenProps } from '@/navigation/types';
@@ -18,7 +18,10 @@ function MemberEditForm({ member }: { member: MemberView }): ReactNode {
   const { t } = useTranslation('admin');
   const { closeForm } = useFormExit();
   const [initialValues] = useState(() => toMemberFormValues(member));
-  const form = useForm<MemberFormValues>({ defaultValues: initialValues, resolver: zodResolver(memberFormSchema) });
+  const form = useForm<MemberFormValues>({
+    defaultValues: initialValues,
+    resolver: createFormResolver(memberFormSchema),
+  });
   const update = useUpdateMember(member.id, form);
   return (
     <FormScaffold

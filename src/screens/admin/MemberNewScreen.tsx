@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { type ReactNode, useState } from 'react';
@@ -12,6 +11,7 @@ import { Banner } from '@/components/Banner';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
 import { generateTemporaryPassword } from '@/lib/admin/temporaryPassword';
+import { createFormResolver } from '@/lib/formResolver';
 import { memberFormSchema, type MemberFormValues, NEW_MEMBER_VALUES } from '@/lib/organization/formSchemas';
 import { showSignInDetails } from '@/modals/admin/showSignInDetails';
 import { OptionField } from '@/modals/OptionField';
@@ -22,7 +22,10 @@ export function MemberNewScreen(): ReactNode {
   const { closeForm } = useFormExit();
   // One id and password for every attempt make a retry after a lost response a replay.
   const [{ id, password }] = useState(() => ({ id: randomUUID(), password: generateTemporaryPassword() }));
-  const form = useForm<MemberFormValues>({ defaultValues: NEW_MEMBER_VALUES, resolver: zodResolver(memberFormSchema) });
+  const form = useForm<MemberFormValues>({
+    defaultValues: NEW_MEMBER_VALUES,
+    resolver: createFormResolver(memberFormSchema),
+  });
   const creation = useCreateMember(form);
 
   function finishCreation({ name, loginId }: MemberAccount): void {

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { PhoneListField } from '@/components/organization/PhoneListField';
 import { Text } from '@/components/Text';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
+import { createFormResolver } from '@/lib/formResolver';
 import { phonesFormSchema, type PhonesFormValues } from '@/lib/organization/formSchemas';
 import { useSaveOwnPhones } from '@/services/profile';
 import { useCurrentMember } from '@/stores/session';
@@ -17,7 +17,7 @@ export function OwnPhonesScreen(): ReactNode {
   const { formattedPhones } = useCurrentMember();
   const form = useForm<PhonesFormValues>({
     defaultValues: { phones: formattedPhones },
-    resolver: zodResolver(phonesFormSchema),
+    resolver: createFormResolver(phonesFormSchema),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'phones' });
   const save = useSaveOwnPhones(form);
