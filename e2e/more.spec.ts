@@ -41,7 +41,7 @@ test('a new profile photo appears on the card that a colleague has open', async 
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose from library' }).click();
   await (await fileChooser).setFiles('assets/icon.png');
-  await page.getByRole('button', { name: 'undefined' }).click();
+  await page.getByRole('button', { name: 'Use this photo' }).click();
 
   const photo = colleagueApp.page.locator('img').last();
   await expect.poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth)).toBeGreaterThan(0);

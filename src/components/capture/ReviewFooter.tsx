@@ -28,6 +28,12 @@ export function ReviewFooter({ session, item, onSelect, onMarkUp, onAttach }: Pr
   const { items, status, isOriginalQuality } = useStore(session.store);
   const isBusy = status !== 'editing';
 
+  function getConfirmLabel(): string {
+    const ownerType = session.request.owner.type;
+    if (ownerType === 'member') return t('review.usePhoto');
+    return t(ownerType === 'folder' ? 'review.upload' : 'review.attach', { count: items.length });
+  }
+
   return (
     <View className="gap-2.5 pb-4 pt-3.5">
       <View className="min-h-11 flex-row items-center justify-end gap-2 px-4">
@@ -89,7 +95,7 @@ export function ReviewFooter({ session, item, onSelect, onMarkUp, onAttach }: Pr
         )}
       </View>
       <Button
-        label={t(session.request.owner.type === 'folder' ? 'review.upload' : 'review.attach', { count: items.length })}
+        label={getConfirmLabel()}
         isLoading={isBusy}
         onPress={() => {
           Keyboard.dismiss();
