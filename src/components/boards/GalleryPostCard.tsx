@@ -45,6 +45,7 @@ export const GalleryPostCard = memo(function GalleryPostCard({ post }: Props): R
           formatListTime(post.publishedAt ?? post.createdAt),
           post.commentCount > 0 && t('counts.comments', { count: post.commentCount }),
         )}
+        subtitleLines={2}
         trailing={post.isNew && <UnreadDot />}
         onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
       />

@@ -23,6 +23,7 @@ function ReaderRow({ member, departmentName, readAt }: PostReader): ReactNode {
       leading={<Avatar member={member} />}
       title={member.name}
       subtitle={joinDetails(departmentName, readAt && formatDateTime(readAt))}
+      subtitleLines={2}
       onPress={() => openItem({ sourceType: 'member', sourceId: member.id })}
     />
   );
