@@ -4,7 +4,6 @@ import asyncio
 from collections.abc import Awaitable, Callable, Coroutine
 from contextlib import aclosing
 from pathlib import Path
-from tempfile import TemporaryDirectory
 
 import click
 import uvicorn
@@ -111,19 +110,16 @@ def serve_api(host: str, port: int, workers: int) -> None:
 
 
 @run_cli.command("worker")
-@click.option("--beat", is_flag=True, help="Also schedule the periodic jobs. One worker of a deployment needs this.")
+@click.option("--beat/--no-beat", default=True, show_default=True, help="Schedule the periodic jobs too.")
 @click.option("--concurrency", default=4, show_default=True, help="Number of jobs that run at once.")
 def run_worker(beat: bool, concurrency: int) -> None:
     """Run scheduled mail, outgoing mail, reminders and clean-up."""
     # Imported here to keep Celery out of the memory of API processes.
-    from crewday.worker import create_celery
+    from crewday.worker import start_worker
 
-    celery = create_celery(load_settings())
+    settings = load_settings()
     configure_logging()
-    arguments = ["--quiet", "worker", "--pool=threads", f"--concurrency={concurrency}"]
-    arguments += ["--without-gossip", "--without-mingle", "--without-heartbeat"]
-    with TemporaryDirectory() as schedule_directory:
-        celery.worker_main([*arguments, "--beat", f"--schedule={schedule_directory}/schedule"] if beat else arguments)
+    start_worker(settings, concurrency=concurrency, has_scheduler=beat)
 
 
 @run_cli.command("create-organization")

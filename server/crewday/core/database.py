@@ -1,7 +1,9 @@
 from typing import Any
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 
@@ -12,8 +14,18 @@ def build_asyncpg_url(database_url: str) -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
+def get_sqlstate(error: DBAPIError) -> str:
+    return getattr(error.orig, "sqlstate", None) or ""
+
+
+def discard_closed_connection(connection: AdaptedConnection, *_pool_entries: object) -> None:
+    """Make the pool replace a connection that PostgreSQL has closed. `pool_pre_ping` would cost a round trip."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError
+
+
 def create_database_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_asyncpg_url(database_url),
         # JIT compilation takes longer than any of this server's statements.
         connect_args={"server_settings": {"jit": "off", "timezone": "UTC"}, "timeout": 10},
@@ -23,3 +35,5 @@ def create_database_engine(database_url: str, **engine_options: Any) -> AsyncEng
         json_deserializer=from_json,
         **engine_options,
     )
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection)
+    return engine

@@ -12,6 +12,7 @@ from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 from starlette.requests import HTTPConnection
 from starlette.types import Scope
 
+from crewday.core.database import get_sqlstate
 from crewday.core.errors import ApiError, ContentTooLargeError, ErrorBody, InternalError, UnavailableError
 from crewday.core.limits import MAX_JSON_BYTES
 from crewday.core.translations import Language, load_messages, negotiate_language, translate_message
@@ -48,8 +49,7 @@ def translate_field_error(error: ErrorDetails, language: Language) -> str:
 
 def is_transient_error(error: Exception) -> bool:
     if isinstance(error, DBAPIError):
-        sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+        return error.connection_invalidated or get_sqlstate(error).startswith(TRANSIENT_SQLSTATE_CLASSES)
     # SQLAlchemy does not wrap the errors that asyncpg raises while it connects.
     return isinstance(error, DATABASE_ERRORS)
 

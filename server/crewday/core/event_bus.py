@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 import structlog
 from pydantic import BaseModel
+from redis import ConnectionError as RedisConnectionError
 from redis import RedisError
 from redis.asyncio import Redis
 from redis.asyncio.retry import Retry
@@ -60,8 +61,8 @@ class EventBus:
             socket_timeout=REDIS_TIMEOUT_SECONDS,
             socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
             health_check_interval=REDIS_HEALTH_CHECK_SECONDS,
-            # A transparent reconnection would hide from `relay_remote_events` that events were lost.
-            retry=Retry(NoBackoff(), retries=0),
+            # A pooled connection can be broken without this process knowing. Clients tolerate a repeated event.
+            retry=Retry(NoBackoff(), retries=1, supported_errors=(RedisConnectionError,)),
         )
         self._channel = f"{settings.redis_namespace}:events"
         self._publisher_id = uuid4()
@@ -93,26 +94,26 @@ class EventBus:
 
     async def relay_remote_events(self) -> None:
         """Deliver the events of other processes until cancelled."""
-        has_missed_events = False
         while True:
             try:
-                await self._read_channel(has_missed_events)
+                await self._read_channel()
             except RedisError as error:
                 logger.warning("event_subscription_lost", error=str(error))
-                has_missed_events = True
                 await asyncio.sleep(RESUBSCRIBE_DELAY_SECONDS)
 
-    async def _read_channel(self, has_missed_events: bool) -> None:
-        async with self.redis.pubsub(ignore_subscribe_messages=True) as pubsub:
+    async def _read_channel(self) -> None:
+        async with self.redis.pubsub() as pubsub:
             await pubsub.subscribe(self._channel)
-            if has_missed_events:
-                for subscription in set[Subscription]().union(*self._subscriptions.values()):
-                    subscription.add_event(RESYNC_EVENT)
             while True:
-                if message := await pubsub.get_message(timeout=REDIS_HEALTH_CHECK_SECONDS):
-                    batch = EventBatch.model_validate_json(message["data"])
-                    if batch.publisher_id != self._publisher_id:
-                        self._deliver_events(batch.events)
+                match await pubsub.get_message(timeout=REDIS_HEALTH_CHECK_SECONDS):
+                    case {"type": "subscribe"}:
+                        # Redis confirms each reconnection too. Whatever was published before it has been lost.
+                        for subscription in set[Subscription]().union(*self._subscriptions.values()):
+                            subscription.add_event(RESYNC_EVENT)
+                    case {"type": "message", "data": batch_json}:
+                        batch = EventBatch.model_validate_json(batch_json)
+                        if batch.publisher_id != self._publisher_id:
+                            self._deliver_events(batch.events)
 
     def _deliver_events(self, events: Sequence[Event]) -> None:
         for event in events:

@@ -19,6 +19,9 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "lifespan":
+            await self.app(scope, receive, send)
+            return
         request_id = uuid4().hex
         start_time = perf_counter()
         structlog.contextvars.bind_contextvars(request_id=request_id)

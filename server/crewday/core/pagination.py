@@ -1,5 +1,6 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass
 from functools import cache, cached_property
 from types import GenericAlias
@@ -9,8 +10,10 @@ from fastapi import Depends, Query
 from pydantic import TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import Integer, Label, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from crewday.core.database import get_sqlstate
 from crewday.core.errors import InvalidInputError
 from crewday.core.queries import AnySelect
 from crewday.core.schemas import ApiModel
@@ -19,6 +22,7 @@ ItemT = TypeVar("ItemT", bound=ApiModel)
 
 DEFAULT_PAGE_SIZE = 30
 MAX_PAGE_SIZE = 100
+DATA_EXCEPTION_SQLSTATE_CLASS = "22"
 
 
 class Page(ApiModel, Generic[ItemT]):
@@ -46,6 +50,17 @@ PageDep = Annotated[PageRequest, Depends(get_page_request)]
 def get_cursor_adapter(value_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
     cursor_type: Any = GenericAlias(tuple, value_types)
     return TypeAdapter(cursor_type)
+
+
+@contextmanager
+def refuse_invalid_cursor_values() -> Iterator[None]:
+    """A forged cursor can hold a value of the right type that its column cannot: NUL, or an integer out of range."""
+    try:
+        yield
+    except DBAPIError as error:
+        if get_sqlstate(error).startswith(DATA_EXCEPTION_SQLSTATE_CLASS):
+            raise InvalidInputError("invalid_cursor", field="cursor") from error
+        raise
 
 
 class PagedQuery(Generic[ItemT]):
@@ -82,7 +97,8 @@ class PagedQuery(Generic[ItemT]):
     ) -> Page[ItemT]:
         values = {**(parameters or {}), "row_limit": page.limit + 1}
         if page.cursor:
-            result = await session.execute(self._next_page, values | self._decode_cursor(page.cursor))
+            with refuse_invalid_cursor_values():
+                result = await session.execute(self._next_page, values | self._decode_cursor(page.cursor))
         else:
             result = await session.execute(self._first_page, values)
         labels = list(result.keys())

@@ -43,6 +43,9 @@ def translate_storage_errors() -> Iterator[None]:
     """Report a full disk or an unreachable store as a temporary failure, so that the phone keeps its file."""
     try:
         yield
+    except ConnectionError:
+        # This is PostgreSQL: obstore reports its own connection failures as ObjectStoreError.
+        raise
     except (OSError, ObjectStoreError) as error:
         logger.error("storage_failed", cause=str(error))
         # obstore has no errno attribute.

@@ -8,7 +8,7 @@ from starlette.websockets import WebSocketState
 from crewday.auth.models import SessionEndReason
 from crewday.core.context import ServerContext
 from crewday.core.dependencies import ContextDep
-from crewday.core.error_handlers import DATABASE_ERRORS
+from crewday.core.error_handlers import DATABASE_ERRORS, is_transient_error
 from crewday.core.errors import UnauthorizedError
 from crewday.realtime.connection import SocketConnection
 from crewday.realtime.schemas import DeviceRevokedData, DeviceRevokedFrame
@@ -30,6 +30,8 @@ async def connect_socket(context: ContextDep, websocket: WebSocket, token: str =
                 await websocket.send_text(DeviceRevokedFrame(data=DeviceRevokedData(code=error.code)).model_dump_json())
             await websocket.close(SESSION_ENDED_CLOSE_CODE, error.code)
         except DATABASE_ERRORS as error:
+            if not is_transient_error(error):
+                raise
             logger.warning("socket_dependency_failed", error_type=type(error).__name__)
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
