@@ -10,7 +10,7 @@ from crewday.chat.notices import mark_notices_read
 from crewday.chat.room_queries import fetch_visible_member_ids
 from crewday.chat.schemas import RoomRead
 from crewday.core.members import CurrentMember
-from crewday.core.queries import get_table
+from crewday.core.queries import fetch_scalar_or_404, get_table
 from crewday.core.session import ServiceSession
 
 
@@ -34,6 +34,8 @@ def build_advance_statement() -> Executable:
 async def mark_room_read(session: ServiceSession, *, member: CurrentMember, room_id: UUID, body: RoomRead) -> None:
     """Advance the member's read position. It never moves back, so a late or repeated request changes nothing."""
     member_ids = await fetch_visible_member_ids(session, member=member, room_id=room_id)
+    if body.message_id:
+        await fetch_scalar_or_404(session, select(Message.id).filter_by(id=body.message_id, room_id=room_id))
     values = {
         ROOM_ID.key: room_id,
         MESSAGE_ID.key: body.message_id,

@@ -69,5 +69,9 @@ CompanyCode = Annotated[
 EmailAddress = Annotated[str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)]
 PhoneRegion = Annotated[str, StringConstraints(max_length=2), AfterValidator(validate_phone_region)]
 Phones = Annotated[list[RequiredLine], Field(max_length=MAX_PHONE_COUNT)]
-Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
-NewPassword = Annotated[str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
+Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH), AfterValidator(normalize_text)]
+NewPassword = Annotated[
+    str,
+    StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH),
+    AfterValidator(normalize_text),
+]
