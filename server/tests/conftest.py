@@ -11,18 +11,32 @@ from crewday.core.settings import Settings
 from crewday.migrations.runner import upgrade_database
 from tests.support.company import ApiClient, Company
 from tests.support.database import REDIS_URL, create_temporary_database, record_statements
+from tests.support.s3 import build_s3_url
 from tests.support.sockets import serve_on_loopback
+
+# These start their own PostgreSQL and Redis, and run only when named: `npm run test:faults`.
+collect_ignore = ["faults"]
+
+
+def pytest_addoption(parser):
+    parser.addoption("--s3", action="store_true", help="Store files in the S3 server at AWS_ENDPOINT_URL.")
 
 
 @pytest.fixture(scope="session")
-async def settings(tmp_path_factory):
+def create_storage_url(pytestconfig, tmp_path_factory):
+    """Return a function that returns the address of a new, empty file storage."""
+    return build_s3_url if pytestconfig.getoption("--s3") else lambda: tmp_path_factory.mktemp("storage").as_uri()
+
+
+@pytest.fixture(scope="session")
+async def settings(create_storage_url):
     async with create_temporary_database() as database_url:
         await upgrade_database(database_url)
         yield Settings(
             database_url=database_url,
             redis_url=REDIS_URL,
             secret_key="a secret key for the server tests only",
-            storage_url=tmp_path_factory.mktemp("storage").as_uri(),
+            storage_url=create_storage_url(),
             smtp_url=None,
             password_hash_rounds=4,
         )

@@ -1,68 +1,24 @@
 import asyncio
-import os
-import socket
-import sys
-from contextlib import asynccontextmanager
-from pathlib import Path
 
 import pytest
-from httpx import AsyncClient, TransportError
 
 from tests.support.chat import create_group, send_numbered_messages
+from tests.support.processes import ApiProcess, HttpClient, run_processes
 from tests.support.sockets import connect_socket, receive_frame
 
 MESSAGES_PER_SENDER = 20
 TOTAL_MESSAGE_COUNT = 2 * MESSAGES_PER_SENDER
-STARTUP_TIMEOUT_SECONDS = 120
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
-
-def create_http_client(address, token="none"):
-    return AsyncClient(
-        base_url=f"http://{address}", headers={"Authorization": f"Bearer {token}"}, timeout=30, trust_env=False
-    )
-
-
-async def wait_for_startup(address):
-    async with asyncio.timeout(STARTUP_TIMEOUT_SECONDS), create_http_client(address) as client:
-        while True:
-            try:
-                return await client.get("/health")
-            except TransportError:
-                await asyncio.sleep(0.1)
-
-
-@asynccontextmanager
-async def run_server_process(settings):
-    port = find_free_port()
-    environment = os.environ | {
-        "CREWDAY_DATABASE_URL": settings.database_url,
-        "CREWDAY_REDIS_URL": settings.redis_url,
-        "CREWDAY_SECRET_KEY": settings.secret_key.get_secret_value(),
-        "CREWDAY_STORAGE_URL": settings.storage_url,
-    }
-    command = [Path(sys.executable).with_name("crewday"), "serve", "--port", str(port)]
-    process = await asyncio.create_subprocess_exec(*command, env=environment)
-    try:
-        yield f"127.0.0.1:{port}"
-    finally:
-        process.terminate()
-        await process.wait()
 
 
 @pytest.fixture
-async def process_addresses(settings):
-    async with run_server_process(settings) as first_address, run_server_process(settings) as second_address:
-        await asyncio.gather(wait_for_startup(first_address), wait_for_startup(second_address))
-        yield first_address, second_address
+async def process_addresses(settings, tmp_path):
+    apis = [ApiProcess(settings, tmp_path / f"api-{index}.log") for index in range(2)]
+    async with run_processes(*apis):
+        yield [api.address for api in apis]
 
 
 async def send_through(address, member_client, room):
-    async with create_http_client(address, member_client.token) as client:
+    async with HttpClient(address, member_client.token) as client:
         await send_numbered_messages(client, room, MESSAGES_PER_SENDER)
 
 

@@ -4,7 +4,7 @@ from crewday.core.storage import create_object_store
 
 
 @pytest.fixture
-def list_stored_keys(context, tmp_path, monkeypatch):
+def list_stored_keys(context, create_storage_url, monkeypatch):
     """Give the test an empty file storage, and return a function that lists its keys."""
-    monkeypatch.setattr(context, "storage", create_object_store(tmp_path.as_uri()))
+    monkeypatch.setattr(context, "storage", create_object_store(create_storage_url()))
     return lambda: [stored_object["path"] for stored_object in context.storage.list().collect()]

@@ -14,10 +14,16 @@ from crewday.core.limits import MAX_JSON_BYTES
 FRAME_TIMEOUT_SECONDS = 20
 
 
-async def wait_until(check_condition):
-    async with asyncio.timeout(FRAME_TIMEOUT_SECONDS):
+async def wait_until(check_condition, timeout_seconds=FRAME_TIMEOUT_SECONDS):
+    async with asyncio.timeout(timeout_seconds):
         while not await check_condition():  # noqa: ASYNC110 - there is no event to wait on
             await asyncio.sleep(0.02)
+
+
+async def count_subscribers(context):
+    """Return the number of servers that receive events through Redis."""
+    [(_, subscriber_count)] = await context.event_bus.redis.pubsub_numsub(f"{context.settings.redis_namespace}:events")
+    return subscriber_count
 
 
 @asynccontextmanager
@@ -25,14 +31,10 @@ async def serve_on_loopback(settings):
     """Yield the `host:port` of a server with its own context. Like another process, it gets events through Redis."""
     context = ServerContext(settings, FEATURES)
 
-    async def count_subscribers():
-        [(_, subscriber_count)] = await context.event_bus.redis.pubsub_numsub(f"{settings.redis_namespace}:events")
-        return subscriber_count
-
     async def is_ready():
-        return server.started and await count_subscribers() > initial_subscriber_count
+        return server.started and await count_subscribers(context) > initial_subscriber_count
 
-    initial_subscriber_count = await count_subscribers()
+    initial_subscriber_count = await count_subscribers(context)
     server = uvicorn.Server(uvicorn.Config(build_app(context), port=0, log_config=None, ws_max_size=MAX_JSON_BYTES))
     server_task = asyncio.create_task(server.serve())
     await wait_until(is_ready)
