@@ -7,17 +7,21 @@ import { AttachmentGrid } from '@/components/media/AttachmentGrid';
 import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { Text } from '@/components/Text';
 import { describeAudience, describeEntry } from '@/lib/documents/documentText';
+import { splitEntryName } from '@/lib/documents/entryNames';
+
+const LINE_BREAK_OPPORTUNITY = '\u200B';
 
 type Props = { document: DocumentView };
 
 export function DocumentSummary({ document }: Props): ReactNode {
   const { file } = document;
+  const { stem, extension } = splitEntryName(document);
   return (
     <Card className="gap-3">
       {file.hasPreview ? <AttachmentGrid attachments={[file]} /> : <FileTypeTile file={file} size={56} />}
       <View className="gap-1">
         <Text role="heading" variant="title">
-          {document.name}
+          {stem + LINE_BREAK_OPPORTUNITY + extension}
         </Text>
         <Text variant="secondary" color="foreground-secondary">
           {describeEntry(document)}
