@@ -13,7 +13,7 @@ from tests.support.approvals import (
 
 
 @pytest.fixture
-def substitute(unrelated_client):
+def new_approver(unrelated_client):
     return unrelated_client
 
 
@@ -31,41 +31,41 @@ def describe_last_event(approval):
     return (event["kind"], event["actor"]["name"], event["previousApprover"]["name"], event["newApprover"]["name"])
 
 
-async def test_passed_step_reaches_the_substitute(approval, first_approver, substitute):
-    await pass_step(first_approver, approval, substitute)
+async def test_passed_step_reaches_the_substitute(approval, first_approver, new_approver):
+    await pass_step(first_approver, approval, new_approver)
 
-    assert await list_box_ids(substitute, "toApprove") == [approval["id"]]
-    assert await list_unread_titles(substitute) == ["Your approval is needed"]
-    assert await search_approval_ids(substitute, "forklift") == [approval["id"]]
+    assert await list_box_ids(new_approver, "toApprove") == [approval["id"]]
+    assert await list_unread_titles(new_approver) == ["Your approval is needed"]
+    assert await search_approval_ids(new_approver, "forklift") == [approval["id"]]
 
 
-async def test_previous_approver_can_no_longer_decide(approval, first_approver, substitute):
-    await pass_step(first_approver, approval, substitute)
+async def test_previous_approver_can_no_longer_decide(approval, first_approver, new_approver):
+    await pass_step(first_approver, approval, new_approver)
 
     assert (await post_action(first_approver, approval, "approve")).status_code == 403
 
 
-async def test_history_records_a_passed_step(approval, first_approver, substitute):
-    result = (await pass_step(first_approver, approval, substitute, comment="Away this week.")).json()
+async def test_history_records_a_passed_step(approval, first_approver, new_approver):
+    result = (await pass_step(first_approver, approval, new_approver, comment="Away this week.")).json()
 
     assert describe_last_event(result) == ("passed", "Mina Kim", "Mina Kim", "Leo Rossi")
     assert result["history"][-1]["comment"] == "Away this week."
 
 
-async def test_substitute_for_a_waiting_step_is_asked_in_turn(approval, first_approver, second_approver, substitute):
-    await pass_step(second_approver, approval, substitute)
-    titles_while_waiting = await list_unread_titles(substitute)
+async def test_substitute_for_a_waiting_step_is_asked_in_turn(approval, first_approver, second_approver, new_approver):
+    await pass_step(second_approver, approval, new_approver)
+    titles_while_waiting = await list_unread_titles(new_approver)
 
     await apply_action(first_approver, approval, "approve")
 
     assert titles_while_waiting == []
-    assert await list_unread_titles(substitute) == ["Your approval is needed"]
+    assert await list_unread_titles(new_approver) == ["Your approval is needed"]
 
 
-async def test_passing_a_decided_step_returns_403(approval, first_approver, substitute):
+async def test_passing_a_decided_step_returns_403(approval, first_approver, new_approver):
     await apply_action(first_approver, approval, "approve")
 
-    assert (await pass_step(first_approver, approval, substitute)).status_code == 403
+    assert (await pass_step(first_approver, approval, new_approver)).status_code == 403
 
 
 async def test_passing_to_the_drafter_is_refused(approval, drafter, first_approver):
@@ -76,64 +76,64 @@ async def test_passing_to_another_approver_is_refused(approval, first_approver, 
     assert (await pass_step(first_approver, approval, second_approver)).json()["code"] == "approval_line_has_duplicate"
 
 
-async def test_passing_to_a_disabled_member_is_refused(approval, admin_client, first_approver, substitute):
-    await disable_member(admin_client, substitute)
+async def test_passing_to_a_disabled_member_is_refused(approval, admin_client, first_approver, new_approver):
+    await disable_member(admin_client, new_approver)
 
-    assert (await pass_step(first_approver, approval, substitute)).json()["code"] == "member_unavailable"
+    assert (await pass_step(first_approver, approval, new_approver)).json()["code"] == "member_unavailable"
 
 
-async def test_admin_reassigns_the_steps_of_a_disabled_approver(approval, admin_client, first_approver, substitute):
+async def test_admin_reassigns_the_steps_of_a_disabled_approver(approval, admin_client, first_approver, new_approver):
     await disable_member(admin_client, first_approver)
 
-    await reassign_steps(admin_client, first_approver, substitute)
+    await reassign_steps(admin_client, first_approver, new_approver)
 
-    result = await get_approval(substitute, approval)
-    assert await list_box_ids(substitute, "toApprove") == [approval["id"]]
+    result = await get_approval(new_approver, approval)
+    assert await list_box_ids(new_approver, "toApprove") == [approval["id"]]
     assert describe_last_event(result) == ("reassigned", "Ada Admin", "Mina Kim", "Leo Rossi")
 
 
-async def test_reassignment_gives_the_admin_no_access(approval, admin_client, first_approver, substitute):
-    response = await reassign_steps(admin_client, first_approver, substitute)
+async def test_reassignment_gives_the_admin_no_access(approval, admin_client, first_approver, new_approver):
+    response = await reassign_steps(admin_client, first_approver, new_approver)
 
     assert response.json() == {"reassignedCount": 1, "skippedCount": 0}
     assert (await admin_client.get(f"/approvals/{approval['id']}")).status_code == 404
 
 
-async def test_reassignment_is_audited(approval, admin_client, first_approver, substitute):
-    await reassign_steps(admin_client, first_approver, substitute)
+async def test_reassignment_is_audited(approval, admin_client, first_approver, new_approver):
+    await reassign_steps(admin_client, first_approver, new_approver)
 
     entries = await admin_client.get_items("/audit-entries")
     assert entries[0]["message"] == "Reassigned approvals from Mina Kim to Leo Rossi"
 
 
-async def test_reassignment_skips_documents_the_substitute_is_on(admin_client, drafter, first_approver, substitute):
+async def test_reassignment_skips_documents_the_substitute_is_on(admin_client, drafter, first_approver, new_approver):
     await create_approval(drafter, first_approver)
-    await create_approval(drafter, first_approver, substitute)
-    await create_approval(substitute, first_approver)
+    await create_approval(drafter, first_approver, new_approver)
+    await create_approval(new_approver, first_approver)
 
-    response = await reassign_steps(admin_client, first_approver, substitute)
+    response = await reassign_steps(admin_client, first_approver, new_approver)
 
     assert response.json() == {"reassignedCount": 1, "skippedCount": 2}
 
 
-async def test_reassignment_keeps_a_decided_step(approval, admin_client, first_approver, substitute):
+async def test_reassignment_keeps_a_decided_step(approval, admin_client, first_approver, new_approver):
     await apply_action(first_approver, approval, "approve")
 
-    assert (await reassign_steps(admin_client, first_approver, substitute)).json()["reassignedCount"] == 0
+    assert (await reassign_steps(admin_client, first_approver, new_approver)).json()["reassignedCount"] == 0
 
 
 async def test_reassignment_to_the_admin_returns_403(approval, admin_client, first_approver):
     assert (await reassign_steps(admin_client, first_approver, admin_client)).status_code == 403
 
 
-async def test_admin_routes_return_403_to_a_member(drafter, first_approver, substitute):
+async def test_admin_routes_return_403_to_a_member(drafter, first_approver, new_approver):
     assert (await drafter.get("/approvers")).status_code == 403
-    assert (await reassign_steps(drafter, first_approver, substitute)).status_code == 403
+    assert (await reassign_steps(drafter, first_approver, new_approver)).status_code == 403
 
 
-async def test_admin_routes_exclude_another_organization(approval, other_company, first_approver, substitute):
+async def test_admin_routes_exclude_another_organization(approval, other_company, first_approver, new_approver):
     assert await other_company.admin_client.get_items("/approvers") == []
-    assert (await reassign_steps(other_company.admin_client, first_approver, substitute)).status_code == 404
+    assert (await reassign_steps(other_company.admin_client, first_approver, new_approver)).status_code == 404
 
 
 async def test_workload_pages_start_with_disabled_approvers(approval, admin_client, second_approver):

@@ -81,6 +81,7 @@ export function ApprovalLineEditor({ approverIds, lastApproverIds, error, onChan
   const currentMemberId = useCurrentMember().id;
   const lastApprovers = useMembers(lastApproverIds).filter(({ status }) => status === 'active');
   const isEmpty = approverIds.length === 0;
+  const summary = isEmpty ? t('line.add') : t('line.stepCount', { count: approverIds.length });
 
   async function pickApprovers(): Promise<void> {
     const memberIds = await pickMembers({
@@ -96,13 +97,18 @@ export function ApprovalLineEditor({ approverIds, lastApproverIds, error, onChan
     <View className="gap-1.5">
       <ComposeRow
         label={t('line.title')}
-        value={isEmpty ? '' : t('line.stepCount', { count: approverIds.length })}
-        placeholder={t('line.add')}
+        value={summary}
         icon={CirclePlus}
         iconColor="link"
         error={error}
         onPress={pickApprovers}
-      />
+      >
+        <View className="flex-1 items-end">
+          <Text variant="secondary" weight="semibold" color="link">
+            {summary}
+          </Text>
+        </View>
+      </ComposeRow>
       {approverIds.map((id) => (
         <ApproverRow key={id} approverId={id} approverIds={approverIds} onChange={onChange} />
       ))}

@@ -24,17 +24,17 @@ export function TimelineRow({ member, title, subtitle, trailing, comment, isLast
         {!isLast && <View className="mb-0.5 mt-1 w-0.5 grow rounded-full bg-border" />}
       </View>
       <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
-        <View className="min-h-10 flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text weight="semibold">{title}</Text>
-            {subtitle ? (
-              <Text variant="secondary" color="foreground-muted">
-                {subtitle}
-              </Text>
-            ) : null}
-          </View>
+        <View className={`flex-row items-center gap-2 ${subtitle ? '' : 'min-h-10'}`}>
+          <Text weight="semibold" className="flex-1">
+            {title}
+          </Text>
           {trailing}
         </View>
+        {subtitle ? (
+          <Text variant="secondary" color="foreground-muted">
+            {subtitle}
+          </Text>
+        ) : null}
         {children}
         {comment ? (
           <View className="mt-1.5 rounded-control bg-background px-3 py-2">
