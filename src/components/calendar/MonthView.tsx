@@ -6,7 +6,7 @@ import { type DayMarking, MonthGrid } from '@/components/MonthGrid';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { getEntriesOnDate } from '@/lib/calendar/entries';
 import { HOLIDAY_STYLE } from '@/lib/calendar/layers';
-import type { CalendarDate } from '@/lib/calendarDate';
+import { type CalendarDate, getMonthStart } from '@/lib/calendarDate';
 import { joinDetails } from '@/lib/formatText';
 import { useMonthEntries } from '@/services/calendar/entries';
 
@@ -39,7 +39,13 @@ export function MonthView({ date, onSelectDate, onPage }: CalendarViewProps): Re
       listHeader={
         <Card padding="none" className="px-1.5 pb-1 pt-2.5">
           <SwipePager onPage={onPage}>
-            <MonthGrid month={date} selectedDate={date} onSelect={onSelectDate} getMarking={getMarking} />
+            <MonthGrid
+              key={getMonthStart(date)}
+              month={date}
+              selectedDate={date}
+              onSelect={onSelectDate}
+              getMarking={getMarking}
+            />
           </SwipePager>
         </Card>
       }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -20,10 +20,12 @@ const ANIMATION_MS = 200;
 
 type Props = { onPage: (step: PageStep) => void; fillsParent?: boolean; children: ReactNode };
 
-/** Follows a horizontal drag and then asks for the previous or next page, which enters from the opposite side. */
+/**
+ * Follows a horizontal drag and then asks for the previous or next page, which enters from the opposite side.
+ * `children` need keys that differ by page, so that a press that began on one page cannot complete on the next.
+ */
 export function SwipePager({ onPage, fillsParent = false, children }: Props): ReactNode {
   const offset = useSharedValue(0);
-  const [isDragging, setIsDragging] = useState(false);
   const pageStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
     opacity: interpolate(Math.abs(offset.get()), [0, FADE_DISTANCE], [1, 0.2], 'clamp'),
@@ -33,10 +35,8 @@ export function SwipePager({ onPage, fillsParent = false, children }: Props): Re
     .runOnJS(true)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => setIsDragging(true))
     .onUpdate(({ translationX }) => offset.set(translationX))
     .onEnd(({ translationX, velocityX }, isCompleted) => {
-      setIsDragging(false);
       const returnToCenter = withTiming(0, { duration: ANIMATION_MS });
       const isSwipe = Math.abs(translationX) > PAGE_DISTANCE || Math.abs(velocityX) > PAGE_VELOCITY;
       if (!isCompleted || !isSwipe) return offset.set(returnToCenter);
@@ -49,10 +49,7 @@ export function SwipePager({ onPage, fillsParent = false, children }: Props): Re
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={[sizeStyle, { overflow: 'hidden' }]}>
-        {/* Releasing a drag must not press the control that it started on. */}
-        <Animated.View style={[sizeStyle, { pointerEvents: isDragging ? 'none' : 'auto' }, pageStyle]}>
-          {children}
-        </Animated.View>
+        <Animated.View style={[sizeStyle, pageStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -56,9 +56,8 @@ export function TimeGrid({ columns, onShowMore, onRefresh }: Props): ReactNode {
         </View>
       ))}
       <View className="absolute end-1 top-0" style={{ start: GUTTER_WIDTH, height: HOUR_TIMES.length * HOUR_HEIGHT }}>
-        {/* Index keys keep the hour cells mounted from one week to the next. */}
-        {columns.map((column, index) => (
-          <TimeColumn key={index} column={column} isWide={columns.length === 1} onShowMore={onShowMore} />
+        {columns.map((column) => (
+          <TimeColumn key={column.date} column={column} isWide={columns.length === 1} onShowMore={onShowMore} />
         ))}
       </View>
     </ScrollView>
