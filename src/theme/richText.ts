@@ -15,13 +15,13 @@ export function buildEditorCss(options: {
   placeholder: string;
 }): string {
   const { colors, scheme, fontScale, placeholder } = options;
-  // #root scrolls, not tentap's own container, whose scroll offset tentap resets whenever the height changes.
+  // #root scrolls in place of tentap's own container, so that the document is only as tall as its content.
   return `
     html { color-scheme: ${scheme}; background: ${colors.surface}; }
     #root { position: absolute; inset: 0; overflow-y: auto; }
-    #root > div.dynamic-height:nth-of-type(1) { position: static; overflow: visible; }
-    #root div.dynamic-height .ProseMirror { box-sizing: border-box; min-height: 96px; padding: 4px 16px 8px; }
-    #root div.dynamic-height .ProseMirror-focused { min-height: 100vh; }
+    body #root > div:nth-of-type(1) { position: static; height: auto; overflow: visible; }
+    body #root div .ProseMirror { box-sizing: border-box; min-height: 96px; padding: 4px 16px 8px; }
+    body #root div .ProseMirror-focused { min-height: 100vh; }
     .ProseMirror {
       font: ${fontSize * fontScale}px/${lineHeight / fontSize} -apple-system, Roboto, sans-serif;
       color: ${colors.foreground};

@@ -13,6 +13,19 @@ import {
 /** The server removes inline images and colors: pictures are attachments, and colors must follow the theme. */
 const UNSUPPORTED_BRIDGES: BridgeExtension[] = [ColorBridge, HighlightBridge, ImageBridge];
 
+/**
+ * Runs in the editor's WebView after each load and reports its height. It replaces `dynamicHeight` of tentap 1.0.1,
+ * which throws when a slow start makes Tiptap recreate the editor.
+ */
+export const HEIGHT_OBSERVER_SCRIPT = `
+  document.querySelectorAll('.ProseMirror').forEach((element) => {
+    new ResizeObserver(() => {
+      const message = { type: '${CoreEditorActionType.DocumentHeight}', payload: element.offsetHeight };
+      if (element.isConnected) window.ReactNativeWebView.postMessage(JSON.stringify(message));
+    }).observe(element);
+  });
+`;
+
 type DocumentListeners = { onLoad: () => void; onFocus: () => void; onHeightChange: (height: number) => void };
 
 function createListenerBridge({ onLoad, onFocus, onHeightChange }: DocumentListeners): BridgeExtension {

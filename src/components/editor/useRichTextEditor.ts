@@ -7,7 +7,7 @@ import { useSheetStore } from '@/modals/sheetStore';
 import { buildEditorCss } from '@/theme/richText';
 import { useColors, useThemeScheme } from '@/theme/useColors';
 
-import { createEditorBridges } from './editorBridges';
+import { createEditorBridges, HEIGHT_OBSERVER_SCRIPT } from './editorBridges';
 
 /** tentap's `getHTML` never settles if the WebView is gone. */
 const FLUSH_TIMEOUT_MS = 1000;
@@ -54,7 +54,6 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
 
   const editor = useEditorBridge({
     ...initialOptions,
-    dynamicHeight: true,
     theme: useMemo(() => ({ webview: { backgroundColor: colors.surface } }), [colors]),
     onChange: () => void reportChanges(),
   });
@@ -81,6 +80,7 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
 
   // A document can load more than once, and each time it starts from `initialContent`.
   const prepareDocument = useEffectEvent(async () => {
+    editor.injectJS(HEIGHT_OBSERVER_SCRIPT);
     if (value !== initialOptions.initialContent) editor.setContent(value);
     await resetChanges();
     if (isWriting) editor.focus(findFirstEmptyPosition(await editor.getJSON()) ?? 'end');
