@@ -1,7 +1,7 @@
 """Resolution of typed addresses to members and outside addresses."""
 
 from email_validator import EmailNotValidError, validate_email
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from crewday.core.errors import InvalidInputError
 from crewday.core.session import ServiceSession
@@ -10,7 +10,7 @@ from crewday.organization.members import IN_APP_MAIL_DOMAIN
 from crewday.organization.models import Member, MemberStatus
 
 
-async def store_recipients(session: ServiceSession, mail: Mail, *, is_draft: bool) -> None:
+async def store_recipients(session: ServiceSession, mail: Mail, *, is_draft: bool) -> list[MailRecipient]:
     """Store one recipient for each distinct address. Unless `is_draft`, refuse an address that cannot be reached."""
     entries = [("to", address) for address in mail.to] + [("cc", address) for address in mail.cc]
     statement = select(Member).where(
@@ -30,8 +30,8 @@ async def store_recipients(session: ServiceSession, mail: Mail, *, is_draft: boo
             member_id=member.id if member else None,
         )
         recipients_by_address.setdefault(address.lower(), recipient)
-    await session.execute(delete(MailRecipient).where(MailRecipient.mail_id == mail.id))
     session.add_all(recipients_by_address.values())
+    return list(recipients_by_address.values())
 
 
 def validate_address(session: ServiceSession, mail: Mail, address: str, member: Member | None, *, field: str) -> str:

@@ -14,7 +14,7 @@ from crewday.core.session import ServiceSession
 from crewday.files.attachments import delete_attachments, replace_attachments
 from crewday.mail.access import lock_visible_mail, select_visible_mails
 from crewday.mail.approval import request_approval
-from crewday.mail.models import DeliveryState, Mail, MailCopy, MailDelivery, MailState
+from crewday.mail.models import DeliveryState, Mail, MailCopy, MailDelivery, MailRecipient, MailState
 from crewday.mail.queries import get_mail
 from crewday.mail.recipients import store_recipients
 from crewday.mail.schemas import MailContent, MailCreate, MailUpdate, MailView
@@ -35,6 +35,7 @@ async def update_mail(session: ServiceSession, *, member: CurrentMember, mail_id
     require_sender(mail, member)
     if advance_revision(mail, body):
         require_editable_mail(mail)
+        await session.execute(delete(MailRecipient).filter_by(mail_id=mail_id))
         await save_mail(session, member, mail, body)
     return await get_mail(session, member=member, mail_id=mail_id)
 
@@ -44,11 +45,11 @@ async def save_mail(session: ServiceSession, sender: CurrentMember, mail: Mail, 
     if mail.state is MailState.REJECTED:
         await remove_document(session, mail.target)
     await store_content(session, mail, content)
-    await store_recipients(session, mail, is_draft=content.is_draft)
+    recipients = await store_recipients(session, mail, is_draft=content.is_draft)
     await replace_attachments(session, member=sender, target=mail.target, body=content)
     if content.is_draft:
         return
-    await validate_submission(session, mail)
+    await validate_submission(session, mail, recipients)
     mail.rejection_reason = None
     if mail.approver_id:
         await request_approval(session, mail, sender)

@@ -8,7 +8,7 @@ from crewday.core.members import CurrentMember
 from crewday.core.session import ServiceSession
 from crewday.mail.access import select_visible_mails
 from crewday.mail.models import Mail, MailRecipient
-from crewday.mail.queries import list_recipients, select_attached_files
+from crewday.mail.queries import select_attached_files
 from crewday.mail.schemas import MailContent
 from crewday.mail.secure_pages import measure_pages
 from crewday.organization.models import Member
@@ -31,9 +31,8 @@ async def validate_references(session: ServiceSession, sender: CurrentMember, co
             raise InvalidInputError("member_unavailable", field="approverId")
 
 
-async def validate_submission(session: ServiceSession, mail: Mail) -> None:
-    """Apply the rules that a draft is exempt from to `mail`, whose recipients and attachments are stored."""
-    recipients = await list_recipients(session, mail.id)
+async def validate_submission(session: ServiceSession, mail: Mail, recipients: Sequence[MailRecipient]) -> None:
+    """Apply the rules that a draft is exempt from to `mail`, whose attachments are stored."""
     if not mail.to:
         raise InvalidInputError("mail_recipient_required", field="to")
     if len(recipients) > MAX_RECIPIENT_COUNT:
