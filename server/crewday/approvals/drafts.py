@@ -10,7 +10,7 @@ from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.replay import advance_revision, delete_record, detect_replay
 from crewday.core.session import ServiceSession
-from crewday.files.attachments import delete_attachments, replace_attachments
+from crewday.files.attachments import add_attachments, delete_attachments, replace_attachments
 
 
 async def create_approval(session: ServiceSession, *, member: CurrentMember, body: ApprovalCreate) -> ApprovalView:
@@ -23,7 +23,9 @@ async def create_approval(session: ServiceSession, *, member: CurrentMember, bod
             reader_ids=[member.id],
             state=ApprovalState.DRAFT,
         )
-        await save_content(session, member, approval, body)
+        await apply_content(session, approval, body)
+        await add_attachments(session, member=member, target=approval.target, body=body)
+        await save_approval(session, member, approval, body.state)
     return await get_approval(session, member=member, approval_id=body.id)
 
 
@@ -36,7 +38,9 @@ async def update_draft(
     if body.mutation_id not in approval.recent_mutation_ids:
         require_draft(approval)
         advance_revision(approval, body)
-        await save_content(session, member, approval, body)
+        await apply_content(session, approval, body)
+        await replace_attachments(session, member=member, target=approval.target, body=body)
+        await save_approval(session, member, approval, body.state)
     return await get_approval(session, member=member, approval_id=approval_id)
 
 
@@ -49,10 +53,8 @@ async def delete_draft(session: ServiceSession, *, member: CurrentMember, approv
     session.queue_change([member.id], Resource.APPROVALS)
 
 
-async def save_content(
-    session: ServiceSession, drafter: CurrentMember, approval: ApprovalDoc, content: ApprovalContent
-) -> None:
-    """Store the fields that the form type has, and submit the draft if `content.state` asks for it."""
+async def apply_content(session: ServiceSession, approval: ApprovalDoc, content: ApprovalContent) -> None:
+    """Validate `content` and copy the fields that its form type has to `approval`."""
     await validate_content(session, approval, content)
     form_type = content.form_type
     approval.form_type = form_type
@@ -63,10 +65,13 @@ async def save_content(
     approval.amount = content.amount if form_type.has_amount else None
     approval.currency = content.currency if form_type.has_amount else None
     approval.approver_ids = content.approver_ids
-    session.add(approval)
-    await session.flush()
-    await replace_attachments(session, member=drafter, target=approval.target, body=content)
-    if content.state is ApprovalState.DRAFT:
+
+
+async def save_approval(
+    session: ServiceSession, drafter: CurrentMember, approval: ApprovalDoc, new_state: ApprovalState
+) -> None:
+    if new_state is ApprovalState.DRAFT:
+        session.add(approval)
         session.queue_change([drafter.id], Resource.APPROVALS)
     else:
         await submit_approval(session, drafter, approval)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from crewday.approvals.models import ApprovalDoc, ApprovalEvent
 from crewday.comments.mentions import notify_mentioned_members, resolve_mentions
@@ -18,6 +18,10 @@ from crewday.notifications.delivery import Notice, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.search.index import SearchDocument, index_document
 from crewday.search.models import SearchScope
+
+ATTACHMENT_TEXTS = select(func.concat_ws(" ", FileRecord.name, Attachment.caption)).where(
+    match_target(TargetType.APPROVAL, bindparam("approval_id")), FileRecord.id == Attachment.file_id
+)
 
 
 def record_event(session: ServiceSession, approval: ApprovalDoc, event: ApprovalEvent) -> None:
@@ -55,11 +59,7 @@ async def notify_mentioned_readers(session: ServiceSession, drafter: CurrentMemb
 
 
 async def index_approval(session: ServiceSession, approval: ApprovalDoc) -> None:
-    attachment_texts = await session.scalars(
-        select(func.concat_ws(" ", FileRecord.name, Attachment.caption)).where(
-            match_target(TargetType.APPROVAL, approval.id), FileRecord.id == Attachment.file_id
-        )
-    )
+    attachment_texts = await session.scalars(ATTACHMENT_TEXTS, {"approval_id": approval.id})
     document = SearchDocument(
         source=approval.target,
         scope=SearchScope.APPROVAL,

@@ -53,6 +53,8 @@ async def submit_approval(session: ServiceSession, drafter: CurrentMember, appro
     approval.state = ApprovalState.IN_PROGRESS
     approval.submitted_at = submitted_at
     approval.reader_ids = [drafter.id, *approval.approver_ids]
+    session.add(approval)
+    await session.flush()
     steps = [
         ApprovalStep(doc_id=approval.id, order=order, approver_id=approver_id, state=ApprovalStepState.WAITING)
         for order, approver_id in enumerate(approval.approver_ids, start=1)
