@@ -61,7 +61,7 @@ export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
           ))}
         </View>
         {variant === 'wide' && (
-          <View className="gap-2 pt-1">
+          <View className="gap-3 pt-1">
             <Text variant="caption" {...textProps}>
               {time}
             </Text>
