@@ -8,7 +8,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 async def test_message_is_in_the_language_of_the_request(member_client):
     response = await member_client.get("/devices", headers={"Accept-Language": "ko-KR,en;q=0.5"})
 
-    assert response.json() == {"code": "admin_required", "message": "관리자만 할 수 있는 작업입니다."}
+    assert response.json() == {"code": "admin_required", "message": "관리자만 할 수 있어요."}
 
 
 async def test_field_error_names_the_limit(admin_client):
