@@ -1,27 +1,17 @@
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AttachmentView, MemberSummary } from '@/api/generated/types.gen';
 
 import { Avatar } from './Avatar';
 import { Card } from './Card';
-import { Icon, type IconComponent } from './Icon';
+import { CountLabel } from './CountLabel';
 import { ThumbnailRow } from './media/ThumbnailRow';
 import { Text } from './Text';
 import { UnreadDot } from './UnreadDot';
-
-export function CountLabel({ icon, label }: { icon: IconComponent; label: string }): ReactNode {
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <Icon icon={icon} size={14} />
-      <Text variant="caption" color="foreground-muted">
-        {label}
-      </Text>
-    </View>
-  );
-}
 
 type Props = {
   item: { author: MemberSummary; title: string; preview: string; thumbnails: AttachmentView[] };
@@ -29,13 +19,14 @@ type Props = {
   details: string;
   isUnread: boolean;
   mediaCount: number;
-  fileLabel: string | false;
-  commentLabel: string | false;
+  fileCount: number;
+  commentCount: number;
   onPress: () => void;
 };
 
 /** A report or a post in a feed. */
-export function FeedCard({ item, details, isUnread, mediaCount, fileLabel, commentLabel, onPress }: Props): ReactNode {
+export function FeedCard({ item, details, isUnread, mediaCount, fileCount, commentCount, onPress }: Props): ReactNode {
+  const { t } = useTranslation();
   return (
     <Card padding="row" className="gap-2" onPress={onPress}>
       <View className="flex-row items-center gap-3">
@@ -61,12 +52,14 @@ export function FeedCard({ item, details, isUnread, mediaCount, fileLabel, comme
         ) : null}
       </View>
       <ThumbnailRow attachments={item.thumbnails} mediaCount={mediaCount} />
-      {fileLabel || commentLabel ? (
+      {(fileCount > 0 || commentCount > 0) && (
         <View className="flex-row gap-3">
-          {fileLabel ? <CountLabel icon={Paperclip} label={fileLabel} /> : null}
-          {commentLabel ? <CountLabel icon={MessageSquare} label={commentLabel} /> : null}
+          {fileCount > 0 && <CountLabel icon={Paperclip} label={t('counts.files', { count: fileCount })} />}
+          {commentCount > 0 && (
+            <CountLabel icon={MessageSquare} label={t('counts.comments', { count: commentCount })} />
+          )}
         </View>
-      ) : null}
+      )}
     </Card>
   );
 }

@@ -6,6 +6,8 @@ import { useColors } from '@/theme/useColors';
 
 import { Icon, type IconComponent } from './Icon';
 
+export type TileAppearance = { icon: IconComponent; tone: Tone };
+
 type Props = { icon: IconComponent; tone?: Tone; size?: number };
 
 export function IconTile({ icon, tone = 'blue', size = 40 }: Props): ReactNode {

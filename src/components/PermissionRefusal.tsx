@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PermissionName } from '@/platform/permissions';
-import { usePlatform } from '@/platform/PlatformContext';
+import { useOpenSettings } from '@/services/useOpenSettings';
 
 import type { ButtonProps } from './Button';
 import { StateView } from './StateView';
@@ -21,17 +21,14 @@ type Props = {
 
 export function PermissionRefusal({ name, alternative }: Props): ReactNode {
   const { t } = useTranslation(['media', 'common']);
-  const { links, crashReporter } = usePlatform();
+  const openSettings = useOpenSettings();
   return (
     <StateView
       icon={REFUSAL_ICONS[name]}
       tone="amber"
       title={t(`permissions.${name}.title`)}
       message={t(`permissions.${name}.message`)}
-      action={{
-        label: t('common:actions.openSettings'),
-        onPress: () => links.openSettings().catch(crashReporter.recordError),
-      }}
+      action={{ label: t('common:actions.openSettings'), onPress: openSettings }}
       secondaryAction={alternative}
     />
   );

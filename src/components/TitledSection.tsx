@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Footnote } from './Footnote';
 import { SectionHeader, type SectionAction } from './SectionHeader';
-import { Text } from './Text';
 
 type Props = { title: string; action?: SectionAction; footnote?: string; children: ReactNode };
 
@@ -12,11 +12,7 @@ export function TitledSection({ title, action, footnote, children }: Props): Rea
     <View className="-mt-3">
       <SectionHeader title={title} action={action} />
       {children}
-      {footnote ? (
-        <Text variant="label" weight="regular" color="foreground-muted" className="px-0.5 pt-2">
-          {footnote}
-        </Text>
-      ) : null}
+      {footnote ? <Footnote text={footnote} className="pt-2" /> : null}
     </View>
   );
 }

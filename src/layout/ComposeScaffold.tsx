@@ -19,8 +19,8 @@ import { usePlatform } from '@/platform/PlatformContext';
 import type { DraftEditor } from '@/services/drafts';
 import type { UploadOwner } from '@/sync/uploads/upload';
 
+import { FormFallback } from './FormFallback';
 import { HeaderButton } from './HeaderButton';
-import { ModalFallback } from './ModalFallback';
 import { ScreenFrame } from './ScreenFrame';
 
 const MIN_BODY_HEIGHT = 96;
@@ -173,5 +173,5 @@ function ComposeForm<Content extends ComposeContent>({
 /** The screen that writes a report, an approval document, a mail or a post. */
 export function ComposeScaffold<Content extends ComposeContent>(props: Props<Content>): ReactNode {
   if (props.draft.isReady) return <ComposeForm {...props} />;
-  return <ModalFallback title={props.title} query={props.draft.recordQuery} background="surface" />;
+  return <FormFallback title={props.title} query={props.draft.recordQuery} background="surface" />;
 }

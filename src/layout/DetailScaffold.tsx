@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { CardsSkeleton } from '@/components/Skeleton';
 
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
-import { useQueryState, type ScreenQuery } from './queryState';
+import { getAvailableData, type ScreenQuery } from './queryState';
 import { RetryBanner } from './RetryBanner';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
@@ -34,7 +34,7 @@ export function DetailScaffold<Data>({
   skeleton = <CardsSkeleton cardCount={2} />,
   ...fallbackProps
 }: Props<Data>): ReactNode {
-  const data = useQueryState(query) === 'ready' ? query.data : undefined;
+  const data = getAvailableData(query);
   const isReady = data !== undefined;
   return (
     <ScreenFrame

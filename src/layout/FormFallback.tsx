@@ -4,16 +4,16 @@ import { CardsSkeleton } from '@/components/Skeleton';
 
 import { QueryFallback } from './QueryFallback';
 import type { ScreenQuery } from './queryState';
-import { ScreenFrame } from './ScreenFrame';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollBody } from './ScrollBody';
 
-type Props = { title: string; query: ScreenQuery };
+type Props = Pick<ScreenFrameProps, 'background'> & { title: string; query: ScreenQuery };
 
-/** Stands in for a form screen until the record that it starts from has loaded. */
-export function FormFallback({ title, query }: Props): ReactNode {
+/** Shown in place of a form until the record that it edits has loaded. */
+export function FormFallback({ title, query, background }: Props): ReactNode {
   return (
-    <ScreenFrame header={<ScreenHeader variant="modal" title={title} />}>
+    <ScreenFrame background={background} header={<ScreenHeader variant="modal" title={title} />}>
       <ScrollBody>
         <QueryFallback query={query} skeleton={<CardsSkeleton cardCount={2} />} />
       </ScrollBody>

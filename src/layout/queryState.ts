@@ -15,10 +15,18 @@ export type ScreenQuery<Data = unknown> = {
 
 export type QueryState = 'ready' | 'loading' | 'offline' | 'error' | 'unavailable';
 
+function isUnavailableError(error: unknown): boolean {
+  return Boolean(error) && (isNotFoundError(error) || toApiFailure(error).status === HTTP_FORBIDDEN);
+}
+
+/** Returns `data`, unless it is the cached copy of an item that has since been deleted or restricted. */
+export function getAvailableData<Data>({ data, error }: ScreenQuery<Data>): Data | undefined {
+  return isUnavailableError(error) ? undefined : data;
+}
+
 export function useQueryState({ data, error, fetchStatus }: ScreenQuery): QueryState {
   const isOnline = useIsOnline();
-  // Checked before `data`, so that the cached copy of a deleted or restricted item is not shown.
-  if (error && (isNotFoundError(error) || toApiFailure(error).status === HTTP_FORBIDDEN)) return 'unavailable';
+  if (isUnavailableError(error)) return 'unavailable';
   if (data !== undefined) return 'ready';
   if (fetchStatus === 'fetching') return 'loading';
   if (!isOnline) return 'offline';

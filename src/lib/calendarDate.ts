@@ -19,6 +19,8 @@ export type CalendarDate = string;
 export type DateInput = Date | number | string;
 
 const ISO_MONDAY = 1;
+/** Monday to Sunday. */
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** The organization's first day of the week is an ISO weekday, in which Sunday is 7; for date-fns it is 0. */
 function getWeekOptions(): { weekStartsOn: Day } {
@@ -55,6 +57,10 @@ export function getDaysFromToday(value: DateInput): number {
 
 export function getMonthStart(date: CalendarDate): CalendarDate {
   return toCalendarDate(startOfMonth(toLocalDate(date)));
+}
+
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return toCalendarDate(endOfMonth(toLocalDate(date)));
 }
 
 export function getWeekStart(date: CalendarDate): CalendarDate {

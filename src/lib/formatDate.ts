@@ -4,6 +4,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
+import { setISODay } from 'date-fns/setISODay';
 import { getCalendars } from 'expo-localization';
 
 import { getLanguage, i18n } from '@/i18n';
@@ -110,6 +111,11 @@ export function formatMonth(value: DateInput): string {
 /** "Friday", "Fri" or "F" */
 export function formatWeekday(value: DateInput, width: 'long' | 'short' | 'narrow' = 'short'): string {
   return applyPattern(value, `${width}Weekday`);
+}
+
+/** Like `formatWeekday`, for one of `ISO_WEEKDAYS`. */
+export function formatIsoWeekday(weekday: number, width: 'long' | 'short' = 'short'): string {
+  return formatWeekday(setISODay(Date.now(), weekday), width);
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "Friday, Jan 8" */

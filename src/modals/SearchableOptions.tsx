@@ -1,8 +1,7 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { getNoResultsState } from '@/components/noResultsState';
 import { SearchField } from '@/components/SearchField';
 import { StateView } from '@/components/StateView';
 import { searchByName } from '@/lib/directory/searchDirectory';
@@ -34,7 +33,6 @@ export function SearchableOptions<Value extends OptionValue>({
   onChange,
   fallback,
 }: Props<Value>): ReactNode {
-  const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const namedOptions = options.map((option) => ({ ...option, name: joinDetails(option.label, option.description) }));
   return (
@@ -52,18 +50,7 @@ export function SearchableOptions<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
           />
         )}
-        ListEmptyComponent={
-          <View className="px-5">
-            {fallback || (
-              <StateView
-                icon={SearchX}
-                tone="gray"
-                title={t('states.noResultsTitle')}
-                message={t('states.noResultsMessage')}
-              />
-            )}
-          </View>
-        }
+        ListEmptyComponent={<View className="px-5">{fallback || <StateView {...getNoResultsState()} />}</View>}
       />
     </>
   );

@@ -47,6 +47,10 @@ export function openItem(item: ItemReference): void {
   if (!isAlreadyOpen) navigationRef.dispatch(StackActions.push(target.name, target.params));
 }
 
+export function openMemberCard(memberId: string): void {
+  openItem({ sourceType: 'member', sourceId: memberId });
+}
+
 export function openDeferredItem(): void {
   const item = deferredItem;
   deferredItem = undefined;

@@ -1,5 +1,3 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import X from 'lucide-react-native/icons/x';
@@ -10,15 +8,16 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ComposeRow } from '@/components/editor/ComposeRow';
 import { IconButton } from '@/components/IconButton';
+import { ReorderButtons } from '@/components/ReorderButtons';
 import { Text } from '@/components/Text';
-import { MAX_STEP_COUNT, moveApprover } from '@/lib/approvals/approvalLine';
+import { MAX_STEP_COUNT } from '@/lib/approvals/approvalLine';
 import { formatShortNames } from '@/lib/directory/formatNames';
+import { moveId } from '@/lib/idLists';
 import { pickMembers } from '@/modals/members/pickMembers';
 import { useMembers } from '@/services/directory';
 import { useCurrentMember } from '@/stores/session';
 
 const MAX_SUGGESTED_NAME_COUNT = 3;
-const ROW_BUTTON_STYLE = { iconSize: 18, color: 'foreground-muted' } as const;
 
 type LineProps = { approverIds: string[]; onChange: (approverIds: string[]) => void };
 
@@ -46,23 +45,16 @@ function ApproverRow({ approverId, approverIds, onChange }: LineProps & { approv
           </Text>
         ) : null}
       </View>
-      <IconButton
-        {...ROW_BUTTON_STYLE}
-        icon={ArrowUp}
-        label={t('line.moveUp', { name })}
-        isDisabled={index === 0}
-        onPress={() => onChange(moveApprover(approverIds, approverId, index - 1))}
+      <ReorderButtons
+        name={name}
+        index={index}
+        itemCount={approverIds.length}
+        onMove={(newIndex) => onChange(moveId(approverIds, approverId, newIndex))}
       />
       <IconButton
-        {...ROW_BUTTON_STYLE}
-        icon={ArrowDown}
-        label={t('line.moveDown', { name })}
-        isDisabled={index === approverIds.length - 1}
-        onPress={() => onChange(moveApprover(approverIds, approverId, index + 1))}
-      />
-      <IconButton
-        {...ROW_BUTTON_STYLE}
         icon={X}
+        iconSize={18}
+        color="foreground-muted"
         label={t('line.remove', { name })}
         onPress={() => onChange(approverIds.filter((id) => id !== approverId))}
       />

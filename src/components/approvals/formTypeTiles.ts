@@ -4,10 +4,9 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 
 import type { ApprovalFormType } from '@/api/generated/types.gen';
-import type { IconComponent } from '@/components/Icon';
-import type { Tone } from '@/theme/colors';
+import type { TileAppearance } from '@/components/IconTile';
 
-export const FORM_TYPE_TILES: Record<ApprovalFormType, { icon: IconComponent; tone: Tone }> = {
+export const FORM_TYPE_TILES: Record<ApprovalFormType, TileAppearance> = {
   general: { icon: FileText, tone: 'blue' },
   leave: { icon: TreePalm, tone: 'teal' },
   expense: { icon: ReceiptText, tone: 'violet' },

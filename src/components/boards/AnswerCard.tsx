@@ -9,15 +9,14 @@ import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { MentionText } from '@/components/mentions/MentionText';
 import { Text } from '@/components/Text';
-import { formatListTime } from '@/lib/formatDate';
-import { joinDetails } from '@/lib/formatText';
+import { formatCommentStatus } from '@/lib/comments/commentText';
 import type { ThreadComment } from '@/services/comments';
 
 type Props = { answer: ThreadComment; isAccepted: boolean; onShowMenu: () => void; children?: ReactNode };
 
 export function AnswerCard({ answer, isAccepted, onShowMenu, children }: Props): ReactNode {
-  const { t } = useTranslation(['boards', 'comments']);
-  const { author, createdAt, editedAt, isUnsent } = answer;
+  const { t } = useTranslation('boards');
+  const { author } = answer;
   return (
     <View
       testID="answer"
@@ -30,7 +29,7 @@ export function AnswerCard({ answer, isAccepted, onShowMenu, children }: Props):
           {author.name}
         </Text>
         <Text variant="caption" color="foreground-muted">
-          {isUnsent ? t('comments:unsent') : joinDetails(formatListTime(createdAt), editedAt && t('comments:edited'))}
+          {formatCommentStatus(answer)}
         </Text>
         <IconButton
           icon={Ellipsis}

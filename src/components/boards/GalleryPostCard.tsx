@@ -21,7 +21,7 @@ const TILE_ASPECT_RATIOS: Record<number, number> = { 1: 16 / 9, 2: 4 / 3, 3: 1 }
 type Props = { post: PostSummary };
 
 export const GalleryPostCard = memo(function GalleryPostCard({ post }: Props): ReactNode {
-  const { t } = useTranslation('boards');
+  const { t } = useTranslation(['boards', 'common']);
   const navigation = useNavigation();
   const openViewer = useOpenViewer();
   const markPostRead = useMarkPostRead();
@@ -43,7 +43,7 @@ export const GalleryPostCard = memo(function GalleryPostCard({ post }: Props): R
         subtitle={joinDetails(
           post.author.name,
           formatListTime(post.publishedAt ?? post.createdAt),
-          post.commentCount > 0 && t('counts.comments', { count: post.commentCount }),
+          post.commentCount > 0 && t('common:counts.comments', { count: post.commentCount }),
         )}
         subtitleLines={2}
         trailing={post.isNew && <UnreadDot />}

@@ -12,15 +12,14 @@ type Props = { post: PostSummary };
 export const GeneralPostCard = memo(function GeneralPostCard({ post }: Props): ReactNode {
   const { t } = useTranslation('boards');
   const navigation = useNavigation();
-  const fileCount = post.attachmentCount - post.mediaCount;
   return (
     <FeedCard
       item={post}
       details={joinDetails(formatDateTime(post.publishedAt ?? post.createdAt), post.editedAt && t('post.edited'))}
       isUnread={post.isNew}
       mediaCount={post.mediaCount}
-      fileLabel={fileCount > 0 && t('counts.files', { count: fileCount })}
-      commentLabel={post.commentCount > 0 && t('counts.comments', { count: post.commentCount })}
+      fileCount={post.attachmentCount - post.mediaCount}
+      commentCount={post.commentCount}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     />
   );

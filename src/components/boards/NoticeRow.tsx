@@ -17,7 +17,7 @@ import { BOARD_APPEARANCES } from './boardAppearances';
 type Props = { post: PostSummary };
 
 export const NoticeRow = memo(function NoticeRow({ post }: Props): ReactNode {
-  const { t } = useTranslation('boards');
+  const { t } = useTranslation(['boards', 'common']);
   const navigation = useNavigation();
   return (
     <ListRow
@@ -37,8 +37,8 @@ export const NoticeRow = memo(function NoticeRow({ post }: Props): ReactNode {
         {joinDetails(
           post.author.name,
           formatListTime(post.publishedAt ?? post.createdAt),
-          post.attachmentCount > 0 && t('counts.files', { count: post.attachmentCount }),
-          post.commentCount > 0 && t('counts.comments', { count: post.commentCount }),
+          post.attachmentCount > 0 && t('common:counts.files', { count: post.attachmentCount }),
+          post.commentCount > 0 && t('common:counts.comments', { count: post.commentCount }),
         )}
       </Text>
     </ListRow>

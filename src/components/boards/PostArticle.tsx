@@ -13,7 +13,7 @@ import { Text } from '@/components/Text';
 import { formatDateTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import { isRichTextEmpty } from '@/lib/richText/html';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 
 import { QuestionBadge } from './QuestionBadge';
 
@@ -35,7 +35,7 @@ export function PostArticle({ post }: Props): ReactNode {
       </Text>
       <Pressable
         role="button"
-        onPress={() => openItem({ sourceType: 'member', sourceId: post.authorId })}
+        onPress={() => openMemberCard(post.authorId)}
         className="min-h-11 flex-row items-center gap-2.5 active:opacity-60"
       >
         <Avatar member={post.author} size={36} />

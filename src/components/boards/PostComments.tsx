@@ -11,11 +11,11 @@ import { useIsAdmin } from '@/stores/session';
 type Props = { post: PostView; thread: CommentThreadData };
 
 export function PostComments({ post, thread }: Props): ReactNode {
-  const { t } = useTranslation('boards');
+  const { t } = useTranslation(['boards', 'common']);
   const isAdmin = useIsAdmin();
   const commentCount = Math.max(post.commentCount, thread.comments.length);
   return (
-    <TitledSection title={commentCount > 0 ? t('counts.comments', { count: commentCount }) : t('post.comments')}>
+    <TitledSection title={commentCount > 0 ? t('common:counts.comments', { count: commentCount }) : t('post.comments')}>
       <Card padding="none" className={`px-3.5 ${thread.comments.length > 0 ? 'pb-3.5' : ''}`}>
         <CommentThread thread={thread} canModerate={isAdmin} isReadOnly={post.board.isArchived} />
       </Card>

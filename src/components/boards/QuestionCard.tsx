@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import type { PostSummary } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
-import { CountLabel } from '@/components/FeedCard';
+import { CountLabel } from '@/components/CountLabel';
 import { Text } from '@/components/Text';
 import { UnreadDot } from '@/components/UnreadDot';
 import { formatListTime } from '@/lib/formatDate';

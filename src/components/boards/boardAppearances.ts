@@ -4,18 +4,15 @@ import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-
 import Newspaper from 'lucide-react-native/icons/newspaper';
 
 import type { BoardSummary, BoardType } from '@/api/generated/types.gen';
-import type { IconComponent } from '@/components/Icon';
-import type { Tone } from '@/theme/colors';
+import type { TileAppearance } from '@/components/IconTile';
 
-type Appearance = { icon: IconComponent; tone: Tone };
-
-export const BOARD_APPEARANCES: Record<BoardType, Appearance> = {
+export const BOARD_APPEARANCES: Record<BoardType, TileAppearance> = {
   notice: { icon: Megaphone, tone: 'pink' },
   general: { icon: Newspaper, tone: 'blue' },
   gallery: { icon: Images, tone: 'violet' },
   qa: { icon: MessageCircleQuestionMark, tone: 'green' },
 };
 
-export function getBoardAppearance({ type, isArchived }: BoardSummary): Appearance {
+export function getBoardAppearance({ type, isArchived }: BoardSummary): TileAppearance {
   return isArchived ? { ...BOARD_APPEARANCES[type], tone: 'gray' } : BOARD_APPEARANCES[type];
 }

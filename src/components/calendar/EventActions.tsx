@@ -13,6 +13,7 @@ import { formatFullDate } from '@/lib/formatDate';
 import { useShareToChat } from '@/modals/chat/useShareToChat';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { type EventReference, useEventDeletion } from '@/services/calendar/events';
 import { showToast } from '@/stores/toast';
 
@@ -23,6 +24,7 @@ type Props = { event: EventView; reference: EventReference };
 export function EventActions({ event, reference }: Props): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const shareToChat = useShareToChat();
   const deletion = useEventDeletion();
   const { id, seriesId, title, start } = event;
@@ -49,7 +51,7 @@ export function EventActions({ event, reference }: Props): ReactNode {
     deletion.mutate(isWholeSeries ? { eventId: seriesId ?? id } : { eventId: id, occurrence: start }, {
       onSuccess() {
         showToast(t('event.deleted'));
-        navigation.goBack();
+        closeScreen();
       },
     });
   }

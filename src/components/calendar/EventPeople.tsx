@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { TitledSection } from '@/components/TitledSection';
 import { joinDetails } from '@/lib/formatText';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 import { useCurrentMember } from '@/stores/session';
 
 import { ResponseBadge } from './ResponseBadge';
@@ -26,7 +26,7 @@ function PersonRow({ member, subtitle, response }: RowProps): ReactNode {
       title={isCurrentMember ? t('you') : member.name}
       subtitle={subtitle}
       trailing={response && <ResponseBadge response={response} />}
-      onPress={() => openItem({ sourceType: 'member', sourceId: member.id })}
+      onPress={() => openMemberCard(member.id)}
     />
   );
 }

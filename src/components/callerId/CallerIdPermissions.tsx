@@ -11,9 +11,9 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { TitledSection } from '@/components/TitledSection';
-import { usePlatform } from '@/platform/PlatformContext';
 import type { CallerIdControls } from '@/services/callerId';
 import { usePermission } from '@/services/permissions';
+import { useOpenSettings } from '@/services/useOpenSettings';
 import { showToast } from '@/stores/toast';
 
 const TILES = {
@@ -58,15 +58,12 @@ function AccessRow({ name, isGranted, onRequest }: RowProps): ReactNode {
 
 function RuntimePermissionRow({ name }: { name: 'notifications' | 'contacts' }): ReactNode {
   const { t } = useTranslation(['media', 'common']);
-  const { links, crashReporter } = usePlatform();
+  const openSettings = useOpenSettings();
   const { state, requestAccess } = usePermission(name);
 
   async function requestPermission(): Promise<void> {
     if (await requestAccess()) return;
-    showToast(t(`permissions.${name}.title`), {
-      label: t('common:actions.openSettings'),
-      onPress: () => void links.openSettings().catch(crashReporter.recordError),
-    });
+    showToast(t(`permissions.${name}.title`), { label: t('common:actions.openSettings'), onPress: openSettings });
   }
 
   return <AccessRow name={name} isGranted={state && state === 'granted'} onRequest={requestPermission} />;

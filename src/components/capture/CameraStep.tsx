@@ -9,11 +9,11 @@ import { useStore } from 'zustand';
 import { isCapturing, type CaptureMode } from '@/lib/media/cameraMachine';
 import type { CapturedMedia } from '@/lib/media/captureItem';
 import type { RootNavigation } from '@/navigation/types';
-import { usePlatform } from '@/platform/PlatformContext';
 import { showAttachmentLimit } from '@/services/capture/attachmentRequest';
 import type { CaptureSession } from '@/services/capture/captureSession';
 import { useCamera } from '@/services/capture/useCamera';
 import { usePermission } from '@/services/permissions';
+import { useOpenSettings } from '@/services/useOpenSettings';
 
 import { Banner } from '../Banner';
 import type { ButtonProps } from '../Button';
@@ -30,7 +30,7 @@ type Props = { session: CaptureSession; libraryAction: ButtonProps; onReview: (i
 
 export function CameraStep({ session, libraryAction, onReview }: Props): ReactNode {
   const { t } = useTranslation(['media', 'common']);
-  const { links, crashReporter } = usePlatform();
+  const openSettings = useOpenSettings();
   const navigation = useNavigation<RootNavigation>();
   const isFocused = useIsFocused();
   const { width, height } = useWindowDimensions();
@@ -99,14 +99,7 @@ export function CameraStep({ session, libraryAction, onReview }: Props): ReactNo
               <Banner
                 icon={MicOff}
                 message={t('camera.muted')}
-                action={
-                  isBusy
-                    ? undefined
-                    : {
-                        label: t('camera.settings'),
-                        onPress: () => links.openSettings().catch(crashReporter.recordError),
-                      }
-                }
+                action={isBusy ? undefined : { label: t('camera.settings'), onPress: openSettings }}
               />
             )}
           </View>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import type { MessageView } from '@/api/generated';
 import { QueryFallback } from '@/layout/QueryFallback';
-import { useQueryState } from '@/layout/queryState';
+import { getAvailableData } from '@/layout/queryState';
 import { findReadOnlyReason } from '@/lib/chat/chatText';
 import { trackEmbeddedItem } from '@/navigation/openItem';
 import { useRoom } from '@/services/chat/rooms';
@@ -32,13 +32,13 @@ type Props = {
 function RoomConversation({ roomId, messageId }: Props): ReactNode {
   const { t } = useTranslation('chat');
   const roomQuery = useRoom(roomId);
-  const room = useQueryState(roomQuery) === 'ready' ? roomQuery.data : undefined;
+  const room = getAvailableData(roomQuery);
+  const readOnlyReason = room && findReadOnlyReason(room);
   const navigation = useTimelineNavigation(roomId, messageId);
   const { jumpTo } = navigation;
   const reportTyping = useTypingReporter(roomId);
   const composerRef = useRef<MessageComposerHandle>(null);
   const [editedMessage, setEditedMessage] = useState<MessageView | null>(null);
-  const readOnlyReason = room && findReadOnlyReason(room);
   const actions = useMessageActions({
     isReadOnly: readOnlyReason !== undefined,
     onEdit: setEditedMessage,

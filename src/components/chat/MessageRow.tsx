@@ -6,7 +6,7 @@ import type { MemberSummary } from '@/api/generated';
 import { describeRoomChange } from '@/lib/chat/chatText';
 import type { MessageRowData } from '@/lib/chat/messageRows';
 import { formatDayLabel, formatTime } from '@/lib/formatDate';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 
 import { Avatar } from '../Avatar';
 import { Text } from '../Text';
@@ -42,7 +42,7 @@ function SenderAvatar({ sender }: { sender: MemberSummary }): ReactNode {
     <Pressable
       role="link"
       aria-label={sender.name}
-      onPress={() => openItem({ sourceType: 'member', sourceId: sender.id })}
+      onPress={() => openMemberCard(sender.id)}
       className="-m-1.5 p-1.5 active:opacity-70"
     >
       <Avatar member={sender} size={32} />

@@ -7,15 +7,14 @@ import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/IconButton';
 import { MentionText } from '@/components/mentions/MentionText';
 import { Text } from '@/components/Text';
-import { formatListTime } from '@/lib/formatDate';
-import { joinDetails } from '@/lib/formatText';
+import { formatCommentStatus } from '@/lib/comments/commentText';
 import type { ThreadComment } from '@/services/comments';
 
 type Props = { comment: ThreadComment; onShowMenu: () => void };
 
 export function CommentRow({ comment, onShowMenu }: Props): ReactNode {
   const { t } = useTranslation('comments');
-  const { author, text, mentionLabels, createdAt, editedAt, isUnsent } = comment;
+  const { author, text, mentionLabels } = comment;
   return (
     <View className="flex-row gap-3">
       <View className="pt-3">
@@ -27,7 +26,7 @@ export function CommentRow({ comment, onShowMenu }: Props): ReactNode {
             {author.name}
           </Text>
           <Text variant="caption" color="foreground-muted" className="grow">
-            {isUnsent ? t('unsent') : joinDetails(formatListTime(createdAt), editedAt && t('edited'))}
+            {formatCommentStatus(comment)}
           </Text>
           <IconButton
             icon={Ellipsis}

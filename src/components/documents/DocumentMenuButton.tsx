@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { DocumentView } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { showActionSheet } from '@/modals/showActionSheet';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 import { useEntryActions } from './useEntryActions';
 
@@ -13,8 +13,8 @@ type Props = { document: DocumentView };
 
 export function DocumentMenuButton({ document }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const actions = useEntryActions(document, () => navigation.isFocused() && navigation.goBack());
+  const closeScreen = useCloseScreen();
+  const actions = useEntryActions(document, closeScreen);
   if (actions.length === 0) return null;
   return <IconButton icon={Ellipsis} label={t('actions.more')} onPress={() => showActionSheet({ actions })} />;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { getFolderName } from '@/lib/documents/documentText';
 import { pickOption } from '@/modals/pickOption';
 import { type SheetAction, showActionSheet } from '@/modals/showActionSheet';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 
 import { FolderTile } from './FolderTile';
 import { useEntryActions } from './useEntryActions';
@@ -24,8 +24,8 @@ type Props = {
 
 export function FolderMenuButton({ folder, newFolderAction, sort, onSortChange }: Props): ReactNode {
   const { t } = useTranslation(['documents', 'common']);
-  const navigation = useNavigation();
-  const entryActions = useEntryActions(folder, () => navigation.isFocused() && navigation.goBack());
+  const closeScreen = useCloseScreen();
+  const entryActions = useEntryActions(folder, closeScreen);
 
   async function pickSort(): Promise<void> {
     const options = SORTS.map((value) => ({ value, label: t(`sort.${value}`) }));

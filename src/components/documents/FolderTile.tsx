@@ -6,11 +6,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import type { FolderScope } from '@/api/generated';
-import type { IconComponent } from '@/components/Icon';
-import { IconTile } from '@/components/IconTile';
-import type { Tone } from '@/theme/colors';
+import { IconTile, type TileAppearance } from '@/components/IconTile';
 
-const ROOT_APPEARANCES: Record<FolderScope, { icon: IconComponent; tone: Tone }> = {
+const ROOT_APPEARANCES: Record<FolderScope, TileAppearance> = {
   company: { icon: Building, tone: 'blue' },
   department: { icon: Users, tone: 'amber' },
   project: { icon: FolderKanban, tone: 'green' },

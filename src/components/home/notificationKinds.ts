@@ -11,12 +11,11 @@ import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import Stamp from 'lucide-react-native/icons/stamp';
 
 import type { NotificationType } from '@/api/generated';
-import type { IconComponent } from '@/components/Icon';
+import type { TileAppearance } from '@/components/IconTile';
 import { useIsAdmin } from '@/stores/session';
-import type { Tone } from '@/theme/colors';
 
 /** In the order in which filters and settings list the types. */
-export const NOTIFICATION_KINDS: Record<NotificationType, { icon: IconComponent; tone: Tone }> = {
+export const NOTIFICATION_KINDS: Record<NotificationType, TileAppearance> = {
   mention: { icon: AtSign, tone: 'pink' },
   chat: { icon: MessageCircle, tone: 'blue' },
   report: { icon: FileText, tone: 'blue' },

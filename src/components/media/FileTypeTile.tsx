@@ -8,16 +8,12 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Presentation from 'lucide-react-native/icons/presentation';
 import type { ReactNode } from 'react';
 
-import type { Tone } from '@/theme/colors';
-
-import type { IconComponent } from '../Icon';
-import { IconTile } from '../IconTile';
+import { IconTile, type TileAppearance } from '../IconTile';
 
 /** A search result has only the name. */
 type TypedFile = { name: string; mime?: string };
-type FileAppearance = { icon: IconComponent; tone: Tone };
 
-const FILE_APPEARANCES: (FileAppearance & { mimePrefix?: string; namePattern: RegExp })[] = [
+const FILE_APPEARANCES: (TileAppearance & { mimePrefix?: string; namePattern: RegExp })[] = [
   { mimePrefix: 'image/', namePattern: /\.(jpe?g|png|gif|heic|webp)$/i, icon: FileImage, tone: 'violet' },
   { mimePrefix: 'video/', namePattern: /\.(mp4|mov|webm)$/i, icon: FilePlay, tone: 'pink' },
   { mimePrefix: 'audio/', namePattern: /\.(m4a|mp3|wav)$/i, icon: FileMusic, tone: 'teal' },
@@ -28,7 +24,7 @@ const FILE_APPEARANCES: (FileAppearance & { mimePrefix?: string; namePattern: Re
   { namePattern: /\.(zip|7z|rar|tar|gz)$/i, icon: FileArchive, tone: 'gray' },
 ];
 
-export function getFileAppearance({ name, mime }: TypedFile): FileAppearance {
+export function getFileAppearance({ name, mime }: TypedFile): TileAppearance {
   const appearance =
     FILE_APPEARANCES.find(({ mimePrefix }) => mimePrefix && mime?.startsWith(mimePrefix)) ??
     FILE_APPEARANCES.find(({ namePattern }) => namePattern.test(name));

@@ -4,7 +4,7 @@ import { Span, Text } from '@/components/Text';
 import { useOpenLink } from '@/components/useOpenLink';
 import type { MentionLabel } from '@/lib/mentions/mentionDraft';
 import { splitTextSegments } from '@/lib/mentions/splitTextSegments';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 import type { ColorName } from '@/theme/colors';
 
 type Props = Omit<ComponentProps<typeof Text>, 'children'> & {
@@ -26,12 +26,7 @@ export function MentionText({ text, mentionLabels, accentColor = 'link', ...text
             return segment.text;
           case 'mention':
             return (
-              <Span
-                key={index}
-                weight="semibold"
-                color={accentColor}
-                onPress={() => openItem({ sourceType: 'member', sourceId: segment.memberId })}
-              >
+              <Span key={index} weight="semibold" color={accentColor} onPress={() => openMemberCard(segment.memberId)}>
                 {segment.text}
               </Span>
             );

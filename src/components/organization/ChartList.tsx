@@ -1,8 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FirstMembersPrompt } from '@/components/admin/FirstMembersPrompt';
+import { getNoResultsState } from '@/components/noResultsState';
 import { QueryList } from '@/layout/QueryList';
 import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
 import { useDirectory } from '@/services/directory';
@@ -15,7 +15,7 @@ import { type ChartItem, useChartSections } from './useChartSections';
 type Props = { searchText: string };
 
 export const ChartList = memo(function ChartList({ searchText }: Props): ReactNode {
-  const { t } = useTranslation(['organization', 'common']);
+  const { t } = useTranslation('organization');
   const organization = useCurrentOrganization();
   const query = useDirectory();
   const directory = query.data;
@@ -52,7 +52,7 @@ export const ChartList = memo(function ChartList({ searchText }: Props): ReactNo
       sections={sections}
       getKey={({ key }) => key}
       renderItem={renderItem}
-      empty={{ icon: SearchX, tone: 'gray', title: t('common:states.noResultsTitle'), message: t('chart.noResults') }}
+      empty={getNoResultsState(t('chart.noResults'))}
       // The only member of a company is its admin.
       listFooter={!searchText && directory?.membersById.size === 1 && <FirstMembersPrompt />}
       errorTitle={t('loadError')}

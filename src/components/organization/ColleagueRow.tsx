@@ -8,7 +8,7 @@ import { Badge } from '@/components/Badge';
 import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { joinDetails } from '@/lib/formatText';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 import { useCurrentMember } from '@/stores/session';
 
 import { usePhoneLink } from './usePhoneLink';
@@ -37,7 +37,7 @@ export const ColleagueRow = memo(function ColleagueRow({ member, departmentName 
           />
         )
       }
-      onPress={() => openItem({ sourceType: 'member', sourceId: member.id })}
+      onPress={() => openMemberCard(member.id)}
     />
   );
 });

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberView } from '@/api/generated/types.gen';
 import { type DepartmentNode, type DirectoryIndex, getDepartmentPath } from '@/lib/directory/directoryIndex';
-import { toggleSelection } from '@/lib/directory/pickerRows';
 import { searchByName, searchMembers } from '@/lib/directory/searchDirectory';
+import { toggleIds } from '@/lib/idLists';
 import { listVisibleDepartments, type TreeRow } from '@/lib/organization/departmentTree';
 import type { Section } from '@/lib/sections';
 import { useMemberValue } from '@/services/useMemberValue';
@@ -59,5 +59,5 @@ export function useChartSections(directory: DirectoryIndex | undefined, searchTe
     ];
   }, [directory, searchText, expandedIds, ownDepartmentId, t]);
 
-  return { sections, toggleDepartment: (departmentId) => setExpandedIds(toggleSelection(expandedIds, [departmentId])) };
+  return { sections, toggleDepartment: (departmentId) => setExpandedIds(toggleIds(expandedIds, [departmentId])) };
 }

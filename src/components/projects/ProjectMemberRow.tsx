@@ -11,7 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListRow } from '@/components/ListRow';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 import { useRemoveProjectMember } from '@/services/projects';
 
 import { useOwnershipTransfer } from './useOwnershipTransfer';
@@ -69,7 +69,7 @@ export function ProjectMemberRow({ project, member, canManage }: Props): ReactNo
           />
         )
       }
-      onPress={() => openItem({ sourceType: 'member', sourceId: member.id })}
+      onPress={() => openMemberCard(member.id)}
     />
   );
 }

@@ -13,6 +13,7 @@ import type { ProjectView } from '@/api/generated/types.gen';
 import { IconButton } from '@/components/IconButton';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useRemoveProjectMember, useSetProjectStatus } from '@/services/projects';
 import { useCurrentMember, useIsAdmin } from '@/stores/session';
 
@@ -23,6 +24,7 @@ type Props = { project: ProjectView };
 export function ProjectMenuButton({ project }: Props): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const memberId = useCurrentMember().id;
   const isAdmin = useIsAdmin();
   const setStatus = useSetProjectStatus(project.id);
@@ -47,7 +49,7 @@ export function ProjectMenuButton({ project }: Props): ReactNode {
       confirmLabel: t('project.leave'),
       isDestructive: true,
     });
-    if (isConfirmed) removeMember.mutate(memberId, { onSuccess: () => navigation.goBack() });
+    if (isConfirmed) removeMember.mutate(memberId, { onSuccess: closeScreen });
   }
 
   function showMenu(): void {

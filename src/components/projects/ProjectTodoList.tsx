@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProjectView } from '@/api/generated/types.gen';
-import { Text } from '@/components/Text';
+import { Footnote } from '@/components/Footnote';
 import { QueryList } from '@/layout/QueryList';
 import { groupIntoSections } from '@/lib/sections';
 import { useTodos } from '@/services/todos';
@@ -33,13 +33,7 @@ export function ProjectTodoList({ project, listHeader }: Props): ReactNode {
           {project.status === 'active' && <TodoQuickAdd project={project} />}
         </>
       }
-      listFooter={
-        items.length > 0 && (
-          <Text variant="label" weight="regular" color="foreground-muted" className="px-0.5">
-            {t('todo.privateInProject')}
-          </Text>
-        )
-      }
+      listFooter={items.length > 0 && <Footnote text={t('todo.privateInProject')} />}
       empty={{
         icon: ListChecks,
         tone: 'green',

@@ -42,22 +42,22 @@ function ReportBadge({ report: { status, readCount, recipientCount } }: Props): 
 /** Compared by value, because every keystroke in an open editor rebuilds the list's items. */
 export const OwnReportRow = memo(
   function OwnReportRow({ report }: Props): ReactNode {
-    const { t } = useTranslation(['reports', 'sync']);
+    const { t } = useTranslation(['reports', 'sync', 'common']);
     const navigation = useNavigation();
     const { id, type, title, status, attachmentCount, photoCount, videoCount, commentCount } = report;
-    const counts = [
-      ['photos', photoCount],
-      ['videos', videoCount],
-      ['files', attachmentCount - photoCount - videoCount],
-    ] as const;
-    const countTexts = counts.flatMap(([name, count]) => (count > 0 ? t(`counts.${name}`, { count }) : []));
+    const fileCount = attachmentCount - photoCount - videoCount;
+    const countTexts = [
+      photoCount > 0 && t('counts.photos', { count: photoCount }),
+      videoCount > 0 && t('counts.videos', { count: videoCount }),
+      fileCount > 0 && t('common:counts.files', { count: fileCount }),
+    ].filter(Boolean);
     return (
       <ListRow
         leading={<IconTile {...TYPE_TILES[type]} />}
         title={title || t('sync:untitled')}
         subtitle={joinDetails(
           t(`types.${type}`),
-          commentCount > 0 ? t('counts.comments', { count: commentCount }) : countTexts.join(', '),
+          commentCount > 0 ? t('common:counts.comments', { count: commentCount }) : countTexts.join(', '),
         )}
         meta={formatListTime(getDisplayTime(report))}
         status={<ReportBadge report={report} />}

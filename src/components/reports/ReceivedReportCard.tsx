@@ -19,15 +19,14 @@ export const ReceivedReportCard = memo(function ReceivedReportCard({ report }: P
       ? formatTime(submittedAt)
       : t('sentAt', { date: formatShortDate(submittedAt) });
   const mediaCount = report.photoCount + report.videoCount;
-  const fileCount = report.attachmentCount - mediaCount;
   return (
     <FeedCard
       item={report}
       details={joinDetails(t(`types.${report.type}`), timeText, report.editedAt && t('edited'))}
       isUnread={report.isUnread}
       mediaCount={mediaCount}
-      fileLabel={fileCount > 0 && t('counts.files', { count: fileCount })}
-      commentLabel={report.commentCount > 0 && t('counts.comments', { count: report.commentCount })}
+      fileCount={report.attachmentCount - mediaCount}
+      commentCount={report.commentCount}
       onPress={() => navigation.navigate('ReportDetail', { reportId: report.id })}
     />
   );

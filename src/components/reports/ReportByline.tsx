@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { toCalendarDate } from '@/lib/calendarDate';
 import { formatDateTime, formatMediumDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 
 type Props = { report: ReportView };
 
@@ -24,7 +24,7 @@ export function ReportByline({ report }: Props): ReactNode {
     <View className="flex-row items-center gap-2">
       <Pressable
         role="button"
-        onPress={() => openItem({ sourceType: 'member', sourceId: report.authorId })}
+        onPress={() => openMemberCard(report.authorId)}
         className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
       >
         <Avatar member={report.author} />

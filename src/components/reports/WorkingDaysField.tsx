@@ -3,7 +3,8 @@ import { Pressable, View } from 'react-native';
 
 import { Field, type FieldProps } from '@/components/Field';
 import { Text } from '@/components/Text';
-import { formatIsoWeekday, WEEKDAYS } from '@/lib/reports/reportingRule';
+import { ISO_WEEKDAYS } from '@/lib/calendarDate';
+import { formatIsoWeekday } from '@/lib/formatDate';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 type Props = FieldProps & { value: number[]; onChange: (workingDays: number[]) => void };
@@ -12,14 +13,16 @@ export function WorkingDaysField({ value, onChange, ...fieldProps }: Props): Rea
   return (
     <Field {...fieldProps}>
       <View className="-mx-0.5 flex-row">
-        {WEEKDAYS.map((weekday) => {
+        {ISO_WEEKDAYS.map((weekday) => {
           const isChecked = value.includes(weekday);
           return (
             <Pressable
               key={weekday}
               role="checkbox"
               aria-checked={isChecked}
-              onPress={() => onChange(WEEKDAYS.filter((day) => (day === weekday ? !isChecked : value.includes(day))))}
+              onPress={() =>
+                onChange(ISO_WEEKDAYS.filter((day) => (day === weekday ? !isChecked : value.includes(day))))
+              }
               className="flex-1 px-0.5 active:opacity-70"
             >
               <View

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import {
   type ReportKind,
 } from '@/lib/reports/reportContent';
 import { type DaySources, resolveDay } from '@/lib/reports/reportDays';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useAccount } from '@/services/account';
 import { type DraftEditor, useDraft } from '@/services/drafts';
 import { useSendWithoutPendingFiles } from '@/services/reports/ownReports';
@@ -52,7 +52,7 @@ function findDuplicate({ id, content, refusal }: ReportDraft, sources: DaySource
 
 export function useReportEditor(reportId: string | undefined, initialKind: ReportKind): ReportEditor {
   const { t } = useTranslation('reports');
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { uploads } = useAccount();
   const sendNow = useSendWithoutPendingFiles();
   const overviewQuery = useReportOverview();
@@ -90,8 +90,7 @@ export function useReportEditor(reportId: string | undefined, initialKind: Repor
     },
     finishSubmission(outcome) {
       confirmSubmission(outcome);
-      // The author may have closed the editor while the server was answering.
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
   };
 }

@@ -2,14 +2,11 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import type { ApiTag } from '@/api/tags';
+import type { TileAppearance } from '@/components/IconTile';
 import { i18n } from '@/i18n';
 import type { UploadOwner } from '@/sync/uploads/upload';
-import type { Tone } from '@/theme/colors';
 
 import { NOTIFICATION_KINDS } from '../home/notificationKinds';
-import type { IconComponent } from '../Icon';
-
-type Appearance = { icon: IconComponent; tone: Tone };
 
 const APPEARANCES = {
   approvals: NOTIFICATION_KINDS.approval,
@@ -22,7 +19,7 @@ const APPEARANCES = {
   projects: NOTIFICATION_KINDS.task,
   reports: NOTIFICATION_KINDS.report,
   other: { icon: Pencil, tone: 'gray' },
-} satisfies Record<string, Appearance>;
+} satisfies Record<string, TileAppearance>;
 
 export const OWNER_TAGS: Record<UploadOwner['type'], ApiTag> = {
   approval: 'approvals',
@@ -38,7 +35,7 @@ function hasAppearance(tag: string | undefined): tag is keyof typeof APPEARANCES
   return tag !== undefined && tag in APPEARANCES;
 }
 
-export function getUnsentCategory(tag: ApiTag | undefined): Appearance & { name: string } {
+export function getUnsentCategory(tag: ApiTag | undefined): TileAppearance & { name: string } {
   const key = hasAppearance(tag) ? tag : 'other';
   return { ...APPEARANCES[key], name: i18n.t(`uploads:categories.${key}`) };
 }

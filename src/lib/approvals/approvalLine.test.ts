@@ -1,6 +1,6 @@
 import type { ApprovalState, ApprovalStepState } from '@/api/generated/types.gen';
 
-import { getAllowedActions, moveApprover } from './approvalLine';
+import { getAllowedActions } from './approvalLine';
 
 function buildApproval(state: ApprovalState, firstState: ApprovalStepState, secondState: ApprovalStepState) {
   const steps = [
@@ -32,11 +32,4 @@ test.each<[keyof typeof APPROVALS, string, string[]]>([
   const actions = Object.entries(getAllowedActions(APPROVALS[name], memberId));
 
   expect(actions.flatMap(([action, isAllowed]) => (isAllowed ? action : []))).toEqual(expectedActions);
-});
-
-test.each([
-  [0, ['b', 'a', 'c']],
-  [2, ['a', 'c', 'b']],
-])('moveApprover moves an approver to index %i', (newIndex, expectedIds) => {
-  expect(moveApprover(['a', 'b', 'c'], 'b', newIndex)).toEqual(expectedIds);
 });

@@ -20,8 +20,3 @@ export function getAllowedActions(approval: ApprovalProgress, memberId: string):
     canCopy: isDrafter && (state === 'rejected' || state === 'withdrawn'),
   };
 }
-
-export function moveApprover(approverIds: readonly string[], approverId: string, newIndex: number): string[] {
-  const otherIds = approverIds.filter((id) => id !== approverId);
-  return [...otherIds.slice(0, newIndex), approverId, ...otherIds.slice(newIndex)];
-}

@@ -1,6 +1,6 @@
 import type { BoardView } from '@/api/generated/types.gen';
 
-import { applyReadMarks, describeNewPosts, moveBoard, sortAnswers } from './boardRules';
+import { applyReadMarks, describeNewPosts, sortAnswers } from './boardRules';
 
 function buildBoard(fields: Partial<BoardView>): BoardView {
   return {
@@ -37,17 +37,6 @@ describe('describeNewPosts', () => {
 
     expect(describeNewPosts(boards)).toBe('4 new posts');
   });
-});
-
-test.each([
-  ['b', -1, 'bac'],
-  ['b', 1, 'acb'],
-  ['a', -1, 'abc'],
-  ['c', 1, 'abc'],
-] as const)('moving board %s by %d gives the order %s', (boardId, offset, expectedOrder) => {
-  const boards = ['a', 'b', 'c'].map((id) => buildBoard({ id }));
-
-  expect(moveBoard(boards, boardId, offset).join('')).toBe(expectedOrder);
 });
 
 describe('sortAnswers', () => {

@@ -19,15 +19,6 @@ export function describeNewPosts(boards: readonly BoardView[]): string {
   return postCount > 0 ? i18n.t('boards:counts.newPosts', { count: postCount }) : i18n.t('boards:list.noNewPosts');
 }
 
-/** Returns the ids of `boards` with `boardId` moved by `offset` positions. */
-export function moveBoard(boards: readonly BoardView[], boardId: string, offset: -1 | 1): string[] {
-  const boardIds = boards.map(({ id }) => id);
-  const index = boardIds.indexOf(boardId);
-  boardIds.splice(index, 1);
-  boardIds.splice(Math.max(index + offset, 0), 0, boardId);
-  return boardIds;
-}
-
 /** Puts `acceptedAnswer` first. It can be on a page of `answers` that has not loaded. */
 export function sortAnswers<Answer extends { id: string }>(
   answers: Answer[],

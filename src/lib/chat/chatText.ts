@@ -8,18 +8,13 @@ import type {
 } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
 
-import { formatNames } from '../directory/formatNames';
+import { formatNames, getShortName } from '../directory/formatNames';
 import { formatDuration } from '../formatNumber';
 import { joinDetails } from '../formatText';
 import type { ContentPreview } from './message';
 
 export const MAX_ROOM_NAME_LENGTH = 255;
 const MAX_ADDED_NAME_COUNT = 3;
-
-/** "Mina" for "Mina Kim". */
-export function getShortName(name: string): string {
-  return name.split(' ')[0] ?? name;
-}
 
 export function getRoomTitle({ name, kind, titleMembers, memberIds }: RoomView): string {
   if (name) return name;

@@ -10,10 +10,15 @@ export function formatNames(members: readonly { name: string }[], maxNameCount =
   return count > 0 ? i18n.t('editor:members.namesAndOthers', { names, count }) : names;
 }
 
+/** "Mina" for "Mina Kim". */
+export function getShortName(name: string): string {
+  return name.split(' ')[0] ?? name;
+}
+
 /** "Mina, Omar": the first word of each name, where space is short. */
 export function formatShortNames(members: readonly { name: string }[], maxNameCount?: number): string {
   return formatNames(
-    members.map(({ name }) => ({ name: name.split(' ')[0] ?? name })),
+    members.map(({ name }) => ({ name: getShortName(name) })),
     maxNameCount,
   );
 }

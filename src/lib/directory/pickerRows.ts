@@ -67,9 +67,3 @@ export function buildPickerRows(directory: DirectoryIndex, view: PickerView): Pi
     ...memberRows,
   ];
 }
-
-/** Removes `memberIds` when all of them are selected, and otherwise adds the missing ones. */
-export function toggleSelection(selectedIds: readonly string[], memberIds: readonly string[]): string[] {
-  const unionIds = [...new Set([...selectedIds, ...memberIds])];
-  return unionIds.length > selectedIds.length ? unionIds : selectedIds.filter((id) => !memberIds.includes(id));
-}

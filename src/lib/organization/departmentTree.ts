@@ -3,6 +3,7 @@ import {
   type DepartmentNode,
   type DirectoryIndex,
   flattenDepartments,
+  formatDepartmentPath,
   getDepartmentPath,
 } from '@/lib/directory/directoryIndex';
 
@@ -41,6 +42,19 @@ export function listDepartmentsOutside(directory: DirectoryIndex, excludedId?: s
   return flattenDepartments(directory.rootDepartments)
     .map(({ department }) => department)
     .filter((department) => !getDepartmentPath(directory, department.id).some(({ id }) => id === excludedId));
+}
+
+/** Describes the result of `listDepartmentsOutside` for a picker. It is empty until `directory` has loaded. */
+export function listDepartmentOptions(
+  directory: DirectoryIndex | undefined,
+  excludedId?: string,
+): { value: string; label: string; description: string }[] {
+  if (!directory) return [];
+  return listDepartmentsOutside(directory, excludedId).map(({ id, name, parentId }) => ({
+    value: id,
+    label: name,
+    description: formatDepartmentPath(directory, parentId),
+  }));
 }
 
 export function hasSiblingNamed(

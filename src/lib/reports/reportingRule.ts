@@ -2,15 +2,11 @@ import { z } from 'zod/v3';
 
 import type { ReportingRuleView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
-import { addCalendarDays } from '@/lib/calendarDate';
+import { ISO_WEEKDAYS } from '@/lib/calendarDate';
 import { type DirectoryIndex, getDepartmentPath } from '@/lib/directory/directoryIndex';
-import { formatWeekday } from '@/lib/formatDate';
+import { formatIsoWeekday } from '@/lib/formatDate';
 import { bodySchema } from '@/lib/richText/contentSchemas';
 import { isRichTextEmpty } from '@/lib/richText/html';
-
-/** ISO numbers, Monday to Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const REFERENCE_SUNDAY = '2023-12-31';
 
 export const reportingRuleSchema = z.object({
   workingDays: z
@@ -50,13 +46,11 @@ export function findEffectiveRule(
     .at(-1);
 }
 
-export function formatIsoWeekday(weekday: number): string {
-  return formatWeekday(addCalendarDays(REFERENCE_SUNDAY, weekday));
-}
-
 /** "Mon–Fri" for three or more consecutive days, otherwise "Mon, Wed". */
 export function formatWorkingDays(workingDays: readonly number[]): string {
-  const names = WEEKDAYS.filter((weekday) => workingDays.includes(weekday)).map(formatIsoWeekday);
+  const names = ISO_WEEKDAYS.filter((weekday) => workingDays.includes(weekday)).map((weekday) =>
+    formatIsoWeekday(weekday),
+  );
   const isRange = names.length > 2 && Math.max(...workingDays) - Math.min(...workingDays) === names.length - 1;
   return isRange ? `${names[0]}–${names.at(-1)}` : names.join(', ');
 }

@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n';
-import { type DirectoryIndex, formatDepartmentPath } from '@/lib/directory/directoryIndex';
-import { listDepartmentsOutside } from '@/lib/organization/departmentTree';
+import type { DirectoryIndex } from '@/lib/directory/directoryIndex';
+import { listDepartmentOptions } from '@/lib/organization/departmentTree';
 import { pickSearchableOption } from '@/modals/SearchableOptions';
 
 type Options = {
@@ -19,14 +19,9 @@ export function pickDepartment({
   excludedId,
   ...pickerOptions
 }: Options): Promise<string | null | undefined> {
-  const options = listDepartmentsOutside(directory, excludedId).map(({ id, name, parentId }) => ({
-    value: id,
-    label: name,
-    description: formatDepartmentPath(directory, parentId),
-  }));
   return pickSearchableOption({
     ...pickerOptions,
     placeholder: i18n.t('admin:departments.name'),
-    options: [{ value: null, label: noneLabel }, ...options],
+    options: [{ value: null, label: noneLabel }, ...listDepartmentOptions(directory, excludedId)],
   });
 }

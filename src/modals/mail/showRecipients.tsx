@@ -10,7 +10,7 @@ import { joinDetails } from '@/lib/formatText';
 import { Sheet } from '@/modals/Sheet';
 import { SheetList } from '@/modals/SheetList';
 import { presentSheet } from '@/modals/sheetStore';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 
 const DELIVERY_COLORS = { pending: 'amber', delivered: 'green', refused: 'red', expired: 'red' } as const;
 
@@ -65,5 +65,5 @@ export async function showRecipients(mail: MailView): Promise<void> {
       />
     </Sheet>
   ));
-  if (memberId) openItem({ sourceType: 'member', sourceId: memberId });
+  if (memberId) openMemberCard(memberId);
 }

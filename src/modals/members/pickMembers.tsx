@@ -5,7 +5,8 @@ import { FlatList, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { MemberChip } from '@/components/members/MemberChip';
 import { Text } from '@/components/Text';
-import { type MemberScope, toggleSelection } from '@/lib/directory/pickerRows';
+import type { MemberScope } from '@/lib/directory/pickerRows';
+import { toggleIds } from '@/lib/idLists';
 import { Sheet } from '@/modals/Sheet';
 import { presentSheet, type SheetControls } from '@/modals/sheetStore';
 import { useMembers } from '@/services/directory';
@@ -42,7 +43,7 @@ function MembersSheet({
   const buttonLabel = confirmLabel ?? t('common:actions.done');
 
   function toggleMembers(memberIds: string[]): void {
-    const nextIds = toggleSelection(selectedIds, memberIds);
+    const nextIds = toggleIds(selectedIds, memberIds);
     if (nextIds.length > limit) showErrorToast(t('members.limit', { count: limit }));
     else setSelectedIds(nextIds);
   }

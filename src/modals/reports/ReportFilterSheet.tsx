@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { flattenDepartments, formatDepartmentPath } from '@/lib/directory/directoryIndex';
+import { listDepartmentOptions } from '@/lib/organization/departmentTree';
 import { CalendarDateField } from '@/modals/dateTimeFields';
 import { MemberField } from '@/modals/members/memberFields';
 import { OptionField } from '@/modals/OptionField';
@@ -19,14 +19,7 @@ type FieldsProps = { filter: ReportFilter; onChange: (filter: ReportFilter) => v
 
 function FilterFields({ filter, onChange }: FieldsProps): ReactNode {
   const { t } = useTranslation('reports');
-  const directory = useDirectory().data;
-  const departmentOptions = directory
-    ? flattenDepartments(directory.rootDepartments).map(({ department: { id, name, parentId } }) => ({
-        value: id,
-        label: name,
-        description: formatDepartmentPath(directory, parentId),
-      }))
-    : [];
+  const departmentOptions = listDepartmentOptions(useDirectory().data);
 
   function bindField(name: 'authorId' | 'deptId' | 'start' | 'end'): {
     value: string | null;

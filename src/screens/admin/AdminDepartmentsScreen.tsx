@@ -6,18 +6,19 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { DepartmentOrderButtons } from '@/components/admin/DepartmentOrderButtons';
 import { useDepartmentActions } from '@/components/admin/useDepartmentActions';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { getTreeIndent } from '@/components/organization/treeIndent';
+import { ReorderButtons } from '@/components/ReorderButtons';
 import { useHardwareBack } from '@/components/useHardwareBack';
 import { HeaderButton } from '@/layout/HeaderButton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { type DepartmentNode, flattenDepartments } from '@/lib/directory/directoryIndex';
+import { listChildDepartments } from '@/lib/organization/departmentTree';
 import { useChangeDepartment } from '@/services/admin/organization';
 import { useDirectory } from '@/services/directory';
 
@@ -48,13 +49,15 @@ export function AdminDepartmentsScreen(): ReactNode {
         <ListRow {...rowProps} trailing={<Icon icon={Ellipsis} />} onPress={() => showDepartmentMenu(department)} />
       );
     }
+    const siblings = listChildDepartments(directory, department.parentId);
     return (
       <ListRow
         {...rowProps}
         action={
-          <DepartmentOrderButtons
-            directory={directory}
-            department={department}
+          <ReorderButtons
+            name={department.name}
+            index={siblings.indexOf(department)}
+            itemCount={siblings.length}
             // An index is meaningful only in the order that the server has.
             isDisabled={reorder.isPending || query.fetchStatus === 'fetching'}
             onMove={(sort) => reorder.mutate({ id: department.id, sort })}

@@ -1,8 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceRow, PendingDeviceCard } from '@/components/admin/DeviceRows';
+import { getNoResultsState } from '@/components/noResultsState';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { SearchableHeader } from '@/layout/SearchableHeader';
@@ -11,7 +11,7 @@ import { groupIntoSections } from '@/lib/sections';
 import { useDeviceCounts, useDeviceList } from '@/services/devices';
 
 export function AdminDevicesScreen(): ReactNode {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation('admin');
   const [searchText, setSearchText] = useState('');
   const query = useDeviceList(searchText);
   const counts = useDeviceCounts();
@@ -35,12 +35,7 @@ export function AdminDevicesScreen(): ReactNode {
       }
       skeleton={<RowsSkeleton leading="avatar" />}
       // The admin's own device is always listed, so only a search can be empty.
-      empty={{
-        icon: SearchX,
-        tone: 'gray',
-        title: t('common:states.noResultsTitle'),
-        message: t('common:states.noResultsMessage'),
-      }}
+      empty={getNoResultsState()}
       errorTitle={t('devices.loadError')}
     />
   );

@@ -1,5 +1,4 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import SearchX from 'lucide-react-native/icons/search-x';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { AdminMemberRow } from '@/components/admin/AdminMemberRow';
 import { FirstMembersPrompt } from '@/components/admin/FirstMembersPrompt';
 import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/ChipRow';
+import { getNoResultsState } from '@/components/noResultsState';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { SearchableHeader } from '@/layout/SearchableHeader';
@@ -17,7 +17,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useDirectory } from '@/services/directory';
 
 export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>): ReactNode {
-  const { t } = useTranslation(['admin', 'organization', 'common']);
+  const { t } = useTranslation(['admin', 'organization']);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<MemberFilter>('all');
   const query = useDirectory();
@@ -68,12 +68,7 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
       empty={
         !searchText && (filter === 'unassigned' || filter === 'disabled')
           ? { icon: UserCheck, tone: 'green', title: t(`members.empty.${filter}`) }
-          : {
-              icon: SearchX,
-              tone: 'gray',
-              title: t('common:states.noResultsTitle'),
-              message: t('common:states.noResultsMessage'),
-            }
+          : getNoResultsState()
       }
       errorTitle={t('organization:loadError')}
     />

@@ -22,6 +22,7 @@ import { findMembers } from '@/lib/directory/directoryIndex';
 import { formatShortNames } from '@/lib/directory/formatNames';
 import { joinDetails } from '@/lib/formatText';
 import type { ScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useApprovalOverview } from '@/services/approvals/boxes';
 import { useDirectory } from '@/services/directory';
 import { useDraft } from '@/services/drafts';
@@ -34,6 +35,7 @@ const FORM_TYPES = ['general', 'leave', 'expense', 'purchase'] as const;
 export function ApprovalEditorScreen({ route, navigation }: ScreenProps<'ApprovalEditor'>): ReactNode {
   const { t } = useTranslation('approvals');
   const approvalId = route.params?.approvalId;
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const directory = useDirectory().data;
@@ -69,7 +71,7 @@ export function ApprovalEditorScreen({ route, navigation }: ScreenProps<'Approva
   function confirmSubmission(outcome: 'sent' | 'queued'): void {
     if (outcome === 'sent') return showToast(t('editor.submitted'));
     showToast(t(isOnline ? 'editor.queued' : 'editor.queuedOffline'));
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

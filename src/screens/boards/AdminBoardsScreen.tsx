@@ -1,15 +1,13 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BoardView } from '@/api/generated/types.gen';
 import { AdminBoardRow } from '@/components/boards/AdminBoardRow';
 import { useNoBoardsState } from '@/components/boards/useNoBoardsState';
-import { IconButton } from '@/components/IconButton';
+import { ReorderButtons } from '@/components/ReorderButtons';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
-import { moveBoard } from '@/lib/boards/boardRules';
+import { moveId } from '@/lib/idLists';
 import type { ScreenProps } from '@/navigation/types';
 import { useBoards, useReorderBoards } from '@/services/boards/boards';
 
@@ -27,24 +25,15 @@ export function AdminBoardsScreen({ navigation }: ScreenProps<'AdminBoards'>): R
   };
 
   function renderMoveButtons(board: BoardView): ReactNode {
-    const index = activeBoards.indexOf(board);
+    const boardIds = activeBoards.map(({ id }) => id);
     return (
-      <>
-        <IconButton
-          icon={ArrowUp}
-          iconSize={20}
-          label={t('admin.moveUp', { name: board.name })}
-          isDisabled={index === 0 || reorderBoards.isPending}
-          onPress={() => reorderBoards.mutate(moveBoard(activeBoards, board.id, -1))}
-        />
-        <IconButton
-          icon={ArrowDown}
-          iconSize={20}
-          label={t('admin.moveDown', { name: board.name })}
-          isDisabled={index === activeBoards.length - 1 || reorderBoards.isPending}
-          onPress={() => reorderBoards.mutate(moveBoard(activeBoards, board.id, 1))}
-        />
-      </>
+      <ReorderButtons
+        name={board.name}
+        index={boardIds.indexOf(board.id)}
+        itemCount={boardIds.length}
+        isDisabled={reorderBoards.isPending}
+        onMove={(newIndex) => reorderBoards.mutate(moveId(boardIds, board.id, newIndex))}
+      />
     );
   }
 

@@ -13,6 +13,7 @@ import { ReadStatisticsCard } from '@/components/boards/ReadStatisticsCard';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import type { ScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useLocalDraftBoardId } from '@/services/boards/drafts';
 import { useDeletePost, usePost } from '@/services/boards/posts';
 import { useMarkPostRead } from '@/services/boards/readMarks';
@@ -26,6 +27,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
   const query = usePost(postId);
   const target = { targetType: 'post', targetId: postId } as const;
   const thread = useComments(target);
+  const closeScreen = useCloseScreen();
   const deletePost = useDeletePost();
 
   const markPostRead = useMarkPostRead();
@@ -42,7 +44,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
 
   function leaveDeletedPost(): void {
     showToast(t('post.deleted'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -10,6 +10,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { ComposeScaffold } from '@/layout/ComposeScaffold';
 import { getPostSchema } from '@/lib/boards/schemas';
 import type { ScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useBoard } from '@/services/boards/boards';
 import { useDraft } from '@/services/drafts';
 import { useIsOnline } from '@/services/network';
@@ -17,9 +18,10 @@ import { useIsAdmin } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import { postDraftKind } from '@/sync/drafts/postDraftKind';
 
-export function PostEditorScreen({ route, navigation }: ScreenProps<'PostEditor'>): ReactNode {
+export function PostEditorScreen({ route }: ScreenProps<'PostEditor'>): ReactNode {
   const { t } = useTranslation(['boards', 'common', 'sync']);
   const { boardId, postId } = route.params;
+  const closeScreen = useCloseScreen();
   const isAdmin = useIsAdmin();
   const isOnline = useIsOnline();
   const board = useBoard(boardId).data;
@@ -34,8 +36,7 @@ export function PostEditorScreen({ route, navigation }: ScreenProps<'PostEditor'
   function finishSubmission(outcome: 'sent' | 'queued'): void {
     if (outcome === 'queued') showToast(t(isOnline ? 'editor.sending' : 'editor.offline'));
     else showToast(t(draft.isSubmitted ? 'common:saved' : 'editor.posted'));
-    // The author may have closed the editor before the server responded.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

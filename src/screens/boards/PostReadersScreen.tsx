@@ -11,7 +11,7 @@ import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { formatDateTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
-import { openItem } from '@/navigation/openItem';
+import { openMemberCard } from '@/navigation/openItem';
 import type { ScreenProps } from '@/navigation/types';
 import { usePost, usePostReaders } from '@/services/boards/posts';
 
@@ -24,7 +24,7 @@ function ReaderRow({ member, departmentName, readAt }: PostReader): ReactNode {
       title={member.name}
       subtitle={joinDetails(departmentName, readAt && formatDateTime(readAt))}
       subtitleLines={2}
-      onPress={() => openItem({ sourceType: 'member', sourceId: member.id })}
+      onPress={() => openMemberCard(member.id)}
     />
   );
 }

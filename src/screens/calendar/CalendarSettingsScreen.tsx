@@ -1,4 +1,3 @@
-import { setISODay } from 'date-fns/setISODay';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,15 +5,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CompanyHolidayView } from '@/api/generated';
+import { Footnote } from '@/components/Footnote';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
-import { Text } from '@/components/Text';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
-import { formatFullDate, formatWeekday } from '@/lib/formatDate';
+import { ISO_WEEKDAYS } from '@/lib/calendarDate';
+import { formatFullDate, formatIsoWeekday } from '@/lib/formatDate';
 import { pickOption } from '@/modals/pickOption';
 import type { ScreenProps } from '@/navigation/types';
 import {
@@ -27,12 +27,6 @@ import { useToday } from '@/services/useToday';
 import { useCurrentOrganization } from '@/stores/session';
 import { showUndoToast } from '@/stores/toast';
 
-const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
-function formatIsoWeekday(weekday: number): string {
-  return formatWeekday(setISODay(Date.now(), weekday), 'long');
-}
-
 export function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSettings'>): ReactNode {
   const { t } = useTranslation('calendar');
   const today = useToday();
@@ -44,7 +38,7 @@ export function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSett
   const holidays = query.data?.items ?? [];
 
   async function chooseFirstDay(): Promise<void> {
-    const options = ISO_WEEKDAYS.map((value) => ({ value, label: formatIsoWeekday(value) }));
+    const options = ISO_WEEKDAYS.map((value) => ({ value, label: formatIsoWeekday(value, 'long') }));
     const weekday = await pickOption({ title: t('settings.firstDay'), options, value: firstDayOfWeek });
     if (weekday) firstDayUpdate.mutate(weekday);
   }
@@ -64,7 +58,7 @@ export function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSett
             icon={CalendarRange}
             tone="violet"
             label={t('settings.firstDay')}
-            value={formatIsoWeekday(firstDayUpdate.isPending ? firstDayUpdate.variables : firstDayOfWeek)}
+            value={formatIsoWeekday(firstDayUpdate.isPending ? firstDayUpdate.variables : firstDayOfWeek, 'long')}
             onPress={chooseFirstDay}
           />
         </RowGroup>
@@ -92,13 +86,7 @@ export function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSett
           }
         />
       )}
-      listFooter={
-        holidays.length > 0 && (
-          <Text variant="label" weight="regular" color="foreground-muted" className="px-0.5">
-            {t('holiday.explanation')}
-          </Text>
-        )
-      }
+      listFooter={holidays.length > 0 && <Footnote text={t('holiday.explanation')} />}
       errorTitle={t('holiday.loadError')}
       empty={{ icon: CalendarOff, tone: 'red', title: t('holiday.empty'), message: t('holiday.explanation') }}
     />

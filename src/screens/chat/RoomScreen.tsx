@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Conversation } from '@/components/chat/Conversation';
 import { IconButton } from '@/components/IconButton';
 import { SearchButton } from '@/components/search/SearchButton';
-import { useQueryState } from '@/layout/queryState';
+import { getAvailableData } from '@/layout/queryState';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { describeRoom, findDirectPeer, getRoomTitle } from '@/lib/chat/chatText';
@@ -16,7 +16,7 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>): ReactNod
   const { t } = useTranslation('chat');
   const { roomId, messageId } = route.params;
   const query = useRoom(roomId);
-  const room = useQueryState(query) === 'ready' ? query.data : undefined;
+  const room = getAvailableData(query);
   return (
     <ScreenFrame
       header={

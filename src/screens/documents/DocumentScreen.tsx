@@ -14,7 +14,7 @@ import { useVersionUpload } from '@/components/documents/useVersionUpload';
 import { VersionRow } from '@/components/documents/VersionRow';
 import { CardsSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
-import { useQueryState } from '@/layout/queryState';
+import { getAvailableData } from '@/layout/queryState';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { getDocumentPath } from '@/lib/documents/documentText';
 import type { ScreenProps } from '@/navigation/types';
@@ -28,7 +28,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const uploadVersion = useVersionUpload();
   const versions = useDocumentVersions(documentId);
   const documentQuery = useDocument(documentId);
-  const document = useQueryState(documentQuery) === 'ready' ? documentQuery.data : undefined;
+  const document = getAvailableData(documentQuery);
   const queuedFiles = useQueuedFiles('folder', document?.parentId).filter(({ name }) => name === document?.name);
 
   const uploadAction =

@@ -18,7 +18,7 @@ import { IconButton } from '@/components/IconButton';
 import { SearchButton } from '@/components/search/SearchButton';
 import { Text } from '@/components/Text';
 import { ListScaffold } from '@/layout/ListScaffold';
-import { useQueryState } from '@/layout/queryState';
+import { getAvailableData } from '@/layout/queryState';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { describeAudience, describeContents, getFolderName, getFolderPath } from '@/lib/documents/documentText';
 import type { ScreenProps } from '@/navigation/types';
@@ -35,7 +35,7 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>): ReactNode {
   const files = useMemo(() => entries.data?.flatMap(({ file }) => file ?? []), [entries.data]);
   const queuedFiles = useQueuedFiles('folder', folderId);
   const folderQuery = useFolder(folderId);
-  const folder = useQueryState(folderQuery) === 'ready' ? folderQuery.data : undefined;
+  const folder = getAvailableData(folderQuery);
   const additions = useFolderAdditions(folderId, folder);
   const emptyActions = queuedFiles.length === 0 ? additions : undefined;
 

@@ -12,22 +12,20 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TitledSection } from '@/components/TitledSection';
 import { DetailScaffold } from '@/layout/DetailScaffold';
-import { usePlatform } from '@/platform/PlatformContext';
+import { toggleIds } from '@/lib/idLists';
 import { useNotificationSettings, type SettingsChange } from '@/services/notificationSettings';
 import { usePermission } from '@/services/permissions';
+import { useOpenSettings } from '@/services/useOpenSettings';
 import { useCurrentMember } from '@/stores/session';
 
 function PermissionBanner(): ReactNode {
   const { t } = useTranslation(['home', 'common']);
-  const { links, crashReporter } = usePlatform();
+  const openSettings = useOpenSettings();
   const { state, requestAccess } = usePermission('notifications');
   if (state === undefined || state === 'granted') return null;
   const action =
     state === 'denied'
-      ? {
-          label: t('common:actions.openSettings'),
-          onPress: () => links.openSettings().catch(crashReporter.recordError),
-        }
+      ? { label: t('common:actions.openSettings'), onPress: openSettings }
       : { label: t('settings.allow'), onPress: requestAccess };
   return <Banner icon={BellOff} message={t('settings.permissionOff')} action={action} />;
 }
@@ -66,9 +64,7 @@ function TypeSection({ settings: { mutedTypes }, onChange }: SectionProps): Reac
             {...NOTIFICATION_KINDS[type]}
             label={t(`types.${type}`)}
             value={!mutedTypes.includes(type)}
-            onChange={(isOn) =>
-              onChange({ mutedTypes: isOn ? mutedTypes.filter((muted) => muted !== type) : [...mutedTypes, type] })
-            }
+            onChange={() => onChange({ mutedTypes: toggleIds(mutedTypes, [type]) })}
           />
         ))}
       </RowGroup>

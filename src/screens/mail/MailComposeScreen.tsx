@@ -13,6 +13,7 @@ import { getSubmittedState, listAddresses, type MailContent } from '@/lib/mail/m
 import { findAttachmentError, findSendTimeError } from '@/lib/mail/mailRules';
 import type { MailParams } from '@/navigation/params/mail';
 import type { ScreenProps } from '@/navigation/types';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { showToast } from '@/stores/toast';
 
 function getFirstEmptyField({ mailId, to, content }: MailParams['MailCompose'] = {}):
@@ -22,8 +23,9 @@ function getFirstEmptyField({ mailId, to, content }: MailParams['MailCompose'] =
   return content?.to.addresses.length ? 'body' : 'to';
 }
 
-export function MailComposeScreen({ route, navigation }: ScreenProps<'MailCompose'>): ReactNode {
+export function MailComposeScreen({ route }: ScreenProps<'MailCompose'>): ReactNode {
   const { t } = useTranslation('mail');
+  const closeScreen = useCloseScreen();
   const editor = useMailEditor(route.params);
   const { draft, form, ruleInputs } = editor;
   const { content } = draft;
@@ -47,8 +49,7 @@ export function MailComposeScreen({ route, navigation }: ScreenProps<'MailCompos
 
   function finishSubmission(outcome: 'sent' | 'queued'): void {
     showToast(t(`toasts.${outcome === 'queued' ? outcome : submittedState}`));
-    // The sender may have closed the screen while the server was answering.
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
   }
 
   return (

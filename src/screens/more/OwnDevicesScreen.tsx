@@ -2,8 +2,8 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '@/components/Footnote';
 import { OwnDeviceRow } from '@/components/more/OwnDeviceRow';
-import { Text } from '@/components/Text';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { groupIntoSections } from '@/lib/sections';
@@ -23,13 +23,7 @@ export function OwnDevicesScreen(): ReactNode {
       )}
       getKey={({ id }) => id}
       renderItem={(device) => <OwnDeviceRow device={device} />}
-      listFooter={
-        query.data && (
-          <Text variant="label" weight="regular" color="foreground-muted" className="px-0.5">
-            {t('devices.footnote')}
-          </Text>
-        )
-      }
+      listFooter={query.data && <Footnote text={t('devices.footnote')} />}
       empty={{ icon: Smartphone, tone: 'amber', title: t('devices.empty') }}
       errorTitle={t('admin:devices.loadError')}
     />

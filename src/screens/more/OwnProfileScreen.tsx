@@ -3,12 +3,12 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '@/components/Footnote';
 import { ProfilePhotoButton } from '@/components/more/ProfilePhotoButton';
 import { ContactDetails } from '@/components/organization/ContactDetails';
 import { MemberHeading } from '@/components/organization/MemberHeading';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
-import { Text } from '@/components/Text';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
@@ -39,11 +39,7 @@ export function OwnProfileScreen({ navigation }: ScreenProps<'OwnProfile'>): Rea
             />
           )}
         </RowGroup>
-        {!isAdmin && (
-          <Text variant="label" weight="regular" color="foreground-muted" className="px-0.5">
-            {t('profile.managedByAdmin')}
-          </Text>
-        )}
+        {!isAdmin && <Footnote text={t('profile.managedByAdmin')} />}
       </ScrollBody>
     </ScreenFrame>
   );

@@ -8,16 +8,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
+import { Footnote } from '@/components/Footnote';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
-import { Text } from '@/components/Text';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
 import type { PermissionName } from '@/platform/permissions';
 import { usePlatform } from '@/platform/PlatformContext';
 import { PERMISSION_NAMES, usePermission } from '@/services/permissions';
+import { useOpenSettings } from '@/services/useOpenSettings';
 
 const PERMISSION_TILES = {
   notifications: { icon: Bell, tone: 'pink' },
@@ -48,8 +49,7 @@ function PermissionStatusRow({ name, onOpenSettings }: RowProps): ReactNode {
 
 export function PermissionStatusScreen(): ReactNode {
   const { t } = useTranslation(['more', 'common']);
-  const { links, crashReporter } = usePlatform();
-  const openSettings = (): void => void links.openSettings().catch(crashReporter.recordError);
+  const openSettings = useOpenSettings();
   return (
     <ScreenFrame header={<ScreenHeader title={t('permissions.title')} />} offlineMessage={null}>
       <ScrollBody>
@@ -58,9 +58,7 @@ export function PermissionStatusScreen(): ReactNode {
             <PermissionStatusRow key={name} name={name} onOpenSettings={openSettings} />
           ))}
         </RowGroup>
-        <Text variant="label" weight="regular" color="foreground-muted" className="px-0.5">
-          {t('permissions.footnote')}
-        </Text>
+        <Footnote text={t('permissions.footnote')} />
         <Button variant="secondary" icon={Settings} label={t('common:actions.openSettings')} onPress={openSettings} />
       </ScrollBody>
     </ScreenFrame>

@@ -1,8 +1,8 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getNoResultsState } from '@/components/noResultsState';
 import { ColleagueRow } from '@/components/organization/ColleagueRow';
 import { RowsSkeleton } from '@/components/Skeleton';
 import type { StateViewProps } from '@/components/StateView';
@@ -17,7 +17,7 @@ import { useDirectory } from '@/services/directory';
 import { useCurrentOrganization } from '@/stores/session';
 
 export function DepartmentMembersScreen({ route }: ScreenProps<'DepartmentMembers'>): ReactNode {
-  const { t } = useTranslation(['organization', 'common']);
+  const { t } = useTranslation('organization');
   const organization = useCurrentOrganization();
   const [searchText, setSearchText] = useState('');
   const query = useDirectory();
@@ -38,7 +38,7 @@ export function DepartmentMembersScreen({ route }: ScreenProps<'DepartmentMember
   function getEmptyState(): StateViewProps {
     if (isMissing) return { icon: Users, tone: 'gray', title: t('department.missing') };
     if (!searchText) return { icon: Users, title: t('department.emptyTitle'), message: t('department.emptyMessage') };
-    return { icon: SearchX, tone: 'gray', title: t('common:states.noResultsTitle'), message: t('chart.noResults') };
+    return getNoResultsState(t('chart.noResults'));
   }
 
   const title = departmentId ? (root?.name ?? t('fields.department')) : organization.name;

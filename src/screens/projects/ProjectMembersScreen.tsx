@@ -10,7 +10,7 @@ import { ProjectMemberRow } from '@/components/projects/ProjectMemberRow';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { ListScaffold } from '@/layout/ListScaffold';
-import { useQueryState } from '@/layout/queryState';
+import { getAvailableData } from '@/layout/queryState';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { findMembers } from '@/lib/directory/directoryIndex';
 import { pickMembers } from '@/modals/members/pickMembers';
@@ -26,7 +26,7 @@ export function ProjectMembersScreen({ route }: ScreenProps<'ProjectMembers'>): 
   const projectQuery = useProject(projectId);
   const directoryQuery = useDirectory();
   const addMembers = useAddProjectMembers(projectId);
-  const project = useQueryState(projectQuery) === 'ready' ? projectQuery.data : undefined;
+  const project = getAvailableData(projectQuery);
   const canManage = useCurrentMember().id === project?.ownerId && project.status === 'active';
 
   const getRank = (member: MemberView): number => (member.id === project?.ownerId ? 0 : 1);

@@ -9,7 +9,7 @@ import { ProjectTaskList } from '@/components/projects/ProjectTaskList';
 import { ProjectTodoList } from '@/components/projects/ProjectTodoList';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { DetailScaffold } from '@/layout/DetailScaffold';
-import { useQueryState } from '@/layout/queryState';
+import { getAvailableData } from '@/layout/queryState';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import type { TaskFilter } from '@/lib/projects/taskRules';
@@ -27,7 +27,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
   const tasks = useProjectTasks(projectId, filter);
   // A project's room has the project's id.
   const unreadCount = useRoom(projectId).data?.unreadCount;
-  const project = useQueryState(query) === 'ready' ? query.data : undefined;
+  const project = getAvailableData(query);
 
   if (!project) {
     return (

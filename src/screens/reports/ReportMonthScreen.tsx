@@ -19,7 +19,7 @@ import { QueryFallback } from '@/layout/QueryFallback';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
-import { addCalendarDays, addCalendarMonths, type CalendarDate, getMonthStart, getToday } from '@/lib/calendarDate';
+import { type CalendarDate, getMonthEnd, getMonthStart, getToday } from '@/lib/calendarDate';
 import { formatFullDate } from '@/lib/formatDate';
 import { resolveDay } from '@/lib/reports/reportDays';
 import { useDaySources, useReportDays, useReportOverview, useSetDayOff } from '@/services/reports/reportDays';
@@ -30,7 +30,7 @@ const COUNTED_STATUSES = ['submitted', 'missing', 'dayOff'] as const;
 export function ReportMonthScreen(): ReactNode {
   const { t } = useTranslation('reports');
   const [month, setMonth] = useState(() => getMonthStart(getToday()));
-  const range = { start: month, end: addCalendarDays(addCalendarMonths(month, 1), -1) };
+  const range = { start: month, end: getMonthEnd(month) };
   const query = useReportDays(range);
   const sources = useDaySources(query);
   const hasRule = Boolean(useReportOverview().data?.rule);

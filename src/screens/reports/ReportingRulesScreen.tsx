@@ -8,6 +8,7 @@ import { View } from 'react-native';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { getTreeIndent } from '@/components/organization/treeIndent';
 import { Text } from '@/components/Text';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -17,9 +18,6 @@ import { joinDetails } from '@/lib/formatText';
 import { findEffectiveRule, formatWorkingDays } from '@/lib/reports/reportingRule';
 import type { ScreenProps } from '@/navigation/types';
 import { type DepartmentRules, useDepartmentRules } from '@/services/reports/rules';
-
-const INDENT_WIDTH = 18;
-const MAX_INDENT_DEPTH = 4;
 
 type RowProps = DepartmentRules & { department: DepartmentNode; depth: number; onPress: () => void };
 
@@ -37,7 +35,7 @@ function DepartmentRuleRow({ directory, rules, department, depth, onPress }: Row
   return (
     <ListRow
       leading={
-        <View style={{ marginStart: Math.min(depth, MAX_INDENT_DEPTH) * INDENT_WIDTH }}>
+        <View style={{ paddingStart: getTreeIndent(depth) }}>
           {isOwnRule ? (
             <IconTile icon={CalendarClock} />
           ) : (

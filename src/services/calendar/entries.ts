@@ -18,7 +18,14 @@ import {
   toHolidayEntry,
   toTaskEntry,
 } from '@/lib/calendar/entries';
-import { addCalendarDays, addCalendarMonths, type CalendarDate, getMonthStart, getWeekStart } from '@/lib/calendarDate';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  type CalendarDate,
+  getMonthEnd,
+  getMonthStart,
+  getWeekStart,
+} from '@/lib/calendarDate';
 import { applyRecordChanges, type RecordChange } from '@/lib/projects/recordChanges';
 import { useCurrentMember } from '@/stores/session';
 
@@ -50,9 +57,8 @@ function toDueTaskChange({ id, after }: RecordChange<TaskView>, memberId: string
 export function useMonthEntries(date: CalendarDate): EntryQuery {
   const memberId = useCurrentMember().id;
   const { hiddenIds, isLoaded } = useHiddenLayers();
-  const monthStart = getMonthStart(date);
-  const start = getWeekStart(monthStart);
-  const end = addCalendarDays(getWeekStart(addCalendarDays(addCalendarMonths(monthStart, 1), -1)), 6);
+  const start = getWeekStart(getMonthStart(date));
+  const end = addCalendarDays(getWeekStart(getMonthEnd(date)), 6);
   const { startTime, endTime } = getDateSpan(start, end);
   const instants = { start: new Date(startTime).toISOString(), end: new Date(endTime).toISOString() };
 

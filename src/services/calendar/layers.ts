@@ -2,6 +2,7 @@ import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack
 
 import { type CalendarSharing, updateCalendarSharing } from '@/api/generated';
 import { getCalendarSharingOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { toggleIds } from '@/lib/idLists';
 
 import { useMemberValue } from '../useMemberValue';
 import { useOnlineMutation } from '../useOnlineMutation';
@@ -17,10 +18,7 @@ type HiddenLayers = {
 
 export function useHiddenLayers(): HiddenLayers {
   const [hiddenIds, setHiddenIds, isLoaded] = useMemberValue('calendar.hiddenLayers', NO_HIDDEN_IDS);
-  function toggleLayer(id: string): void {
-    setHiddenIds(hiddenIds.includes(id) ? hiddenIds.filter((hiddenId) => hiddenId !== id) : [...hiddenIds, id]);
-  }
-  return { hiddenIds, isLoaded, toggleLayer };
+  return { hiddenIds, isLoaded, toggleLayer: (id) => setHiddenIds(toggleIds(hiddenIds, [id])) };
 }
 
 export function useCalendarSharing(): UseQueryResult<CalendarSharing> {

@@ -11,7 +11,7 @@ import type { FieldProps } from '@/components/Field';
 import { SelectField } from '@/components/SelectField';
 import { EVENT_LAYERS, type EventFormValues } from '@/lib/calendar/eventForm';
 import { LAYER_STYLES } from '@/lib/calendar/layers';
-import { flattenDepartments, formatDepartmentPath } from '@/lib/directory/directoryIndex';
+import { listDepartmentOptions } from '@/lib/organization/departmentTree';
 import { OptionField } from '@/modals/OptionField';
 import type { PickerOption } from '@/modals/pickOption';
 import { pickSearchableOption } from '@/modals/SearchableOptions';
@@ -27,16 +27,6 @@ function useProjectOptions(): PickerOption<string>[] | undefined {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);
   return data?.map(({ id, name }) => ({ value: id, label: name }));
-}
-
-function useDepartmentOptions(): PickerOption<string>[] {
-  const directory = useDirectory().data;
-  if (!directory) return [];
-  return flattenDepartments(directory.rootDepartments).map(({ department }) => ({
-    value: department.id,
-    label: department.name,
-    description: formatDepartmentPath(directory, department.parentId),
-  }));
 }
 
 type OwnerFieldProps = FieldProps & {
@@ -70,7 +60,7 @@ export function LayerFields({ control }: Props): ReactNode {
   const { deptId } = useCurrentMember();
   const layer = useController({ control, name: 'layer' }).field;
   const owner = useController({ control, name: 'ownerRef' });
-  const ownerOptions = { project: useProjectOptions(), department: useDepartmentOptions() };
+  const ownerOptions = { project: useProjectOptions(), department: listDepartmentOptions(useDirectory().data) };
 
   function findRestriction(value: EventLayer): string | undefined {
     if (value === 'project') return ownerOptions.project?.length === 0 ? t('form.noProjects') : undefined;
