@@ -4,11 +4,13 @@ from typing import Annotated
 
 import nh3
 from pydantic import AfterValidator, StringConstraints
+from pydantic_core import PydanticCustomError
 
 from crewday.core.limits import MAX_RICH_TEXT_LENGTH
 from crewday.core.schemas import normalize_text
 
 PREVIEW_LENGTH = 160
+MAX_NESTING_DEPTH = 50
 
 # The app's editor round-trips exactly these tags and attributes.
 HEADING_TAGS = {"h1", "h2", "h3", "h4", "h5", "h6"}
@@ -26,10 +28,27 @@ SANITIZER = nh3.Cleaner(
 TAG_STRIPPER = nh3.Cleaner(tags=set())
 HEADING_REMOVER = nh3.Cleaner(tags=BLOCK_TAGS - HEADING_TAGS, clean_content_tags=HEADING_TAGS)
 BLOCK_BOUNDARY_PATTERN = re.compile(rf"(?=</?(?:{'|'.join(BLOCK_TAGS)})\b)")
+TAG_PATTERN = re.compile(r"<(/?)([a-z][^\s/>]*)[^>]*")
+# These need no end tag, and cannot contain themselves directly.
+UNNESTED_TAGS = {"p", "li", "br", "hr", "img", "input", "col", "wbr"}
+
+
+def validate_nesting_depth(source: str) -> str:
+    """Refuse deep nesting, because the HTML parser takes time quadratic in the depth."""
+    open_tags: list[str] = []
+    for slash, name in TAG_PATTERN.findall(source.lower()):
+        if slash and open_tags[-1:] == [name]:
+            open_tags.pop()
+        elif not slash and name not in UNNESTED_TAGS:
+            open_tags.append(name)
+        if len(open_tags) > MAX_NESTING_DEPTH:
+            raise PydanticCustomError("nesting_too_deep", "depth exceeds {max_depth}", {"max_depth": MAX_NESTING_DEPTH})
+    return source
 
 
 def sanitize_html(source: str) -> str:
-    return SANITIZER.clean(normalize_text(source))
+    # The check of the source is an estimate, which malformed HTML can evade. The check of the result is exact.
+    return validate_nesting_depth(SANITIZER.clean(validate_nesting_depth(normalize_text(source))))
 
 
 def remove_headings(sanitized_html: str) -> str:

@@ -31,3 +31,7 @@ def test_plain_text_has_one_line_per_block():
 
 def test_long_preview_ends_with_an_ellipsis():
     assert build_preview("a" * 200) == "a" * 159 + "…"
+
+
+def test_long_document_with_omitted_end_tags_is_not_refused_as_nested():
+    assert sanitize_html("<ul><li><p><b>Item</b><br></ul>" * 200).count("<ul>") == 200

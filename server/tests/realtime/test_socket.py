@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from crewday.core.event_bus import MAX_PENDING_EVENT_COUNT, RESYNC_EVENT, Event, Subscription
@@ -51,6 +53,14 @@ async def test_malformed_frame_gets_an_error_frame(server_address, member_client
         await socket.send(frame)
 
         assert (await receive_frame(socket, "error"))["code"] in ("invalid_input", "invalid_request")
+
+
+@pytest.mark.parametrize("text", ["a\0", "a\ud800"], ids=["NUL", "lone surrogate"])
+async def test_frame_with_text_that_cannot_be_stored_gets_an_error_frame(server_address, member_client, text):
+    async with connect_socket(server_address, member_client.token) as socket:
+        await send_frame(socket, "message.send", {"roomId": str(uuid4()), "text": text})
+
+        assert (await receive_frame(socket, "error"))["code"] == "invalid_input"
 
 
 async def test_rolled_back_transaction_publishes_nothing(context, company, member_client):
