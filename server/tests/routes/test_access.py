@@ -53,6 +53,7 @@ async def test_route_admits_only_its_callers(
 ):
     if route.lists:
         await records.get_value(route.lists)
+    actor_client = await records.get_client(route.actor)
     arguments = await records.build_arguments(route)
     clients = {"foreign_admin": other_company.admin_client, "member": unrelated_client, "admin": admin_client}
 
@@ -66,7 +67,7 @@ async def test_route_admits_only_its_callers(
         assert outcome == expected, f"{caller}: {response.text[:200]}"
     # One success shows that the refusals were caused by the caller, not by the request.
     if route.access.admin != ALLOWED:
-        response = await (await records.get_client(route.actor)).request(**arguments)
+        response = await actor_client.request(**arguments)
         assert response.is_success, f"{route.actor}: {response.text}"
 
 
@@ -74,14 +75,16 @@ async def test_route_admits_only_its_callers(
 async def test_inaccessible_id_in_a_valid_request_gives_no_access(
     route, field_name, source, shared_records, records_by_source
 ):
+    # An accepted request changes its records, so it cannot share them.
+    records = Records(shared_records.company) if field_name in IGNORED_FIELDS else shared_records
     other_records = records_by_source[source]
     if route.lists:
         await other_records.get_value(route.lists)
     value = await other_records.resolve_placeholders(get_references(route)[field_name])
 
-    response = await shared_records.send_request(replace(route, body=(route.body or {}) | {field_name: value}))
+    response = await records.send_request(replace(route, body=(route.body or {}) | {field_name: value}))
     if route.line == "POST /uploads" and response.is_success:
-        response = await complete_upload(await shared_records.get_client(), response.json()["id"])
+        response = await complete_upload(await records.get_client(), response.json()["id"])
 
     if route.line.startswith("GET") or field_name in IGNORED_FIELDS:
         echoed_ids = [value] if field_name == "forwardedMailId" else []
