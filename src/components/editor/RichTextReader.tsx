@@ -28,13 +28,13 @@ function ListMarker({ item: { number, isChecked } }: { item: ListItem }): ReactN
   const { t } = useTranslation('editor');
   if (isChecked === undefined) {
     return (
-      <Text variant="reading" className="min-w-[18px] text-center" style={{ fontVariant: ['tabular-nums'] }}>
+      <Text variant="reading" className="min-w-6 text-center" style={{ fontVariant: ['tabular-nums'] }}>
         {number === undefined ? '•' : `${number}.`}
       </Text>
     );
   }
   return (
-    <View accessible role="img" aria-label={t(isChecked ? 'reader.checked' : 'reader.unchecked')} className="pt-[3px]">
+    <View accessible role="img" aria-label={t(isChecked ? 'reader.checked' : 'reader.unchecked')} className="p-[3px]">
       <Icon icon={isChecked ? SquareCheck : Square} size={18} color={isChecked ? 'link' : 'foreground-muted'} />
     </View>
   );
@@ -59,7 +59,7 @@ function BlockView({ block, isSelectable, isInList }: BlockOptions & { block: Bl
     return (
       <View style={spacing}>
         {block.items.map((item, index) => (
-          <View key={index} className="flex-row gap-2">
+          <View key={index} className="flex-row gap-1">
             <ListMarker item={item} />
             <View className="flex-1">{renderBlocks(item.blocks, { isSelectable, isInList: true })}</View>
           </View>

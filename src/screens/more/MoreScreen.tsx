@@ -65,7 +65,7 @@ export function MoreScreen(): ReactNode {
           {callerId && (
             <SelectRow
               icon={PhoneIncoming}
-              tone="teal"
+              tone="green"
               label={t('callerId:title')}
               onPress={() => navigation.navigate('CallerId')}
             />
