@@ -9,12 +9,11 @@ from crewday.boards.queries import get_post
 from crewday.boards.schemas import PostContent, PostCreate, PostUpdate, PostView
 from crewday.comments.models import Comment
 from crewday.comments.queries import match_comments
-from crewday.comments.service import delete_comments
+from crewday.comments.service import delete_comments, lock_comments
 from crewday.core.clock import get_current_time
 from crewday.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
-from crewday.core.queries import acquire_advisory_lock
 from crewday.core.replay import advance_revision, delete_record, detect_replay
 from crewday.core.rich_text import build_preview, extract_plain_text
 from crewday.core.session import ServiceSession
@@ -132,8 +131,7 @@ async def accept_answer(
 
 
 async def lock_post_and_comments(session: ServiceSession, member: CurrentMember, post_id: UUID) -> Post:
-    # Every comment write holds this advisory lock. See `lock_discussion`.
-    await acquire_advisory_lock(session, post_id)
+    await lock_comments(session, post_id)
     return await lock_visible_post(session, member, post_id)
 
 

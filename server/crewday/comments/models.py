@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crewday.core.models import Record
-from crewday.core.targets import TargetType
+from crewday.core.targets import Target, TargetType
 from crewday.organization.models import Member
 
 
@@ -21,3 +21,7 @@ class Comment(Record):
     text: Mapped[str]
     mention_labels: Mapped[list[Any]] = mapped_column(JSONB)
     edited_at: Mapped[datetime | None]
+
+    @property
+    def target(self) -> Target:
+        return Target(self.target_type, self.target_id)

@@ -11,7 +11,7 @@ from crewday.core.errors import ForbiddenError, NotFoundError
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import acquire_advisory_lock, fetch_model_or_404, lock_record_or_404
+from crewday.core.queries import acquire_advisory_lock, fetch_model_or_404, fetch_scalar_or_404, lock_record_or_404
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Discussion, Target, TargetType, filter_visible_ids
@@ -33,15 +33,30 @@ async def require_visible_target(session: ServiceSession, member: CurrentMember,
         raise NotFoundError("not_found", target=target)
 
 
+async def lock_comments(session: ServiceSession, target_id: UUID) -> None:
+    """Serialize the writes to the comments of a record. Take this lock before any row lock."""
+    await acquire_advisory_lock(session, target_id)
+
+
 async def lock_discussion(session: ServiceSession, member: CurrentMember, target: Target) -> Discussion:
     """Check that the member may comment on `target`. The lock keeps its search entry in step with its comments."""
-    await acquire_advisory_lock(session, target.id)
+    await lock_comments(session, target.id)
     await require_visible_target(session, member, target)
     policy = session.context.get_policy(target.type)
     discussion = await policy.get_discussion(session, target.id)
     if discussion is None or not await policy.can_comment(session, member, target.id):
         raise ForbiddenError("comments_closed", target=target)
     return discussion
+
+
+async def lock_visible_comment(
+    session: ServiceSession, member: CurrentMember, comment_id: UUID
+) -> tuple[Comment, Discussion]:
+    """Lock the discussion and then the comment, in the same order as the deletion of their record."""
+    statement = select(Comment).where(Comment.id == comment_id)
+    comment = await fetch_scalar_or_404(session, statement)
+    discussion = await lock_discussion(session, member, comment.target)
+    return await lock_record_or_404(session, statement), discussion
 
 
 async def list_comments(
@@ -80,28 +95,24 @@ async def create_comment(session: ServiceSession, *, member: CurrentMember, body
 async def update_comment(
     session: ServiceSession, *, member: CurrentMember, comment_id: UUID, body: CommentUpdate
 ) -> CommentView:
-    comment = await lock_record_or_404(session, select(Comment).where(Comment.id == comment_id))
-    target = Target(comment.target_type, comment.target_id)
-    discussion = await lock_discussion(session, member, target)
+    comment, discussion = await lock_visible_comment(session, member, comment_id)
     if comment.author_id != member.id:
         raise ForbiddenError("comment_not_author", comment_id=comment_id, member_id=member.id)
     if body.text != comment.text:
-        await erase_previews(session, target, comment.text)
+        await erase_previews(session, comment.target, comment.text)
         await set_comment_text(session, member=member, comment=comment, discussion=discussion, body=body)
         comment.edited_at = get_current_time()
-        await publish_comments(session, target, discussion)
+        await publish_comments(session, comment.target, discussion)
     return await fetch_comment_view(session, comment.id)
 
 
 async def delete_comment(session: ServiceSession, *, member: CurrentMember, comment_id: UUID) -> None:
-    comment = await lock_record_or_404(session, select(Comment).where(Comment.id == comment_id))
-    target = Target(comment.target_type, comment.target_id)
-    discussion = await lock_discussion(session, member, target)
+    comment, discussion = await lock_visible_comment(session, member, comment_id)
     if comment.author_id != member.id and not (member.is_admin and discussion.is_moderated_by_admins):
         raise ForbiddenError("comment_not_author", comment_id=comment_id, member_id=member.id)
-    await erase_previews(session, target, comment.text)
+    await erase_previews(session, comment.target, comment.text)
     await delete_record(session, comment)
-    await publish_comments(session, target, discussion)
+    await publish_comments(session, comment.target, discussion)
 
 
 async def delete_comments(session: ServiceSession, target: Target) -> None:
@@ -120,8 +131,7 @@ async def set_comment_text(
     new_ids = {mention.member_id for mention in mentions} - earlier_ids
     comment.text = body.text
     comment.mention_labels = mentions
-    source = Target(comment.target_type, comment.target_id)
-    await notify_mentioned_members(session, author=member, member_ids=new_ids, source=source, text=body.text)
+    await notify_mentioned_members(session, author=member, member_ids=new_ids, source=comment.target, text=body.text)
     return new_ids
 
 

@@ -1,8 +1,9 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from crewday.core.queries import acquire_advisory_lock
 from tests.support.boards import (
     build_comment,
     create_board,
@@ -13,6 +14,7 @@ from tests.support.boards import (
     update_post,
 )
 from tests.support.files import upload_photo
+from tests.support.locks import send_in_lock_order
 
 
 async def test_title_and_body_alone_publish_a_post(colleague_client, board, post):
@@ -174,3 +176,17 @@ async def test_search_finds_post_by_title_body_and_comment(colleague_client, pos
     [result] = await colleague_client.get_items("/search", q=query, scope="board")
 
     assert (result["sourceId"], result["containerName"]) == (post["id"], "Lounge")
+
+
+@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
+async def test_comment_change_that_races_the_deletion_of_its_post_returns_404(context, member_client, post, method):
+    comment = await member_client.post_json("/comments", build_comment(post))
+
+    responses = await send_in_lock_order(
+        context,
+        lambda session: acquire_advisory_lock(session, UUID(post["id"])),
+        member_client.delete(f"/posts/{post['id']}"),
+        member_client.request(method, f"/comments/{comment['id']}", json={"text": "Edited"}),
+    )
+
+    assert [response.status_code for response in responses] == [204, 404]

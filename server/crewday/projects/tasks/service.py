@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from crewday.comments.service import delete_comments
+from crewday.comments.service import delete_comments, lock_comments
 from crewday.core.errors import ForbiddenError, InvalidInputError
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
-from crewday.core.queries import acquire_advisory_lock, fetch_scalar_or_404, lock_record_or_404
+from crewday.core.queries import fetch_scalar_or_404, lock_record_or_404
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType
@@ -61,8 +61,7 @@ async def update_task(session: ServiceSession, *, member: CurrentMember, task_id
 
 
 async def delete_task(session: ServiceSession, *, member: CurrentMember, task_id: UUID) -> None:
-    # A new comment holds this lock, so none can be added to the task while it is being deleted.
-    await acquire_advisory_lock(session, task_id)
+    await lock_comments(session, task_id)
     task, project = await lock_task(session, member, task_id)
     if member.id not in (task.creator_id, project.owner_id):
         raise ForbiddenError("task_not_deletable", task_id=task_id, member_id=member.id)
