@@ -19,11 +19,9 @@ from crewday.core.rich_text import build_preview, extract_plain_text
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType
 from crewday.files.attachments import delete_attachments, replace_attachments
-from crewday.notifications.delivery import Notice, delete_notifications, notify_members
+from crewday.notifications.delivery import Notice, delete_notifications, match_source, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.audit import record_audit_entry
-from crewday.organization.models import Member
-from crewday.organization.queries import select_visible_members
 from crewday.search.index import remove_document
 
 
@@ -81,8 +79,7 @@ async def delete_post(session: ServiceSession, *, member: CurrentMember, post_id
     if post.author_id != member.id:
         record_audit_entry(session, "audit_post_deleted", org_id=member.org_id, actor_id=member.id, title=post.title)
     if post.published_at:
-        member_ids = await session.scalars(select_visible_members(member).with_only_columns(Member.id))
-        await delete_notifications(session, post.target, member_ids.all())
+        await delete_notifications(session, match_source(post.target))
         await delete_comments(session, post.target)
         await remove_document(session, post.target)
     await delete_attachments(session, post.target)

@@ -14,7 +14,7 @@ from crewday.core.errors import InvalidInputError
 from crewday.core.members import CurrentMember
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
-from crewday.notifications.delivery import delete_notifications
+from crewday.notifications.delivery import delete_notifications, match_source
 
 
 async def create_event(session: ServiceSession, *, member: CurrentMember, body: EventCreate) -> EventView:
@@ -68,7 +68,7 @@ async def delete_event(
 ) -> None:
     event = await lock_event_or_occurrence(session, member, event_id, occurrence)
     attendee_ids = await attendees.fetch_attendee_ids(session, attendees.select_ids_with_overrides(event))
-    await delete_notifications(session, get_event_target(event.id), attendee_ids | {event.creator_id})
+    await delete_notifications(session, match_source(get_event_target(event.id)), attendee_ids | {event.creator_id})
     title_key = "notice_series_cancelled" if event.repeat else "notice_event_cancelled"
     start_date = Schedule.from_event(event).start_date
     date_parameters = {"month": str(start_date.month), "day": str(start_date.day)}

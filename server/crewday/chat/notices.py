@@ -4,7 +4,7 @@ from collections.abc import Collection
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Executable, Integer, bindparam, delete, exists, or_, update
+from sqlalchemy import Executable, Integer, bindparam, exists, or_, update
 
 from crewday.chat.message_queries import ROOM_ID
 from crewday.chat.models import Message, MessageKind, Room, RoomKind
@@ -16,7 +16,14 @@ from crewday.core.members import CurrentMember
 from crewday.core.queries import get_table
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType
-from crewday.notifications.delivery import GroupMode, Notice, erase_previews, notify_members
+from crewday.notifications.delivery import (
+    GroupMode,
+    Notice,
+    delete_notifications,
+    erase_previews,
+    match_source,
+    notify_members,
+)
 from crewday.notifications.models import Notification, NotificationType
 
 DIRECT_TITLE_KEYS = {
@@ -101,13 +108,6 @@ async def erase_message_previews(session: ServiceSession, message: MessageView) 
 
 
 async def delete_room_notices(session: ServiceSession, room_id: UUID, member_ids: Collection[UUID]) -> None:
-    is_about_room = or_(
-        (Notification.source_type == TargetType.ROOM) & (Notification.source_id == room_id),
-        (Notification.source_type == TargetType.MESSAGE) & (Notification.parent_id == room_id),
-    )
-    changed_ids = await session.scalars(
-        delete(Notification)
-        .where(Notification.member_id.in_(member_ids), is_about_room)
-        .returning(Notification.member_id)
-    )
-    session.queue_change(changed_ids, Resource.NOTIFICATIONS)
+    is_about_room = match_source(Target(TargetType.ROOM, room_id))
+    is_about_message = (Notification.source_type == TargetType.MESSAGE) & (Notification.parent_id == room_id)
+    await delete_notifications(session, is_about_room | is_about_message, member_ids)

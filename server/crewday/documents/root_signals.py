@@ -1,6 +1,6 @@
 """Reactions to changes in the projects and departments that root folders belong to."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from crewday.core.errors import ConflictError
 from crewday.core.session import ServiceSession
@@ -9,7 +9,7 @@ from crewday.documents.locks import lock_tree
 from crewday.documents.models import FolderEntry, FolderScope
 from crewday.documents.trash import delete_subtree, select_trash_items
 from crewday.documents.tree import require_unique_folder_id
-from crewday.notifications.models import Notification
+from crewday.notifications.delivery import delete_notifications, match_sources
 from crewday.organization.signals import DepartmentDeleting
 from crewday.projects.signals import ProjectChanged
 
@@ -18,13 +18,7 @@ async def handle_project_change(session: ServiceSession, signal: ProjectChanged)
     await require_unique_folder_id(session, signal.project.id)
     if signal.removed_ids:
         entry_ids = select(FolderEntry.id).filter_by(root_id=signal.project.id, scope=FolderScope.PROJECT)
-        await session.execute(
-            delete(Notification).where(
-                Notification.member_id.in_(signal.removed_ids),
-                Notification.source_type == TargetType.DOCUMENT,
-                Notification.source_id.in_(entry_ids),
-            )
-        )
+        await delete_notifications(session, match_sources(TargetType.DOCUMENT, entry_ids), signal.removed_ids)
 
 
 async def handle_department_deletion(session: ServiceSession, signal: DepartmentDeleting) -> None:

@@ -7,7 +7,6 @@ from sqlalchemy.dialects.postgresql import insert
 from crewday.core.clock import get_current_time
 from crewday.core.context import ServerContext
 from crewday.core.errors import ConflictError
-from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.models import Tombstone
 from crewday.core.session import ServiceSession
@@ -21,7 +20,7 @@ from crewday.documents.queries import get_folder
 from crewday.documents.schemas import FolderView
 from crewday.documents.versions import rename_latest_file
 from crewday.files.models import Attachment
-from crewday.notifications.models import Notification
+from crewday.notifications.delivery import delete_notifications, match_sources
 from crewday.search.models import SearchEntry
 
 TRASH_RETENTION = timedelta(days=30)
@@ -81,12 +80,7 @@ async def delete_subtree(session: ServiceSession, entry: FolderEntry) -> None:
     await session.execute(
         delete(SearchEntry).filter_by(source_type=TargetType.DOCUMENT).where(SearchEntry.source_id.in_(subtree_ids))
     )
-    notified_ids = await session.scalars(
-        delete(Notification)
-        .where(Notification.source_type == TargetType.DOCUMENT, Notification.source_id.in_(subtree_ids))
-        .returning(Notification.member_id)
-    )
-    session.queue_change(notified_ids, Resource.NOTIFICATIONS)
+    await delete_notifications(session, match_sources(TargetType.DOCUMENT, subtree_ids))
     folder_ids = subtree_ids.where(FolderEntry.is_folder)
     await session.execute(insert(Tombstone).from_select(["record_id"], folder_ids).on_conflict_do_nothing())
     await session.execute(delete(FolderEntry).where(tree.match_subtree(entry)))

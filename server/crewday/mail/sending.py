@@ -13,7 +13,7 @@ from crewday.core.session import ServiceSession
 from crewday.files.models import Attachment, FileRecord
 from crewday.mail.models import Mail, MailCopy, MailDelivery, MailState
 from crewday.mail.queries import list_recipients, select_attached_files
-from crewday.notifications.delivery import Notice, delete_notifications, notify_members
+from crewday.notifications.delivery import Notice, delete_notifications, match_source, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.models import Member, MemberStatus
 from crewday.search.index import SearchDocument, index_document, remove_document
@@ -29,7 +29,7 @@ def change_state(session: ServiceSession, mail: Mail, state: MailState) -> None:
 async def return_to_drafts(session: ServiceSession, mail: Mail) -> None:
     change_state(session, mail, MailState.DRAFT)
     await remove_document(session, mail.target)
-    await delete_notifications(session, mail.target, mail.approver_ids)
+    await delete_notifications(session, match_source(mail.target), mail.approver_ids)
 
 
 async def send_or_schedule_mail(session: ServiceSession, mail: Mail, *, sender_name: str) -> None:

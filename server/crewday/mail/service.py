@@ -20,7 +20,7 @@ from crewday.mail.recipients import store_recipients
 from crewday.mail.schemas import MailContent, MailCreate, MailUpdate, MailView
 from crewday.mail.sending import return_to_drafts, send_or_schedule_mail
 from crewday.mail.validation import validate_references, validate_submission
-from crewday.notifications.delivery import delete_notifications, mark_source_read
+from crewday.notifications.delivery import delete_notifications, mark_source_read, match_source
 from crewday.search.index import remove_document
 
 
@@ -102,7 +102,7 @@ async def delete_mail(session: ServiceSession, *, member: CurrentMember, mail_id
         require_sender(mail, member)
         require_editable_mail(mail)
     await session.execute(delete(MailCopy).filter_by(mail_id=mail_id, member_id=member.id))
-    await delete_notifications(session, mail.target, [member.id])
+    await delete_notifications(session, match_source(mail.target), [member.id])
     await delete_unreferenced_mail(session, mail)
     session.queue_change([member.id], Resource.MAIL)
 
@@ -113,7 +113,7 @@ async def delete_unreferenced_mail(session: ServiceSession, mail: Mail) -> None:
     is_pending = exists().where(MailDelivery.mail_id == mail.id, MailDelivery.state == DeliveryState.PENDING)
     if await session.scalar(select(or_(is_in_box, is_pending))):
         return
-    await delete_notifications(session, mail.target, mail.approver_ids)
+    await delete_notifications(session, match_source(mail.target), mail.approver_ids)
     await delete_attachments(session, mail.target)
     await remove_document(session, mail.target)
     await delete_record(session, mail)

@@ -7,7 +7,21 @@ from enum import Enum, auto
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Executable, Uuid, any_, bindparam, delete, exists, false, func, select, update
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Select,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    delete,
+    exists,
+    false,
+    func,
+    select,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from crewday.core.clock import get_current_time
@@ -15,7 +29,7 @@ from crewday.core.frames import Resource
 from crewday.core.queries import get_table
 from crewday.core.rich_text import build_preview
 from crewday.core.session import ServiceSession
-from crewday.core.targets import Target
+from crewday.core.targets import Target, TargetType
 from crewday.notifications.models import IS_GROUPED, Notification, NotificationType
 from crewday.notifications.schemas import NotificationNewFrame, NotificationSource
 from crewday.organization.models import Member, MemberStatus
@@ -119,39 +133,39 @@ async def notify_members(session: ServiceSession, member_ids: Collection[UUID], 
     session.queue_frame(notified_ids, NotificationNewFrame(data=data))
 
 
+def match_source(source: Target) -> ColumnElement[bool]:
+    return and_(Notification.source_type == source.type, Notification.source_id == source.id)
+
+
+def match_sources(source_type: TargetType, source_ids: Select[UUID]) -> ColumnElement[bool]:
+    return and_(Notification.source_type == source_type, Notification.source_id.in_(source_ids))
+
+
 async def mark_source_read(session: ServiceSession, member_ids: Collection[UUID], source: Target) -> None:
     """Mark the members' notifications about `source` as read, because they have seen it or need not act on it."""
     changed_ids = await session.scalars(
         update(Notification)
-        .where(
-            Notification.source_type == source.type,
-            Notification.source_id == source.id,
-            Notification.member_id.in_(member_ids),
-            ~Notification.read,
-        )
+        .where(match_source(source), Notification.member_id.in_(member_ids), ~Notification.read)
         .values(read=True)
         .returning(Notification.member_id)
     )
     session.queue_change(changed_ids, Resource.NOTIFICATIONS)
 
 
-async def delete_notifications(session: ServiceSession, source: Target, member_ids: Collection[UUID]) -> None:
-    """Remove the notifications about `source` from members who may no longer see its text."""
-    changed_ids = await session.scalars(
-        delete(Notification)
-        .where(
-            Notification.source_type == source.type,
-            Notification.source_id == source.id,
-            Notification.member_id.in_(member_ids),
-        )
-        .returning(Notification.member_id)
-    )
+async def delete_notifications(
+    session: ServiceSession, source_condition: ColumnElement[bool], member_ids: Collection[UUID] | None = None
+) -> None:
+    """Remove notifications whose text `member_ids` may no longer see. Without `member_ids`, remove everyone's."""
+    statement = delete(Notification).where(source_condition)
+    if member_ids is not None:
+        statement = statement.where(Notification.member_id.in_(member_ids))
+    changed_ids = await session.scalars(statement.returning(Notification.member_id))
     session.queue_change(changed_ids, Resource.NOTIFICATIONS)
 
 
 async def erase_previews(session: ServiceSession, source: Target, text: str | None = None) -> None:
     """Remove deleted text from the notifications about `source`: every preview, or only those of `text`."""
-    statement = update(Notification).where(Notification.source_type == source.type, Notification.source_id == source.id)
+    statement = update(Notification).where(match_source(source))
     if text is not None:
         statement = statement.where(Notification.preview == build_preview(text))
     changed_ids = await session.scalars(statement.values(preview="").returning(Notification.member_id))

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Set
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select, update
+from sqlalchemy import select, update
 
 from crewday.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from crewday.core.frames import Resource
@@ -12,8 +12,8 @@ from crewday.core.members import CurrentMember
 from crewday.core.queries import lock_record_or_404
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType
-from crewday.notifications.delivery import Notice, notify_members
-from crewday.notifications.models import Notification, NotificationType
+from crewday.notifications.delivery import Notice, delete_notifications, match_source, match_sources, notify_members
+from crewday.notifications.models import NotificationType
 from crewday.organization.audit import record_audit_entry
 from crewday.organization.models import Member
 from crewday.organization.queries import require_active_members, select_active_member_ids
@@ -110,9 +110,8 @@ async def detach_member_records(session: ServiceSession, project_id: UUID, membe
         update(Todo).where(Todo.project_id == project_id, Todo.member_id == member_id).values(project_id=None)
     )
     task_ids = select(Task.id).where(Task.project_id == project_id)
-    is_about_project = or_(Notification.source_id == project_id, Notification.source_id.in_(task_ids))
-    await session.execute(delete(Notification).where(Notification.member_id == member_id, is_about_project))
-    session.queue_change([member_id], Resource.NOTIFICATIONS)
+    is_about_project = match_source(Target(TargetType.PROJECT, project_id)) | match_sources(TargetType.TASK, task_ids)
+    await delete_notifications(session, is_about_project, [member_id])
 
 
 async def transfer_project(

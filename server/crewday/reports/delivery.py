@@ -11,7 +11,13 @@ from crewday.core.members import CurrentMember
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
 from crewday.files.attachments import build_attachment_text
-from crewday.notifications.delivery import GroupMode, Notice, delete_notifications, notify_members
+from crewday.notifications.delivery import (
+    GroupMode,
+    Notice,
+    delete_notifications,
+    match_source,
+    notify_members,
+)
 from crewday.notifications.models import NotificationType
 from crewday.reports.models import Report, ReportDelivery, ReportType
 from crewday.reports.schemas import ReportContent, ReportView
@@ -40,7 +46,7 @@ async def redeliver_report(
     recipient_ids, previous_ids = set(report.recipient_ids), set(previous.recipient_ids)
     await notify_members(session, recipient_ids - previous_ids, build_submission_notice(author, report))
     await notify_members(session, recipient_ids & previous_ids, build_update_notice(author, report))
-    await delete_notifications(session, report.target, previous_ids - recipient_ids)
+    await delete_notifications(session, match_source(report.target), previous_ids - recipient_ids)
     session.queue_change(previous_ids - recipient_ids, Resource.REPORTS)
 
     mentioned_ids = await find_mentioned_ids(session, report.body, recipient_ids)

@@ -1,16 +1,19 @@
 import asyncio
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 import pytest
 
+from crewday.chat.models import Room
 from tests.support.chat import (
     create_group,
     get_room,
     list_messages,
+    mark_room_read,
     open_direct_room,
     post_message,
     send_message,
 )
+from tests.support.locks import send_in_lock_order
 from tests.support.projects import close_project, create_project, remove_project_member
 from tests.support.sockets import record_frames
 
@@ -190,3 +193,18 @@ async def test_project_cannot_take_the_id_of_a_group(unrelated_client, room):
 
     assert response.status_code == 409
     assert await unrelated_client.get_items("/rooms") == []
+
+
+async def test_message_and_concurrent_removal_from_the_project_both_succeed(context, member_client, colleague_client):
+    project = await create_project(member_client, colleague_client)
+    await send_message(member_client, project)
+    await mark_room_read(colleague_client, project)
+
+    responses = await send_in_lock_order(
+        context,
+        lambda session: session.get(Room, UUID(project["id"]), with_for_update=True),
+        post_message(member_client, project),
+        member_client.delete(f"/projects/{project['id']}/members/{colleague_client.member_id}"),
+    )
+
+    assert [response.status_code for response in responses] == [201, 204]

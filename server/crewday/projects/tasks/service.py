@@ -8,7 +8,7 @@ from crewday.core.queries import fetch_scalar_or_404, lock_record_or_404
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType
-from crewday.notifications.delivery import Notice, delete_notifications, notify_members
+from crewday.notifications.delivery import Notice, delete_notifications, match_source, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.queries import require_active_members
 from crewday.projects.access import lock_active_project, select_visible_tasks
@@ -69,7 +69,7 @@ async def delete_task(session: ServiceSession, *, member: CurrentMember, task_id
     target = Target(TargetType.TASK, task_id)
     await delete_comments(session, target)
     await remove_document(session, target)
-    await delete_notifications(session, target, member_ids)
+    await delete_notifications(session, match_source(target))
     await delete_record(session, task)
     queue_task_change(session, member_ids)
 
