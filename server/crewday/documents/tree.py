@@ -57,7 +57,10 @@ async def require_unused_name(session: ServiceSession, parent: FolderView, name:
 
 
 async def require_unique_folder_id(session: ServiceSession, folder_id: UUID) -> None:
-    """Clients choose the ids of folders and projects. An id in two tables would let one folder pose as another."""
+    """Refuse a client-generated id that another folder, organization, department, project or member has.
+
+    The id alone identifies a folder or a calendar, so a record with the same id would give access to it.
+    """
     id_columns = [FolderEntry.id, *(entity.id for entity in ROOT_ENTITIES.values())]
     matches = await session.scalars(union_all(*(select(column).where(column == folder_id) for column in id_columns)))
     if len(matches.all()) > 1:

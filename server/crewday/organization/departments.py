@@ -13,7 +13,7 @@ from crewday.organization.audit import record_directory_change
 from crewday.organization.models import Department, Member, MemberStatus
 from crewday.organization.queries import select_departments, select_visible_members
 from crewday.organization.schemas import DepartmentCreate, DepartmentUpdate
-from crewday.organization.signals import DepartmentDeleting
+from crewday.organization.signals import DepartmentDeleting, MemberOrDepartmentCreated
 
 
 class DepartmentTree:
@@ -74,6 +74,7 @@ async def create_department(session: ServiceSession, *, admin: CurrentMember, bo
     tree.require_unique_name(department)
     session.add(department)
     await session.flush()
+    await session.dispatch_signal(MemberOrDepartmentCreated(department.id))
     record_directory_change(session, admin, "audit_department_added", name=body.name)
     return department
 

@@ -18,6 +18,7 @@ from crewday.organization.fields import build_phone_columns
 from crewday.organization.models import Department, Member, MemberRole, MemberStatus
 from crewday.organization.queries import require_department, select_active_member_ids, select_visible_members
 from crewday.organization.schemas import MemberCreate, MemberUpdate
+from crewday.organization.signals import MemberOrDepartmentCreated
 
 # `.internal` is reserved for private use, so this domain cannot collide with a real address.
 IN_APP_MAIL_DOMAIN = "crewday.internal"
@@ -75,6 +76,7 @@ async def create_member(session: ServiceSession, *, admin: CurrentMember, body: 
     if await detect_replay(session, record_id=body.id, owner_column=Member.org_id, owner_id=admin.org_id):
         return await session.get_one(Member, body.id)
     member = await insert_member(session, org_id=admin.org_id, body=body, password_hash=password_hash)
+    await session.dispatch_signal(MemberOrDepartmentCreated(member.id))
     message_key = "audit_admin_added" if member.role is MemberRole.ADMIN else "audit_member_added"
     record_directory_change(session, admin, message_key, name=member.name)
     return member

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.calendar import build_event, create_event, get_event_notices, get_event_path, list_event_values
+from tests.support.company import PASSWORD
 from tests.support.projects import close_project, create_project, create_task, remove_project_member
 from tests.support.sockets import record_frames
 
@@ -194,3 +195,17 @@ async def test_task_layer_query_count_is_independent_of_row_count(project, membe
         query_counts.append(await count_queries(member_client, MARCH_TASKS_PATH))
 
     assert query_counts[0] == query_counts[1]
+
+
+async def test_department_cannot_take_the_id_of_a_members_calendar(member_client, admin_client):
+    response = await admin_client.post("/departments", json={"id": member_client.member_id, "name": "Audit"})
+
+    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+
+
+async def test_member_cannot_take_the_id_of_a_projects_calendar(project, admin_client):
+    body = {"id": project["id"], "loginId": "audit", "name": "Audit", "password": PASSWORD}
+
+    response = await admin_client.post("/members", json=body)
+
+    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")

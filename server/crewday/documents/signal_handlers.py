@@ -10,8 +10,12 @@ from crewday.documents.models import FolderEntry, FolderScope
 from crewday.documents.trash import delete_subtree, select_trash_items
 from crewday.documents.tree import require_unique_folder_id
 from crewday.notifications.delivery import delete_notifications, match_sources
-from crewday.organization.signals import DepartmentDeleting
+from crewday.organization.signals import DepartmentDeleting, MemberOrDepartmentCreated
 from crewday.projects.signals import ProjectChanged
+
+
+async def handle_root_creation(session: ServiceSession, signal: MemberOrDepartmentCreated) -> None:
+    await require_unique_folder_id(session, signal.record_id)
 
 
 async def handle_project_change(session: ServiceSession, signal: ProjectChanged) -> None:
