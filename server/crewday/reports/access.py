@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import Select, and_, any_, or_, select
 
 from crewday.core.members import CurrentMember, MemberScope
 from crewday.core.session import ServiceSession
@@ -26,6 +26,7 @@ def select_visible_versions(member: MemberScope) -> Select[ReportVersion]:
     return (
         select_visible_reports(member)
         .join(ReportVersion, ReportVersion.report_id == Report.id)
+        .where(or_(Report.author_id == member.id, any_(ReportVersion.recipient_ids) == member.id))
         .with_only_columns(ReportVersion)
     )
 

@@ -3,7 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from crewday.comments.mentions import notify_mentioned_members, resolve_mentions
 from crewday.core.frames import Resource
@@ -37,17 +38,29 @@ async def deliver_report(
 
 
 async def redeliver_report(
-    session: ServiceSession, *, author: CurrentMember, report: Report, content: ReportContent, previous: ReportView
+    session: ServiceSession,
+    *,
+    author: CurrentMember,
+    report: Report,
+    content: ReportContent,
+    previous: ReportView,
+    has_new_content: bool,
 ) -> None:
-    """Deliver the changed `report`. Its deliveries are replaced, which makes it unread for every recipient."""
-    await session.execute(delete(ReportDelivery).where(ReportDelivery.report_id == report.id))
-    await publish_content(session, report, content)
-
+    """Deliver the changed `report`. New content makes it unread again for the recipients who already had it."""
     recipient_ids, previous_ids = set(report.recipient_ids), set(previous.recipient_ids)
+    removed_ids = previous_ids - recipient_ids
+    updated_ids = previous_ids & recipient_ids if has_new_content else set()
+
+    await delete_notifications(session, match_source(report.target), removed_ids)
+    await session.execute(
+        delete(ReportDelivery).where(
+            ReportDelivery.report_id == report.id, ReportDelivery.recipient_id.in_(removed_ids | updated_ids)
+        )
+    )
+    await publish_content(session, report, content)
     await notify_members(session, recipient_ids - previous_ids, build_submission_notice(author, report))
-    await notify_members(session, recipient_ids & previous_ids, build_update_notice(author, report))
-    await delete_notifications(session, match_source(report.target), previous_ids - recipient_ids)
-    session.queue_change(previous_ids - recipient_ids, Resource.REPORTS)
+    await notify_members(session, updated_ids, build_update_notice(author, report))
+    session.queue_change(removed_ids, Resource.REPORTS)
 
     mentioned_ids = await find_mentioned_ids(session, report.body, recipient_ids)
     mentioned_ids -= await find_mentioned_ids(session, previous.body, previous_ids)
@@ -59,9 +72,9 @@ async def redeliver_report(
 async def publish_content(session: ServiceSession, report: Report, content: ReportContent) -> None:
     deliveries = select(Report.id, func.unnest(Report.recipient_ids), Report.date, Report.submitted_at)
     await session.execute(
-        insert(ReportDelivery).from_select(
-            ["report_id", "recipient_id", "date", "submitted_at"], deliveries.where(Report.id == report.id)
-        )
+        insert(ReportDelivery)
+        .from_select(["report_id", "recipient_id", "date", "submitted_at"], deliveries.where(Report.id == report.id))
+        .on_conflict_do_nothing()
     )
     document = SearchDocument(
         source=report.target,

@@ -83,6 +83,8 @@ class ReportVersion(Record):
     date: Mapped[dt.date]
     title: Mapped[str]
     body: Mapped[str]
+    # A recipient who is added later cannot read this version.
+    recipient_ids: Mapped[list[UUID]]
 
 
 class ReportingRule(Base):

@@ -63,9 +63,11 @@ async def update_submitted_report(
         await archive_version(session, report, previous)
     await store_content(session, report, content)
     await replace_attachments(session, member=author, target=report.target, body=content)
-    has_new_files = len(content.file_ids) > len(previous.attachments)
-    if is_edit or has_new_files or set(report.recipient_ids) != set(previous.recipient_ids):
-        await redeliver_report(session, author=author, report=report, content=content, previous=previous)
+    has_new_content = is_edit or len(content.file_ids) > len(previous.attachments)
+    if has_new_content or set(report.recipient_ids) != set(previous.recipient_ids):
+        await redeliver_report(
+            session, author=author, report=report, content=content, previous=previous, has_new_content=has_new_content
+        )
 
 
 async def store_content(session: ServiceSession, report: Report, content: ReportContent) -> None:

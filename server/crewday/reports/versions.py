@@ -35,6 +35,7 @@ async def archive_version(session: ServiceSession, report: Report, previous: Rep
         date=previous.date,
         title=previous.title,
         body=previous.body,
+        recipient_ids=previous.recipient_ids,
         created_at=previous.edited_at or previous.submitted_at,
     )
     session.add(version)

@@ -66,3 +66,26 @@ async def test_removed_recipient_loses_the_report_and_its_notification(member_cl
 
 async def test_recipient_cannot_edit(colleague_client, sent_report):
     assert (await put_report(colleague_client, sent_report, title="Changed")).status_code == 403
+
+
+async def test_added_recipient_cannot_read_earlier_versions(member_client, unrelated_client, sent_report):
+    await update_report(member_client, sent_report, body="<p>Redacted</p>", recipientIds=[unrelated_client.member_id])
+
+    assert await unrelated_client.get_items(f"/reports/{sent_report['id']}/versions") == []
+
+
+async def test_added_recipient_cannot_download_a_removed_file(member_client, colleague_client, unrelated_client):
+    file = await upload_file(member_client)
+    sent_report = await create_report(member_client, colleague_client, fileIds=[file["id"]])
+
+    await update_report(member_client, sent_report, fileIds=[], recipientIds=[unrelated_client.member_id])
+
+    assert (await unrelated_client.get(f"/files/{file['id']}")).status_code == 404
+
+
+async def test_adding_a_recipient_keeps_the_report_read(member_client, colleague_client, unrelated_client, sent_report):
+    recipient_ids = [colleague_client.member_id, unrelated_client.member_id]
+
+    saved_report = await update_report(member_client, sent_report, recipientIds=recipient_ids)
+
+    assert saved_report["readBy"] == [colleague_client.member_id]
