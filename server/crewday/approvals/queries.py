@@ -18,7 +18,14 @@ from crewday.approvals.schemas import (
 )
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_array, build_json_object, fetch_model_or_404, get_view_columns
+from crewday.core.queries import (
+    AnySelect,
+    build_json_array,
+    build_json_object,
+    build_view_object,
+    fetch_model_or_404,
+    get_view_columns,
+)
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType
 from crewday.files.attachments import select_attachments
@@ -59,8 +66,9 @@ def build_list_query(box: ApprovalBox) -> PagedQuery[ApprovalSummary]:
 
 
 def select_steps() -> ScalarSelect[Any]:
-    step = build_json_object(
-        **{column.name: column for column in get_view_columns(ApprovalStep, ApprovalStepView)},
+    step = build_view_object(
+        ApprovalStep,
+        ApprovalStepView,
         approver=select_member_summary(ApprovalStep.approver_id),
     )
     steps = build_json_array(step, ApprovalStep.order)
@@ -68,8 +76,9 @@ def select_steps() -> ScalarSelect[Any]:
 
 
 def select_history() -> ScalarSelect[Any]:
-    event = build_json_object(
-        **{column.name: column for column in get_view_columns(ApprovalEvent, ApprovalEventView)},
+    event = build_view_object(
+        ApprovalEvent,
+        ApprovalEventView,
         actor=select_member_summary(ApprovalEvent.actor_id),
         previous_approver=select_member_summary(ApprovalEvent.previous_approver_id),
         new_approver=select_member_summary(ApprovalEvent.new_approver_id),

@@ -14,7 +14,14 @@ from crewday.comments.queries import select_comment_count, select_comment_views
 from crewday.core.limits import MAX_ATTACHMENT_COUNT
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_object, fetch_model_or_404, fetch_models, get_view_columns
+from crewday.core.queries import (
+    AnySelect,
+    build_json_object,
+    build_view_object,
+    fetch_model_or_404,
+    fetch_models,
+    get_view_columns,
+)
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType
 from crewday.files.attachments import select_attachment_count, select_attachments
@@ -103,7 +110,6 @@ async def list_posts(
 
 @cache
 def build_post_statement() -> AnySelect:
-    board_columns = {column.name: column for column in get_view_columns(Board, BoardSummary)}
     answer = build_json_object(**dict(select_comment_views().selected_columns.items()))
     return (
         select_post_headers()
@@ -111,7 +117,7 @@ def build_post_statement() -> AnySelect:
         .add_columns(
             Post.revision,
             Post.body,
-            build_json_object(**board_columns, can_write=CAN_WRITE).label("board"),
+            build_view_object(Board, BoardSummary, can_write=CAN_WRITE).label("board"),
             select_department_name(Post.author_id).label("department_name"),
             IS_UNREAD.label("is_unread"),
             select_attachments(TargetType.POST, Post.id).label("attachments"),

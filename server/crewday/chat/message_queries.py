@@ -15,9 +15,8 @@ from crewday.core.queries import AnySelect, build_json_array, build_json_object,
 from crewday.core.rich_text import PREVIEW_LENGTH
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType, filter_visible_ids
-from crewday.files.attachments import match_target, select_attachment_count, select_attachments
+from crewday.files.attachments import build_attachment_view, match_target, select_attachment_count, select_attachments
 from crewday.files.models import Attachment, FileKind, FileRecord
-from crewday.files.schemas import AttachmentView
 from crewday.organization.queries import select_member_summary
 
 ROOM_ID = bindparam("target_room_id", type_=Uuid())
@@ -171,14 +170,13 @@ async def list_message_changes(
 
 @cache
 def build_shared_files_query(file_filter: SharedFileFilter) -> PagedQuery[SharedFile]:
-    file_columns = {column.name: column for column in get_view_columns(FileRecord, AttachmentView)}
     is_media = FileRecord.has_preview & FileRecord.kind.in_([FileKind.IMAGE, FileKind.VIDEO])
     statement = (
         select_visible_messages(BOUND_MEMBER)
         .where(Message.room_id == ROOM_ID, HAS_SHARED_FILES, match_target(TargetType.MESSAGE, Message.id))
         .where(FileRecord.id == Attachment.file_id, is_media if file_filter is SharedFileFilter.MEDIA else ~is_media)
         .with_only_columns(
-            build_json_object(**file_columns, caption=Attachment.caption).label("attachment"),
+            build_attachment_view().label("attachment"),
             Message.id.label("message_id"),
             select_member_summary(Message.sender_id).label("sender"),
             Message.created_at,

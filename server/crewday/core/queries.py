@@ -44,6 +44,14 @@ def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]
     return func.json_build_object(*arguments, type_=JSON)
 
 
+def build_view_object(
+    entity: type[Base], view: type[BaseModel], /, **columns: SQLColumnExpression[Any]
+) -> ColumnElement[Any]:
+    """Return `view` as JSON, from the columns of `entity`. `columns` add or replace fields."""
+    entity_columns = {column.name: column for column in get_view_columns(entity, view)}
+    return build_json_object(**{**entity_columns, **columns})
+
+
 def build_json_array(item: SQLColumnExpression[Any], *order_by: SQLColumnExpression[Any]) -> ColumnElement[Any]:
     """Aggregate `item` over the rows of the statement. No rows give `[]`."""
     return func.coalesce(func.json_agg(aggregate_order_by(item, *order_by)), literal_column("'[]'::json"), type_=JSON)

@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased
 
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_object, fetch_model_or_404, get_view_columns
+from crewday.core.queries import AnySelect, build_json_object, build_view_object, fetch_model_or_404, get_view_columns
 from crewday.core.session import ServiceSession
 from crewday.documents.access import select_entries_with_rights, select_visible_entries, select_visible_roots
 from crewday.documents.models import DocumentVersion, FolderEntry, FolderScope
@@ -35,8 +35,7 @@ SORT_KEYS: dict[FolderSort, list[SQLColumnExpression[Any]]] = {
 
 
 def build_file_column(file_id: SQLColumnExpression[Any]) -> Label[Any]:
-    columns = {column.name: column for column in get_view_columns(FileRecord, AttachmentView)}
-    file = build_json_object(**columns, caption=literal_column("''"))
+    file = build_view_object(FileRecord, AttachmentView, caption=literal_column("''"))
     return select(file).where(FileRecord.id == file_id).label("file")
 
 

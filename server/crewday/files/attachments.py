@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, d
 
 from crewday.core.errors import ForbiddenError, InvalidInputError
 from crewday.core.members import CurrentMember
-from crewday.core.queries import build_json_array, build_json_object, get_view_columns
+from crewday.core.queries import build_json_array, build_view_object
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType
 from crewday.files.access import FileAccess, get_file_access
@@ -20,18 +20,24 @@ def match_target(target_type: TargetType, target_id: UUID | SQLColumnExpression[
     return and_(Attachment.target_type == target_type, Attachment.target_id == target_id)
 
 
+def build_attachment_view() -> ColumnElement[Any]:
+    """Return an `AttachmentView` as JSON. It describes the copy that readers download: HEIC reaches them as JPEG."""
+    return build_view_object(
+        FileRecord,
+        AttachmentView,
+        name=func.coalesce(FileRecord.shared_name, FileRecord.name),
+        mime=func.coalesce(FileRecord.shared_mime, FileRecord.mime),
+        size=func.coalesce(FileRecord.shared_size, FileRecord.size),
+        caption=Attachment.caption,
+    )
+
+
 def select_attachments(
     target_type: TargetType, target_id: SQLColumnExpression[UUID], *, preview_limit: int | None = None
 ) -> ScalarSelect[Any]:
     """Return a subquery for `list[AttachmentView]`. With `preview_limit`, only the first files that have a preview."""
-    file_columns = {column.name: column for column in get_view_columns(FileRecord, AttachmentView)}
-    if target_type is not TargetType.DOCUMENT:
-        # Describe the copy that readers download: a HEIC photo reaches them as a JPEG.
-        file_columns["name"] = func.coalesce(FileRecord.shared_name, FileRecord.name)
-        file_columns["mime"] = func.coalesce(FileRecord.shared_mime, FileRecord.mime)
-        file_columns["size"] = func.coalesce(FileRecord.shared_size, FileRecord.size)
     statement = (
-        select(build_json_object(**file_columns, caption=Attachment.caption).label("item"), Attachment.position)
+        select(build_attachment_view().label("item"), Attachment.position)
         .where(match_target(target_type, target_id), FileRecord.id == Attachment.file_id)
         .correlate_except(Attachment, FileRecord)
     )

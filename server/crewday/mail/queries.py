@@ -7,7 +7,14 @@ from sqlalchemy import Boolean, ColumnElement, ScalarSelect, Select, and_, bindp
 
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_array, build_json_object, fetch_model_or_404, get_view_columns
+from crewday.core.queries import (
+    AnySelect,
+    build_json_array,
+    build_json_object,
+    build_view_object,
+    fetch_model_or_404,
+    get_view_columns,
+)
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType
 from crewday.files.attachments import match_target, select_attachment_count, select_attachments
@@ -77,7 +84,7 @@ def build_detail_statement() -> AnySelect:
         is_cc=MailRecipient.is_cc,
         member=select_member_summary(MailRecipient.member_id),
     )
-    delivery = build_json_object(**{column.name: column for column in get_view_columns(MailDelivery, MailDeliveryView)})
+    delivery = build_view_object(MailDelivery, MailDeliveryView)
     deliveries = select(build_json_array(delivery, MailDelivery.address)).where(IS_OWN_DELIVERY)
     return select_header_columns(select_visible_mails(BOUND_MEMBER).where(Mail.id == bindparam("mail_id"))).add_columns(
         Mail.body,

@@ -12,7 +12,7 @@ from crewday.organization.queries import select_departments, select_visible_memb
 from crewday.organization.schemas import CompanyDirectory, DepartmentView, MemberView
 
 
-def build_view_object(entity: type[Base], view: type[ApiModel]) -> ColumnElement[Any]:
+def build_camel_case_object(entity: type[Base], view: type[ApiModel]) -> ColumnElement[Any]:
     columns = get_table(entity).columns
     return build_json_object(**{field.alias or name: columns[name] for name, field in view.model_fields.items()})
 
@@ -26,11 +26,11 @@ async def fetch_directory_json(session: ServiceSession, *, member: CurrentMember
         select_departments(member.org_id)
         .order_by(None)
         .with_only_columns(
-            build_json_array(build_view_object(Department, DepartmentView), Department.sort, Department.name)
+            build_json_array(build_camel_case_object(Department, DepartmentView), Department.sort, Department.name)
         )
     )
     members = select_visible_members(member).with_only_columns(
-        build_json_array(build_view_object(Member, MemberView), Member.name, Member.id)
+        build_json_array(build_camel_case_object(Member, MemberView), Member.name, Member.id)
     )
     directory = build_json_object(departments=departments.scalar_subquery(), members=members.scalar_subquery())
     return (await session.execute(select(cast(directory, Text)))).scalar_one()

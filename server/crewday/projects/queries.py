@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Label, ScalarSelect, bindparam, func, sele
 
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_object, fetch_model_or_404, get_view_columns
+from crewday.core.queries import AnySelect, build_json_object, build_view_object, fetch_model_or_404, get_view_columns
 from crewday.core.session import ServiceSession
 from crewday.organization.models import Member, MemberStatus
 from crewday.organization.queries import build_member_summary
@@ -19,8 +19,7 @@ NAME_ORDER = (func.lower(Project.name, type_=Project.name.type), Project.id)
 
 
 def build_ownership_columns() -> list[Label[Any]]:
-    owner_columns = {column.name: column for column in get_view_columns(Member, ProjectOwner)}
-    owner = select(build_json_object(**owner_columns)).where(Member.id == Project.owner_id)
+    owner = select(build_view_object(Member, ProjectOwner)).where(Member.id == Project.owner_id)
     member_ids = func.array(select_project_member_ids(Project.id).scalar_subquery())
     return [owner.scalar_subquery().label("owner"), member_ids.label("member_ids")]
 

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.chat import get_message_path, get_room, list_messages, post_message, send_message
 from tests.support.files import upload_file, upload_photo
-from tests.support.media import build_voice_clip
+from tests.support.media import build_photo, build_voice_clip
 from tests.support.sockets import record_frames
 
 
@@ -89,3 +89,12 @@ async def test_shared_files_take_one_statement_after_authentication(member_clien
     await send_photos(member_client, room, 3)
 
     assert await count_queries(member_client, f"/rooms/{room['id']}/files", filter="media") == 2
+
+
+async def test_shared_files_describe_the_jpeg_copy_of_a_heic_photo(member_client, colleague_client, room):
+    photo = await upload_file(member_client, build_photo(image_format="HEIF"), "dock.heic")
+    await send_message(member_client, room, "", kind="image", fileId=photo["id"])
+
+    [item] = await colleague_client.get_items(f"/rooms/{room['id']}/files", filter="media")
+
+    assert (item["attachment"]["name"], item["attachment"]["mime"]) == ("dock.jpg", "image/jpeg")
