@@ -23,7 +23,7 @@ from crewday.organization.queries import require_active_members
 async def create_room(session: ServiceSession, *, member: CurrentMember, body: RoomCreate) -> RoomDetail:
     """Create a group, or return the one room of a pair of members or of a project."""
     if body.kind is RoomKind.DIRECT:
-        room_id = await ensure_direct_room(session, member, set(body.member_ids) - {member.id})
+        room_id = await ensure_direct_room(session, member, body)
     elif body.kind is RoomKind.GROUP:
         room_id = await create_group(session, member, body)
     elif body.project_id:
@@ -33,7 +33,10 @@ async def create_room(session: ServiceSession, *, member: CurrentMember, body: R
     return await fetch_room(session, member=member, room_id=room_id)
 
 
-async def ensure_direct_room(session: ServiceSession, member: CurrentMember, other_ids: set[UUID]) -> UUID:
+async def ensure_direct_room(session: ServiceSession, member: CurrentMember, body: RoomCreate) -> UUID:
+    if await detect_replay(session, record_id=body.id, owner_column=Room.creator_id, owner_id=member.id):
+        return body.id
+    other_ids = set(body.member_ids) - {member.id}
     if len(other_ids) != 1:
         raise InvalidInputError("direct_room_members", field="memberIds", member_count=len(other_ids))
     await require_active_members(session, org_id=member.org_id, member_ids=other_ids, field="memberIds")
@@ -41,7 +44,7 @@ async def ensure_direct_room(session: ServiceSession, member: CurrentMember, oth
     # The unique constraint makes a concurrent request for the same pair wait here, and then find this room.
     room_id = await session.scalar(
         insert(Room)
-        .values(org_id=member.org_id, creator_id=member.id, kind=RoomKind.DIRECT, direct_member_ids=member_ids)
+        .values(id=body.id, org_id=member.org_id, creator_id=member.id, kind=body.kind, direct_member_ids=member_ids)
         .on_conflict_do_nothing(index_elements=[Room.direct_member_ids])
         .returning(Room.id)
     )

@@ -208,3 +208,9 @@ async def test_message_and_concurrent_removal_from_the_project_both_succeed(cont
     )
 
     assert [response.status_code for response in responses] == [201, 204]
+
+
+async def test_new_direct_room_has_the_client_generated_id(member_client, colleague_client):
+    body = {"id": str(uuid4()), "kind": "direct", "memberIds": [colleague_client.member_id]}
+
+    assert (await member_client.post_json("/rooms", body))["id"] == body["id"]
