@@ -86,6 +86,10 @@ async def transmit_mail(session: ServiceSession, mail: Mail, addresses: list[str
         # An operator can repair the connection, the credentials or the storage before the attempts run out.
         logger.warning("mail_delivery_failed", mail_id=str(mail.id), cause=str(error))
         return dict.fromkeys(addresses, DeliveryFailure(is_permanent=False))
+    except Exception:
+        # Without a recorded attempt, this mail would stay the next one due and block all others.
+        logger.exception("mail_delivery_crashed", mail_id=str(mail.id))
+        return dict.fromkeys(addresses, DeliveryFailure(is_permanent=False))
     return {address: parse_reply(reply.code, reply.message) for address, reply in refusals.items()}
 
 

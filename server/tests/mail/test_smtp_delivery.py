@@ -6,6 +6,7 @@ from sqlalchemy import delete
 from crewday.api import build_app
 from crewday.mail.models import MailDelivery
 from crewday.mail.smtp_delivery import MAX_ATTEMPT_COUNT, deliver_outside_mails
+from crewday.mail.smtp_message import build_message
 from tests.support.company import Company
 from tests.support.files import upload_file
 from tests.support.mail import advance_clock, create_mail, get_mail, get_refusal, list_notification_titles, post_mail
@@ -196,3 +197,15 @@ async def test_oversized_attachments_return_422(member_client, monkeypatch):
     response = await post_mail(member_client, to=[CARRIER_ADDRESS], fileIds=[file["id"]])
 
     assert get_refusal(response) == (422, "mail_outside_too_large")
+
+
+async def test_mail_that_cannot_be_encoded_does_not_block_later_mail(monkeypatch, member_client, receive_message):
+    async def build_message_or_fail(session, mail):
+        if mail.subject == "First":
+            raise ValueError("subject cannot be encoded")
+        return await build_message(session, mail)
+
+    monkeypatch.setattr("crewday.mail.smtp_delivery.build_message", build_message_or_fail)
+    await create_mail(member_client, to=[CARRIER_ADDRESS], subject="First")
+
+    assert (await receive_message(member_client, subject="Second"))["Subject"] == "Second"
