@@ -11,7 +11,7 @@ export const STORED_DIRECTORY: StoredCallerDirectory = storedDirectory;
 const { callers, internationalPrefixPattern } = STORED_DIRECTORY;
 export const CALLER_DIRECTORY = { callers, internationalPrefixPattern };
 
-export function createFakeCallerIdAdapter() {
+function createFakeCallerIdAdapter() {
   const state: { access: CallerIdAccess; directory: StoredCallerDirectory | null } = {
     access: { hasScreeningRole: false, canDrawOverlays: false },
     directory: null,

@@ -7,7 +7,7 @@ import { createScriptedPushService } from '../dev/platform/push';
 import { createFakePermissionsAdapter, createFakeVideoAdapter } from './fakeCapture';
 import { createFakeFileAdapter, createFakeTransferAdapter } from './fakeFiles';
 
-export function createFakeSecureStorage(): SecureStorageAdapter {
+function createFakeSecureStorage(): SecureStorageAdapter {
   const values = new Map<string, string>();
   return {
     getItem: async (key) => values.get(key) ?? null,

@@ -15,7 +15,7 @@ export function createFakePermissionsAdapter(
   };
 }
 
-export const FAKE_RECORDING: Recording = { uri: 'file:///camera/clip.mp4', mime: 'video/mp4', extension: '.mp4' };
+const FAKE_RECORDING: Recording = { uri: 'file:///camera/clip.mp4', mime: 'video/mp4', extension: '.mp4' };
 
 export function createFakeVideoAdapter(): VideoAdapter {
   return {

@@ -25,7 +25,7 @@ export function createFakeFileAdapter(): FileAdapter {
   };
 }
 
-export type FakeUpload = UploadRequest & {
+type FakeUpload = UploadRequest & {
   respond(status: number, body?: string | object): void;
   dropConnection(): void;
 };

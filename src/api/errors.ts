@@ -42,6 +42,16 @@ export function parseErrorResponse(status: number, body: unknown): ApiFailure {
   return buildFailure(status, 'unexpected_response', i18n.t('sync:errors.unexpectedResponse'));
 }
 
+/** Like `parseErrorResponse`, for the unparsed body of a file transfer. */
+export function parseErrorText(status: number, text: string): ApiFailure {
+  try {
+    return parseErrorResponse(status, JSON.parse(text));
+  } catch {
+    // A proxy's error page is HTML.
+    return parseErrorResponse(status, text);
+  }
+}
+
 export function toApiFailure(error: unknown): ApiFailure {
   if (error instanceof OfflineError) return buildFailure(null, 'offline', i18n.t('sync:errors.offline'));
   if (!isAxiosError(error)) return buildFailure(null, 'unknown', i18n.t('sync:errors.unknown'));
@@ -53,19 +63,10 @@ export function getErrorMessage(error: unknown): string {
   return toApiFailure(error).message;
 }
 
-export function getErrorCode(error: unknown): string {
-  return toApiFailure(error).code;
-}
-
 /** The record is deleted, or the member may not see it. A proxy's own 404 page says neither. */
 export function isNotFoundError(error: unknown): boolean {
   const { status, code } = toApiFailure(error);
   return status === 404 && code !== 'unexpected_response';
-}
-
-/** No response arrived: the device is offline, the connection failed or the request timed out. */
-export function isUnreachableError(error: unknown): boolean {
-  return error instanceof OfflineError || (isAxiosError(error) && !error.response);
 }
 
 /** Every failure may be temporary except a 4xx that refuses the request itself. */

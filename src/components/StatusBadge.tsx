@@ -12,7 +12,7 @@ import type { Tone } from '@/theme/colors';
 import { Badge } from './Badge';
 import type { IconComponent } from './Icon';
 
-/** Keyed by the API's state values, so the same state looks the same in every feature. */
+/** Keyed by the state values, so the same state looks the same in every feature. */
 const STATUS_BADGES = {
   active: { tone: 'green' },
   approved: { tone: 'green', icon: Check },
@@ -22,9 +22,11 @@ const STATUS_BADGES = {
   doing: { tone: 'blue' },
   done: { tone: 'green', icon: Check },
   draft: { tone: 'amber', icon: Pencil },
+  edited: { tone: 'amber', icon: Pencil },
   failed: { tone: 'red', icon: CircleAlert },
   inProgress: { tone: 'blue' },
   pending: { tone: 'amber', icon: Clock },
+  refused: { tone: 'red', icon: CircleAlert },
   rejected: { tone: 'red', icon: X },
   revoked: { tone: 'red' },
   scheduled: { tone: 'violet', icon: Clock },
@@ -36,7 +38,7 @@ const STATUS_BADGES = {
   withdrawn: { tone: 'gray' },
 } satisfies Record<string, { tone: Tone; icon?: IconComponent }>;
 
-export type Status = keyof typeof STATUS_BADGES;
+type Status = keyof typeof STATUS_BADGES;
 
 type Props = { status: Status; className?: string };
 

@@ -52,3 +52,8 @@ void i18n
 export function getLanguage(): Language {
   return isLanguage(i18n.language) ? i18n.language : 'en';
 }
+
+export function subscribeToLanguage(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
+}

@@ -18,7 +18,7 @@ import { useRefreshControl } from './useRefreshControl';
 import { useTabReselection } from './useTabReselection';
 
 /** The result of `useQuery` or `useInfiniteQuery`. */
-export type ListQuery = ScreenQuery & {
+type ListQuery = ScreenQuery & {
   hasNextPage?: boolean;
   isFetchingNextPage?: boolean;
   isFetchNextPageError?: boolean;

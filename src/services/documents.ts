@@ -2,7 +2,6 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useIsMutating,
-  type UseMutationResult,
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -41,12 +40,10 @@ import { getFolderName } from '@/lib/documents/documentText';
 import { playHaptic } from '@/lib/haptics';
 import { showToast, showUndoToast } from '@/stores/toast';
 
-import { useOnlineMutation } from './useOnlineMutation';
+import { type Mutation, useOnlineMutation } from './useOnlineMutation';
 
 const RECENT_DOCUMENT_COUNT = 3;
 const WRITE_OPTIONS = { mutationKey: ['documents'], invalidates: ['documents', 'search'] satisfies ApiTag[] };
-
-type Mutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 
 export function useRootFolders(): UseInfiniteQueryResult<RootFolderView[]> {
   const options = listRootFoldersInfiniteOptions();

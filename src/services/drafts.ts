@@ -22,7 +22,7 @@ import type { SubmitOutcome } from '@/sync/drafts/draftStore';
 import { useAccount } from './account';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
 
-export type DraftStatus = 'unchanged' | 'savedOnPhone' | 'saved' | 'saveFailed' | 'waiting' | 'sent';
+type DraftStatus = 'unchanged' | 'savedOnPhone' | 'saved' | 'saveFailed' | 'waiting' | 'sent';
 
 export type DraftEditor<Content extends DraftContent, ServerRecord = unknown> = {
   id: string;

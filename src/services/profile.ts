@@ -1,4 +1,4 @@
-import { type UseMutationResult, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import type { FormErrorTarget } from '@/api/errors';
 import { setProfilePhones } from '@/api/generated/sdk.gen';
@@ -7,7 +7,7 @@ import type { PhonesFormValues } from '@/lib/organization/formSchemas';
 import { type Profile, useCurrentMember } from '@/stores/session';
 import { PROFILE_QUERY_KEY } from '@/sync/session/profileObserver';
 
-import { useOnlineMutation } from './useOnlineMutation';
+import { type Mutation, useOnlineMutation } from './useOnlineMutation';
 import { useEnqueueWrite, useQueuedWrites } from './writes';
 
 /** The signed-in member, with a photo change that is still in the queue. */
@@ -33,8 +33,6 @@ export function useSetProfilePhoto(): (fileId: string | null) => void {
     });
 }
 
-export function useSaveOwnPhones(
-  form: FormErrorTarget<PhonesFormValues>,
-): UseMutationResult<unknown, Error, PhonesFormValues> {
+export function useSaveOwnPhones(form: FormErrorTarget<PhonesFormValues>): Mutation<PhonesFormValues> {
   return useOnlineMutation({ mutationFn: (body) => setProfilePhones({ body }), invalidates: ['organization'], form });
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { ServerEventData, ServerEventType } from '@/sync/socket/events';
 
@@ -9,9 +9,6 @@ export function useSocketEvent<Type extends ServerEventType>(
   handler: (data: ServerEventData<Type>) => void,
 ): void {
   const { socket } = useAccount();
-  const handlerRef = useRef(handler);
-  useEffect(() => {
-    handlerRef.current = handler;
-  });
-  useEffect(() => socket.subscribe(type, (data) => handlerRef.current(data)), [socket, type]);
+  const handleEvent = useEffectEvent(handler);
+  useEffect(() => socket.subscribe(type, (data) => handleEvent(data)), [socket, type]);
 }

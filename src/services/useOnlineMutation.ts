@@ -20,6 +20,8 @@ type Options<Data, Failure, Variables, Values extends FieldValues> = Omit<
   form?: FormErrorTarget<Values>;
 };
 
+export type Mutation<Variables, Data = unknown> = UseMutationResult<Data, Error, Variables>;
+
 /** A write that is sent now or not at all. */
 export function useOnlineMutation<Data, Failure = Error, Variables = void, Values extends FieldValues = FieldValues>({
   invalidates,

@@ -3,8 +3,10 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { OperationName } from '@/api/operations';
+import { i18n } from '@/i18n';
+import { showErrorToast, showUndoToast } from '@/stores/toast';
 import { listUnsentItems, type UnsentItem } from '@/sync/unsentItems';
-import type { QueuedWrite, WriteRequest } from '@/sync/writes/write';
+import { type QueuedWrite, UNDO_HOLD_MS, type WriteRequest } from '@/sync/writes/write';
 
 import { useAccount } from './account';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
@@ -21,6 +23,21 @@ export function useEnqueueWrite(): (request: WriteRequest) => Promise<string | n
       }),
     [writeQueue, handleStorageError],
   );
+}
+
+/** Returns a function that queues a write and delays it while a toast with `message` offers Undo. */
+export function useEnqueueUndoableWrite(): (request: WriteRequest, message: string) => Promise<void> {
+  const { writeQueue } = useAccount();
+  const enqueueWrite = useEnqueueWrite();
+
+  function undoWrite(writeId: string): void {
+    if (!writeQueue.cancelWrite(writeId)) showErrorToast(i18n.t('sync:undoExpired'));
+  }
+
+  return async (request, message) => {
+    const writeId = await enqueueWrite({ ...request, holdMs: UNDO_HOLD_MS });
+    if (writeId) showUndoToast(message, () => undoWrite(writeId));
+  };
 }
 
 /**

@@ -28,3 +28,7 @@ export function showErrorToast(message: string): void {
 export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
+
+export function showOfflineToast(): void {
+  showErrorToast(i18n.t('sync:errors.offline'));
+}

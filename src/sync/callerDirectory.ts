@@ -2,7 +2,7 @@ import { focusManager, QueryObserver } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { getCallerDirectoryOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { i18n } from '@/i18n';
+import { i18n, subscribeToLanguage } from '@/i18n';
 import type { CallerIdAdapter, StoredCallerDirectory } from '@/platform/callerId';
 
 import { type AccountContext, type AccountModule, manageSubscriptions } from './accountModule';
@@ -72,9 +72,8 @@ export function createCallerDirectorySync(
   return {
     ...manageSubscriptions(() => {
       handlePreferenceChange();
-      i18n.on('languageChanged', handleContentChange);
       return [
-        () => i18n.off('languageChanged', handleContentChange),
+        subscribeToLanguage(handleContentChange),
         observer.subscribe(handleContentChange),
         focusManager.subscribe(() => void updateObserver().catch(recordError)),
         values.store.subscribe((current, previous) => {

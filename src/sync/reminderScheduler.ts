@@ -14,9 +14,3 @@ export function createReminderScheduler(
     await adapter.replaceReminders({ id: feature, name: i18n.t(`${feature}:reminder.channel`) }, reminders);
   };
 }
-
-/** Scheduled text is already translated, so a change of language has to schedule it again. */
-export function subscribeToLanguage(listener: () => void): () => void {
-  i18n.on('languageChanged', listener);
-  return () => i18n.off('languageChanged', listener);
-}

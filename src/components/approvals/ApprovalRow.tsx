@@ -6,13 +6,13 @@ import { shallow } from 'zustand/shallow';
 
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
+import { LocalDraftBadge } from '@/components/LocalDraftBadge';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
 import { formatFormDetails } from '@/lib/approvals/approvalContent';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { ApprovalListItem } from '@/services/approvals/boxes';
-import { useIsOnline } from '@/services/network';
 import { useCurrentMember } from '@/stores/session';
 
 import { FORM_TYPE_TILES } from './formTypeTiles';
@@ -50,8 +50,8 @@ export const ApprovalRow = memo(
     const { t } = useTranslation(['approvals', 'sync']);
     const navigation = useNavigation();
     const currentMemberId = useCurrentMember().id;
-    const isOnline = useIsOnline();
-    const { id, formType, title, drafter, state, currentStep, updatedAt } = approval;
+    const { id, formType, title, drafter, state, localStatus, currentStep, updatedAt } = approval;
+    const badge = localStatus ? <LocalDraftBadge status={localStatus} /> : <StatusBadge status={state} />;
     const byline = drafter && drafter.id !== currentMemberId ? drafter.name : t(`formTypes.${formType}`);
     return (
       <ListRow
@@ -59,7 +59,7 @@ export const ApprovalRow = memo(
         title={title || t('sync:untitled')}
         subtitle={joinDetails(byline, formatFormDetails(approval))}
         meta={formatListTime(updatedAt)}
-        status={state !== 'inProgress' && <StatusBadge status={state === 'sending' && !isOnline ? 'waiting' : state} />}
+        status={state !== 'inProgress' && badge}
         onPress={() => navigation.navigate(currentStep === 0 ? 'ApprovalEditor' : 'ApprovalDetail', { approvalId: id })}
       >
         {state === 'inProgress' && <StepProgress approval={approval} />}

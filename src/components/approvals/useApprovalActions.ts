@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getErrorMessage, OfflineError } from '@/api/errors';
 import type { ApprovalAction, ApprovalView } from '@/api/generated/types.gen';
 import { findCommentLengthError } from '@/lib/comments/commentText';
 import { findMembers } from '@/lib/directory/directoryIndex';
@@ -12,7 +11,7 @@ import { type ApprovalCommand, useApprovalCommand, useCopyToDraft } from '@/serv
 import { useDirectory } from '@/services/directory';
 import { useIsOnline } from '@/services/network';
 import { useStorageErrorHandler } from '@/services/useStorageErrorHandler';
-import { showErrorToast, showToast } from '@/stores/toast';
+import { showOfflineToast, showToast } from '@/stores/toast';
 
 export type ApprovalActions = {
   /** The action that is being sent. */
@@ -21,10 +20,6 @@ export type ApprovalActions = {
   passStep(approval: ApprovalView): Promise<void>;
   editCopy(approval: ApprovalView): void;
 };
-
-function showOfflineError(): void {
-  showErrorToast(getErrorMessage(new OfflineError()));
-}
 
 export function useApprovalActions(approvalId: string): ApprovalActions {
   const { t } = useTranslation('approvals');
@@ -62,11 +57,11 @@ export function useApprovalActions(approvalId: string): ApprovalActions {
   return {
     pendingAction: mutation.isPending ? mutation.variables.action : undefined,
     async startAction(action) {
-      if (!isOnline) return showOfflineError();
+      if (!isOnline) return showOfflineToast();
       await confirmCommand({ action });
     },
     async passStep({ drafterId, steps }) {
-      if (!isOnline) return showOfflineError();
+      if (!isOnline) return showOfflineToast();
       const excludedIds = [drafterId, ...steps.map((step) => step.approverId)];
       const approverId = await pickMember({ title: t('actions.passStep'), excludedIds });
       if (!approverId) return;

@@ -14,7 +14,7 @@ import { type CalendarDate, toLocalDate } from '@/lib/calendarDate';
 import { showLayerSheet } from '@/modals/calendar/showLayerSheet';
 import { useDateTimePickers } from '@/modals/useDateTimePickers';
 import { useHiddenLayers } from '@/services/calendar/layers';
-import { useToday } from '@/services/useToday';
+import { useToday } from '@/services/clock';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 type Props = { view: CalendarView; date: CalendarDate; onSelectDate: (date: CalendarDate) => void };

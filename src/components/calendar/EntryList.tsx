@@ -9,7 +9,7 @@ import { formatFullDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { EntryQuery } from '@/services/calendar/entries';
 import { useHiddenLayers } from '@/services/calendar/layers';
-import { useToday } from '@/services/useToday';
+import { useToday } from '@/services/clock';
 
 import { type DatedEntry, EntryRow } from './EntryRow';
 

@@ -14,7 +14,7 @@ import { useShareToChat } from '@/modals/chat/useShareToChat';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
-import { type EventReference, useEventDeletion } from '@/services/calendar/events';
+import { type EventReference, useDeleteEvent } from '@/services/calendar/events';
 import { showToast } from '@/stores/toast';
 
 /** `reference` is what `event` was loaded with, so the form starts from the same cached copy. */
@@ -26,7 +26,7 @@ export function EventActions({ event, reference }: Props): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const shareToChat = useShareToChat();
-  const deletion = useEventDeletion();
+  const deletion = useDeleteEvent();
   const { id, seriesId, title, start } = event;
   const isInSeries = event.repeat !== null || seriesId !== null;
 

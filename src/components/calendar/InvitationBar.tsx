@@ -6,13 +6,13 @@ import { Button, type ButtonProps } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { FooterBar } from '@/layout/FooterBar';
 import { playHaptic } from '@/lib/haptics';
-import { useInvitationReply } from '@/services/calendar/events';
+import { useRespondToEvent } from '@/services/calendar/events';
 
 type Props = { eventId: string; response: AttendeeResponse };
 
 export function InvitationBar({ eventId, response: currentResponse }: Props): ReactNode {
   const { t } = useTranslation('calendar');
-  const reply = useInvitationReply(eventId);
+  const reply = useRespondToEvent(eventId);
 
   function getButtonProps(response: InvitationReply['response']): ButtonProps {
     return {

@@ -9,9 +9,9 @@ import type { FolderLink } from '@/api/generated';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 
-type CrumbProps = { label: string; isCurrent: boolean; onPress: () => void };
+type ItemProps = { label: string; isCurrent: boolean; onPress: () => void };
 
-function Crumb({ label, isCurrent, onPress }: CrumbProps): ReactNode {
+function BreadcrumbItem({ label, isCurrent, onPress }: ItemProps): ReactNode {
   if (isCurrent) {
     return (
       <Text variant="secondary" weight="semibold" numberOfLines={1} className="max-w-52">
@@ -51,11 +51,11 @@ export function Breadcrumbs({ path, currentId, onOpen }: Props): ReactNode {
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       >
         <View className="min-h-11 flex-row items-center gap-1.5">
-          <Crumb label={t('title')} isCurrent={currentId === null} onPress={() => onOpen(null)} />
+          <BreadcrumbItem label={t('title')} isCurrent={currentId === null} onPress={() => onOpen(null)} />
           {path.map(({ id, name }) => (
             <Fragment key={id}>
               <Icon icon={ChevronRight} size={16} />
-              <Crumb label={name} isCurrent={id === currentId} onPress={() => onOpen(id)} />
+              <BreadcrumbItem label={name} isCurrent={id === currentId} onPress={() => onOpen(id)} />
             </Fragment>
           ))}
         </View>

@@ -42,7 +42,7 @@ function ToolButton({ icon, label, onPress, isActive, isAccented = false }: Tool
   );
 }
 
-export type AttachActions = { openCamera: () => void; openLibrary: () => void; openSheet: () => void };
+type AttachActions = { openCamera: () => void; openLibrary: () => void; openSheet: () => void };
 
 type Props = { controller: RichTextController; attachActions?: AttachActions };
 

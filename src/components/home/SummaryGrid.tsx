@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { ToApproveCard } from '@/components/approvals/entryPoints';
+import { ToApproveCard } from '@/components/approvals/ToApproveCard';
 import { NextEventCard } from '@/components/calendar/NextEventCard';
 import { TasksDueCard } from '@/components/projects/TasksDueCard';
 import { ReportSummaryCard } from '@/components/reports/ReportSummaryCard';

@@ -14,11 +14,10 @@ import { FooterBar } from '@/layout/FooterBar';
 import { playHaptic } from '@/lib/haptics';
 import { isEditableState, type MailContent } from '@/lib/mail/mailContent';
 import { buildForward, buildReply, buildReplyToAll, canReplyToAll } from '@/lib/mail/responses';
+import { MAX_PLAIN_TEXT_LENGTH } from '@/lib/richText/contentSchemas';
 import { promptText } from '@/modals/promptText';
 import { useMailTransitions } from '@/services/mail/actions';
 import { showToast } from '@/stores/toast';
-
-const MAX_REASON_LENGTH = 10_000;
 
 type Props = { mail: MailView };
 
@@ -75,7 +74,7 @@ function DecisionButtons({ mail }: Props): ReactNode {
       label: t('rejection.reason'),
       initialValue: lastReason,
       multiline: true,
-      maxLength: MAX_REASON_LENGTH,
+      maxLength: MAX_PLAIN_TEXT_LENGTH,
       confirmLabel: t('actions.reject'),
       isDestructive: true,
     });

@@ -29,7 +29,7 @@ type Props = {
   onLongPress?: () => void;
 };
 
-function FileFace({ attachment }: Pick<Props, 'attachment'>): ReactNode {
+function FileTileContent({ attachment }: Pick<Props, 'attachment'>): ReactNode {
   const { icon, tone } = getFileAppearance(attachment);
   const backgroundColor = useColors()[`${tone}-tint`];
   return (
@@ -49,7 +49,7 @@ function FileFace({ attachment }: Pick<Props, 'attachment'>): ReactNode {
   );
 }
 
-function MediaFace({ attachment, isLarge, showsCaption, overflowCount }: Props): ReactNode {
+function MediaTileContent({ attachment, isLarge, showsCaption, overflowCount }: Props): ReactNode {
   const { id, kind, durationSec, caption } = attachment;
   // The progress ring of an upload takes the position of the play icon.
   const isUploaded = usePendingUploadCount([id]) === 0;
@@ -85,9 +85,11 @@ export function AttachmentTile(props: Props): ReactNode {
   const { attachment, overflowCount, onPress, onLongPress } = props;
   const { t } = useTranslation('media');
   const label = getAttachmentLabel(attachment);
-  const face = attachment.hasPreview ? <MediaFace {...props} /> : <FileFace attachment={attachment} />;
+  const content = attachment.hasPreview ? <MediaTileContent {...props} /> : <FileTileContent attachment={attachment} />;
   if (!onPress) {
-    return <View className="flex-1 items-center justify-center overflow-hidden rounded-control bg-fill">{face}</View>;
+    return (
+      <View className="flex-1 items-center justify-center overflow-hidden rounded-control bg-fill">{content}</View>
+    );
   }
   return (
     <View className="flex-1 overflow-hidden rounded-control bg-fill">
@@ -98,7 +100,7 @@ export function AttachmentTile(props: Props): ReactNode {
         onLongPress={onLongPress}
         className="flex-1 items-center justify-center active:opacity-80"
       >
-        {face}
+        {content}
       </Pressable>
       <UploadOverlay fileId={attachment.id} label={label} />
     </View>

@@ -10,7 +10,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReassignmentRow } from '@/components/approvals/entryPoints';
+import { ReassignmentRow } from '@/components/approvals/ReassignmentRow';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
 import { TitledSection } from '@/components/TitledSection';

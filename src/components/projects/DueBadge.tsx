@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { describeDueDate } from '@/lib/projects/dueDates';
-import { useToday } from '@/services/useToday';
+import { useToday } from '@/services/clock';
 
 type Props = { due: CalendarDate };
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { addCalendarDays, type CalendarDate } from '@/lib/calendarDate';
 import { CalendarDateField } from '@/modals/dateTimeFields';
-import { useToday } from '@/services/useToday';
+import { useToday } from '@/services/clock';
 
 type Props = { value: CalendarDate | null; onChange: (due: CalendarDate | null) => void };
 

@@ -14,7 +14,7 @@ import { useQueryState } from '@/layout/queryState';
 import { RetryBanner } from '@/layout/RetryBanner';
 import { EMPTY_TODO } from '@/lib/projects/formSchemas';
 import { promptTodo } from '@/modals/projects/promptTodo';
-import { useTodos, useTodoWrites } from '@/services/todos';
+import { useTodos, useTodoWrites } from '@/services/projects/todos';
 import { showToast } from '@/stores/toast';
 
 import { TodoRow } from './TodoRow';

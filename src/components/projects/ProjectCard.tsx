@@ -10,9 +10,10 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { formatTaskProgress } from '@/lib/projects/taskRules';
 
 import { DueBadge } from './DueBadge';
-import { formatTaskProgress, TaskProgressBar } from './TaskProgressBar';
+import { TaskProgressBar } from './TaskProgressBar';
 
 type Props = { project: ProjectView };
 

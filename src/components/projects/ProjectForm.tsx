@@ -10,7 +10,7 @@ import { FormScaffold } from '@/layout/FormScaffold';
 import { createFormResolver } from '@/lib/formResolver';
 import { projectFormSchema, type ProjectFormValues } from '@/lib/projects/formSchemas';
 import { MembersField } from '@/modals/members/memberFields';
-import { useSaveProject } from '@/services/projects';
+import { useSaveProject } from '@/services/projects/projects';
 import { useCurrentMember } from '@/stores/session';
 
 type Props = {

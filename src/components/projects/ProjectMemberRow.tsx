@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { openMemberCard } from '@/navigation/openItem';
-import { useRemoveProjectMember } from '@/services/projects';
+import { useRemoveProjectMember } from '@/services/projects/projects';
 
 import { useOwnershipTransfer } from './useOwnershipTransfer';
 

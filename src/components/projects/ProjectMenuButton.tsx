@@ -14,7 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
-import { useRemoveProjectMember, useSetProjectStatus } from '@/services/projects';
+import { useRemoveProjectMember, useSetProjectStatus } from '@/services/projects/projects';
 import { useCurrentMember, useIsAdmin } from '@/stores/session';
 
 import { useOwnershipTransfer } from './useOwnershipTransfer';

@@ -10,10 +10,11 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/lib/formatText';
-import { useSetProjectStatus } from '@/services/projects';
+import { formatTaskProgress } from '@/lib/projects/taskRules';
+import { useSetProjectStatus } from '@/services/projects/projects';
 import { useCurrentMember } from '@/stores/session';
 
-import { formatTaskProgress, TaskProgressBar } from './TaskProgressBar';
+import { TaskProgressBar } from './TaskProgressBar';
 
 type Props = { project: ProjectView };
 

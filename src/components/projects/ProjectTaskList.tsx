@@ -10,7 +10,7 @@ import { QueryList } from '@/layout/QueryList';
 import { joinDetails } from '@/lib/formatText';
 import { isFilterSet, type TaskFilter } from '@/lib/projects/taskRules';
 import { groupIntoSections } from '@/lib/sections';
-import type { RecordList } from '@/services/recordChanges';
+import type { RecordList } from '@/services/projects/recordChanges';
 
 import { TaskFilterChips } from './TaskFilterChips';
 import { TaskRow } from './TaskRow';

@@ -6,7 +6,7 @@ import type { ProjectView } from '@/api/generated/types.gen';
 import { Footnote } from '@/components/Footnote';
 import { QueryList } from '@/layout/QueryList';
 import { groupIntoSections } from '@/lib/sections';
-import { useTodos } from '@/services/todos';
+import { useTodos } from '@/services/projects/todos';
 
 import { TodoQuickAdd } from './TodoQuickAdd';
 import { TodoRow } from './TodoRow';

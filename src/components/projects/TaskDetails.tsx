@@ -20,9 +20,9 @@ import { formatDateTime, formatFullDate, formatShortDate } from '@/lib/formatDat
 import { joinDetails } from '@/lib/formatText';
 import { pickMember } from '@/modals/members/pickMembers';
 import { useDateTimePickers } from '@/modals/useDateTimePickers';
+import { useToday } from '@/services/clock';
 import { useDirectory } from '@/services/directory';
-import { useTaskWrites } from '@/services/taskWrites';
-import { useToday } from '@/services/useToday';
+import { useTaskWrites } from '@/services/projects/taskWrites';
 
 import { DueBadge } from './DueBadge';
 import { TaskStatusControl } from './TaskStatusControl';

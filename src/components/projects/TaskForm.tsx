@@ -11,8 +11,8 @@ import { pickChangedFields } from '@/lib/pickChangedFields';
 import { taskFormSchema, type TaskFormValues } from '@/lib/projects/formSchemas';
 import { MemberField } from '@/modals/members/memberFields';
 import { useDirectory } from '@/services/directory';
-import { useProjectMemberIds } from '@/services/projects';
-import type { TaskFields } from '@/services/taskWrites';
+import { useProjectMemberIds } from '@/services/projects/projects';
+import type { TaskFields } from '@/services/projects/taskWrites';
 
 import { DueDateField } from './DueDateField';
 import { TaskStatusControl } from './TaskStatusControl';

@@ -9,7 +9,7 @@ import { Span } from '@/components/Text';
 import { formatRelativeTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import { NEXT_STATUS } from '@/lib/projects/taskRules';
-import { useTaskWrites } from '@/services/taskWrites';
+import { useTaskWrites } from '@/services/projects/taskWrites';
 import { useCurrentMember } from '@/stores/session';
 
 import { DueBadge } from './DueBadge';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SummaryCard } from '@/components/home/SummaryCard';
-import { useDueTaskCount } from '@/services/tasks';
+import { useDueTaskCount } from '@/services/projects/tasks';
 
 export function TasksDueCard(): ReactNode {
   const { t } = useTranslation('projects');

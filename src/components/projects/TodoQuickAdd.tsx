@@ -17,7 +17,7 @@ import { formatMediumDate } from '@/lib/formatDate';
 import { playHaptic } from '@/lib/haptics';
 import { EMPTY_TODO, todoFormSchema } from '@/lib/projects/formSchemas';
 import { useDateTimePickers } from '@/modals/useDateTimePickers';
-import { useTodoWrites } from '@/services/todos';
+import { useTodoWrites } from '@/services/projects/todos';
 import { useMemberValue } from '@/services/useMemberValue';
 import { showToast } from '@/stores/toast';
 

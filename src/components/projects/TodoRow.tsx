@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { Span } from '@/components/Text';
 import { pickChangedFields } from '@/lib/pickChangedFields';
 import { promptTodo } from '@/modals/projects/promptTodo';
-import { useTodoWrites } from '@/services/todos';
+import { useTodoWrites } from '@/services/projects/todos';
 
 import { DueBadge } from './DueBadge';
 

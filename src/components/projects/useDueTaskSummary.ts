@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDueTaskCount } from '@/services/tasks';
+import { useDueTaskCount } from '@/services/projects/tasks';
 
 /** Returns a line such as "4 tasks due this week", or `undefined` while it loads. */
 export function useDueTaskSummary(): string | undefined {

@@ -5,7 +5,7 @@ import { findMembers } from '@/lib/directory/directoryIndex';
 import { confirmAction } from '@/modals/confirmAction';
 import { pickMember } from '@/modals/members/pickMembers';
 import { useDirectory } from '@/services/directory';
-import { useTransferProject } from '@/services/projects';
+import { useTransferProject } from '@/services/projects/projects';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 type OwnershipTransfer = {

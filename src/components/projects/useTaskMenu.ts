@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { TaskView } from '@/api/generated/types.gen';
 import { canDeleteTask, TASK_STATUSES } from '@/lib/projects/taskRules';
 import { showActionSheet } from '@/modals/showActionSheet';
-import { useTaskWrites } from '@/services/taskWrites';
+import { useTaskWrites } from '@/services/projects/taskWrites';
 import { useCurrentMember } from '@/stores/session';
 
 import { TASK_STATUS_ICONS } from './taskStatusIcons';

@@ -9,8 +9,8 @@ import { formatShortDate } from '@/lib/formatDate';
 import type { ReportContent } from '@/lib/reports/reportContent';
 import { containsBlocks, findPreviousPlan } from '@/lib/reports/template';
 import { buildBulletList } from '@/lib/richText/html';
+import { useFinishedTasks } from '@/services/projects/tasks';
 import { useReportOverview } from '@/services/reports/reportDays';
-import { useFinishedTasks } from '@/services/tasks';
 
 type Props = Pick<ReportContent, 'date' | 'body'> & { onInsert: (blocksHtml: string) => void };
 

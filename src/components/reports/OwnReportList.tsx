@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RowsSkeleton } from '@/components/Skeleton';
 import { QueryList } from '@/layout/QueryList';
-import { toCalendarDate } from '@/lib/calendarDate';
 import { groupByWeek } from '@/lib/reports/ownReports';
+import { useToday } from '@/services/clock';
 import { useOwnReports, useRefreshReports } from '@/services/reports/ownReports';
-import { useCurrentHour } from '@/services/useCurrentHour';
 
 import { OwnReportRow } from './OwnReportRow';
 import { TodayCard } from './TodayCard';
@@ -16,7 +15,7 @@ export function OwnReportList(): ReactNode {
   const { t } = useTranslation('reports');
   const { query, reports } = useOwnReports();
   const refetch = useRefreshReports();
-  const today = toCalendarDate(useCurrentHour());
+  const today = useToday();
   return (
     <QueryList
       query={{ ...query, refetch }}

@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import FileText from 'lucide-react-native/icons/file-text';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,11 +8,10 @@ import { shallow } from 'zustand/shallow';
 import { Badge } from '@/components/Badge';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
-import { StatusBadge } from '@/components/StatusBadge';
+import { LocalDraftBadge } from '@/components/LocalDraftBadge';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import { getDisplayTime, type OwnReport } from '@/lib/reports/ownReports';
-import { useIsOnline } from '@/services/network';
 
 const TYPE_TILES = { daily: { icon: FileText, tone: 'blue' }, adhoc: { icon: Zap, tone: 'violet' } } as const;
 
@@ -22,21 +19,10 @@ type Props = { report: OwnReport };
 
 function ReportBadge({ report: { status, readCount, recipientCount } }: Props): ReactNode {
   const { t } = useTranslation('reports');
-  const isOnline = useIsOnline();
-  switch (status) {
-    case 'draft':
-      return <StatusBadge status="draft" />;
-    case 'sending':
-      return <StatusBadge status={isOnline ? 'sending' : 'waiting'} />;
-    case 'refused':
-      return <Badge label={t('mine.notSent')} tone="red" icon={CircleAlert} />;
-    case 'edited':
-      return <Badge label={t('mine.unsavedEdit')} tone="amber" icon={Pencil} />;
-    default:
-      if (readCount === 0) return <Badge label={t('mine.notRead')} />;
-      if (readCount === recipientCount) return <Badge label={t('mine.readByAll')} tone="green" />;
-      return <Badge label={t('mine.readCount', { readCount, recipientCount })} />;
-  }
+  if (status !== 'submitted') return <LocalDraftBadge status={status} />;
+  if (readCount === 0) return <Badge label={t('mine.notRead')} />;
+  if (readCount === recipientCount) return <Badge label={t('mine.readByAll')} tone="green" />;
+  return <Badge label={t('mine.readCount', { readCount, recipientCount })} />;
 }
 
 /** Compared by value, because every keystroke in an open editor rebuilds the list's items. */

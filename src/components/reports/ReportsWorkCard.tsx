@@ -13,7 +13,8 @@ import { joinDetails } from '@/lib/formatText';
 import { useUnreadReports } from '@/services/reports/reading';
 import { useCurrentReportDay, useReportOverview } from '@/services/reports/reportDays';
 
-import { useOpenReportDay, useStartReport } from './useOpenReportDay';
+import { useOpenReportDay } from './useOpenReportDay';
+import { useStartReport } from './useStartReport';
 
 export function ReportsWorkCard(): ReactNode {
   const { t } = useTranslation('reports');

@@ -16,8 +16,8 @@ import { Spinner } from '@/components/Spinner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import type { LocalReport } from '@/lib/reports/localReport';
 import { useComments } from '@/services/comments';
+import { useShareReportPdf } from '@/services/reports/pdf';
 import { useMarkReportRead, usePrefetchUnreadReports, useReport, useUnreadReports } from '@/services/reports/reading';
-import { useShareReportPdf } from '@/services/reports/sharing';
 import { useCurrentMember } from '@/stores/session';
 
 import { ReportArticle } from './ReportArticle';

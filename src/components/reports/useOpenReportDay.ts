@@ -8,7 +8,7 @@ import { getToday } from '@/lib/calendarDate';
 import { formatFullDate } from '@/lib/formatDate';
 import type { DayState } from '@/lib/reports/reportDays';
 import { showActionSheet } from '@/modals/showActionSheet';
-import { useCurrentReportDay, useSetDayOff } from '@/services/reports/reportDays';
+import { useSetDayOff } from '@/services/reports/reportDays';
 
 /** Returns a function that opens or starts a day's report. A day off or a future day gets a menu instead. */
 export function useOpenReportDay(): (day: DayState) => void {
@@ -31,11 +31,4 @@ export function useOpenReportDay(): (day: DayState) => void {
       ],
     });
   };
-}
-
-/** Returns a function that starts the current daily report, or an ad-hoc one when that exists. */
-export function useStartReport(): () => void {
-  const navigation = useNavigation();
-  const day = useCurrentReportDay();
-  return () => navigation.navigate('ReportEditor', day?.reportId ? { type: 'adhoc' } : { date: day?.date });
 }

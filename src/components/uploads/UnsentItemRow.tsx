@@ -10,9 +10,9 @@ import { Icon } from '../Icon';
 import { IconTile } from '../IconTile';
 import { ListRow } from '../ListRow';
 import { RetryButton } from './RetryButton';
-import { canRetryItem, useUnsentActions } from './unsentActions';
 import { getUnsentCategory } from './unsentCategories';
 import { UnsentStatus } from './UnsentStatus';
+import { canRetryItem, useUnsentActions } from './useUnsentActions';
 
 type Props = { item: UnsentItem };
 

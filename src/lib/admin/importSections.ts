@@ -3,7 +3,7 @@ import { i18n } from '@/i18n';
 import { joinDetails } from '@/lib/formatText';
 import { groupIntoSections, type Section } from '@/lib/sections';
 
-export type ImportItemKind = 'problem' | 'department' | 'added' | 'updated';
+type ImportItemKind = 'problem' | 'department' | 'added' | 'updated';
 export type ImportItem = { kind: ImportItemKind; key: string; title: string; subtitle?: string };
 
 function describeProblem({ rowNumber, loginId, name, message }: ImportProblemView): ImportItem {

@@ -8,7 +8,7 @@ const FALLBACK_CURRENCY = 'USD';
 
 export type DecimalSeparator = '.' | ',';
 
-export type AmountError = 'empty' | 'notPositive' | 'notNumeric' | 'separators' | 'tooPrecise' | 'tooLarge';
+type AmountError = 'empty' | 'notPositive' | 'notNumeric' | 'separators' | 'tooPrecise' | 'tooLarge';
 
 /** `amount` is a decimal string such as "1250.50", so it is never rounded. */
 type ParsedAmount = { amount: string; error: null } | { amount: null; error: AmountError };

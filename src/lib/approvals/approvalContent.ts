@@ -1,10 +1,8 @@
-import { z } from 'zod/v3';
-
 import type { ApprovalFormType, ApprovalView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatShortDate } from '@/lib/formatDate';
-import { bodySchema, titleSchema } from '@/lib/richText/contentSchemas';
+import { bodySchema, buildRuleSchema, findTextError, titleSchema } from '@/lib/richText/contentSchemas';
 
 import {
   formatAmount,
@@ -84,8 +82,8 @@ function findFieldErrors(content: ApprovalContent): Partial<Record<keyof Approva
   const { formType, startDate, endDate, approverIds } = content;
   const dateError = formType === 'leave' ? i18n.t('approvals:editor.dateRequired') : undefined;
   return {
-    title: titleSchema.safeParse(content.title).error?.issues[0]?.message,
-    body: bodySchema.safeParse(content.body).error?.issues[0]?.message,
+    title: findTextError(titleSchema, content.title),
+    body: findTextError(bodySchema, content.body),
     startDate: startDate ? undefined : dateError,
     endDate: endDate ? undefined : dateError,
     amount: hasAmount(formType) ? findAmountError(content) : undefined,
@@ -93,8 +91,4 @@ function findFieldErrors(content: ApprovalContent): Partial<Record<keyof Approva
   };
 }
 
-export const approvalSchema = z.custom<ApprovalContent>().superRefine((content, context) => {
-  for (const [field, message] of Object.entries(findFieldErrors(content))) {
-    if (message) context.addIssue({ code: 'custom', path: [field], message });
-  }
-});
+export const approvalSchema = buildRuleSchema(findFieldErrors);

@@ -34,7 +34,7 @@ export function formatEntryTime(entry: CalendarEntry, date: CalendarDate): strin
 }
 
 /** The department, project or colleague that the event belongs to, or else its layer. */
-export function getCalendarName({ layer, ownerRef, ownerName }: EventSummary, memberId: string): string {
+function getCalendarName({ layer, ownerRef, ownerName }: EventSummary, memberId: string): string {
   return (ownerRef !== memberId && ownerName) || i18n.t(`calendar:layers.${layer}`);
 }
 

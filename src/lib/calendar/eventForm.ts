@@ -9,8 +9,7 @@ import { i18n } from '@/i18n';
 import { type CalendarDate, getToday, toCalendarDate } from '@/lib/calendarDate';
 import { type ClockTime, combineDateAndTime } from '@/lib/clockTime';
 import { pickChangedFields } from '@/lib/pickChangedFields';
-import { descriptionSchema } from '@/lib/projects/formSchemas';
-import { lineSchema, titleSchema } from '@/lib/richText/contentSchemas';
+import { descriptionSchema, lineSchema, titleSchema } from '@/lib/richText/contentSchemas';
 
 export const EVENT_LAYERS = ['personal', 'project', 'department', 'company'] as const;
 export const EVENT_REPEATS = ['daily', 'weekdays', 'weekly', 'monthly', 'yearly'] as const;

@@ -1,9 +1,9 @@
-import { z, type ZodType } from 'zod/v3';
+import type { ZodType } from 'zod/v3';
 
 import type { AttachmentView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
 import type { DirectoryIndex } from '@/lib/directory/directoryIndex';
-import { bodySchema, titleSchema } from '@/lib/richText/contentSchemas';
+import { bodySchema, buildRuleSchema, findTextError, titleSchema } from '@/lib/richText/contentSchemas';
 
 import { findMemberByAddress, isEmailAddress } from './addresses';
 import { listAddresses, type MailContent } from './mailContent';
@@ -65,17 +65,12 @@ function findRecipientCountError({ to, cc }: MailContent): string | undefined {
 }
 
 export function buildMailSchema(inputs: MailRuleInputs): ZodType<MailContent> {
-  return z.custom<MailContent>().superRefine((content, context) => {
-    const errors = {
-      to: findRecipientCountError(content) ?? findAddressError(listAddresses(content.to), content, inputs),
-      cc: findAddressError(listAddresses(content.cc), content, inputs),
-      subject: titleSchema.safeParse(content.subject).error?.issues[0]?.message,
-      body: bodySchema.safeParse(content.body).error?.issues[0]?.message,
-      sendAt: findSendTimeError(content),
-      attachments: findAttachmentError(content, inputs),
-    };
-    for (const [field, message] of Object.entries(errors)) {
-      if (message) context.addIssue({ code: 'custom', path: [field], message });
-    }
-  });
+  return buildRuleSchema((content: MailContent) => ({
+    to: findRecipientCountError(content) ?? findAddressError(listAddresses(content.to), content, inputs),
+    cc: findAddressError(listAddresses(content.cc), content, inputs),
+    subject: findTextError(titleSchema, content.subject),
+    body: findTextError(bodySchema, content.body),
+    sendAt: findSendTimeError(content),
+    attachments: findAttachmentError(content, inputs),
+  }));
 }

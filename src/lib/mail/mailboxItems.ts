@@ -1,6 +1,7 @@
 import type { MailBox, MailState, MailSummary, MemberSummary } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
 import type { DirectoryIndex } from '@/lib/directory/directoryIndex';
+import { type DraftPhase, omitLocalRecords } from '@/lib/localDraft';
 import { getTextLines } from '@/lib/richText/html';
 
 import { findMemberByAddress, getAddressName, removeDuplicateAddresses } from './addresses';
@@ -25,7 +26,7 @@ export type MailboxItem = Pick<MailSummary, 'id' | 'subject' | 'secure' | 'isUnr
 export type LocalMail = {
   id: string;
   content: MailContent;
-  phase: 'editing' | 'submitting' | 'sent' | 'deleting' | 'deleted';
+  phase: DraftPhase;
   refusal: { isSubmit: boolean } | null;
   updatedAt: number;
 };
@@ -104,10 +105,9 @@ export function buildMailboxItems(
   localMails: readonly LocalMail[],
   context: MailboxContext,
 ): MailboxItem[] {
-  const localIds = new Set(localMails.map(({ id }) => id));
   const direction = context.box === 'scheduled' ? 1 : -1;
   return [
     ...localMails.filter((mail) => getLocalBox(mail) === context.box).map((mail) => convertLocalMail(mail, context)),
-    ...serverMails.filter(({ id }) => !localIds.has(id)).map((mail) => convertServerMail(mail, context)),
+    ...omitLocalRecords(serverMails, localMails).map((mail) => convertServerMail(mail, context)),
   ].sort((first, second) => direction * (Date.parse(first.time) - Date.parse(second.time)));
 }

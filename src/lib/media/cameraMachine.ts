@@ -1,5 +1,5 @@
 export type CaptureMode = 'photo' | 'video';
-export type FlashSetting = 'off' | 'auto' | 'on';
+type FlashSetting = 'off' | 'auto' | 'on';
 
 export type CameraState = {
   status: 'starting' | 'ready' | 'takingPhoto' | 'recording' | 'stopping' | 'failed';

@@ -1,12 +1,8 @@
 import { z } from 'zod/v3';
 
-import { buildTextSchema, titleSchema } from '@/lib/richText/contentSchemas';
+import { descriptionSchema, titleSchema } from '@/lib/richText/contentSchemas';
 
 import { TASK_STATUSES } from './taskRules';
-
-const MAX_DESCRIPTION_LENGTH = 10_000;
-
-export const descriptionSchema = buildTextSchema(MAX_DESCRIPTION_LENGTH);
 
 export const projectFormSchema = z.object({
   name: titleSchema,

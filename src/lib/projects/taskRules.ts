@@ -1,4 +1,5 @@
 import type { TaskCounts, TaskStatus, TaskView } from '@/api/generated/types.gen';
+import { i18n } from '@/i18n';
 import type { CalendarDate } from '@/lib/calendarDate';
 
 import { compareByDate } from './dueDates';
@@ -48,4 +49,12 @@ export function sumTaskCounts({ todo, doing, done }: TaskCounts): number {
 
 export function canDeleteTask(task: TaskView, memberId: string): boolean {
   return memberId === task.creator.id || memberId === task.project.ownerId;
+}
+
+/** "12 of 20 tasks done" */
+export function formatTaskProgress(counts: TaskCounts): string {
+  const count = sumTaskCounts(counts);
+  return count === 0
+    ? i18n.t('projects:project.noTasks')
+    : i18n.t('projects:project.progress', { count, done: counts.done });
 }

@@ -40,7 +40,7 @@ export function changeReportKind(content: ReportContent, changes: Partial<Report
   return { ...changedContent, title: getDefaultTitle(changedContent) || (content.title && adhocTitle) };
 }
 
-export function hasOwnText(body: string, template: string): boolean {
+function hasOwnText(body: string, template: string): boolean {
   const templateLines = getTextLines(template);
   return getTextLines(body).some((line) => !templateLines.includes(line));
 }

@@ -7,7 +7,7 @@ import { Divider } from '@/components/Divider';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CALENDAR_LAYERS, LAYER_STYLES, SHARED_STYLE } from '@/lib/calendar/layers';
 import { formatNames } from '@/lib/directory/formatNames';
-import { useCalendarSharing, useCalendarSharingUpdate, useHiddenLayers } from '@/services/calendar/layers';
+import { useCalendarSharing, useHiddenLayers, useUpdateCalendarSharing } from '@/services/calendar/layers';
 import { useCurrentMember } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import type { ColorName } from '@/theme/colors';
@@ -38,7 +38,7 @@ function LayerSheet(controls: SheetControls): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const memberId = useCurrentMember().id;
   const { data: sharing, isFetching } = useCalendarSharing();
-  const sharingUpdate = useCalendarSharingUpdate();
+  const sharingUpdate = useUpdateCalendarSharing();
   const isPersonalHidden = useHiddenLayers().hiddenIds.includes('personal');
 
   async function chooseViewers(): Promise<void> {

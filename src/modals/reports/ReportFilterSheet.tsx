@@ -13,7 +13,7 @@ import { Sheet } from '@/modals/Sheet';
 import type { SheetControls } from '@/modals/sheetStore';
 import { useDirectory } from '@/services/directory';
 import { isFilterActive, type ReportFilter } from '@/services/reports/reading';
-import { useExportReports } from '@/services/reports/sharing';
+import { useExportReports } from '@/services/reports/spreadsheet';
 
 type FieldsProps = { filter: ReportFilter; onChange: (filter: ReportFilter) => void };
 

@@ -1,4 +1,4 @@
-import type { OverviewScope } from '@/services/workOverview';
+import type { OverviewScope } from '@/services/projects/workOverview';
 
 import type { ItemRoutes } from '../types';
 

@@ -15,7 +15,7 @@ import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
 import { useAccount } from '@/services/account';
-import { useApprovalBox, useBoxCounts } from '@/services/approvals/boxes';
+import { useApprovalBox, useApprovalBoxCounts } from '@/services/approvals/boxes';
 
 const BOXES = ['toApprove', 'drafted', 'inProgress', 'completed', 'rejected'] as const;
 
@@ -32,7 +32,7 @@ export function ApprovalListScreen({ route, navigation }: ScreenProps<'Approvals
   const { queryClient } = useAccount();
   const box = route.params?.box ?? 'toApprove';
   const { query, items } = useApprovalBox(box);
-  const counts = useBoxCounts();
+  const counts = useApprovalBoxCounts();
   return (
     <ScreenFrame
       header={<ScreenHeader title={t('title')} actions={<SearchButton scope="approval" />} />}

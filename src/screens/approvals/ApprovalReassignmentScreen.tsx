@@ -16,7 +16,7 @@ import { findMembers } from '@/lib/directory/directoryIndex';
 import { joinDetails } from '@/lib/formatText';
 import { confirmAction } from '@/modals/confirmAction';
 import { pickMember } from '@/modals/members/pickMembers';
-import { useApproverWorkloads, useStepReassignment } from '@/services/approvals/reassignment';
+import { useApproverWorkloads, useReassignSteps } from '@/services/approvals/reassignment';
 import { useDirectory } from '@/services/directory';
 import { useCurrentMember } from '@/stores/session';
 import { showErrorToast, showToast } from '@/stores/toast';
@@ -26,7 +26,7 @@ export function ApprovalReassignmentScreen(): ReactNode {
   const adminId = useCurrentMember().id;
   const directory = useDirectory().data;
   const query = useApproverWorkloads();
-  const reassignment = useStepReassignment();
+  const reassignment = useReassignSteps();
   const pendingApproverId = reassignment.isPending ? reassignment.variables.approverId : undefined;
 
   function showResult({ reassignedCount, skippedCount }: StepReassignmentResult, name: string | undefined): void {

@@ -13,8 +13,8 @@ import { ScreenFrame } from '@/layout/ScreenFrame';
 import { CALENDAR_VIEWS, type CalendarView, getAdjacentDate } from '@/lib/calendar/views';
 import type { CalendarDate } from '@/lib/calendarDate';
 import type { ScreenProps } from '@/navigation/types';
+import { useToday } from '@/services/clock';
 import { useMemberValue } from '@/services/useMemberValue';
-import { useToday } from '@/services/useToday';
 import { useCurrentOrganization } from '@/stores/session';
 
 export function CalendarScreen({ route, navigation }: ScreenProps<'Calendar'>): ReactNode {

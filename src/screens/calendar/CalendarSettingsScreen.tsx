@@ -19,11 +19,11 @@ import { pickOption } from '@/modals/pickOption';
 import type { ScreenProps } from '@/navigation/types';
 import {
   useCompanyHolidays,
-  useFirstDayOfWeekUpdate,
-  useHolidayRemoval,
-  useHolidaySave,
+  useRemoveHoliday,
+  useSaveHoliday,
+  useSetFirstDayOfWeek,
 } from '@/services/calendar/settings';
-import { useToday } from '@/services/useToday';
+import { useToday } from '@/services/clock';
 import { useCurrentOrganization } from '@/stores/session';
 import { showUndoToast } from '@/stores/toast';
 
@@ -32,9 +32,9 @@ export function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSett
   const today = useToday();
   const { firstDayOfWeek } = useCurrentOrganization();
   const query = useCompanyHolidays();
-  const firstDayUpdate = useFirstDayOfWeekUpdate();
-  const holidaySave = useHolidaySave();
-  const holidayRemoval = useHolidayRemoval();
+  const firstDayUpdate = useSetFirstDayOfWeek();
+  const holidaySave = useSaveHoliday();
+  const holidayRemoval = useRemoveHoliday();
   const holidays = query.data?.items ?? [];
 
   async function chooseFirstDay(): Promise<void> {

@@ -10,7 +10,7 @@ import { createFormResolver } from '@/lib/formResolver';
 import { titleSchema } from '@/lib/richText/contentSchemas';
 import { CalendarDateField } from '@/modals/dateTimeFields';
 import type { ScreenProps } from '@/navigation/types';
-import { useCompanyHolidays, useHolidaySave } from '@/services/calendar/settings';
+import { useCompanyHolidays, useSaveHoliday } from '@/services/calendar/settings';
 
 /** Adds a holiday, or renames the one in the route's params. */
 export function HolidayFormScreen({ route: { params } }: ScreenProps<'HolidayForm'>): ReactNode {
@@ -18,7 +18,7 @@ export function HolidayFormScreen({ route: { params } }: ScreenProps<'HolidayFor
   const holiday = params?.date ? params : undefined;
   const { closeForm } = useFormExit();
   const holidays = useCompanyHolidays().data?.items ?? [];
-  const save = useHolidaySave();
+  const save = useSaveHoliday();
   const dateSchema = z
     .string()
     .min(1, t('common:validation.required'))

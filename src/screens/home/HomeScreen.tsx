@@ -26,7 +26,7 @@ import {
   useUnreadNotificationCount,
   type NotificationFilter,
 } from '@/services/notifications';
-import { useNotificationPrompt } from '@/services/notificationSettings';
+import { useNotificationPrompt } from '@/services/useNotificationPrompt';
 import { useCurrentMember } from '@/stores/session';
 
 function useEmptyState(filter: NotificationFilter): StateViewProps {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ProjectForm } from '@/components/projects/ProjectForm';
 import { FormFallback } from '@/layout/FormFallback';
 import type { ScreenProps } from '@/navigation/types';
-import { useProject } from '@/services/projects';
+import { useProject } from '@/services/projects/projects';
 
 export function ProjectEditScreen({ route, navigation }: ScreenProps<'ProjectEdit'>): ReactNode {
   const { t } = useTranslation('projects');

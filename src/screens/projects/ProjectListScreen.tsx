@@ -18,7 +18,7 @@ import { CardsSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
-import { useProjectsWithProgress } from '@/services/projects';
+import { useProjectsWithProgress } from '@/services/projects/projects';
 import { useIsAdmin } from '@/stores/session';
 
 const PROJECT_STATUSES = ['active', 'closed'] as const;

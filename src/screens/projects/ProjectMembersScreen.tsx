@@ -16,7 +16,7 @@ import { findMembers } from '@/lib/directory/directoryIndex';
 import { pickMembers } from '@/modals/members/pickMembers';
 import type { ScreenProps } from '@/navigation/types';
 import { useDirectory } from '@/services/directory';
-import { useAddProjectMembers, useProject } from '@/services/projects';
+import { useAddProjectMembers, useProject } from '@/services/projects/projects';
 import { useCurrentMember } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 

@@ -12,7 +12,7 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { joinDetails } from '@/lib/formatText';
-import { useProjectOwnerships } from '@/services/projects';
+import { useProjectOwnerships } from '@/services/projects/projects';
 
 /** Lets an admin transfer any project of the company, including those that the admin does not belong to. */
 export function ProjectOwnersScreen(): ReactNode {

@@ -15,8 +15,8 @@ import { ScreenHeader } from '@/layout/ScreenHeader';
 import type { TaskFilter } from '@/lib/projects/taskRules';
 import type { ScreenProps } from '@/navigation/types';
 import { useRoom } from '@/services/chat/rooms';
-import { useProject } from '@/services/projects';
-import { useProjectTasks } from '@/services/tasks';
+import { useProject } from '@/services/projects/projects';
+import { useProjectTasks } from '@/services/projects/tasks';
 
 export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'>): ReactNode {
   const { projectId, tab = 'tasks' } = route.params;

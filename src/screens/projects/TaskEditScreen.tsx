@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { TaskForm } from '@/components/projects/TaskForm';
 import { FormFallback } from '@/layout/FormFallback';
 import type { ScreenProps } from '@/navigation/types';
-import { useTask } from '@/services/tasks';
-import { useTaskWrites } from '@/services/taskWrites';
+import { useTask } from '@/services/projects/tasks';
+import { useTaskWrites } from '@/services/projects/taskWrites';
 
 export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
   const { t } = useTranslation('projects');

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { TaskForm } from '@/components/projects/TaskForm';
 import { FormFallback } from '@/layout/FormFallback';
 import type { ScreenProps } from '@/navigation/types';
-import { useProject } from '@/services/projects';
-import { useTaskWrites } from '@/services/taskWrites';
+import { useProject } from '@/services/projects/projects';
+import { useTaskWrites } from '@/services/projects/taskWrites';
 import { useCurrentMember } from '@/stores/session';
 
 export function TaskNewScreen({ route }: ScreenProps<'TaskNew'>): ReactNode {

@@ -14,8 +14,8 @@ import { TitledSection } from '@/components/TitledSection';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import type { ScreenProps } from '@/navigation/types';
 import { useComments } from '@/services/comments';
-import { useProjectMemberIds } from '@/services/projects';
-import { useTask } from '@/services/tasks';
+import { useProjectMemberIds } from '@/services/projects/projects';
+import { useTask } from '@/services/projects/tasks';
 
 export function TaskScreen({ route, navigation }: ScreenProps<'TaskDetail'>): ReactNode {
   const { taskId } = route.params;

@@ -13,8 +13,8 @@ import { joinDetails } from '@/lib/formatText';
 import { getDueGroup } from '@/lib/projects/dueDates';
 import { groupIntoSections } from '@/lib/sections';
 import type { ScreenProps } from '@/navigation/types';
-import { useToday } from '@/services/useToday';
-import { OVERVIEW_SCOPES, useWorkOverview } from '@/services/workOverview';
+import { useToday } from '@/services/clock';
+import { OVERVIEW_SCOPES, useWorkOverview } from '@/services/projects/workOverview';
 
 export function WorkOverviewScreen({ route, navigation }: ScreenProps<'WorkOverview'>): ReactNode {
   const scope = route.params?.scope ?? 'all';

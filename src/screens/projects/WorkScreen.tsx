@@ -2,12 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ApprovalsTile } from '@/components/approvals/ApprovalsTile';
 import { BoardsTile } from '@/components/boards/BoardsTile';
 import { CalendarTile } from '@/components/calendar/CalendarTile';
 import { DocumentsTile } from '@/components/documents/DocumentsTile';
 import { MailTile } from '@/components/mail/MailTile';
 import { OpenTodosSection } from '@/components/projects/OpenTodosSection';
-import { ApprovalsTile } from '@/components/approvals/entryPoints';
 import { ProjectsTile } from '@/components/projects/ProjectsTile';
 import { ReportsWorkCard } from '@/components/reports/ReportsWorkCard';
 import { SearchButton } from '@/components/search/SearchButton';

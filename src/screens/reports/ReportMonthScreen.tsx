@@ -23,7 +23,7 @@ import { type CalendarDate, getMonthEnd, getMonthStart, getToday } from '@/lib/c
 import { formatFullDate } from '@/lib/formatDate';
 import { resolveDay } from '@/lib/reports/reportDays';
 import { useDaySources, useReportDays, useReportOverview, useSetDayOff } from '@/services/reports/reportDays';
-import { useExportReports } from '@/services/reports/sharing';
+import { useExportReports } from '@/services/reports/spreadsheet';
 
 const COUNTED_STATUSES = ['submitted', 'missing', 'dayOff'] as const;
 

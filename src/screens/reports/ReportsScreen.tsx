@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { OwnReportList } from '@/components/reports/OwnReportList';
 import { ReceivedReportList } from '@/components/reports/ReceivedReportList';
-import { useStartReport } from '@/components/reports/useOpenReportDay';
+import { useStartReport } from '@/components/reports/useStartReport';
 import { SearchButton } from '@/components/search/SearchButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { ScreenFrame } from '@/layout/ScreenFrame';

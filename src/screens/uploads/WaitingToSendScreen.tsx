@@ -2,11 +2,11 @@ import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUnsentActions } from '@/components/uploads/unsentActions';
 import { getUnsentCategory, OWNER_TAGS } from '@/components/uploads/unsentCategories';
 import { UnsentItemNote } from '@/components/uploads/UnsentItemNote';
 import { UnsentItemRow } from '@/components/uploads/UnsentItemRow';
 import { UploadRow } from '@/components/uploads/UploadRow';
+import { useUnsentActions } from '@/components/uploads/useUnsentActions';
 import type { ListSection } from '@/layout/listCells';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';

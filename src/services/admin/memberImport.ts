@@ -1,9 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { getDocumentAsync } from 'expo-document-picker';
 import { useEffect, useState } from 'react';
 
-import { getErrorMessage, parseErrorResponse } from '@/api/errors';
+import { getErrorMessage, parseErrorText } from '@/api/errors';
 import { countTemporaryPasswordsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type {
   ExportMemberTemplateData,
@@ -13,16 +12,15 @@ import type {
   PreviewMemberImportData,
 } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
+import { BINARY_MIME, SPREADSHEET_MIME } from '@/lib/media/mimeTypes';
 import { DOWNLOAD_DIRECTORY, type LocalPath } from '@/platform/files';
 import { useAccount } from '@/services/account';
+import { pickDeviceFiles } from '@/services/capture/pickers';
 import { useOnlineMutation } from '@/services/useOnlineMutation';
 import { showErrorToast } from '@/stores/toast';
 import type { AccountContext } from '@/sync/accountModule';
 import type { RemoteFile } from '@/sync/downloads';
 import { runWithStallTimeout } from '@/sync/stallTimeout';
-import { parseResponseBody } from '@/sync/uploads/attemptUpload';
-
-const WORKBOOK_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export type ImportPreview = { fileName: string; report: ImportReport };
 
@@ -51,7 +49,7 @@ async function sendMemberFile(
   apiPath: (PreviewMemberImportData | ImportMembersData)['url'],
   source: LocalPath,
 ): Promise<ImportReport> {
-  const headers = { ...account.getRequestHeaders(), 'Content-Type': 'application/octet-stream' };
+  const headers = { ...account.getRequestHeaders(), 'Content-Type': BINARY_MIME };
   const request = { url: account.serverUrl + apiPath, method: 'POST', source, headers } as const;
   const { status, body } = await runWithStallTimeout(new AbortController().signal, (signal, onProgress) =>
     account.platform.transfer.sendFile({ ...request, signal, onProgress }),
@@ -59,7 +57,7 @@ async function sendMemberFile(
     throw new MemberFileError(i18n.t('sync:errors.unreachable'), { cause });
   });
   if (status === 200) return JSON.parse(body) as ImportReport;
-  const failure = parseErrorResponse(status, parseResponseBody(body));
+  const failure = parseErrorText(status, body);
   if (status === 401) account.reportUnauthorized(failure.code);
   throw new MemberFileError(failure.message);
 }
@@ -86,8 +84,8 @@ export function useMemberImport(): MemberImport {
 
   async function chooseFile(): Promise<void> {
     // Providers label CSV files with many different types, so the picker offers every file.
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true, base64: false });
-    if (assets?.[0]) check.mutate(assets[0]);
+    const [file] = await pickDeviceFiles({ multiple: false });
+    if (file) check.mutate(file);
   }
 
   return {
@@ -109,5 +107,5 @@ export function useTemporaryPasswordCount(): number {
 
 export function getImportWorkbook(kind: 'template' | 'passwords'): RemoteFile {
   const path: (ExportMemberTemplateData | ExportTemporaryPasswordsData)['url'] = `/member-import/${kind}`;
-  return { path, name: `${i18n.t(`admin:import.fileNames.${kind}`)}.xlsx`, mime: WORKBOOK_MIME };
+  return { path, name: `${i18n.t(`admin:import.fileNames.${kind}`)}.xlsx`, mime: SPREADSHEET_MIME };
 }

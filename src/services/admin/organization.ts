@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, type UseMutationResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { FieldValues } from 'react-hook-form';
 
 import type { FormErrorTarget } from '@/api/errors';
@@ -25,9 +25,7 @@ import type {
 } from '@/api/generated/types.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import type { CompanyFormValues, MemberFormValues } from '@/lib/organization/formSchemas';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
-
-type Mutation<Variables, Data = unknown> = UseMutationResult<Data, Error, Variables>;
+import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 
 function useOrganizationMutation<Variables, Data, Values extends FieldValues>(
   mutationFn: (variables: Variables) => Promise<Data>,

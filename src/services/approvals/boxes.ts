@@ -6,33 +6,39 @@ import type { ApprovalBox, ApprovalBoxCounts, ApprovalOverview, ApprovalSummary 
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import { type ApprovalContent, type FormDetails, toFormDetails } from '@/lib/approvals/approvalContent';
 import type { DateInput } from '@/lib/calendarDate';
+import { getLocalDraftStatus, isOpenDraft, type LocalDraftStatus, omitLocalRecords } from '@/lib/localDraft';
 import { useDrafts } from '@/services/drafts';
 import { approvalDraftKind } from '@/sync/drafts/approvalDraftKind';
 import type { Draft } from '@/sync/drafts/draft';
 
 /** A row of a box: a document from the server, or a draft on this phone. */
 export type ApprovalListItem = FormDetails &
-  Pick<ApprovalSummary, 'id' | 'formType' | 'title' | 'approverIds' | 'currentStep'> &
+  Pick<ApprovalSummary, 'id' | 'formType' | 'title' | 'state' | 'approverIds' | 'currentStep'> &
   Partial<Pick<ApprovalSummary, 'drafter' | 'currentApprover'>> & {
-    state: ApprovalSummary['state'] | 'sending' | 'failed';
+    /** Set for a draft on this phone. */
+    localStatus?: LocalDraftStatus;
     updatedAt: DateInput;
   };
 
-function isOpenDraft({ phase }: Draft): boolean {
-  return phase === 'editing' || phase === 'submitting';
-}
-
-function toListItem({ id, content, phase, refusal, updatedAt }: Draft<ApprovalContent>): ApprovalListItem {
+function toListItem(draft: Draft<ApprovalContent>): ApprovalListItem {
+  const { id, content, updatedAt } = draft;
   const { formType, title, approverIds } = content;
-  const editingState = refusal ? 'failed' : 'draft';
-  const state = phase === 'submitting' ? 'sending' : editingState;
-  return { id, formType, title, approverIds, state, updatedAt, currentStep: 0, ...toFormDetails(content) };
+  return {
+    id,
+    formType,
+    title,
+    approverIds,
+    updatedAt,
+    state: 'draft',
+    localStatus: getLocalDraftStatus(draft),
+    currentStep: 0,
+    ...toFormDetails(content),
+  };
 }
 
 function mergeLocalDrafts(summaries: ApprovalSummary[], drafts: Draft<ApprovalContent>[]): ApprovalListItem[] {
-  const localIds = new Set(drafts.map(({ id }) => id));
   const openDrafts = drafts.filter(isOpenDraft).sort((first, second) => second.updatedAt - first.updatedAt);
-  return [...openDrafts.map(toListItem), ...summaries.filter(({ id }) => !localIds.has(id))];
+  return [...openDrafts.map(toListItem), ...omitLocalRecords(summaries, drafts)];
 }
 
 export function useApprovalBox(box: ApprovalBox): {
@@ -57,7 +63,7 @@ export function useApprovalOverview(): UseQueryResult<ApprovalOverview> {
 }
 
 /** The Drafted count includes the drafts that exist only on this phone. */
-export function useBoxCounts(): ApprovalBoxCounts | undefined {
+export function useApprovalBoxCounts(): ApprovalBoxCounts | undefined {
   const { data, dataUpdatedAt } = useApprovalOverview();
   const drafts = useDrafts(approvalDraftKind, dataUpdatedAt);
   const localCount = drafts.filter((draft) => isOpenDraft(draft) && draft.revision === null).length;

@@ -1,4 +1,4 @@
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import { actOnApproval, passApprovalStep } from '@/api/generated';
@@ -7,7 +7,7 @@ import type { ApprovalAction, ApprovalView, StepHandover } from '@/api/generated
 import { buildBlankContent, toApprovalContent } from '@/lib/approvals/approvalContent';
 import { useAccount } from '@/services/account';
 import { useDrafts } from '@/services/drafts';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 import { approvalDraftKind } from '@/sync/drafts/approvalDraftKind';
 import { isFinishedDraft } from '@/sync/drafts/draft';
 
@@ -22,7 +22,7 @@ export function useApproval(id: string): { query: UseQueryResult<ApprovalView>; 
   return { query, isDraft: localDraft ? !isFinishedDraft(localDraft) : state === 'draft' };
 }
 
-export function useApprovalCommand(id: string): UseMutationResult<ApprovalView, Error, ApprovalCommand> {
+export function useApprovalCommand(id: string): Mutation<ApprovalCommand, ApprovalView> {
   const { queryClient } = useAccount();
   const path = { id };
   return useOnlineMutation({

@@ -1,10 +1,10 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, type UseMutationResult } from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 
 import { reassignApprovalSteps } from '@/api/generated';
 import { listApproverWorkloadsInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { ApproverWorkload, StepReassignmentResult } from '@/api/generated/types.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 
 type Reassignment = { approverId: string; newApproverId: string };
 
@@ -18,7 +18,7 @@ export function useApproverWorkloads(): UseInfiniteQueryResult<ApproverWorkload[
   });
 }
 
-export function useStepReassignment(): UseMutationResult<StepReassignmentResult, Error, Reassignment> {
+export function useReassignSteps(): Mutation<Reassignment, StepReassignmentResult> {
   return useOnlineMutation({
     mutationFn: async ({ approverId, newApproverId }: Reassignment) =>
       (await reassignApprovalSteps({ path: { id: approverId }, body: { approverId: newApproverId } })).data,

@@ -1,4 +1,4 @@
-import { type UseMutationResult, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { FormErrorTarget } from '@/api/errors';
@@ -6,7 +6,7 @@ import { archiveBoard, type BoardView, createBoard, reorderBoards, restoreBoard,
 import { getBoardOptions, listBoardsOptions, listBoardsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { applyReadMarks } from '@/lib/boards/boardRules';
 import type { BoardFormValues } from '@/lib/boards/schemas';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 
 import { useLocallyReadPostIds } from './readMarks';
 
@@ -31,7 +31,7 @@ export function useBoard(id: string): UseQueryResult<BoardView | undefined> {
 export function useSaveBoard(
   { id, isNew }: { id: string; isNew: boolean },
   form: FormErrorTarget<BoardFormValues>,
-): UseMutationResult<unknown, Error, BoardFormValues> {
+): Mutation<BoardFormValues> {
   return useOnlineMutation({
     mutationFn: ({ type, ...body }: BoardFormValues) =>
       isNew ? createBoard({ body: { ...body, id, type } }) : updateBoard({ path: { id }, body }),
@@ -40,14 +40,14 @@ export function useSaveBoard(
   });
 }
 
-export function useToggleBoardArchived(): UseMutationResult<unknown, Error, BoardView> {
+export function useToggleBoardArchived(): Mutation<BoardView> {
   return useOnlineMutation({
     mutationFn: ({ id, isArchived }: BoardView) => (isArchived ? restoreBoard : archiveBoard)({ path: { id } }),
     invalidates: ['boards'],
   });
 }
 
-export function useReorderBoards(): UseMutationResult<unknown, Error, string[]> {
+export function useReorderBoards(): Mutation<string[]> {
   const queryClient = useQueryClient();
   return useOnlineMutation({
     mutationFn: (boardIds: string[]) => reorderBoards({ body: { boardIds } }),

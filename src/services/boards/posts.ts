@@ -1,7 +1,6 @@
 import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   useQuery,
   useQueryClient,
   type UseQueryResult,
@@ -18,7 +17,7 @@ import {
 import type { PostFilter, PostReader, PostSummary, PostView } from '@/api/generated/types.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import { useAccount } from '@/services/account';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 import { postDraftKind } from '@/sync/drafts/postDraftKind';
 
 import { useLocallyReadPostIds } from './readMarks';
@@ -56,7 +55,7 @@ export function usePostReaders(id: string, hasRead: boolean): UseInfiniteQueryRe
 
 function usePostMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<{ data: PostView }>,
-): UseMutationResult<unknown, Error, Variables> {
+): Mutation<Variables> {
   const queryClient = useQueryClient();
   return useOnlineMutation({
     mutationFn,
@@ -65,17 +64,17 @@ function usePostMutation<Variables>(
   });
 }
 
-export function usePinPost(id: string): UseMutationResult<unknown, Error, boolean> {
+export function usePinPost(id: string): Mutation<boolean> {
   return usePostMutation((pinned) => pinPost({ path: { id }, body: { pinned } }));
 }
 
 /** A `null` comment id reopens the question. */
-export function useAcceptAnswer(id: string): UseMutationResult<unknown, Error, string | null> {
+export function useAcceptAnswer(id: string): Mutation<string | null> {
   return usePostMutation((commentId) => acceptAnswer({ path: { id }, body: { commentId } }));
 }
 
 /** Deletes a published post, and this phone's unsent edit of it. */
-export function useDeletePost(): UseMutationResult<void, Error, PostView> {
+export function useDeletePost(): Mutation<PostView, void> {
   const { drafts } = useAccount();
   return useOnlineMutation({
     async mutationFn(post: PostView) {

@@ -27,11 +27,11 @@ import {
   getWeekStart,
 } from '@/lib/calendarDate';
 import { applyRecordChanges, type RecordChange } from '@/lib/projects/recordChanges';
+import { useCurrentMinute } from '@/services/clock';
+import { useQueuedChanges } from '@/services/projects/recordChanges';
+import { TASK_OPERATIONS } from '@/services/projects/tasks';
 import { useCurrentMember } from '@/stores/session';
 
-import { useQueuedChanges } from '../recordChanges';
-import { TASK_OPERATIONS } from '../tasks';
-import { useCurrentMinute } from '../useCurrentHour';
 import { useHiddenLayers } from './layers';
 import { useCompanyHolidays } from './settings';
 

@@ -1,10 +1,4 @@
-import {
-  type QueryClient,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { type QueryClient, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 import { useMemo } from 'react';
 
@@ -21,7 +15,7 @@ import {
 import { getEventOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { type EventFormValues, toEventBody } from '@/lib/calendar/eventForm';
 
-import { useOnlineMutation } from '../useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '../useOnlineMutation';
 
 /** `occurrence` is the `start` of one occurrence of a series. */
 export type EventReference = { eventId: string; occurrence?: string };
@@ -52,7 +46,7 @@ export function saveEventUpdate({ eventId, occurrence }: EventReference, body: E
   return updateEvent({ path: { id: eventId }, query: { occurrence }, body });
 }
 
-export function useEventDeletion(): UseMutationResult<unknown, Error, EventReference> {
+export function useDeleteEvent(): Mutation<EventReference> {
   return useOnlineMutation({
     mutationFn: ({ eventId, occurrence }: EventReference) =>
       deleteEvent({ path: { id: eventId }, query: { occurrence } }),
@@ -60,7 +54,7 @@ export function useEventDeletion(): UseMutationResult<unknown, Error, EventRefer
   });
 }
 
-export function useInvitationReply(eventId: string): UseMutationResult<unknown, Error, InvitationReply> {
+export function useRespondToEvent(eventId: string): Mutation<InvitationReply> {
   return useOnlineMutation({
     mutationFn: (body: InvitationReply) => respondToEvent({ path: { id: eventId }, body }),
     invalidates: ['calendar'],

@@ -1,11 +1,11 @@
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { type CalendarSharing, updateCalendarSharing } from '@/api/generated';
 import { getCalendarSharingOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { toggleIds } from '@/lib/idLists';
 
 import { useMemberValue } from '../useMemberValue';
-import { useOnlineMutation } from '../useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '../useOnlineMutation';
 
 const NO_HIDDEN_IDS: string[] = [];
 
@@ -25,7 +25,7 @@ export function useCalendarSharing(): UseQueryResult<CalendarSharing> {
   return useQuery(getCalendarSharingOptions());
 }
 
-export function useCalendarSharingUpdate(): UseMutationResult<unknown, Error, string[]> {
+export function useUpdateCalendarSharing(): Mutation<string[]> {
   return useOnlineMutation({
     mutationFn: (viewerIds: string[]) => updateCalendarSharing({ body: { viewerIds } }),
     invalidates: ['calendar'],

@@ -1,4 +1,4 @@
-import { type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   type CompanyHolidayView,
@@ -9,27 +9,27 @@ import {
 import { listCompanyHolidaysOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { CalendarDate } from '@/lib/calendarDate';
 
-import { useOnlineMutation } from '../useOnlineMutation';
+import { type Mutation, useOnlineMutation } from '../useOnlineMutation';
 
 export function useCompanyHolidays(): UseQueryResult<{ items: CompanyHolidayView[] }> {
   return useQuery(listCompanyHolidaysOptions());
 }
 
-export function useFirstDayOfWeekUpdate(): UseMutationResult<unknown, Error, number> {
+export function useSetFirstDayOfWeek(): Mutation<number> {
   return useOnlineMutation({
     mutationFn: (firstDayOfWeek: number) => updateCalendarSettings({ body: { firstDayOfWeek } }),
     invalidates: ['auth', 'reports'],
   });
 }
 
-export function useHolidaySave(): UseMutationResult<unknown, Error, CompanyHolidayView> {
+export function useSaveHoliday(): Mutation<CompanyHolidayView> {
   return useOnlineMutation({
     mutationFn: ({ date, name }: CompanyHolidayView) => setCompanyHoliday({ path: { date }, body: { name } }),
     invalidates: ['calendar', 'reports'],
   });
 }
 
-export function useHolidayRemoval(): UseMutationResult<unknown, Error, CalendarDate> {
+export function useRemoveHoliday(): Mutation<CalendarDate> {
   return useOnlineMutation({
     mutationFn: (date: CalendarDate) => removeCompanyHoliday({ path: { date } }),
     invalidates: ['calendar', 'reports'],

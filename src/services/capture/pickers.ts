@@ -8,9 +8,8 @@ import {
 
 import { buildCaptureName, parseExifCaptureTime, type CapturedMedia } from '@/lib/media/captureItem';
 import { getFileExtension } from '@/lib/media/fileNames';
+import { BINARY_MIME } from '@/lib/media/mimeTypes';
 import type { PickedFile } from '@/sync/uploads/upload';
-
-const UNKNOWN_MIME = 'application/octet-stream';
 
 /** Opens the system photo picker, which needs no permission. */
 export async function pickLibraryMedia(selectionLimit: number, isPhotoOnly: boolean): Promise<CapturedMedia[]> {
@@ -35,7 +34,7 @@ function convertLibraryAsset(asset: ImagePickerAsset): CapturedMedia {
     kind,
     uri: asset.uri,
     name: asset.fileName ?? buildCaptureName(kind, new Date(), getFileExtension(asset.uri)),
-    mime: asset.mimeType ?? UNKNOWN_MIME,
+    mime: asset.mimeType ?? BINARY_MIME,
     width: asset.width,
     height: asset.height,
     capturedAt: parseExifCaptureTime(asset.exif),
@@ -44,5 +43,5 @@ function convertLibraryAsset(asset: ImagePickerAsset): CapturedMedia {
 
 export async function pickDeviceFiles({ multiple = true } = {}): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: true, base64: false });
-  return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType || UNKNOWN_MIME }));
+  return (assets ?? []).map(({ uri, name, mimeType }) => ({ uri, name, mime: mimeType || BINARY_MIME }));
 }

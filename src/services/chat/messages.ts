@@ -62,7 +62,7 @@ export function useMessageEditing(): MessageEditing {
   });
   return {
     editMessage({ id, roomId }, draft, onSuccess) {
-      const body = { text: draft.text, mentions: getMentionedIds(draft) };
+      const body = { text: draft.text.trim(), mentions: getMentionedIds(draft) };
       mutate({ path: { id: roomId, messageId: id }, body }, { onSuccess });
     },
     isEditPending: isPending,

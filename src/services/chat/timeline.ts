@@ -1,7 +1,6 @@
 import { onlineManager, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 
-import { getErrorMessage, OfflineError } from '@/api/errors';
 import {
   hasNewerMessages,
   hasOlderMessages,
@@ -9,7 +8,7 @@ import {
   type Timeline,
   type TimelineAnchor,
 } from '@/lib/chat/timeline';
-import { showErrorToast } from '@/stores/toast';
+import { showOfflineToast } from '@/stores/toast';
 import {
   extendTimeline,
   getTimeline,
@@ -51,7 +50,7 @@ export function useTimelineNavigation(roomId: string, initialMessageId?: string)
     (target: TimelineAnchor | null) => {
       const timeline = getTimeline(queryClient, location);
       const isLoaded = timeline && (target ? isAnchorShown(timeline, target) : !hasNewerMessages(timeline));
-      if (!isLoaded && target && !onlineManager.isOnline()) return showErrorToast(getErrorMessage(new OfflineError()));
+      if (!isLoaded && target && !onlineManager.isOnline()) return showOfflineToast();
       if (!isLoaded) setLocation({ ...location, anchor: target });
       setScrollRequest({ target });
     },

@@ -9,11 +9,8 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import type { MailView } from '@/api/generated/types.gen';
 import { i18n } from '@/i18n';
-import { useAccount } from '@/services/account';
 import { useOnlineMutation } from '@/services/useOnlineMutation';
-import { useEnqueueWrite } from '@/services/writes';
-import { showUndoToast } from '@/stores/toast';
-import { UNDO_HOLD_MS } from '@/sync/writes/write';
+import { useEnqueueUndoableWrite, useEnqueueWrite } from '@/services/writes';
 
 export function useMarkMailRead(): (id: string, isRead: boolean) => void {
   const enqueueWrite = useEnqueueWrite();
@@ -28,18 +25,13 @@ export function useMarkMailRead(): (id: string, isRead: boolean) => void {
 
 /** Returns a function that deletes the member's copy of a sent mail and offers Undo. */
 export function useDeleteMail(): (mail: { id: string; subject: string }) => Promise<void> {
-  const enqueueWrite = useEnqueueWrite();
-  const { writeQueue } = useAccount();
-  return async ({ id, subject }) => {
-    const writeId = await enqueueWrite({
-      operation: 'deleteMail',
-      input: { path: { id } },
-      recordId: id,
-      tags: ['mail'],
-      label: i18n.t('mail:actions.deleteNamed', { subject }),
-      holdMs: UNDO_HOLD_MS,
-    });
-    if (writeId) showUndoToast(i18n.t('mail:toasts.deleted'), () => writeQueue.cancelWrite(writeId));
+  const enqueueUndoableWrite = useEnqueueUndoableWrite();
+  return ({ id, subject }) => {
+    const label = i18n.t('mail:actions.deleteNamed', { subject });
+    return enqueueUndoableWrite(
+      { operation: 'deleteMail', input: { path: { id } }, recordId: id, tags: ['mail'], label },
+      i18n.t('mail:toasts.deleted'),
+    );
   };
 }
 

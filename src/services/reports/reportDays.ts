@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { getReportDaysOptions, getReportOverviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import type { ReportDays, ReportOverview } from '@/api/generated/types.gen';
-import { type CalendarDate, toCalendarDate } from '@/lib/calendarDate';
+import type { CalendarDate } from '@/lib/calendarDate';
 import { formatShortDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import { type DaySources, type DayState, resolveCurrentDay } from '@/lib/reports/reportDays';
-import { useCurrentHour } from '@/services/useCurrentHour';
+import { useCurrentHour, useToday } from '@/services/clock';
 import { useEnqueueWrite, useQueuedWrites } from '@/services/writes';
 import { getQueuedDaysOff } from '@/sync/reports/localChanges';
 
@@ -27,7 +27,7 @@ export function useDaySources({ data, dataUpdatedAt }: UseQueryResult<ReportDays
     serverDays: data?.days ?? [],
     localReports: useLocalReports(dataUpdatedAt),
     queuedDaysOff: getQueuedDaysOff(useQueuedWrites(['addDayOff', 'removeDayOff'], dataUpdatedAt)),
-    today: toCalendarDate(useCurrentHour()),
+    today: useToday(),
   };
 }
 

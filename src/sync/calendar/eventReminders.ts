@@ -4,13 +4,13 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import type { EventSummary } from '@/api/generated';
 import { listUpcomingEventsOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { i18n } from '@/i18n';
+import { i18n, subscribeToLanguage } from '@/i18n';
 import { combineDateAndTime } from '@/lib/clockTime';
 import { formatMediumDate, formatTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { Reminder } from '@/platform/reminders';
 import { type AccountContext, type AccountModule, manageSubscriptions } from '@/sync/accountModule';
-import { createReminderScheduler, subscribeToLanguage } from '@/sync/reminderScheduler';
+import { createReminderScheduler } from '@/sync/reminderScheduler';
 
 /** The local time that the reminder of an all-day event counts back from. */
 export const ALL_DAY_REMINDER_TIME = '09:00';

@@ -6,6 +6,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isRetryableStatus, toApiFailure } from '@/api/errors';
 import type { MessageView } from '@/api/generated';
 import type { MessageContent, OutgoingMessage } from '@/lib/chat/message';
+import { getFileIds } from '@/sync/drafts/draft';
 
 import { type AccountContext, type AccountModule, manageSubscriptions } from '../accountModule';
 import type { SocketClient } from '../socket/socketClient';
@@ -29,8 +30,6 @@ export interface Outbox extends AccountModule {
 }
 
 type Dependencies = { socket: SocketClient; uploads: UploadQueue; cache: ChatCache };
-
-const getFileIds = (message: OutgoingMessage): string[] => message.attachments.map(({ id }) => id);
 
 export function createOutbox(context: AccountContext, { socket, uploads, cache }: Dependencies): Outbox {
   const { storage, memberId } = context;

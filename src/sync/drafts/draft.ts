@@ -3,6 +3,7 @@ import type { QueryKey } from '@tanstack/react-query';
 import type { ApiFailure } from '@/api/errors';
 import type { OperationCall } from '@/api/operations';
 import type { ApiTag } from '@/api/tags';
+import type { DraftPhase } from '@/lib/localDraft';
 
 import type { DraftSnapshot } from '../writes/write';
 
@@ -24,8 +25,7 @@ export type Draft<Content extends DraftContent = DraftContent> = DraftVersion<Co
   /** The id of the record. */
   id: string;
   kindName: string;
-  /** A `sent` or `deleted` draft is no longer stored. It stays in memory for lists that have yet to refetch. */
-  phase: 'editing' | 'submitting' | 'sent' | 'deleting' | 'deleted';
+  phase: DraftPhase;
   /** The revision at which `content` last came from the server instead of the editor. */
   loadedRevision: number | null;
   editCount: number;

@@ -6,7 +6,7 @@ import { type DraftSnapshot, UNDO_HOLD_MS, type UploadTracker, type WriteRequest
 import { type Draft, type DraftContent, type DraftKind, getFileIds, hasConflict } from './draft';
 
 /** A draft is saved to the server when typing has paused for this long. */
-export const AUTOSAVE_DELAY_MS = 1_500;
+const AUTOSAVE_DELAY_MS = 1_500;
 
 export type PlannedWrite = { request: WriteRequest; dueTime: number };
 

@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 
 import { listAlerts, type NotificationView, updateNotificationSettings } from '@/api/generated';
 import { createHttpClient } from '@/api/http';
-import { getLanguage, i18n } from '@/i18n';
+import { getLanguage, subscribeToLanguage } from '@/i18n';
 import type { PushHandler, PushMessage, PushService } from '@/platform/push';
 
 import type { AccountContext } from '../accountModule';
@@ -68,13 +68,12 @@ export function createServerPushService(context: AccountContext, socket: SocketC
       await catchUp();
     },
     onMessage(handler) {
-      const handleLanguageChange = (): void => void enqueueRequest(reportLocale);
       const unsubscribeSocket = socket.subscribe('notification.new', () => void enqueueRequest(deliverAlerts));
-      i18n.on('languageChanged', handleLanguageChange);
+      const unsubscribeLanguage = subscribeToLanguage(() => void enqueueRequest(reportLocale));
       handleMessage = handler;
       return () => {
         unsubscribeSocket();
-        i18n.off('languageChanged', handleLanguageChange);
+        unsubscribeLanguage();
         handleMessage = undefined;
       };
     },

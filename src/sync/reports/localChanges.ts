@@ -1,27 +1,13 @@
+import { getLocalDraftStatus } from '@/lib/localDraft';
 import type { LocalReport } from '@/lib/reports/localReport';
 import type { ReportContent } from '@/lib/reports/reportContent';
 import type { DaySources } from '@/lib/reports/reportDays';
 import type { Draft } from '@/sync/drafts/draft';
 import type { QueuedWrite } from '@/sync/writes/write';
 
-function getLocalStatus({ phase, refusal, isSubmitted }: Draft): LocalReport['status'] {
-  switch (phase) {
-    case 'submitting':
-      return 'sending';
-    case 'sent':
-      return 'submitted';
-    case 'deleting':
-    case 'deleted':
-      return 'deleted';
-    case 'editing':
-      if (isSubmitted) return 'edited';
-      return refusal?.isSubmit ? 'refused' : 'draft';
-  }
-}
-
 export function toLocalReport(draft: Draft<ReportContent>): LocalReport {
   const { id, content, isSubmitted, refusal, updatedAt } = draft;
-  return { id, content, isSubmitted, updatedAt, status: getLocalStatus(draft), refusalMessage: refusal?.message };
+  return { id, content, isSubmitted, updatedAt, status: getLocalDraftStatus(draft), refusalMessage: refusal?.message };
 }
 
 /** `writes` is oldest first, so the latest mark of a date is kept. */

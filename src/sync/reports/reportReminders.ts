@@ -2,7 +2,7 @@ import { focusManager, QueryObserver } from '@tanstack/react-query';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { getReportOverviewOptions } from '@/api/generated/@tanstack/react-query.gen';
-import { i18n } from '@/i18n';
+import { i18n, subscribeToLanguage } from '@/i18n';
 import { getToday } from '@/lib/calendarDate';
 import { formatTime } from '@/lib/formatDate';
 import type { ReportContent } from '@/lib/reports/reportContent';
@@ -13,7 +13,7 @@ import { type Draft, isFinishedDraft } from '@/sync/drafts/draft';
 import type { DraftStore } from '@/sync/drafts/draftStore';
 import { reportDraftKind } from '@/sync/drafts/reportDraftKind';
 import type { MemberValues } from '@/sync/memberValues';
-import { createReminderScheduler, subscribeToLanguage } from '@/sync/reminderScheduler';
+import { createReminderScheduler } from '@/sync/reminderScheduler';
 import type { WriteQueue } from '@/sync/writes/writeQueue';
 
 import { getQueuedDaysOff, toLocalReport } from './localChanges';

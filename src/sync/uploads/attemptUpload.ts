@@ -1,6 +1,6 @@
 import { isAxiosError } from 'axios';
 
-import { isRetryableStatus, parseErrorResponse, toApiFailure, type ApiFailure } from '@/api/errors';
+import { type ApiFailure, isRetryableStatus, parseErrorText, toApiFailure } from '@/api/errors';
 import { completeUpload, startUpload } from '@/api/generated';
 import { i18n } from '@/i18n';
 import type { LocalPath } from '@/platform/files';
@@ -125,18 +125,9 @@ function checkResponse(
 ): AttemptFailure | null {
   if (!response) return describeLostConnection();
   if (response.status === expectedStatus) return null;
-  const failure = parseErrorResponse(response.status, parseResponseBody(response.body));
+  const failure = parseErrorText(response.status, response.body);
   if (response.status === 401) context.reportUnauthorized(failure.code);
   return describeRefusal(failure);
-}
-
-export function parseResponseBody(body: string): unknown {
-  try {
-    return JSON.parse(body);
-  } catch {
-    // A proxy's error page is HTML.
-    return body;
-  }
 }
 
 function describeRefusal({ status, code, message }: ApiFailure): AttemptFailure {

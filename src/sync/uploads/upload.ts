@@ -33,7 +33,7 @@ export type Upload = UploadProgress & {
   error: UploadError | null;
 };
 
-export function getFileKind(mime: string): AttachmentView['kind'] {
+function getFileKind(mime: string): AttachmentView['kind'] {
   const [type] = mime.split('/');
   return type === 'image' || type === 'video' || type === 'audio' ? type : 'other';
 }

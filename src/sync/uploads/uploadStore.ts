@@ -10,7 +10,7 @@ import { describePickedFile, type PickedFile, type Upload, type UploadOwner, typ
 
 const KEY_PREFIX = 'uploads/';
 
-export type UploadsById = Readonly<Record<string, Upload>>;
+type UploadsById = Readonly<Record<string, Upload>>;
 
 /** Keeps each upload's entry and files on the phone. */
 export type UploadStore = {

@@ -16,7 +16,7 @@ import { OptionField } from '@/modals/OptionField';
 import type { PickerOption } from '@/modals/pickOption';
 import { pickSearchableOption } from '@/modals/SearchableOptions';
 import { useDirectory } from '@/services/directory';
-import { useProjects } from '@/services/projects';
+import { useProjects } from '@/services/projects/projects';
 import { useCurrentMember, useIsAdmin } from '@/stores/session';
 
 const LAYER_ICONS = { personal: User, project: FolderKanban, department: Network, company: Building };

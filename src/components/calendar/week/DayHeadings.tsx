@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { Text } from '@/components/Text';
 import { type CalendarDate, isWeekendDate, toLocalDate } from '@/lib/calendarDate';
 import { formatFullDate, formatWeekday } from '@/lib/formatDate';
-import { useToday } from '@/services/useToday';
+import { useToday } from '@/services/clock';
 import type { ColorName } from '@/theme/colors';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 

@@ -4,8 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { type DayColumn, getMinuteOfDay } from '@/lib/calendar/weekLayout';
 import type { CalendarDate } from '@/lib/calendarDate';
-import { useCurrentMinute } from '@/services/useCurrentHour';
-import { useToday } from '@/services/useToday';
+import { useCurrentMinute, useToday } from '@/services/clock';
 
 import { EntryBlock } from './EntryBlock';
 import { getHorizontalStyle, getMinuteOffset, HOUR_HEIGHT, HOUR_TIMES } from './geometry';

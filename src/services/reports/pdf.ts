@@ -1,21 +1,14 @@
-import axios from 'axios';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AttachmentView, ExportReportsData, ReportView } from '@/api/generated/types.gen';
-import { getToday } from '@/lib/calendarDate';
+import type { AttachmentView, ReportView } from '@/api/generated/types.gen';
 import { buildReportDocument } from '@/lib/reports/reportDocument';
 import { useAccount } from '@/services/account';
-import { useDownload } from '@/services/downloads';
 import { showErrorToast } from '@/stores/toast';
 import type { Account } from '@/sync/account';
 import { DownloadError, downloadToCache } from '@/sync/downloads';
 
-import type { ReportFilter } from './reading';
-
-const EXPORT_URL: ExportReportsData['url'] = '/reports/export';
-const SPREADSHEET_MIME = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 /** Sharp at half the width of a page, and small enough for fifty photos in one document. */
 const PDF_PHOTO_WIDTH = 900;
 
@@ -57,18 +50,4 @@ export function useShareReportPdf(): { sharePdf: (report: ReportView) => Promise
   }
 
   return { sharePdf, isPreparing };
-}
-
-export function useExportReports(): { exportReports: (filter: ReportFilter) => Promise<void>; isExporting: boolean } {
-  const { t } = useTranslation('reports');
-  const download = useDownload();
-  return {
-    isExporting: download.isDownloading,
-    exportReports: (filter) =>
-      download.saveFile({
-        path: axios.getUri({ url: EXPORT_URL, params: filter }),
-        name: `${t('title')} ${getToday()}.xlsx`,
-        mime: SPREADSHEET_MIME,
-      }),
-  };
 }

@@ -4,11 +4,8 @@ import { useMemo } from 'react';
 import type { OperationName } from '@/api/operations';
 import { flattenPages } from '@/api/paging';
 import { applyRecordChanges, type RecordChange } from '@/lib/projects/recordChanges';
-import { showUndoToast } from '@/stores/toast';
-import { UNDO_HOLD_MS, type WriteRequest } from '@/sync/writes/write';
-
-import { useAccount } from './account';
-import { useEnqueueWrite, useQueuedWrites } from './writes';
+import { useEnqueueUndoableWrite, useEnqueueWrite, useQueuedWrites } from '@/services/writes';
+import type { WriteRequest } from '@/sync/writes/write';
 
 export type RecordQuery<Item> = Pick<UseQueryResult<Item>, 'error' | 'fetchStatus' | 'refetch'> & {
   data: Item | undefined;
@@ -38,13 +35,13 @@ export function useChangedItems<Item extends { id: string }>(
 type ChangeQueue<Item> = {
   /** Resolves with whether the phone stored the write. */
   enqueueSave: (request: WriteRequest, before: Item | null, after: Item) => Promise<boolean>;
-  /** Holds the write back while a toast with `message` offers Undo. */
+  /** Delays the write while a toast with `message` offers Undo. */
   enqueueDelete: (request: WriteRequest, item: Item, message: string) => Promise<void>;
 };
 
 export function useChangeQueue<Item>(): ChangeQueue<Item> {
   const enqueueWrite = useEnqueueWrite();
-  const { writeQueue } = useAccount();
+  const enqueueUndoableWrite = useEnqueueUndoableWrite();
   return {
     async enqueueSave(request, before, after) {
       const change: RecordChange<Item> = { id: request.recordId, before, after };
@@ -52,8 +49,7 @@ export function useChangeQueue<Item>(): ChangeQueue<Item> {
     },
     async enqueueDelete(request, item, message) {
       const change: RecordChange<Item> = { id: request.recordId, before: item, after: null };
-      const writeId = await enqueueWrite({ ...request, localData: change, holdMs: UNDO_HOLD_MS });
-      if (writeId) showUndoToast(message, () => writeQueue.cancelWrite(writeId));
+      await enqueueUndoableWrite({ ...request, localData: change }, message);
     },
   };
 }

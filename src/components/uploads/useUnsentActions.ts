@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo from 'lucide-react-native/icons/undo-2';
 
 import type { TargetType } from '@/api/generated';
+import type { SectionAction } from '@/components/SectionHeader';
 import { i18n } from '@/i18n';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
@@ -16,7 +17,6 @@ import type { UnsentItem } from '@/sync/unsentItems';
 import type { OwnerGroup } from '@/sync/uploads/unsentGroups';
 import type { Upload } from '@/sync/uploads/upload';
 
-import type { SectionAction } from '../SectionHeader';
 import { getUnsentCategory } from './unsentCategories';
 
 const DRAFT_SOURCE_TYPES: TargetType[] = ['report', 'approval', 'mail', 'post'];

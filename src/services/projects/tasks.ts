@@ -12,6 +12,8 @@ import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import { addCalendarDays, type CalendarDate, toCalendarDate, toLocalDate } from '@/lib/calendarDate';
 import { compareByDate, countDueThisWeek } from '@/lib/projects/dueDates';
 import { compareByStatus, isFilterSet, matchesTaskFilter, type TaskFilter } from '@/lib/projects/taskRules';
+import { useToday } from '@/services/clock';
+import { useQueuedWrites } from '@/services/writes';
 import { useCurrentMember } from '@/stores/session';
 import { isPendingWrite } from '@/sync/writes/write';
 
@@ -22,8 +24,6 @@ import {
   useChangedItems,
   useQueuedChanges,
 } from './recordChanges';
-import { useToday } from './useToday';
-import { useQueuedWrites } from './writes';
 
 export const TASK_OPERATIONS = ['createTask', 'updateTask', 'deleteTask'] as const;
 

@@ -1,6 +1,6 @@
 import { act, renderHook } from '@testing-library/react-native';
 
-import { useToday } from './useToday';
+import { useToday } from './clock';
 
 afterEach(() => jest.useRealTimers());
 

@@ -1,10 +1,4 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { FormErrorTarget } from '@/api/errors';
@@ -28,13 +22,11 @@ import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import type { ProjectFormValues } from '@/lib/projects/formSchemas';
 import type { RecordChange } from '@/lib/projects/recordChanges';
 import { adjustTaskCounts } from '@/lib/projects/taskRules';
+import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 import { useCurrentMember } from '@/stores/session';
 
 import { findListedRecord, type RecordList, type RecordQuery, useQueuedChanges } from './recordChanges';
 import { TASK_OPERATIONS } from './tasks';
-import { useOnlineMutation } from './useOnlineMutation';
-
-type Mutation<Variables> = UseMutationResult<unknown, Error, Variables>;
 
 function applyTaskChanges(project: ProjectView, changes: RecordChange<TaskView>[]): ProjectView {
   if (changes.length === 0) return project;
