@@ -2,26 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-
 from crewday.approvals.models import ApprovalDoc, ApprovalEvent
-from crewday.comments.mentions import notify_mentioned_members, resolve_mentions
+from crewday.comments.mentions import find_mentioned_ids, notify_mentioned_members
 from crewday.core.clock import get_current_time
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
-from crewday.core.targets import TargetType
-from crewday.files.attachments import match_target
-from crewday.files.models import Attachment, FileRecord
+from crewday.files.attachments import fetch_attachment_text
 from crewday.notifications.delivery import Notice, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.search.index import SearchDocument, index_document
 from crewday.search.models import SearchScope
-
-ATTACHMENT_TEXTS = select(func.concat_ws(" ", FileRecord.name, Attachment.caption)).where(
-    match_target(TargetType.APPROVAL, bindparam("approval_id")), FileRecord.id == Attachment.file_id
-)
 
 
 def record_event(session: ServiceSession, approval: ApprovalDoc, event: ApprovalEvent) -> None:
@@ -51,20 +43,19 @@ async def notify_reader(
 
 
 async def notify_mentioned_readers(session: ServiceSession, drafter: CurrentMember, approval: ApprovalDoc) -> None:
-    mentions = await resolve_mentions(session, text=extract_plain_text(approval.body), reader_ids=approval.reader_ids)
-    member_ids = {mention.member_id for mention in mentions}
+    member_ids = await find_mentioned_ids(session, approval.body, approval.reader_ids)
     await notify_mentioned_members(
         session, author=drafter, member_ids=member_ids, source=approval.target, text=approval.title
     )
 
 
 async def index_approval(session: ServiceSession, approval: ApprovalDoc) -> None:
-    attachment_texts = await session.scalars(ATTACHMENT_TEXTS, {"approval_id": approval.id})
+    attachment_text = await fetch_attachment_text(session, approval.target)
     document = SearchDocument(
         source=approval.target,
         scope=SearchScope.APPROVAL,
         title=approval.title,
-        text="\n".join([extract_plain_text(approval.body), *attachment_texts, approval.number or ""]),
+        text="\n".join([extract_plain_text(approval.body), attachment_text, approval.number or ""]),
         author_id=approval.drafter_id,
         occurred_at=approval.submitted_at or approval.created_at,
         access_ids=approval.reader_ids,

@@ -4,13 +4,13 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID, uuid4
 
-from pydantic import Field, PlainSerializer, StringConstraints, computed_field
+from pydantic import Field, PlainSerializer, StringConstraints
 
 from crewday.approvals.models import ApprovalEventKind, ApprovalFormType, ApprovalState, ApprovalStepState
 from crewday.core.replay import RevisionInput
 from crewday.core.rich_text import RichText
 from crewday.core.schemas import ApiModel, CalendarDate, Line, PlainText
-from crewday.files.schemas import AttachmentsInput, AttachmentView
+from crewday.files.schemas import AttachmentsInput, AttachmentsView
 from crewday.organization.models import MemberStatus
 from crewday.organization.schemas import MemberSummary
 
@@ -126,17 +126,12 @@ class ApprovalEventView(ApiModel):
     created_at: dt.datetime
 
 
-class ApprovalView(ApprovalHeader):
+class ApprovalView(AttachmentsView, ApprovalHeader):
     body: str
     department_name: str | None
     reader_ids: list[UUID]
-    attachments: list[AttachmentView]
     steps: list[ApprovalStepView]
     history: list[ApprovalEventView]
-
-    @computed_field
-    def file_ids(self) -> list[UUID]:
-        return [attachment.id for attachment in self.attachments]
 
 
 class ApprovalBoxCounts(ApiModel):

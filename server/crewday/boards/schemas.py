@@ -2,14 +2,14 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from crewday.boards.models import BoardType, WriterRole
 from crewday.comments.schemas import CommentView
 from crewday.core.replay import RevisionInput
 from crewday.core.rich_text import RichText
 from crewday.core.schemas import ApiModel, Line, RequiredLine
-from crewday.files.schemas import AttachmentsInput, AttachmentView
+from crewday.files.schemas import AttachmentsInput, AttachmentsView, AttachmentView
 from crewday.organization.schemas import MemberSummary
 
 MAX_BOARD_COUNT = 200
@@ -107,19 +107,14 @@ class ReadStatistics(ApiModel):
     audience_count: int
 
 
-class PostView(PostHeader):
+class PostView(AttachmentsView, PostHeader):
     board: BoardSummary
     revision: int
     body: str
     department_name: str | None
     is_unread: bool
-    attachments: list[AttachmentView]
     accepted_answer: CommentView | None
     read_statistics: ReadStatistics | None = Field(description="Set on a notice, for its author and for admins.")
-
-    @computed_field
-    def file_ids(self) -> list[UUID]:
-        return [attachment.id for attachment in self.attachments]
 
 
 class PostReader(ApiModel):

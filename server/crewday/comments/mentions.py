@@ -10,6 +10,7 @@ from pydantic import computed_field
 from sqlalchemy import Select, select
 
 from crewday.core.members import CurrentMember
+from crewday.core.rich_text import extract_plain_text
 from crewday.core.schemas import ApiModel
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target
@@ -89,6 +90,13 @@ async def resolve_mentions(
         )
     )
     return find_mentions(text, (MentionCandidate(*row) for row in rows), set(selected_ids))
+
+
+async def find_mentioned_ids(
+    session: ServiceSession, rich_text: str, reader_ids: Select[UUID] | Collection[UUID]
+) -> set[UUID]:
+    mentions = await resolve_mentions(session, text=extract_plain_text(rich_text), reader_ids=reader_ids)
+    return {mention.member_id for mention in mentions}
 
 
 async def notify_mentioned_members(

@@ -1,10 +1,22 @@
 """What other domains call to attach files to their records and to list them."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, SQLColumnExpression, and_, delete, func, insert, select
+from sqlalchemy import (
+    ColumnElement,
+    ScalarSelect,
+    Select,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    delete,
+    func,
+    insert,
+    select,
+)
 
 from crewday.core.errors import ForbiddenError, InvalidInputError
 from crewday.core.members import CurrentMember
@@ -116,9 +128,15 @@ async def delete_attachments(session: ServiceSession, target: Target) -> None:
     await session.execute(delete(Attachment).where(match_target(target.type, target.id)))
 
 
-async def build_attachment_text(session: ServiceSession, body: AttachmentsInput) -> str:
-    """Return the names and captions of attached files, for the search index."""
-    if not body.file_ids:
-        return ""
-    names = await session.scalars(select(FileRecord.name).where(FileRecord.id.in_(body.file_ids)))
-    return "\n".join([*names, *(body.captions[file_id] for file_id in body.file_ids if file_id in body.captions)])
+@cache
+def build_text_statement(target_type: TargetType) -> Select[str]:
+    return (
+        select(func.concat_ws(" ", FileRecord.name, Attachment.caption))
+        .where(match_target(target_type, bindparam("target_id")), FileRecord.id == Attachment.file_id)
+        .order_by(Attachment.position)
+    )
+
+
+async def fetch_attachment_text(session: ServiceSession, target: Target) -> str:
+    """Return the names and captions of the files attached to `target`, for the search index."""
+    return "\n".join(await session.scalars(build_text_statement(target.type), {"target_id": target.id}))

@@ -10,6 +10,7 @@ from crewday.core.errors import ForbiddenError, NotFoundError
 from crewday.core.members import CurrentMember
 from crewday.core.session import ServiceSession
 from crewday.files.access import FileAccess, get_file_access
+from crewday.files.contents import FileContent, get_original_content, get_shared_content
 from crewday.files.media.mime import UNKNOWN_MIME
 from crewday.files.models import FileRecord
 from crewday.files.storage import STREAM_CHUNK_BYTES, Variant, get_content_key, read_object
@@ -33,14 +34,8 @@ async def build_download_response(
     session: ServiceSession, *, member: CurrentMember, file_id: UUID, range_header: str | None
 ) -> Response:
     file, access = await _get_downloadable_file(session, member=member, file_id=file_id)
-    if access is FileAccess.SHARED_COPY and file.shared_mime and file.shared_size:
-        variant, size = Variant.SHARED_COPY, file.shared_size
-        headers = _build_headers(name=file.shared_name or file.name, mime=file.shared_mime)
-    else:
-        variant, size = Variant.ORIGINAL, file.size
-        headers = _build_headers(name=file.name, mime=file.mime)
-    key = get_content_key(file.content_id, variant)
-    return await _stream_object(session.context.storage, key, size=size, headers=headers, range_header=range_header)
+    content = get_original_content(file) if access is FileAccess.ORIGINAL else get_shared_content(file)
+    return await _stream_content(session.context.storage, content, range_header)
 
 
 async def _get_downloadable_file(
@@ -72,9 +67,9 @@ def _parse_byte_range(range_header: str | None, size: int) -> range | None:
     return range(size)[start:stop]
 
 
-async def _stream_object(
-    storage: ObjectStore, key: str, *, size: int, headers: dict[str, str], range_header: str | None
-) -> Response:
+async def _stream_content(storage: ObjectStore, content: FileContent, range_header: str | None) -> Response:
+    key, name, mime, size = content
+    headers = _build_headers(name=name, mime=mime)
     byte_range = _parse_byte_range(range_header, size)
     if byte_range is None:
         result = await storage.get_async(key)

@@ -54,6 +54,16 @@ class AttachmentView(FileSummary):
     caption: str
 
 
+class AttachmentsView(ApiModel):
+    """The attachment fields of a response."""
+
+    attachments: list[AttachmentView]
+
+    @computed_field
+    def file_ids(self) -> list[UUID]:
+        return [attachment.id for attachment in self.attachments]
+
+
 class FileView(FileSummary):
     folder_id: UUID | None
     version: int

@@ -3,13 +3,13 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID, uuid4
 
-from pydantic import Field, computed_field
+from pydantic import Field
 
 from crewday.core.limits import MAX_RECIPIENT_COUNT
 from crewday.core.replay import RevisionInput
 from crewday.core.rich_text import RichText
 from crewday.core.schemas import ApiModel, Instant, Line, RequiredLine, RequiredPlainText
-from crewday.files.schemas import AttachmentsInput, AttachmentView
+from crewday.files.schemas import AttachmentsInput, AttachmentsView
 from crewday.mail.models import DeliveryState, MailState
 from crewday.organization.schemas import MemberSummary
 
@@ -95,7 +95,7 @@ class MailDeliveryView(ApiModel):
     server_reply: str
 
 
-class MailView(MailHeader):
+class MailView(AttachmentsView, MailHeader):
     body: str
     from_address: str
     forwarded_mail_id: UUID | None
@@ -103,11 +103,6 @@ class MailView(MailHeader):
     is_in_sent: bool
     recipients: list[MailRecipientView]
     deliveries: list[MailDeliveryView] = Field(description="Empty for everyone but the sender.")
-    attachments: list[AttachmentView]
-
-    @computed_field
-    def file_ids(self) -> list[UUID]:
-        return [attachment.id for attachment in self.attachments]
 
 
 class MailOverview(ApiModel):

@@ -10,9 +10,9 @@ from crewday.core.context import ServerContext
 from crewday.core.frames import Resource
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
-from crewday.files.models import Attachment, FileRecord
+from crewday.files.attachments import fetch_attachment_text
 from crewday.mail.models import Mail, MailCopy, MailDelivery, MailState
-from crewday.mail.queries import list_recipients, select_attached_files
+from crewday.mail.queries import list_recipients
 from crewday.notifications.delivery import Notice, delete_notifications, match_source, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.models import Member, MemberStatus
@@ -84,8 +84,7 @@ async def index_mail(session: ServiceSession, mail: Mail, recipient_ids: Collect
 
 
 async def build_search_text(session: ServiceSession, mail: Mail) -> str:
-    files = await session.execute(select_attached_files(mail.id).with_only_columns(FileRecord.name, Attachment.caption))
-    return "\n".join([extract_plain_text(mail.body), *(f"{name} {caption}" for name, caption in files)])
+    return f"{extract_plain_text(mail.body)}\n{await fetch_attachment_text(session, mail.target)}"
 
 
 async def send_due_mails(context: ServerContext) -> None:

@@ -12,9 +12,10 @@ from obstore.store import ObjectStore
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
 from crewday.core.settings import Settings
+from crewday.files.contents import get_shared_content
 from crewday.files.media.mime import UNKNOWN_MIME
 from crewday.files.models import FileRecord
-from crewday.files.storage import Variant, get_content_key, read_object
+from crewday.files.storage import read_object
 from crewday.mail.models import Mail
 from crewday.mail.queries import list_recipients, select_attached_files
 from crewday.mail.recipients import convert_to_smtp_address
@@ -75,13 +76,12 @@ def convert_to_text(html: str) -> str:
 
 
 async def attach_file(message: EmailMessage, storage: ObjectStore, file: FileRecord) -> None:
-    variant = Variant.SHARED_COPY if file.shared_mime else Variant.ORIGINAL
-    mime = file.shared_mime or file.mime
+    key, name, mime, _size = get_shared_content(file)
     # MIME forbids base64 for its composite types.
     maintype, _, subtype = (UNKNOWN_MIME if mime.startswith(("message/", "multipart/")) else mime).partition("/")
     message.add_attachment(
-        await read_object(storage, get_content_key(file.content_id, variant)),
+        await read_object(storage, key),
         maintype=maintype,
         subtype=subtype,
-        filename=(file.shared_name or file.name).replace(ENCODED_WORD_PREFIX, "=_"),
+        filename=name.replace(ENCODED_WORD_PREFIX, "=_"),
     )

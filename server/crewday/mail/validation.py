@@ -6,6 +6,7 @@ from crewday.core.errors import ForbiddenError, InvalidInputError
 from crewday.core.limits import MAX_RECIPIENT_COUNT
 from crewday.core.members import CurrentMember
 from crewday.core.session import ServiceSession
+from crewday.files.contents import get_shared_content
 from crewday.mail.access import select_visible_mails
 from crewday.mail.models import Mail, MailRecipient
 from crewday.mail.queries import select_attached_files
@@ -57,5 +58,5 @@ async def validate_attachments(session: ServiceSession, mail: Mail, recipients: 
                 )
     elif any(recipient.member_id is None for recipient in recipients):
         files = await session.scalars(select_attached_files(mail.id))
-        if sum(file.shared_size or file.size for file in files) > MAX_OUTSIDE_MEGABYTES * 1024 * 1024:
+        if sum(get_shared_content(file).size for file in files) > MAX_OUTSIDE_MEGABYTES * 1024 * 1024:
             raise InvalidInputError("mail_outside_too_large", field="fileIds", limit_megabytes=MAX_OUTSIDE_MEGABYTES)

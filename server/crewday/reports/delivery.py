@@ -1,17 +1,14 @@
 """Publication of a submitted report to its recipients: deliveries, notifications and the search entry."""
 
-from collections.abc import Collection
-from uuid import UUID
-
 from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
-from crewday.comments.mentions import notify_mentioned_members, resolve_mentions
+from crewday.comments.mentions import find_mentioned_ids, notify_mentioned_members
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
-from crewday.files.attachments import build_attachment_text
+from crewday.files.attachments import fetch_attachment_text
 from crewday.notifications.delivery import (
     GroupMode,
     Notice,
@@ -76,22 +73,18 @@ async def publish_content(session: ServiceSession, report: Report, content: Repo
         .from_select(["report_id", "recipient_id", "date", "submitted_at"], deliveries.where(Report.id == report.id))
         .on_conflict_do_nothing()
     )
+    attachment_text = await fetch_attachment_text(session, report.target) if content.file_ids else ""
     document = SearchDocument(
         source=report.target,
         scope=SearchScope.REPORT,
         title=report.title,
-        text=f"{extract_plain_text(report.body)}\n{await build_attachment_text(session, content)}",
+        text=f"{extract_plain_text(report.body)}\n{attachment_text}",
         author_id=report.author_id,
         occurred_at=report.submitted_at or report.created_at,
         access_ids=[report.author_id, *report.recipient_ids],
     )
     await index_document(session, document)
     session.queue_change(report.recipient_ids, Resource.REPORTS)
-
-
-async def find_mentioned_ids(session: ServiceSession, body: str, recipient_ids: Collection[UUID]) -> set[UUID]:
-    mentions = await resolve_mentions(session, text=extract_plain_text(body), reader_ids=recipient_ids)
-    return {mention.member_id for mention in mentions}
 
 
 def build_submission_notice(author: CurrentMember, report: Report) -> Notice:

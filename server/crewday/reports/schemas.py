@@ -7,7 +7,7 @@ from pydantic import Field, computed_field
 from crewday.core.replay import RevisionInput
 from crewday.core.rich_text import RichText
 from crewday.core.schemas import ApiModel, CalendarDate, Line, MemberIds
-from crewday.files.schemas import AttachmentsInput, AttachmentView
+from crewday.files.schemas import AttachmentsInput, AttachmentsView, AttachmentView
 from crewday.organization.schemas import MemberSummary
 from crewday.reports.models import ReportState, ReportType
 
@@ -77,17 +77,12 @@ class ReportRecipient(ApiModel):
     read_at: dt.datetime | None
 
 
-class ReportView(ReportHeader):
+class ReportView(AttachmentsView, ReportHeader):
     body: str
     department_name: str | None
     recipient_ids: list[UUID]
     # Empty for a draft.
     recipients: list[ReportRecipient]
-    attachments: list[AttachmentView]
-
-    @computed_field
-    def file_ids(self) -> list[UUID]:
-        return [attachment.id for attachment in self.attachments]
 
     @computed_field
     def read_by(self) -> list[UUID]:
