@@ -2,9 +2,6 @@
 
 import asyncio
 import datetime as dt
-from io import BytesIO
-
-from xlsxwriter import Workbook
 
 from crewday.core.errors import InvalidInputError
 from crewday.core.members import CurrentMember
@@ -14,6 +11,7 @@ from crewday.core.schemas import ApiModel
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType
 from crewday.core.translations import Language, translate_message
+from crewday.core.workbooks import CellValue, write_workbook
 from crewday.files.attachments import select_attachment_count
 from crewday.organization.queries import select_department_name, select_member_summary
 from crewday.organization.schemas import MemberSummary
@@ -21,7 +19,6 @@ from crewday.reports.models import Report, ReportType
 from crewday.reports.queries import SORT_KEYS, get_filter_values, select_filtered_reports
 from crewday.reports.schemas import ReportFilter
 
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 MAX_EXPORT_ROW_COUNT = 10_000
 # An Excel cell holds 32,767 UTF-16 code units, and one character can take two.
 MAX_CELL_LENGTH = 16_000
@@ -56,10 +53,13 @@ async def export_reports(
     reports = await fetch_models(session, ExportedReport, statement, member.bind_values | filter_values)
     if len(reports) > MAX_EXPORT_ROW_COUNT:
         raise InvalidInputError("report_export_too_large", max_row_count=MAX_EXPORT_ROW_COUNT)
-    return await asyncio.to_thread(build_workbook, reports, language)
+    widths = {translate_message(f"report_column_{name}", language): width for name, width in COLUMN_WIDTHS.items()}
+    rows = (build_cells(report, language) for report in reports)
+    sheet_name = translate_message("report_export_sheet", language)
+    return await asyncio.to_thread(write_workbook, widths, rows, sheet_name=sheet_name)
 
 
-def build_cells(report: ExportedReport, language: Language) -> list[dt.date | int | str]:
+def build_cells(report: ExportedReport, language: Language) -> list[CellValue]:
     """Return one row in the order of `COLUMN_WIDTHS`. A body that exceeds a cell continues in further columns."""
     text = extract_plain_text(report.body)
     return [
@@ -71,23 +71,3 @@ def build_cells(report: ExportedReport, language: Language) -> list[dt.date | in
         report.attachment_count,
         *(text[start : start + MAX_CELL_LENGTH] for start in range(0, len(text), MAX_CELL_LENGTH)),
     ]
-
-
-def build_workbook(reports: list[ExportedReport], language: Language) -> bytes:
-    output = BytesIO()
-    with Workbook(output, {"in_memory": True}) as workbook:
-        sheet = workbook.add_worksheet(translate_message("report_export_sheet", language))
-        header_format = workbook.add_format({"bold": True})
-        cell_format = workbook.add_format({"valign": "top", "text_wrap": True})
-        date_format = workbook.add_format({"valign": "top", "num_format": "yyyy-mm-dd"})
-        for column_index, (name, width) in enumerate(COLUMN_WIDTHS.items()):
-            sheet.set_column(column_index, column_index, width)
-            sheet.write_string(0, column_index, translate_message(f"report_column_{name}", language), header_format)
-        for row_index, report in enumerate(reports, start=1):
-            for column_index, value in enumerate(build_cells(report, language)):
-                # `write` would turn text such as "=1+1" into a formula.
-                write_cell = sheet.write_string if isinstance(value, str) else sheet.write
-                write_cell(row_index, column_index, value, date_format if isinstance(value, dt.date) else cell_format)
-        sheet.freeze_panes(1, 0)
-        sheet.autofilter(0, 0, len(reports), len(COLUMN_WIDTHS) - 1)
-    return output.getvalue()

@@ -8,6 +8,7 @@ from crewday.core.dependencies import LanguageDep, SessionDep
 from crewday.core.frames import Resource
 from crewday.core.pagination import Page, PageDep
 from crewday.core.schemas import CalendarDate
+from crewday.core.workbooks import WORKBOOK_MEDIA_TYPE
 from crewday.reports import export, queries, service
 from crewday.reports.models import ReportType
 from crewday.reports.schemas import (
@@ -46,13 +47,13 @@ async def list_reports(
     return await queries.list_reports(session, member=member, report_filter=report_filter, page=page)
 
 
-@router.get("/reports/export", responses={200: {"content": {export.XLSX_MEDIA_TYPE: {}}}}, response_class=Response)
+@router.get("/reports/export", responses={200: {"content": {WORKBOOK_MEDIA_TYPE: {}}}}, response_class=Response)
 async def export_reports(
     session: SessionDep, member: MemberDep, report_filter: ReportFilterDep, language: LanguageDep
 ) -> Response:
     workbook = await export.export_reports(session, member=member, report_filter=report_filter, language=language)
     headers = {"Content-Disposition": 'attachment; filename="reports.xlsx"'}
-    return Response(workbook, media_type=export.XLSX_MEDIA_TYPE, headers=headers)
+    return Response(workbook, media_type=WORKBOOK_MEDIA_TYPE, headers=headers)
 
 
 @router.post("/reports", status_code=201)

@@ -14,13 +14,14 @@ from crewday.core.schemas import ApiModel
 from crewday.core.session import ServiceSession
 from crewday.core.settings import Settings
 from crewday.core.translations import Language, translate_message
+from crewday.core.workbooks import write_workbook
 from crewday.organization.audit import record_audit_entry
 from crewday.organization.directory import get_directory
 from crewday.organization.imports.department_paths import DepartmentPaths
-from crewday.organization.imports.spreadsheets import write_workbook
 from crewday.organization.models import Member, MemberStatus, Organization
 from crewday.organization.queries import select_department_name, select_visible_members
 
+COLUMN_WIDTH = 26
 TEMPLATE_COLUMNS = ("login_id", "name", "department", "title", "email", "phone")
 PASSWORD_COLUMNS = ("name", "department", "email", "company_code", "login_id", "password")
 
@@ -34,8 +35,8 @@ class SeededAccount(ApiModel):
     password_hash: str
 
 
-def translate_headings(columns: Sequence[str], language: Language) -> list[str]:
-    return [translate_message(f"member_column_{column}", language) for column in columns]
+def build_column_widths(columns: Sequence[str], language: Language) -> dict[str, int]:
+    return {translate_message(f"member_column_{column}", language): COLUMN_WIDTH for column in columns}
 
 
 async def export_template(session: ServiceSession, *, admin: CurrentMember, language: Language) -> bytes:
@@ -54,7 +55,7 @@ async def export_template(session: ServiceSession, *, admin: CurrentMember, lang
         for member in directory.members
         if member.status is MemberStatus.ACTIVE
     )
-    return await asyncio.to_thread(write_workbook, translate_headings(TEMPLATE_COLUMNS, language), rows)
+    return await asyncio.to_thread(write_workbook, build_column_widths(TEMPLATE_COLUMNS, language), rows)
 
 
 def select_seeded_members(admin: CurrentMember) -> Select[Member]:
@@ -92,4 +93,4 @@ async def export_temporary_passwords(context: ServerContext, *, admin: CurrentMe
     rows = (
         build_password_cells(account, organization.company_code, context.settings, language) for account in accounts
     )
-    return await asyncio.to_thread(write_workbook, translate_headings(PASSWORD_COLUMNS, language), rows)
+    return await asyncio.to_thread(write_workbook, build_column_widths(PASSWORD_COLUMNS, language), rows)

@@ -3,13 +3,13 @@ from fastapi import APIRouter, Request, Response
 from crewday.auth.dependencies import AdminDep, SessionlessAdminDep
 from crewday.core.dependencies import ContextDep, LanguageDep, SessionDep
 from crewday.core.frames import Resource
+from crewday.core.workbooks import WORKBOOK_MEDIA_TYPE
 from crewday.files.router import BINARY_CONTENT
 from crewday.organization.imports import exports, service
 from crewday.organization.imports.schemas import ImportReport, TemporaryPasswordCount
 
 MAX_IMPORT_BYTES = 10 * 1024 * 1024
 FILE_BODY = {"requestBody": {"required": True, **BINARY_CONTENT}}
-WORKBOOK_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
 router = APIRouter(prefix="/member-import", tags=[Resource.ORGANIZATION])
 

@@ -1,15 +1,14 @@
-"""Reads a CSV or XLSX file as rows of text, and writes rows of text as XLSX."""
+"""Reads a CSV or XLSX file as rows of text."""
 
 import csv
 import re
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterable
 from contextlib import closing
 from io import BytesIO, StringIO
 from itertools import islice
 from zipfile import ZipFile
 
 from openpyxl import load_workbook
-from xlsxwriter import Workbook
 
 from crewday.core.errors import InvalidInputError
 from crewday.organization.imports.header import MAX_HEADER_ROW_NUMBER, find_header_index
@@ -108,18 +107,3 @@ def read_workbook_rows(content: bytes) -> Rows:
     if len(titles) > 1:
         raise InvalidInputError("import_sheet_ambiguous", titles=", ".join(titles))
     return sheets[titles[0]] if titles else []
-
-
-def write_workbook(headings: Sequence[str], rows: Iterable[Sequence[str]]) -> bytes:
-    output = BytesIO()
-    with Workbook(output, {"in_memory": True}) as workbook:
-        sheet = workbook.add_worksheet()
-        # The text format keeps the leading zeros and plus signs of values that are typed in later.
-        sheet.set_column(0, len(headings) - 1, 26, workbook.add_format({"num_format": "@"}))
-        sheet.write_row(0, 0, headings, workbook.add_format({"bold": True}))
-        sheet.freeze_panes(1, 0)
-        for row_index, cells in enumerate(rows, start=1):
-            for column_index, cell in enumerate(cells):
-                # `write` would turn text such as "=1+1" into a formula.
-                sheet.write_string(row_index, column_index, cell)
-    return output.getvalue()
