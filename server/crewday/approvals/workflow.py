@@ -31,13 +31,13 @@ from crewday.core.errors import ConflictError, ForbiddenError, InvalidInputError
 from crewday.core.members import CurrentMember
 from crewday.core.session import ServiceSession
 from crewday.notifications.delivery import mark_source_read
-from crewday.organization.models import Organization
+from crewday.organization.queries import fetch_time_zone
 
 
 async def issue_number(session: ServiceSession, org_id: UUID, submitted_at: datetime) -> str:
     """Return the next number of the year in the organization's time zone. A rollback leaves no gap."""
-    organization = await session.get_one(Organization, org_id)
-    year = submitted_at.astimezone(ZoneInfo(organization.time_zone)).year
+    time_zone = await fetch_time_zone(session, org_id)
+    year = submitted_at.astimezone(ZoneInfo(time_zone)).year
     serial_number = await session.scalar(
         insert(ApprovalCounter)
         .values(org_id=org_id, year=year, last_number=1)

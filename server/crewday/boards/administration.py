@@ -9,16 +9,17 @@ from crewday.boards.schemas import MAX_BOARD_COUNT, BoardCreate, BoardUpdate, Bo
 from crewday.core.errors import ConflictError
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
-from crewday.core.queries import acquire_advisory_lock, lock_record_or_404
+from crewday.core.queries import lock_record_or_404
 from crewday.core.replay import detect_replay
 from crewday.core.session import ServiceSession
+from crewday.organization.access import lock_organization
 from crewday.organization.audit import record_audit_entry
 
 
 async def create_board(session: ServiceSession, *, admin: CurrentMember, body: BoardCreate) -> BoardView:
     if not await detect_replay(session, record_id=body.id, owner_column=Board.creator_id, owner_id=admin.id):
         # The lock keeps `sort` unique among the organization's boards.
-        await acquire_advisory_lock(session, admin.org_id)
+        await lock_organization(session, admin.org_id)
         board_count = (await session.scalars(select(func.count()).where(Board.org_id == admin.org_id))).one()
         if board_count >= MAX_BOARD_COUNT:
             raise ConflictError("board_limit_reached", max_count=MAX_BOARD_COUNT)
@@ -50,7 +51,7 @@ async def set_board_archived(
 
 
 async def reorder_boards(session: ServiceSession, *, admin: CurrentMember, board_ids: list[UUID]) -> None:
-    await acquire_advisory_lock(session, admin.org_id)
+    await lock_organization(session, admin.org_id)
     boards = await session.scalars(select_visible_boards(admin).order_by(Board.sort))
     indexes_by_id = {board_id: index for index, board_id in enumerate(board_ids)}
     for index, board in enumerate(sorted(boards, key=lambda board: indexes_by_id.get(board.id, len(board_ids)))):

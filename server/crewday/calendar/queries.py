@@ -27,8 +27,8 @@ from crewday.core.queries import (
     get_view_columns,
 )
 from crewday.core.session import ServiceSession
-from crewday.organization.models import Department, Member, Organization
-from crewday.organization.queries import build_member_summary, select_member_summary
+from crewday.organization.models import Department, Member
+from crewday.organization.queries import build_member_summary, fetch_time_zone, select_member_summary
 from crewday.projects.access import select_visible_tasks
 from crewday.projects.models import Project, ProjectStatus, Task
 
@@ -108,10 +108,6 @@ def build_due_task_statement() -> AnySelect:
     )
 
 
-async def fetch_company_time_zone(session: ServiceSession, member: CurrentMember) -> str:
-    return await fetch_scalar_or_404(session, select(Organization.time_zone).where(Organization.id == member.org_id))
-
-
 async def fetch_rows(
     session: ServiceSession, member: CurrentMember, statement: Executable, **parameters: object
 ) -> list[EventRow]:
@@ -151,7 +147,7 @@ async def list_events(
     if isinstance(start, datetime) and isinstance(end, datetime):
         period = Period.from_bounds(start, end)
     else:
-        period = Period.from_bounds(start, end, ZoneInfo(await fetch_company_time_zone(session, member)))
+        period = Period.from_bounds(start, end, ZoneInfo(await fetch_time_zone(session, member.org_id)))
     validate_period(period)
     rows = await fetch_rows(session, member, build_range_statement(), **get_range_parameters(period))
     occurrences = chain.from_iterable(expand_row(row, period) for row in rows)

@@ -6,7 +6,7 @@ from crewday.calendar.access import lock_editable_event, resolve_writable_calend
 from crewday.calendar.content import INHERITED_COLUMNS, TIME_COLUMNS, get_column_values, read_content, write_content
 from crewday.calendar.models import Event
 from crewday.calendar.notices import get_event_target, notify_about_event, queue_event_change
-from crewday.calendar.queries import fetch_company_time_zone, get_event
+from crewday.calendar.queries import get_event
 from crewday.calendar.schedule import Schedule
 from crewday.calendar.schemas import EventCreate, EventUpdate, EventView
 from crewday.calendar.series import get_or_create_override, update_overrides
@@ -15,6 +15,7 @@ from crewday.core.members import CurrentMember
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
 from crewday.notifications.delivery import delete_notifications, match_source
+from crewday.organization.queries import fetch_time_zone
 
 
 async def create_event(session: ServiceSession, *, member: CurrentMember, body: EventCreate) -> EventView:
@@ -26,7 +27,7 @@ async def create_event(session: ServiceSession, *, member: CurrentMember, body: 
         creator_id=member.id,
         layer=body.layer,
         owner_ref=await resolve_writable_calendar(session, member, body.layer, body.owner_ref),
-        time_zone=body.time_zone or await fetch_company_time_zone(session, member),
+        time_zone=body.time_zone or await fetch_time_zone(session, member.org_id),
         excluded_dates=[],
     )
     write_content(event, body)

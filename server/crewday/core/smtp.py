@@ -4,6 +4,7 @@ from aiosmtplib import SMTP
 
 LOOPBACK_HOSTS = {"localhost", "127.0.0.1", "::1"}
 SMTP_TIMEOUT_SECONDS = 60
+MIN_PERMANENT_SMTP_CODE = 500
 
 
 def create_smtp_client(smtp_url: str) -> SMTP:

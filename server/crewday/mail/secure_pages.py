@@ -32,7 +32,8 @@ from crewday.mail.models import Mail, MailState
 from crewday.mail.queries import select_attached_files
 from crewday.mail.schemas import PageSize, SecurePageList
 from crewday.mail.watermark import draw_watermark
-from crewday.organization.models import Member, Organization
+from crewday.organization.models import Member
+from crewday.organization.queries import fetch_time_zone
 
 PDF_MIME = "application/pdf"
 PAGE_EDGE = 2000
@@ -77,9 +78,9 @@ async def get_secure_file(session: ServiceSession, member: CurrentMember, mail_i
 
 async def build_watermark_text(session: ServiceSession, member: CurrentMember) -> str:
     viewer = await session.get_one(Member, member.id)
-    organization = await session.get_one(Organization, member.org_id)
+    time_zone = await fetch_time_zone(session, member.org_id)
     # The login ID tells members with the same name apart.
-    return f"{viewer.name} ({viewer.login_id}) · {get_current_date(organization.time_zone)}"
+    return f"{viewer.name} ({viewer.login_id}) · {get_current_date(time_zone)}"
 
 
 async def measure_pages(storage: ObjectStore, file: FileRecord) -> list[PageSize]:

@@ -14,12 +14,11 @@ from crewday.core.context import ServerContext
 from crewday.core.frames import Resource
 from crewday.core.rich_text import build_preview
 from crewday.core.session import ServiceSession
-from crewday.core.smtp import create_smtp_client
+from crewday.core.smtp import MIN_PERMANENT_SMTP_CODE, create_smtp_client
 from crewday.mail.models import DeliveryState, Mail, MailDelivery
 from crewday.mail.service import delete_unreferenced_mail
 from crewday.mail.smtp_message import build_message, get_envelope_sender
 from crewday.notifications.delivery import Notice, notify_members
-from crewday.notifications.emails import MIN_PERMANENT_SMTP_CODE
 from crewday.notifications.models import NotificationType
 
 logger = structlog.get_logger()

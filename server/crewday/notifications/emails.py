@@ -1,6 +1,5 @@
 """Emails about notifications that stay unread. They hold counts only, never a title, a name or a preview."""
 
-import logging
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -9,22 +8,22 @@ from email.message import EmailMessage
 from email.utils import format_datetime, make_msgid, parseaddr
 from uuid import UUID
 
+import structlog
 from aiosmtplib import SMTPException, SMTPRecipientsRefused
 from sqlalchemy import select, update
 
 from crewday.core.clock import get_current_time
 from crewday.core.context import ServerContext
 from crewday.core.session import ServiceSession
-from crewday.core.smtp import create_smtp_client
+from crewday.core.smtp import MIN_PERMANENT_SMTP_CODE, create_smtp_client
 from crewday.core.translations import Language, translate_message
 from crewday.notifications.models import Notification, NotificationType
 from crewday.notifications.preferences import get_preferences
 from crewday.organization.models import Member, MemberStatus
 
-logger = logging.getLogger(__name__)
+logger = structlog.get_logger()
 
 RETRY_DELAY = timedelta(minutes=10)
-MIN_PERMANENT_SMTP_CODE = 500
 # Every other notification with an `email_due_at` is an approval request.
 COUNT_MESSAGE_KEYS = {
     NotificationType.MENTION: "unread_email_mentions",
@@ -98,7 +97,7 @@ async def deliver_email(context: ServerContext, smtp_url: str, email: UnreadEmai
         async with create_smtp_client(smtp_url) as client:
             await client.send_message(build_message(email, context.settings.mail_from))
     except (SMTPException, OSError) as error:
-        logger.warning("Unread email failed for member_id=%s: %s", email.notifications[0].member_id, error)
+        logger.warning("unread_email_failed", member_id=str(email.notifications[0].member_id), cause=str(error))
         if not is_permanent_refusal(error):
             await reschedule_email(context, email)
         return error

@@ -11,7 +11,7 @@ from crewday.core.errors import InvalidInputError
 from crewday.core.members import CurrentMember, MemberScope
 from crewday.core.queries import build_json_object
 from crewday.core.session import ServiceSession
-from crewday.organization.models import Department, Member, MemberRole, MemberStatus
+from crewday.organization.models import Department, Member, MemberRole, MemberStatus, Organization
 
 # The aliases keep a subquery independent of a `members` or `departments` table in the enclosing statement.
 ReferencedMember = aliased(Member, name="referenced_member")
@@ -68,6 +68,10 @@ def select_descendant_department_ids(dept_id: UUID | SQLColumnExpression[UUID]) 
     descendants = select(Department.id).where(Department.id == dept_id).cte(recursive=True)
     descendants = descendants.union(select(Department.id).where(Department.parent_id == descendants.c.id))
     return select(descendants.c.id)
+
+
+async def fetch_time_zone(session: ServiceSession, org_id: UUID) -> str:
+    return (await session.get_one(Organization, org_id)).time_zone
 
 
 async def require_active_members(
