@@ -84,7 +84,7 @@ async def register_device(session: ServiceSession, *, member: Member, body: Sign
         )
         session.add(device)
         await session.flush()
-        await announce_device_state(session, device=device, actor_id=member.id)
+        await publish_device_state(session, device=device, actor_id=member.id)
     elif device.state is DeviceState.REVOKED:
         await set_device_state(session, device=device, state=DeviceState.PENDING, actor_id=member.id)
     device.last_seen = get_current_time()
@@ -109,10 +109,10 @@ async def set_device_state(
 ) -> None:
     if device.state is not state:
         device.state = state
-        await announce_device_state(session, device=device, actor_id=actor_id)
+        await publish_device_state(session, device=device, actor_id=actor_id)
 
 
-async def announce_device_state(session: ServiceSession, *, device: Device, actor_id: UUID | None) -> None:
+async def publish_device_state(session: ServiceSession, *, device: Device, actor_id: UUID | None) -> None:
     """Audit the new state of `device`, and open or close the admins' request to approve it."""
     owner = await session.get_one(Member, device.member_id)
     record_audit_entry(

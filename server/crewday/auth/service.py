@@ -65,12 +65,12 @@ async def sign_in(
         await acquire_advisory_lock(session, attempt_key)
         await enforce_failure_limit(session, attempt_key)
         if verified_member:
-            return await admit_member(session, verified_member=verified_member, body=body)
+            return await complete_sign_in(session, verified_member=verified_member, body=body)
         session.add(SignInFailure(attempt_key=attempt_key))
     raise UnauthorizedError("invalid_credentials")
 
 
-async def admit_member(
+async def complete_sign_in(
     session: ServiceSession, *, verified_member: Member, body: SignInRequest
 ) -> ApprovedSignIn | PendingSignIn:
     # The row lock serializes the first-device rule, and orders this sign-in with a password reset.

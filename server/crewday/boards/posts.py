@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from crewday.boards.access import fetch_visible_board, lock_visible_post, require_active_board, require_writable_board
 from crewday.boards.models import Board, BoardType, Post
-from crewday.boards.publication import publish_post
+from crewday.boards.publishing import publish_post
 from crewday.boards.queries import get_post
 from crewday.boards.schemas import PostContent, PostCreate, PostUpdate, PostView
 from crewday.comments.models import Comment

@@ -36,7 +36,7 @@ async def approve_mail(
     sender = await session.get_one(Member, mail.from_id)
     if sender.status is MemberStatus.DISABLED:
         raise ConflictError("mail_sender_disabled", name=sender.name)
-    await announce_decision(session, mail, member, "notice_mail_approved")
+    await notify_about_decision(session, mail, member, "notice_mail_approved")
     await send_or_schedule_mail(session, mail, sender_name=sender.name)
     return await get_mail(session, member=member, mail_id=mail_id)
 
@@ -47,7 +47,7 @@ async def reject_mail(
     mail = await lock_mail_for_decision(session, member, mail_id, body)
     mail.rejection_reason = body.reason
     change_state(session, mail, MailState.REJECTED)
-    await announce_decision(session, mail, member, "notice_mail_rejected")
+    await notify_about_decision(session, mail, member, "notice_mail_rejected")
     return await get_mail(session, member=member, mail_id=mail_id)
 
 
@@ -65,7 +65,7 @@ async def lock_mail_for_decision(
     return mail
 
 
-async def announce_decision(session: ServiceSession, mail: Mail, approver: CurrentMember, title_key: str) -> None:
+async def notify_about_decision(session: ServiceSession, mail: Mail, approver: CurrentMember, title_key: str) -> None:
     await mark_source_read(session, [approver.id], mail.target)
     notice = Notice(NotificationType.MAIL, mail.target, title_key, {"name": approver.name}, preview=mail.subject)
     await notify_members(session, [mail.from_id], notice)

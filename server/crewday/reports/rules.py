@@ -73,20 +73,20 @@ async def set_rule(
     rule = await session.merge(
         ReportingRule(dept_id=dept_id, org_id=admin.org_id, start_date=start_date, **body.model_dump(by_alias=False))
     )
-    announce_rule_change(session, admin, department, "audit_reporting_rule_set")
+    record_rule_change(session, admin, department, "audit_reporting_rule_set")
     return ReportingRuleView.model_validate(rule)
 
 
 async def delete_rule(session: ServiceSession, *, admin: CurrentMember, dept_id: UUID) -> None:
     department = await lock_department(session, admin, dept_id)
     await session.execute(delete(ReportingRule).where(ReportingRule.dept_id == dept_id))
-    announce_rule_change(session, admin, department, "audit_reporting_rule_removed")
+    record_rule_change(session, admin, department, "audit_reporting_rule_removed")
 
 
 async def lock_department(session: ServiceSession, admin: CurrentMember, dept_id: UUID) -> Department:
     return await lock_record_or_404(session, select(Department).filter_by(id=dept_id, org_id=admin.org_id))
 
 
-def announce_rule_change(session: ServiceSession, admin: CurrentMember, department: Department, audit_key: str) -> None:
+def record_rule_change(session: ServiceSession, admin: CurrentMember, department: Department, audit_key: str) -> None:
     record_audit_entry(session, audit_key, org_id=admin.org_id, actor_id=admin.id, name=department.name)
     session.queue_change([admin.org_id], Resource.REPORTS)

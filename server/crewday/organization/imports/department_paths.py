@@ -24,7 +24,7 @@ def join_path(path: DepartmentPath) -> str:
     return " / ".join(path)
 
 
-def fold_text(text: str) -> str:
+def normalize_name(text: str) -> str:
     return " ".join(text.casefold().split())
 
 
@@ -47,7 +47,7 @@ class DepartmentPaths:
         names = split_path(text)
         if not names or any(len(name) > MAX_TITLE_LENGTH for name in names):
             raise InvalidInputError("import_value_invalid", value=text[:MAX_QUOTED_LENGTH])
-        if dept_id := self._ids_by_path.get(fold_text(join_path(names))):
+        if dept_id := self._ids_by_path.get(normalize_name(join_path(names))):
             return dept_id
         path = (*self._expand_name(names[0]), *names[1:])
         if len(path) > MAX_TREE_DEPTH:
@@ -61,29 +61,29 @@ class DepartmentPaths:
         return (*self._get_path(department.parent_id), *split_path(department.name))
 
     def _index_department(self, department: DepartmentView) -> None:
-        self._ids_by_path[fold_text(self.format_path(department.id))] = department.id
-        self._ids_by_name[fold_text(department.name)].append(department.id)
+        self._ids_by_path[normalize_name(self.format_path(department.id))] = department.id
+        self._ids_by_name[normalize_name(department.name)].append(department.id)
         self._next_sort[department.parent_id] = max(self._next_sort[department.parent_id], department.sort + 1)
 
     def _expand_name(self, name: str) -> DepartmentPath:
         """Return the path that `name` stands for: a top-level department, or else the only one with that name."""
-        if fold_text(name) in self._ids_by_path:
+        if normalize_name(name) in self._ids_by_path:
             return (name,)
-        dept_ids = self._ids_by_name.get(fold_text(name), [])
+        dept_ids = self._ids_by_name.get(normalize_name(name), [])
         if len(dept_ids) > 1:
             first_path, second_path = map(self.format_path, dept_ids[:2])
             raise InvalidInputError("import_department_ambiguous", name=name, first=first_path, second=second_path)
         if dept_ids:
             return self._get_path(dept_ids[0])
         slash_parts = tuple(part.strip() for part in name.split("/"))
-        if fold_text(slash_parts[0]) in self._ids_by_name:
+        if normalize_name(slash_parts[0]) in self._ids_by_name:
             raise InvalidInputError("import_department_slash", name=name, path=join_path(slash_parts))
         return (name,)
 
     def _ensure_department(self, path: DepartmentPath) -> UUID | None:
         if not path:
             return None
-        if dept_id := self._ids_by_path.get(fold_text(join_path(path))):
+        if dept_id := self._ids_by_path.get(normalize_name(join_path(path))):
             return dept_id
         parent_id = self._ensure_department(path[:-1])
         department = DepartmentView(id=uuid4(), name=path[-1], parent_id=parent_id, sort=self._next_sort[parent_id])
