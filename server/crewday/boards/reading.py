@@ -5,7 +5,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, case, exists, func, literal, or_, select
+from sqlalchemy import ColumnElement, Select, and_, bindparam, case, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from crewday.boards.access import IS_PUBLISHED, fetch_visible_board, select_visible_posts
@@ -24,7 +24,14 @@ from crewday.organization.queries import build_member_summary, select_department
 
 NEW_POST_MAX_AGE = timedelta(days=14)
 
-IS_READ = exists().where(PostRead.post_id == Post.id, PostRead.member_id == BOUND_MEMBER.id).correlate(Post)
+# With EXISTS, the planner reads every member's read marks to build a hash instead of checking one page of posts.
+IS_READ = (
+    select(PostRead.read_at)
+    .where(PostRead.post_id == Post.id, PostRead.member_id == BOUND_MEMBER.id)
+    .correlate(Post)
+    .scalar_subquery()
+    .is_not(None)
+)
 IS_UNREAD = and_(IS_PUBLISHED, Post.author_id != BOUND_MEMBER.id, ~IS_READ)
 IS_NEW = and_(IS_UNREAD, Post.published_at > bindparam("new_since"))
 
