@@ -1,9 +1,10 @@
 """Idempotent writes. A client repeats a request when its response is lost."""
 
+from functools import cache
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import exists, select
+from sqlalchemy import Select, bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
@@ -22,6 +23,14 @@ class RevisionInput(ApiModel):
     mutation_id: UUID
 
 
+@cache
+def build_replay_lookup(owner_column: InstrumentedAttribute[UUID]) -> Select[UUID, bool]:
+    return select(
+        select(owner_column).where(owner_column.class_.id == bindparam("record_id")).scalar_subquery(),
+        exists().where(Tombstone.record_id == bindparam("record_id")),
+    )
+
+
 async def detect_replay(
     session: AsyncSession, *, record_id: UUID, owner_column: InstrumentedAttribute[UUID], owner_id: UUID
 ) -> bool:
@@ -30,11 +39,8 @@ async def detect_replay(
     A create calls this before its business rules. The lock makes a concurrent replay wait for the first request.
     """
     await acquire_advisory_lock(session, record_id)
-    statement = select(
-        select(owner_column).where(owner_column.class_.id == record_id).scalar_subquery(),
-        exists().where(Tombstone.record_id == record_id),
-    )
-    stored_owner_id, is_deleted = (await session.execute(statement)).one()
+    result = await session.execute(build_replay_lookup(owner_column), {"record_id": record_id})
+    stored_owner_id, is_deleted = result.one()
     if stored_owner_id == owner_id:
         return True
     if stored_owner_id is not None:

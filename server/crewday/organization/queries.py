@@ -1,10 +1,12 @@
 """Statements about members and departments that other domains build on."""
 
 from collections.abc import Collection
+from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, ScalarSelect, Select, SQLColumnExpression, Uuid, any_, bindparam, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from crewday.core.errors import InvalidInputError
@@ -30,7 +32,7 @@ def select_departments(org_id: UUID) -> Select[Department]:
     return select(Department).where(Department.org_id == org_id).order_by(Department.sort, Department.name)
 
 
-def select_active_member_ids(org_id: UUID) -> Select[UUID]:
+def select_active_member_ids(org_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:
     return select(Member.id).where(Member.org_id == org_id, Member.status == MemberStatus.ACTIVE)
 
 
@@ -74,13 +76,23 @@ async def fetch_time_zone(session: ServiceSession, org_id: UUID) -> str:
     return (await session.get_one(Organization, org_id)).time_zone
 
 
+@cache
+def build_active_member_lookup() -> Select[UUID]:
+    member_ids = bindparam("member_ids", type_=ARRAY(Uuid))
+    return select_active_member_ids(bindparam("org_id")).where(Member.id == any_(member_ids))
+
+
+async def filter_active_member_ids(session: ServiceSession, *, org_id: UUID, member_ids: Collection[UUID]) -> set[UUID]:
+    if not member_ids:
+        return set()
+    return set(await session.scalars(build_active_member_lookup(), {"org_id": org_id, "member_ids": list(member_ids)}))
+
+
 async def require_active_members(
     session: ServiceSession, *, org_id: UUID, member_ids: Collection[UUID], field: str
 ) -> None:
     """Refuse the input `field` unless each of `member_ids` is an active member of the organization."""
-    if not member_ids:
-        return
-    active_ids = set(await session.scalars(select_active_member_ids(org_id).where(Member.id.in_(member_ids))))
+    active_ids = await filter_active_member_ids(session, org_id=org_id, member_ids=member_ids)
     if invalid_ids := [member_id for member_id in member_ids if member_id not in active_ids]:
         raise InvalidInputError("member_unavailable", field=field, details={"memberIds": invalid_ids})
 

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, delete, select
 
 from crewday.core.clock import get_current_date
 from crewday.core.frames import Resource
@@ -19,11 +19,16 @@ from crewday.organization.queries import require_active_members
 from crewday.reports.models import ReportingRule
 from crewday.reports.rule_schemas import ReportingRuleInput, ReportingRuleView
 
+DEPARTMENT_RULES = (
+    select(Department.id, Department.parent_id, ReportingRule)
+    .outerjoin_from(Department, ReportingRule)
+    .where(Department.org_id == bindparam("org_id"))
+)
+
 
 async def load_effective_rules(session: ServiceSession, org_id: UUID) -> dict[UUID | None, ReportingRule]:
     """Return the rule that applies to each department, by department id. One without a rule is left out."""
-    statement = select(Department.id, Department.parent_id, ReportingRule).outerjoin_from(Department, ReportingRule)
-    rows = (await session.execute(statement.where(Department.org_id == org_id))).all()
+    rows = (await session.execute(DEPARTMENT_RULES, {"org_id": org_id})).all()
     parent_ids = {dept_id: parent_id for dept_id, parent_id, _ in rows}
     own_rules = {dept_id: rule for dept_id, _, rule in rows if rule}
 
@@ -33,11 +38,8 @@ async def load_effective_rules(session: ServiceSession, org_id: UUID) -> dict[UU
     return {dept_id: rule for dept_id in parent_ids if (rule := find_rule(dept_id))}
 
 
-async def load_holidays(session: ServiceSession, org_id: UUID, start: dt.date, end: dt.date) -> set[dt.date]:
-    statement = select(CompanyHoliday.date).where(
-        CompanyHoliday.org_id == org_id, CompanyHoliday.date.between(start, end)
-    )
-    return set(await session.scalars(statement))
+def select_holiday_dates(org_id: SQLColumnExpression[UUID]) -> Select[dt.date]:
+    return select(CompanyHoliday.date).where(CompanyHoliday.org_id == org_id)
 
 
 def is_report_expected(

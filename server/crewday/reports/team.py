@@ -17,12 +17,12 @@ from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType, filter_visible_ids
 from crewday.notifications.delivery import Notice, notify_members
 from crewday.notifications.models import NotificationType
-from crewday.organization.models import Member, MemberStatus
+from crewday.organization.models import CompanyHoliday, Member, MemberStatus
 from crewday.organization.queries import build_member_summary
 from crewday.organization.schemas import MemberSummary
 from crewday.reports.models import DayOff, Report, ReportingRule, ReportReminder, ReportState, ReportType
 from crewday.reports.rule_schemas import TeamDay, TeamMemberDay, TeamMemberStatus
-from crewday.reports.rules import is_report_expected, is_supervised_by, load_effective_rules, load_holidays
+from crewday.reports.rules import is_report_expected, is_supervised_by, load_effective_rules, select_holiday_dates
 
 
 class MemberActivity(ApiModel):
@@ -34,6 +34,7 @@ class MemberActivity(ApiModel):
     report_id: UUID | None
     submitted_at: dt.datetime | None
     is_day_off: bool
+    holidays: list[dt.date]
     last_reminder_date: dt.date | None
 
     @property
@@ -52,6 +53,7 @@ def build_activity_statement() -> AnySelect:
         Report.type == ReportType.DAILY,
         Report.state == ReportState.SUBMITTED,
     )
+    holidays = select_holiday_dates(Member.org_id).where(CompanyHoliday.date == date)
     last_reminder_date = select(func.max(ReportReminder.sent_date)).where(
         ReportReminder.member_id == Member.id, ReportReminder.report_date == date
     )
@@ -63,6 +65,7 @@ def build_activity_statement() -> AnySelect:
             Report.id.label("report_id"),
             Report.submitted_at,
             exists().where(DayOff.member_id == Member.id, DayOff.date == date).label("is_day_off"),
+            func.array(holidays.scalar_subquery()).label("holidays"),
             last_reminder_date.label("last_reminder_date"),
         )
         .outerjoin_from(Member, Report, is_daily_report)
@@ -79,13 +82,16 @@ async def load_team_activity(
     rules = {dept_id: rule for dept_id, rule in all_rules.items() if is_supervised_by(rule, supervisor)}
     if not rules:
         raise ForbiddenError("report_team_required", member_id=supervisor.id)
-    holidays = await load_holidays(session, supervisor.org_id, date, date)
     parameters: dict[str, object] = {"date": date, "dept_ids": list(rules)}
     return [
         (activity, rules[activity.dept_id])
         for activity in await fetch_models(session, MemberActivity, build_activity_statement(), parameters)
         if is_report_expected(
-            rules[activity.dept_id], date, member_id=activity.member.id, joined_at=activity.joined_at, holidays=holidays
+            rules[activity.dept_id],
+            date,
+            member_id=activity.member.id,
+            joined_at=activity.joined_at,
+            holidays=activity.holidays,
         )
     ]
 
