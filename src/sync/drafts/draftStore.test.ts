@@ -209,9 +209,20 @@ describe('two devices', () => {
 
     service.saveFromOtherDevice('a', 'Theirs');
     server.emit('records.changed', { resource: 'reports' });
-    await advanceTime();
+    await advanceTime(1_000);
 
     expect(drafts.getDraft('a')).toMatchObject({ content: { text: 'Theirs' }, revision: 2 });
+  });
+
+  test('a burst of change events reads a draft once', async () => {
+    await typeText('Shared');
+    await waitUntilIdle();
+    const initialRequestCount = server.getRequests(NOTE_ROUTE).length;
+
+    for (let index = 0; index < 20; index++) server.emit('records.changed', { resource: 'reports' });
+    await advanceTime(2_000);
+
+    expect(server.getRequests(NOTE_ROUTE)).toHaveLength(initialRequestCount + 1);
   });
 
   test('moveDraft saves the content of a draft that the other device deleted', async () => {

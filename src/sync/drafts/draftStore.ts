@@ -6,6 +6,7 @@ import { isNotFoundError } from '@/api/errors';
 import { sendOperation } from '@/api/operations';
 
 import { type AccountContext, type AccountModule, manageSubscriptions } from '../accountModule';
+import { createRefreshScheduler } from '../socket/refreshScheduler';
 import type { SocketClient } from '../socket/socketClient';
 import type { UploadTracker } from '../writes/write';
 import type { WriteQueue } from '../writes/writeQueue';
@@ -127,11 +128,11 @@ export function createDraftStore(
     if (getDraft(draft.id) === draft) await putDraft(refreshedDraft);
   }
 
-  function refreshDrafts(drafts: Draft[]): void {
-    for (const draft of drafts) {
-      if (draft.phase !== 'editing' || draft.revision === null || !isSavedOnServer(draft)) continue;
-      refreshDraft(draft).catch(context.platform.crashReporter.recordError);
-    }
+  async function refreshDrafts(drafts: Draft[]): Promise<void> {
+    const refreshes = drafts
+      .filter((draft) => draft.phase === 'editing' && draft.revision !== null && isSavedOnServer(draft))
+      .map((draft) => refreshDraft(draft).catch(context.platform.crashReporter.recordError));
+    await Promise.all(refreshes);
   }
 
   return {
@@ -191,13 +192,15 @@ export function createDraftStore(
     },
     load: repository.load,
     ...manageSubscriptions(() => {
+      const { scheduleRefresh, cancelRefreshes } = createRefreshScheduler((tag) =>
+        refreshDrafts(listDrafts().filter((draft) => getKind(draft).tag === tag)),
+      );
       sender.start();
       return [
         sender.stop,
-        socket.subscribe('resync', () => refreshDrafts(listDrafts())),
-        socket.subscribe('records.changed', ({ resource }) =>
-          refreshDrafts(listDrafts().filter((draft) => getKind(draft).tag === resource)),
-        ),
+        socket.subscribe('resync', () => void refreshDrafts(listDrafts())),
+        socket.subscribe('records.changed', ({ resource }) => scheduleRefresh(resource)),
+        cancelRefreshes,
       ];
     }),
     flush: sender.flush,
