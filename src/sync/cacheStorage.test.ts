@@ -2,7 +2,7 @@ import { CACHE_BUDGET_BYTES, createCacheStorage, MAX_CACHE_ENTRY_BYTES } from '.
 import { createJsonStorage } from './storage';
 
 const LARGE_VALUE = 'x'.repeat(MAX_CACHE_ENTRY_BYTES - 100);
-const CAPACITY = CACHE_BUDGET_BYTES / MAX_CACHE_ENTRY_BYTES;
+const CAPACITY = Math.floor(CACHE_BUDGET_BYTES / MAX_CACHE_ENTRY_BYTES);
 
 const openCache = () => createCacheStorage(createJsonStorage('test'));
 

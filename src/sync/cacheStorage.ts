@@ -1,8 +1,9 @@
-import type { JsonStorage } from './storage';
+import { countUtf8Bytes, type JsonStorage } from './storage';
 
 /** Android's AsyncStorage holds 6 MB by default and cannot read a row over 2 MB. The rest is left to unsent work. */
 export const CACHE_BUDGET_BYTES = 4_000_000;
-export const MAX_CACHE_ENTRY_BYTES = 500_000;
+/** Holds a month of 2,000 events. */
+export const MAX_CACHE_ENTRY_BYTES = 1_250_000;
 
 const INDEX_KEY = 'cacheIndex';
 
@@ -36,7 +37,7 @@ export function createCacheStorage(storage: JsonStorage): CacheStorage {
   return {
     read: storage.read,
     async write(key, value) {
-      const byteCount = new TextEncoder().encode(key + JSON.stringify(value)).length;
+      const byteCount = countUtf8Bytes(key + JSON.stringify(value));
       if (byteCount > MAX_CACHE_ENTRY_BYTES) return removeValue(key);
       const index = await loadIndex();
       index.delete(key);

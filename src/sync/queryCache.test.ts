@@ -1,8 +1,10 @@
 import { type QueryMeta, QueryObserver } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
-import { listNotificationsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { listEventsOptions, listNotificationsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { invalidateTags } from '@/api/tags';
 import { advanceTime, createDeferred } from '@tests/async';
+import { buildEventSummary } from '@tests/calendar';
 import { restartEngine, setOnline, type SignedInApp, startSignedInEngine } from '@tests/engine';
 import { refuse } from '@tests/fakeServer';
 import { readStoredText } from '@tests/storage';
@@ -84,6 +86,63 @@ test.each([
   await advanceTime(1_000);
 
   expect(getData()).toEqual(buildPage(expectedTitle));
+});
+
+describe('100 change events in 2 seconds', () => {
+  async function emitChanges() {
+    for (let index = 0; index < 100; index++) {
+      app.server.emit('records.changed', { resource: 'notifications' });
+      await advanceTime(20);
+    }
+  }
+
+  test('cause three refetches', async () => {
+    await observeQuery(app);
+    const handleRefetch = jest.fn(() => buildPage('Second'));
+    app.server.on('GET /notifications', handleRefetch);
+
+    await emitChanges();
+    await advanceTime(5_000);
+
+    expect(handleRefetch).toHaveBeenCalledTimes(3);
+  });
+
+  test('do not abort a slow refetch', async () => {
+    await observeQuery(app);
+    const handleRefetch = jest.fn(() => createDeferred().promise);
+    app.server.on('GET /notifications', handleRefetch);
+
+    await emitChanges();
+
+    expect(handleRefetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('end with the data of the last change', async () => {
+    const getData = await observeQuery(app);
+
+    await emitChanges();
+    app.server.on('GET /notifications', () => buildPage('Last'));
+    await advanceTime(1_000);
+
+    expect(getData()).toEqual(buildPage('Last'));
+  });
+});
+
+test('a month of 2,000 events is stored', async () => {
+  const items = Array.from({ length: 2_000 }, (_, index) =>
+    buildEventSummary({
+      id: randomUUID(),
+      ownerRef: randomUUID(),
+      attendeeIds: [randomUUID()],
+      title: `Event ${index}`,
+    }),
+  );
+  app.server.on('GET /events', () => ({ items, nextCursor: null }));
+
+  await app.account.queryClient.prefetchQuery(listEventsOptions({ query: { start: '2099-01-01', end: '2099-01-31' } }));
+  await advanceTime(10);
+
+  expect(await readStoredText()).toContain('Event 1999');
 });
 
 test('an invalidation during the first load discards the outdated response', async () => {

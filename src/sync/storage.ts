@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 /** Stored with every value. A release that changes a stored shape raises it and converts in `parseValue`. */
 const FORMAT_VERSION = 1;
-/** Android writes a row over 2 MB and then cannot read it. A UTF-16 code unit takes at most 3 bytes in UTF-8. */
-const MAX_TEXT_LENGTH = 600_000;
+/** Android writes a row over 2 MB and then cannot read it. */
+const MAX_VALUE_BYTES = 1_800_000;
 
 /** JSON values under one key prefix. Operations take effect in the order in which they are called. */
 export interface JsonStorage {
@@ -15,6 +15,10 @@ export interface JsonStorage {
   close(): void;
   /** Closes the storage and removes its values. */
   erase(): Promise<void>;
+}
+
+export function countUtf8Bytes(text: string): number {
+  return new TextEncoder().encode(text).length;
 }
 
 function parseValue<Value>(text: string | null): Value | undefined {
@@ -40,8 +44,9 @@ export function createJsonStorage(namespace: string): JsonStorage {
     async write(key, value) {
       if (isClosed) return;
       const text = JSON.stringify({ formatVersion: FORMAT_VERSION, value });
-      if (text.length > MAX_TEXT_LENGTH)
-        throw new Error(`key=${key} has length=${text.length}, over ${MAX_TEXT_LENGTH}`);
+      const byteCount = countUtf8Bytes(text);
+      if (byteCount > MAX_VALUE_BYTES)
+        throw new Error(`key=${key} has byteCount=${byteCount}, over ${MAX_VALUE_BYTES}`);
       await AsyncStorage.setItem(prefix + key, text);
     },
     async remove(key) {
