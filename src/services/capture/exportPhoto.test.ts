@@ -50,6 +50,12 @@ test('lowers the quality of a detailed photo until it fits in 1.5 MB', async () 
   expect((await runExport({})).byteCount).toBeLessThanOrEqual(1_500_000);
 });
 
+test('reduces the dimensions of a photo that exceeds 1.5 MB at the lowest quality', async () => {
+  jest.replaceProperty(encoder, 'bytesPerPixel', 1);
+
+  expect((await runExport({})).byteCount).toBeLessThanOrEqual(1_500_000);
+});
+
 test('leaves an unedited photo unchanged in original quality', async () => {
   const { item, photo } = await runExport({}, { isOriginalQuality: true });
 

@@ -17,6 +17,8 @@ type ExportOptions = {
 };
 
 const DEFAULT_LONG_EDGE = 2560;
+/** For a photo that exceeds `TARGET_SIZE_BYTES` at every quality. Even pure noise fits at this size. */
+const REDUCED_LONG_EDGE = 1600;
 /** Markup is drawn on a view of the photo's size, and Android refuses to draw a much larger bitmap. */
 const MAX_MARKUP_LONG_EDGE = 4096;
 const TARGET_SIZE_BYTES = 1_500_000;
@@ -26,18 +28,29 @@ const HIGH_JPEG_QUALITY = 0.95;
 
 /** Returns `item` with its rotation, markup and size limit applied to its file. */
 export async function exportPhoto(item: CaptureItem, options: ExportOptions): Promise<CaptureItem> {
-  const { isOriginalQuality, files, outputPath } = options;
+  const { isOriginalQuality } = options;
   const isEdited = item.rotationDegrees !== 0 || item.strokes.length > 0;
   // JPEG would lose a GIF's animation, and a screenshot's sharp text or transparency.
   const isGraphic = item.mime === 'image/gif' || (item.mime === 'image/png' && item.sizeBytes <= TARGET_SIZE_BYTES);
   if (!isEdited && (isOriginalQuality || isGraphic)) return item;
 
-  const image = await renderEdits(item, options);
+  if (isOriginalQuality) return encodeJpeg(item, item.strokes.length > 0 ? MAX_MARKUP_LONG_EDGE : Infinity, options);
+  const photo = await encodeJpeg(item, DEFAULT_LONG_EDGE, options);
+  return (await fitsTargetSize(options)) ? photo : encodeJpeg(item, REDUCED_LONG_EDGE, options);
+}
+
+async function fitsTargetSize({ files, outputPath }: ExportOptions): Promise<boolean> {
+  return ((await files.getSize(outputPath)) ?? 0) <= TARGET_SIZE_BYTES;
+}
+
+async function encodeJpeg(item: CaptureItem, maxLongEdge: number, options: ExportOptions): Promise<CaptureItem> {
+  const { isOriginalQuality, flattenMarkup, files, outputPath } = options;
+  const image = await renderEdits(item, maxLongEdge, flattenMarkup);
   try {
     for (const compress of isOriginalQuality ? [HIGH_JPEG_QUALITY] : DEFAULT_JPEG_QUALITIES) {
       const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
       await files.moveFile(uri, outputPath);
-      if (((await files.getSize(outputPath)) ?? 0) <= TARGET_SIZE_BYTES) break;
+      if (await fitsTargetSize(options)) break;
     }
     return {
       ...item,
@@ -52,12 +65,9 @@ export async function exportPhoto(item: CaptureItem, options: ExportOptions): Pr
   }
 }
 
-async function renderEdits(item: CaptureItem, { isOriginalQuality, flattenMarkup }: ExportOptions): Promise<ImageRef> {
-  const hasMarkup = item.strokes.length > 0;
-  const originalLongEdge = hasMarkup ? MAX_MARKUP_LONG_EDGE : Infinity;
-  const maxLongEdge = isOriginalQuality ? originalLongEdge : DEFAULT_LONG_EDGE;
+async function renderEdits(item: CaptureItem, maxLongEdge: number, flattenMarkup: FlattenMarkup): Promise<ImageRef> {
   const image = await renderImage(item.uri, maxLongEdge, item.rotationDegrees);
-  if (!hasMarkup) return image;
+  if (item.strokes.length === 0) return image;
 
   const photo = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: HIGH_JPEG_QUALITY })
