@@ -7,7 +7,7 @@ import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
 import { RowGroup } from '@/components/RowGroup';
 import { StatusBadge } from '@/components/StatusBadge';
-import { type PostDraftRow, usePostDrafts } from '@/services/boards/drafts';
+import type { PostDraftRow } from '@/services/boards/drafts';
 import { useIsOnline } from '@/services/network';
 
 function DraftBadge({ status }: Pick<PostDraftRow, 'status'>): ReactNode {
@@ -17,13 +17,12 @@ function DraftBadge({ status }: Pick<PostDraftRow, 'status'>): ReactNode {
   return <StatusBadge status={status === 'sending' && !isOnline ? 'waiting' : status} />;
 }
 
-type Props = { boardId: string };
+type Props = { boardId: string; drafts: PostDraftRow[] };
 
 /** The member's drafts and unsent posts on one board. */
-export function PostDraftList({ boardId }: Props): ReactNode {
+export function PostDraftList({ boardId, drafts }: Props): ReactNode {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const drafts = usePostDrafts(boardId);
   if (drafts.length === 0) return null;
   return (
     <RowGroup>

@@ -1,3 +1,4 @@
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,7 @@ import { Banner } from '@/components/Banner';
 import { CardsSkeleton, RowsSkeleton } from '@/components/Skeleton';
 import type { ListSection } from '@/layout/listCells';
 import { QueryList } from '@/layout/QueryList';
-import { usePosts } from '@/services/boards/posts';
+import type { PostDraftRow } from '@/services/boards/drafts';
 import { useMarkBoardRead } from '@/services/boards/readMarks';
 
 import { BOARD_APPEARANCES } from './boardAppearances';
@@ -27,11 +28,16 @@ const ROW_COMPONENTS: Record<BoardType, ComponentType<{ post: PostSummary }>> = 
   qa: QuestionCard,
 };
 
-type Props = { board: BoardView; filter: QuestionFilter };
+type Props = {
+  board: BoardView;
+  filter: QuestionFilter;
+  query: UseInfiniteQueryResult;
+  posts: PostSummary[];
+  drafts: PostDraftRow[];
+};
 
-export function PostList({ board, filter }: Props): ReactNode {
+export function PostList({ board, filter, query, posts, drafts }: Props): ReactNode {
   const { t } = useTranslation('boards');
-  const { query, posts } = usePosts(board.id, filter);
   const markBoardRead = useMarkBoardRead(board.id);
   const isNoticeBoard = board.type === 'notice';
   const PostRow = ROW_COMPONENTS[board.type];
@@ -58,7 +64,7 @@ export function PostList({ board, filter }: Props): ReactNode {
       listHeader={
         <>
           {board.isArchived && <Banner tone="gray" icon={Archive} message={t('board.archived')} />}
-          <PostDraftList boardId={board.id} />
+          <PostDraftList boardId={board.id} drafts={drafts} />
         </>
       }
       errorTitle={t('board.loadError')}

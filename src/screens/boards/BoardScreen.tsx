@@ -11,14 +11,20 @@ import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
 import type { ScreenProps } from '@/navigation/types';
 import { useBoard } from '@/services/boards/boards';
+import { usePostDrafts } from '@/services/boards/drafts';
+import { usePosts } from '@/services/boards/posts';
 
 export function BoardScreen({ route, navigation }: ScreenProps<'Board'>): ReactNode {
   const { t } = useTranslation('boards');
   const { boardId } = route.params;
   const query = useBoard(boardId);
   const board = query.data;
-  const [filter, setFilter] = useState<QuestionFilter>('all');
+  const [questionFilter, setQuestionFilter] = useState<QuestionFilter>('all');
   const hasFilters = board?.type === 'qa';
+  const filter = hasFilters ? questionFilter : 'all';
+  // Called here, so that the posts load together with the board.
+  const postList = usePosts(boardId, filter);
+  const drafts = usePostDrafts(boardId);
   const startPost = (): void => navigation.navigate('PostEditor', { boardId });
 
   return (
@@ -35,14 +41,14 @@ export function BoardScreen({ route, navigation }: ScreenProps<'Board'>): ReactN
           <SegmentedControl
             options={QUESTION_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
             value={filter}
-            onChange={setFilter}
+            onChange={setQuestionFilter}
           />
         )
       }
       floatingButton={board?.canWrite ? { label: t(`types.${board.type}.write`), onPress: startPost } : undefined}
     >
       {board ? (
-        <PostList board={board} filter={hasFilters ? filter : 'all'} />
+        <PostList board={board} filter={filter} drafts={drafts} {...postList} />
       ) : (
         <ScrollBody>
           <QueryFallback query={query} skeleton={<CardsSkeleton />} errorTitle={t('board.loadError')} />
