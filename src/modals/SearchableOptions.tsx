@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { getNoResultsState } from '@/components/noResultsState';
@@ -34,22 +34,29 @@ export function SearchableOptions<Value extends OptionValue>({
   fallback,
 }: Props<Value>): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const namedOptions = options.map((option) => ({ ...option, name: joinDetails(option.label, option.description) }));
+  const namedOptions = useMemo(
+    () => options.map((option) => ({ ...option, name: joinDetails(option.label, option.description) })),
+    [options],
+  );
+  const renderOption = useCallback(
+    ({ item: option }: { item: (typeof options)[number] }) => (
+      <SheetRow
+        role="radio"
+        label={option.label}
+        description={option.description}
+        isChecked={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ),
+    [value, onChange],
+  );
   return (
     <>
       <SearchField placeholder={placeholder} value={searchText} onChangeText={setSearchText} className="mx-5 mb-2" />
       <SheetList
         data={searchByName(namedOptions, searchText)}
         keyExtractor={(option) => String(option.value)}
-        renderItem={({ item: option }) => (
-          <SheetRow
-            role="radio"
-            label={option.label}
-            description={option.description}
-            isChecked={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        )}
+        renderItem={renderOption}
         ListEmptyComponent={<View className="px-5">{fallback || <StateView {...getNoResultsState()} />}</View>}
       />
     </>

@@ -3,7 +3,7 @@ import Captions from 'lucide-react-native/icons/captions';
 import Eye from 'lucide-react-native/icons/eye';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash-2';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { joinDetails } from '@/lib/formatText';
 import { getAttachmentLabel } from '@/lib/media/attachmentText';
 import { MAX_CAPTION_LENGTH } from '@/lib/media/captureItem';
 import { MAX_ATTACHMENT_COUNT } from '@/lib/media/limits';
+import { useStableCallback } from '@/lib/useStableCallback';
 import { promptText } from '@/modals/promptText';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { usePlatform } from '@/platform/PlatformContext';
@@ -27,6 +28,17 @@ import { useOpenViewer } from './useOpenViewer';
 
 const TILE_STYLE = { width: 82, height: 82 };
 const CONTENT_STYLE = { gap: 8, paddingHorizontal: 16 };
+
+type TileProps = { attachment: AttachmentView; onPress: (attachment: AttachmentView) => void };
+
+/** The strip renders on each keystroke in its editor. */
+const StripTile = memo(function StripTile({ attachment, onPress }: TileProps): ReactNode {
+  return (
+    <View style={TILE_STYLE}>
+      <AttachmentTile attachment={attachment} showsCaption onPress={() => onPress(attachment)} />
+    </View>
+  );
+});
 
 type Props = {
   attachments: AttachmentView[];
@@ -44,6 +56,7 @@ export function AttachmentStrip({ attachments, onChange, onAdd }: Props): ReactN
   const openViewer = useOpenViewer();
   const count = attachments.length;
   const uploadedCount = count - usePendingUploadCount(attachments.map(({ id }) => id));
+  const handleTilePress = useStableCallback(showActions);
   if (count === 0) return null;
 
   async function editCaption({ id, caption }: AttachmentView): Promise<void> {
@@ -123,11 +136,7 @@ export function AttachmentStrip({ attachments, onChange, onAdd }: Props): ReactN
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={CONTENT_STYLE}
-        renderItem={({ item }) => (
-          <View style={TILE_STYLE}>
-            <AttachmentTile attachment={item} showsCaption onPress={() => showActions(item)} />
-          </View>
-        )}
+        renderItem={({ item }) => <StripTile attachment={item} onPress={handleTilePress} />}
         ListFooterComponent={count < MAX_ATTACHMENT_COUNT ? addButton : null}
       />
     </View>

@@ -1,10 +1,11 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { MemberView } from '@/api/generated/types.gen';
 import { Avatar } from '@/components/Avatar';
 import { Checkbox } from '@/components/Checkbox';
 import { IconButton } from '@/components/IconButton';
@@ -33,6 +34,26 @@ type Props = MemberScope & {
   children?: ReactNode;
 };
 
+type OptionProps = Pick<Props, 'isMultiple' | 'onToggle'> & {
+  member: MemberView;
+  departmentName?: string;
+  isChecked: boolean;
+};
+
+const MemberOption = memo(function MemberOption(props: OptionProps): ReactNode {
+  const { member, departmentName, isMultiple, isChecked, onToggle } = props;
+  return (
+    <SheetRow
+      role={isMultiple ? 'checkbox' : 'radio'}
+      label={member.name}
+      description={joinDetails(member.title, departmentName)}
+      leading={<Avatar member={member} />}
+      isChecked={isChecked}
+      onPress={() => onToggle([member.id])}
+    />
+  );
+});
+
 /** The content of the member picker: a search field, and the departments and members that it finds. */
 export function MemberBrowser({
   allowedIds,
@@ -55,31 +76,32 @@ export function MemberBrowser({
       directory ? buildPickerRows(directory, { allowedIds, excludedIds, query, department, ownDepartmentId }) : [],
     [directory, allowedIds, excludedIds, query, department, ownDepartmentId],
   );
-  const selectedIdSet = new Set(selectedIds);
-  const isSelected = (memberId: string): boolean => selectedIdSet.has(memberId);
+  const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
 
-  function renderRow(row: PickerRow): ReactNode {
-    switch (row.type) {
-      case 'header':
-        return (
-          <View className="-mt-2 px-[18px]">
-            <SectionHeader title={t(`members.${row.key}`)} />
-          </View>
-        );
-      case 'member':
-        return (
-          <SheetRow
-            role={isMultiple ? 'checkbox' : 'radio'}
-            label={row.member.name}
-            description={joinDetails(row.member.title, findDepartmentName(directory, row.member.id))}
-            leading={<Avatar member={row.member} />}
-            isChecked={isSelected(row.member.id)}
-            onPress={() => onToggle([row.member.id])}
-          />
-        );
-      case 'openDepartment':
-        return (
-          isMultiple && (
+  // Memoized, so that a keystroke renders only the field and leaves the rows to the deferred render.
+  const renderRow = useCallback(
+    ({ item: row }: { item: PickerRow }) => {
+      const isSelected = (memberId: string): boolean => selectedIdSet.has(memberId);
+      switch (row.type) {
+        case 'header':
+          return (
+            <View className="-mt-2 px-[18px]">
+              <SectionHeader title={t(`members.${row.key}`)} />
+            </View>
+          );
+        case 'member':
+          return (
+            <MemberOption
+              member={row.member}
+              departmentName={findDepartmentName(directory, row.member.id)}
+              isMultiple={isMultiple}
+              isChecked={isSelected(row.member.id)}
+              onToggle={onToggle}
+            />
+          );
+        case 'openDepartment':
+          if (!isMultiple) return null;
+          return (
             <SheetRow
               role="checkbox"
               label={t('members.everyoneIn', { name: row.department.name })}
@@ -88,37 +110,38 @@ export function MemberBrowser({
               isChecked={row.memberIds.every(isSelected)}
               onPress={() => onToggle(row.memberIds)}
             />
-          )
-        );
-      case 'department':
-        return (
-          <View className="pe-[5px] ps-1.5">
-            <ListRow
-              title={row.department.name}
-              subtitle={joinDetails(
-                row.key === ownDepartmentId && t('members.ownDepartment'),
-                t('members.count', { count: row.memberIds.length }),
-              )}
-              leading={<IconTile icon={Users} tone="gray" />}
-              hasChevron
-              onPress={() => {
-                setDepartmentId(row.key);
-                setSearchText('');
-              }}
-              action={
-                isMultiple && (
-                  <Checkbox
-                    label={t('members.everyoneIn', { name: row.department.name })}
-                    isChecked={row.memberIds.every(isSelected)}
-                    onChange={() => onToggle(row.memberIds)}
-                  />
-                )
-              }
-            />
-          </View>
-        );
-    }
-  }
+          );
+        case 'department':
+          return (
+            <View className="pe-[5px] ps-1.5">
+              <ListRow
+                title={row.department.name}
+                subtitle={joinDetails(
+                  row.key === ownDepartmentId && t('members.ownDepartment'),
+                  t('members.count', { count: row.memberIds.length }),
+                )}
+                leading={<IconTile icon={Users} tone="gray" />}
+                hasChevron
+                onPress={() => {
+                  setDepartmentId(row.key);
+                  setSearchText('');
+                }}
+                action={
+                  isMultiple && (
+                    <Checkbox
+                      label={t('members.everyoneIn', { name: row.department.name })}
+                      isChecked={row.memberIds.every(isSelected)}
+                      onChange={() => onToggle(row.memberIds)}
+                    />
+                  )
+                }
+              />
+            </View>
+          );
+      }
+    },
+    [directory, isMultiple, onToggle, ownDepartmentId, selectedIdSet, t],
+  );
 
   return (
     <>
@@ -146,7 +169,7 @@ export function MemberBrowser({
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.type}
-        renderItem={({ item }) => <>{renderRow(item)}</>}
+        renderItem={renderRow}
         keyboardDismissMode="on-drag"
         ListEmptyComponent={
           <View className="px-5 pt-2">
