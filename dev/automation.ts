@@ -21,6 +21,8 @@ type Automation = {
   resetNavigation(): void;
   setLanguage(language: LanguagePreference): Promise<void>;
   isFetching(): boolean;
+  /** Drops the data of closed screens from memory, so that they next open from storage. */
+  evictUnusedQueries(): void;
   /** Forgets every response and disables retries, so that a screen shows the outcome of its next request at once. */
   resetQueries(): Promise<void>;
 };
@@ -48,6 +50,8 @@ export function exposeAutomation(engine: SyncEngine): void {
     resetNavigation: () => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] }),
     setLanguage: setLanguagePreference,
     isFetching: () => Boolean(engine.getAccount()?.queryClient.isFetching()),
+    evictUnusedQueries: () =>
+      engine.getAccount()?.queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 }),
     async resetQueries() {
       const account = engine.getAccount();
       if (!account) return;
