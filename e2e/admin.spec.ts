@@ -5,6 +5,7 @@ import path from 'node:path';
 import { createDepartment, getAccount, getDirectory } from '@/api/generated';
 
 import { expect, test } from './fixtures';
+import { pressButton } from './support/buttons';
 import { createApiSession } from './support/members';
 import { chooseMemberFile } from './support/organization';
 import { submitSignInForm } from './support/signInForm';
@@ -88,7 +89,7 @@ test('an added member signs in with the temporary password that the admin is sho
   await page.getByRole('button', { name: 'Add member' }).click();
   await page.getByLabel('Name', { exact: true }).fill('Mina Kim');
   await page.getByLabel('Login ID').fill('mina');
-  await page.getByRole('button', { name: 'Add', exact: true }).click();
+  await pressButton(page, 'Add');
 
   const password = await page.getByRole('dialog').getByText(TEMPORARY_PASSWORD_PATTERN).innerText();
   await expect(createApiSession({ ...organization.admin, loginId: 'mina', password })).resolves.toHaveProperty('id');
@@ -109,7 +110,7 @@ test('an admin disables a member after confirming', async ({ organization, openA
   const { page } = await openApp(organization.admin, { route: `admin/members/${mina.id}` });
 
   await page.getByRole('button', { name: 'Disable account' }).click();
-  await page.getByRole('button', { name: 'Disable', exact: true }).click();
+  await pressButton(page, 'Disable');
 
   await expect(page.getByRole('button', { name: 'Enable account' })).toBeVisible();
   await expect(getAccount({ client: mina.client })).rejects.toThrow('member_disabled');

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createApproval, disableMember, getApproval, listApprovals } from '@/api/generated';
 
 import { expect, test, type TestMember } from './fixtures';
+import { getButton, getSheetButton } from './support/buttons';
 
 async function submitDocument(drafter: TestMember, ...approvers: TestMember[]) {
   const approverIds = approvers.map(({ id }) => id);
@@ -12,14 +13,6 @@ async function submitDocument(drafter: TestMember, ...approvers: TestMember[]) {
 
 async function listDocumentsToApprove({ client }: TestMember) {
   return (await listApprovals({ client, query: { box: 'toApprove' } })).data.items;
-}
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getSheetButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
 }
 
 function getDecisionButtons(page: Page) {

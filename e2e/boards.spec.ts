@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { createComment, createFile, listBoards } from '@/api/generated';
 
 import { expect, test } from './fixtures';
 import { createTestBoard, publishPost } from './support/boards';
+import { pressButton } from './support/buttons';
 import { getEditorBody } from './support/editor';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('an admin creates the first board, posts a notice and sees who has read it', async ({ organization, openApp }) => {
   const jun = await organization.createMember('Jun Park');

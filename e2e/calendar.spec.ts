@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { createEvent, createProject, createTask, type EventCreate, getEvent, listEvents } from '@/api/generated';
 
 import { expect, test, type TestMember } from './fixtures';
+import { pressButton } from './support/buttons';
 import { createTestGroup } from './support/chat';
 
 /** A Monday. Daylight saving time starts in Los Angeles on the following Sunday. */
@@ -84,7 +85,7 @@ test('one occurrence is renamed, and then the whole series is deleted', async ({
   await page.getByRole('button', { name: 'Edit event' }).click();
   await page.getByRole('button', { name: /^Only this event/ }).click();
   await page.getByLabel('Title').fill('Fire drill');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Fire drill' })).toBeVisible();
   expect((await listMarchEvents(admin)).map(({ title }) => title)).toEqual([
     'Safety walk',
@@ -94,7 +95,7 @@ test('one occurrence is renamed, and then the whole series is deleted', async ({
 
   await page.getByRole('button', { name: 'Delete event' }).click();
   await page.getByRole('button', { name: 'All events in the series' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await pressButton(page, 'Delete');
   await expect(page.getByText('Nothing on this day')).toBeVisible();
   expect(await listMarchEvents(admin)).toEqual([]);
 });
@@ -113,7 +114,7 @@ test('an attendee accepts from the notification and shares the event to chat', a
 
   await page.getByRole('button', { name: 'Share to chat' }).click();
   await page.getByRole('dialog').getByText('Shift leads').click();
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
   await app.navigate({ name: 'Room', params: { roomId } });
   await expect(page.getByTestId('message-list').getByText('Safety walk')).toBeVisible();
 });
@@ -133,7 +134,7 @@ test('swiping the week shows the next week’s due task, and Today returns', asy
   const task = page.getByRole('button', { name: /^Order labels, Wednesday, Mar 12/ });
   await expect(task).toBeVisible();
 
-  await page.getByRole('button', { name: 'Today', exact: true }).click();
+  await pressButton(page, 'Today');
   await expect(task).toBeHidden();
 });
 
@@ -150,7 +151,7 @@ test('an admin’s first day of the week and holiday reach a member’s open cal
   await page.getByLabel('Name').fill('Founding Day');
   await page.getByRole('button', { name: /^Date,/ }).click();
   await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await pressButton(page, 'Save');
 
   await expect(memberPage.getByText('Founding Day')).toBeVisible();
   await expect(memberPage.getByRole('radio').first()).toHaveAccessibleName(/^Sunday/);

@@ -1,6 +1,7 @@
 import { deleteMessage, listMessages, updateMessage } from '@/api/generated';
 
 import { expect, test } from './fixtures';
+import { pressButton } from './support/buttons';
 import {
   chooseMessageAction,
   createTestGroup,
@@ -129,7 +130,7 @@ test('a member starts a direct chat, then replies to, edits and deletes a messag
 }) => {
   const { jun } = await createTestGroup(organization);
   const { page } = await openApp(jun, { route: 'chat' });
-  await page.getByRole('button', { name: 'New', exact: true }).click();
+  await pressButton(page, 'New');
   await page.getByRole('button', { name: /Message a colleague/ }).click();
   await page.getByRole('dialog').getByText('Mina Kim').click();
   await sendText(page, 'Dock 3');

@@ -1,6 +1,7 @@
 import { getAccount } from '@/api/generated';
 
 import { expect, test } from './fixtures';
+import { pressButton } from './support/buttons';
 import { requestDevice } from './support/devices';
 
 test('an admin follows the badge to a pending device and approves it', async ({ organization, openApp }) => {
@@ -9,7 +10,7 @@ test('an admin follows the badge to a pending device and approves it', async ({ 
 
   await page.getByRole('tab', { name: 'More, 1 new' }).click();
   await page.getByRole('button', { name: /^Devices/ }).click();
-  await page.getByRole('button', { name: 'Approve', exact: true }).click();
+  await pressButton(page, 'Approve');
 
   await expect(page.getByRole('heading', { name: 'Approved · 3' })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Waiting for approval' })).toBeHidden();
@@ -35,7 +36,7 @@ test('an admin searches for a lost phone and revokes it', async ({ organization,
   await expect(optionButtons).toHaveCount(1);
   await optionButtons.click();
   await page.getByRole('button', { name: 'Revoke access' }).click();
-  await page.getByRole('button', { name: 'Revoke', exact: true }).click();
+  await pressButton(page, 'Revoke');
 
   await expect(page.getByText('Access revoked')).toBeVisible();
   await expect(getAccount({ client: leo.client })).rejects.toThrow('device_revoked');

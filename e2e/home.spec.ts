@@ -1,21 +1,11 @@
-import { countUnreadNotifications, createComment, createReport, getNotificationSettings } from '@/api/generated';
+import { countUnreadNotifications, createComment, getNotificationSettings } from '@/api/generated';
 
 import { expect, test, type TestMember } from './fixtures';
 import { requestDevice } from './support/devices';
+import { storeReport } from './support/reports';
 
-async function sendReport(author: TestMember, recipient: TestMember, title: string) {
-  const { data } = await createReport({
-    client: author.client,
-    body: {
-      type: 'adhoc',
-      date: '2025-01-06',
-      title,
-      body: '<p>Details</p>',
-      recipientIds: [recipient.id],
-      state: 'submitted',
-    },
-  });
-  return data;
+function sendReport(author: TestMember, recipient: TestMember, title: string) {
+  return storeReport({ author, manager: recipient }, { type: 'adhoc', title, body: '<p>Details</p>' });
 }
 
 test('a notification appears live and opens its source', async ({ organization, openApp }) => {

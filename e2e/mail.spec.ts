@@ -1,6 +1,7 @@
 import { createMail } from '@/api/generated';
 
 import { expect, test } from './fixtures';
+import { pressButton } from './support/buttons';
 import { getEditorBody } from './support/editor';
 import { fillMailFields, getMiddayTimeZone, listBox, makeMailDue, pickSendTime } from './support/mail';
 import { listSmtpMessages } from './support/smtp';
@@ -44,7 +45,7 @@ test('a cancelled mail returns to Drafts and can be sent at once', async ({ orga
   await page.getByRole('button', { name: 'Cancel sending' }).click();
   await page.getByRole('button', { name: 'Edit draft' }).click();
   await page.getByRole('switch', { name: 'Send later' }).click();
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 
   await expect.poll(() => listBox(jun, 'sent')).toMatchObject([{ id: mail.id }]);
 });
@@ -82,7 +83,7 @@ test('a forward reaches an outside address through the worker', async ({ organiz
   await page.getByRole('button', { name: 'Forward' }).click();
   await fillMailFields(page, outsideAddress, '임대 조건');
   await expect(page.getByText(`Replies from outside the company go to ${jun.email}.`)).toBeVisible();
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
 
   await expect
     .poll(() => listSmtpMessages(outsideAddress), WORKER_TIMEOUT)
@@ -101,7 +102,7 @@ test('a reply written offline is sent on reconnection', async ({ organization, o
 
   await app.goOffline();
   await page.keyboard.type('Good news');
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await pressButton(page, 'Send');
   await expect(page.getByText('It will be sent in the background.')).toBeVisible();
   await app.goOnline();
 

@@ -1,6 +1,7 @@
 import { createDepartment } from '@/api/generated';
 
 import { expect, test } from './fixtures';
+import { pressButton } from './support/buttons';
 
 test('the chart leads to a member card after an offline restart', async ({ organization, openApp }) => {
   const { data: department } = await createDepartment({ client: organization.admin.client, body: { name: 'Sales' } });
@@ -12,7 +13,7 @@ test('the chart leads to a member card after an offline restart', async ({ organ
 
   await app.page.getByRole('tab', { name: 'Organization' }).click();
   await app.page.getByRole('button', { name: 'Sales, 1 member' }).click();
-  await app.page.getByRole('button', { name: 'Mina Kim', exact: true }).click();
+  await pressButton(app.page, 'Mina Kim');
 
   await expect(app.page.getByText('+1 202-555-0142')).toBeVisible();
 });
@@ -23,7 +24,7 @@ test('a member finds a colleague by phone number and starts a chat', async ({ or
 
   await page.getByRole('searchbox').fill('(202) 555 0142');
   await expect(page.getByRole('button', { name: 'Ada Admin' })).toBeHidden();
-  await page.getByRole('button', { name: 'Mina Kim', exact: true }).click();
+  await pressButton(page, 'Mina Kim');
   await page.getByRole('button', { name: 'Chat' }).click();
 
   await expect(page.getByPlaceholder('Message')).toBeVisible();

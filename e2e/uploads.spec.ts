@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { downloadFile, getReport } from '@/api/generated';
 
 import { expect, test } from './fixtures';
+import { pressButton } from './support/buttons';
 import { createReportDraft, submitWithFiles } from './support/uploads';
 
 test('a large upload that is cut midway resumes after a restart and repeats one chunk', async ({
@@ -25,7 +26,7 @@ test('a large upload that is cut midway resumes after a restart and repeats one 
   await expect.poll(() => sentChunkIndexes).toEqual(['0', '1']);
   await app.goOffline();
   await app.restart();
-  await page.getByRole('button', { name: 'View', exact: true }).click();
+  await pressButton(page, 'View');
   await expect(page.getByText('Waiting · 10 MB')).toBeVisible();
   await app.goOnline();
 

@@ -1,5 +1,4 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createStore, useStore } from 'zustand';
 
 import type { AttachmentView } from '@/api/generated';
@@ -18,12 +17,6 @@ import { renderWithProviders } from './render';
 type Drafts = { openDraftId: 'first' | 'second'; first: AttachmentView[]; second: AttachmentView[] };
 
 const Stack = createNativeStackNavigator<RootParams>();
-
-export async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  // Not `fireEventAsync`, which would wait for a handler that waits for a confirmation sheet.
-  await act(async () => void fireEvent.press(button));
-}
 
 /** Renders a minimal editor that can show either of two drafts, in a stack with the real capture screen. */
 export async function renderAttachmentEditor(adapters: Partial<PlatformAdapters> = {}) {

@@ -31,7 +31,7 @@ type Props<Content extends ComposeContent> = {
   ownerType: UploadOwner['type'];
   title: string;
   submitLabel: string;
-  /** One line that stands for the fields while the body has the keyboard, and for each version in a conflict. */
+  /** One line that summarizes the fields while the body has the keyboard, and each version in a conflict. */
   getSummary: (content: Content) => string;
   titleInput: ComposeTitleProps;
   bodyPlaceholder?: string;

@@ -2,6 +2,7 @@ import { useNavigation, type NavigationProp, type ParamListBase } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startSignedInEngine } from '@tests/engine';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
 import { useState } from 'react';
 
@@ -26,10 +27,6 @@ function EditorScreen() {
       <TextField label="Title" value={title} onChangeText={setTitle} />
     </FormScaffold>
   );
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function openFormWithTitle(title: string) {

@@ -1,14 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startSignedInEngine } from '@tests/engine';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
 
 import { Button } from '@/components/Button';
 
 import { promptText } from './promptText';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function typeIntoPrompt(text: string) {
   const handleResult = jest.fn();

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { pressButton, renderAttachmentEditor } from '@tests/renderAttachmentEditor';
+import { pressButton } from '@tests/press';
+import { renderAttachmentEditor } from '@tests/renderAttachmentEditor';
 import { getDocumentAsync, type DocumentPickerResult } from 'expo-document-picker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));

@@ -111,7 +111,7 @@ export function useDraft<Content extends DraftContent, ServerRecord>(
     refusal: draft?.refusal ?? null,
     conflict: theirs && { mine: base.content, theirs: theirs.content },
     update(changes) {
-      // A change event that arrives while the screen closes must not take back the submit or the delete.
+      // A change event that arrives while the screen closes must not revert the submit or the delete.
       if (hasLeftEditing.current && drafts.getDraft(id)?.phase !== 'editing') return;
       const applyChanges = (content: Content): Content => ({
         ...content,

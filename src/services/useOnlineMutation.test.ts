@@ -26,14 +26,22 @@ beforeEach(async () => {
   await advanceTime();
 });
 
-test('offline it says that a connection is needed, and is not sent later', async () => {
+test('offline it says that a connection is needed', async () => {
   setOnline(false);
 
   await approveDevice();
+  await advanceTime();
+
+  expect(useToastStore.getState().toast?.message).toContain('needs a connection');
+});
+
+test('a write that failed offline is not sent after reconnecting', async () => {
+  setOnline(false);
+  await approveDevice();
+
   setOnline(true);
   await advanceTime(60_000);
 
-  expect(useToastStore.getState().toast?.message).toContain('needs a connection');
   expect(app.server.getRequests(APPROVE_ROUTE)).toEqual([]);
 });
 

@@ -38,7 +38,7 @@ export interface Account extends AccountContext, Required<AccountModule> {
   clearQueryCache(): Promise<void>;
   /** Sends one request, so that a session that the server has ended is reported. */
   checkSession(): void;
-  /** Stops the account for good and keeps its stored data. */
+  /** Stops the account permanently and keeps its stored data. */
   close(): void;
 }
 

@@ -51,7 +51,7 @@ export function manageSubscriptions(subscribe: () => (() => void)[]): Required<P
   };
 }
 
-/** Drives `modules` as one. A module that fails to flush or erase is reported and does not hold back the others. */
+/** Drives `modules` as one. A module that fails to flush or erase is reported and does not block the others. */
 export function combineModules(crashReporter: CrashReporterAdapter, modules: AccountModule[]): Required<AccountModule> {
   let state: 'created' | 'started' | 'stopped' = 'created';
   return {

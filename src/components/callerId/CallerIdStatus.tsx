@@ -8,7 +8,7 @@ import { type CallerIdControls, useCallerDirectoryStatus } from '@/services/call
 
 type Props = { isEnabled: boolean; controls: CallerIdControls };
 
-/** Names the first thing that keeps the pop-up from appearing, or confirms that nothing does. */
+/** Shows the first unmet precondition of the pop-up, or confirms that all are met. */
 export function CallerIdStatus({ isEnabled, controls }: Props): ReactNode {
   const { t } = useTranslation(['callerId', 'common']);
   const { access, requestScreeningRole, openRoleSettings, openOverlaySettings } = controls;

@@ -35,7 +35,7 @@ export function ReviewStep({ session, initialIndex, onBack }: Props): ReactNode 
   const index = Math.min(selectedIndex, items.length - 1);
   const item = items[index];
   const isEditable = status === 'editing';
-  // Attaching moves the file, so the player lets go of it first.
+  // Attaching moves the file, so the player releases it first.
   const videoUri = isFocused && isEditable && item?.kind === 'video' ? item.uri : null;
   const player = useVideoPlayer(videoUri);
 

@@ -1,7 +1,8 @@
-import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDirectory } from '@tests/directory';
 import { restartEngine, setOnline, startSignedInEngine } from '@tests/engine';
 import { installFakeServer } from '@tests/fakeServer';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
 import { act } from 'react';
 
@@ -41,7 +42,6 @@ async function renderDiscussion(pages = [[buildComment('First')]]) {
 }
 
 const typeComment = (text: string) => fireEvent.changeText(screen.getByLabelText('Add a comment'), text);
-const pressButton = async (name: string | RegExp) => fireEventAsync.press(await screen.findByRole('button', { name }));
 
 test('of two members named Kim, only the selected one is mentioned', async () => {
   const { server } = await renderDiscussion();

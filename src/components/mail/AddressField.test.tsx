@@ -3,8 +3,8 @@ import { buildDirectory } from '@tests/directory';
 import { startSignedInEngine } from '@tests/engine';
 import { createFakePermissionsAdapter } from '@tests/fakeCapture';
 import { installFakeServer } from '@tests/fakeServer';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
-import { pressButton } from '@tests/renderAttachmentEditor';
 import { useState } from 'react';
 
 import { buildAddressEntry } from '@/lib/mail/mailContent';

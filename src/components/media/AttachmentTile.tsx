@@ -22,7 +22,7 @@ type Props = {
   /** Uses the display-size image. */
   isLarge?: boolean;
   showsCaption?: boolean;
-  /** The number of further attachments that this tile stands for. */
+  /** The number of further attachments that this tile represents. */
   overflowCount?: number;
   /** Leave out inside a card that is itself a button. */
   onPress?: () => void;

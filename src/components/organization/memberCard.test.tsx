@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { buildDirectory, buildMember } from '@tests/directory';
 import { startSignedInEngine } from '@tests/engine';
 import { createFakeAdapters } from '@tests/fakeAdapters';
 import { createFakePermissionsAdapter } from '@tests/fakeCapture';
 import { installFakeServer } from '@tests/fakeServer';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
 import type { ReactElement } from 'react';
 
@@ -20,10 +21,6 @@ async function renderSignedIn(element: ReactElement, platform = createFakeAdapte
   server.on('GET /directory', buildDirectory);
   await renderWithProviders(element, await startSignedInEngine({ server, platform }));
   return platform;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('Text opens the SMS app at once for a member with one number', async () => {

@@ -10,7 +10,7 @@ const COLUMN_WEIGHTS = { emptyWeekend: 0.7, regular: 1, withOverlap: 1.8 };
 type MinuteSpan = { startMinute: number; endMinute: number };
 type PositionedEntry = MinuteSpan & { entry: CalendarEntry; laneIndex: number };
 
-/** A rectangle in a day's column. With several `entries`, it stands for those that had no room. */
+/** A rectangle in a day's column. With several `entries`, it represents those that overflow the last lane. */
 export type TimeBlock = MinuteSpan & { entries: CalendarEntry[]; laneIndex: number; laneCount: number };
 
 /** `offset` and `width` are fractions of the width of all columns. */

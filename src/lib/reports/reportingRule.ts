@@ -17,7 +17,7 @@ export const reportingRuleSchema = z.object({
   recipientIds: z.array(z.string()),
   supervisorIds: z.array(z.string()),
   exemptMemberIds: z.array(z.string()),
-  // An empty template stands for the default one, in each member's language.
+  // An empty template selects the default one, in each member's language.
   template: bodySchema.transform((html) => (isRichTextEmpty(html) ? '' : html)),
 });
 

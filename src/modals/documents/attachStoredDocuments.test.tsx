@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildDocumentEntry, buildRootFolder } from '@tests/documents';
-import { pressButton, renderAttachmentEditor } from '@tests/renderAttachmentEditor';
+import { pressButton } from '@tests/press';
+import { renderAttachmentEditor } from '@tests/renderAttachmentEditor';
 
 const ENTRY = buildDocumentEntry();
 

@@ -7,7 +7,7 @@ import { PendingDeviceScreen } from './PendingDeviceScreen';
 import { RequiredPasswordChangeScreen } from './RequiredPasswordChangeScreen';
 import { SignInScreen } from './SignInScreen';
 
-/** Shows the step that stands between the user and a usable session. */
+/** Shows the next step that the session needs before it is usable. */
 export function AuthScreen(): ReactNode {
   const { status, identity, pendingCredentials } = useSessionStore();
   if (status === 'pendingDevice' && pendingCredentials) return <PendingDeviceScreen credentials={pendingCredentials} />;

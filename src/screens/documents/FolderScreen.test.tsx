@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDocumentEntry, buildFolder } from '@tests/documents';
 import { startSignedInEngine } from '@tests/engine';
 import { refuse } from '@tests/fakeServer';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
-import { pressButton } from '@tests/renderAttachmentEditor';
 
 import type { RootParams } from '@/navigation/types';
 

@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakePermissionsAdapter, createFakeVideoAdapter } from '@tests/fakeCapture';
-import { pressButton, renderAttachmentEditor } from '@tests/renderAttachmentEditor';
+import { pressButton } from '@tests/press';
+import { renderAttachmentEditor } from '@tests/renderAttachmentEditor';
 import { CameraView } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState, type AppStateStatus } from 'react-native';

@@ -1,8 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SERVER_URL, startSignedInEngine } from '@tests/engine';
+import { pressButton } from '@tests/press';
 import { renderWithProviders } from '@tests/render';
-import { pressButton } from '@tests/renderAttachmentEditor';
 import { useVideoPlayer } from 'expo-video';
 
 import type { AttachmentView } from '@/api/generated';
@@ -50,7 +50,7 @@ test('opens on the pressed photo and skips files without a picture', async () =>
   expect(screen.getByRole('heading', { name: '2 of 2' })).toBeVisible();
 });
 
-test('the sixth tile stands for the remaining photos', async () => {
+test('the sixth tile counts the remaining photos', async () => {
   await renderGrid([...'ABCDEFGH'].map(buildPhoto));
 
   await pressButton('F and 2 more');

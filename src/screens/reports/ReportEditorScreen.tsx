@@ -55,7 +55,7 @@ export function ReportEditorScreen({ route, navigation }: ScreenProps<'ReportEdi
     showUndoToast(t('dayOff.marked', { date: formatShortDate(content.date) }), () => setDayOff(content.date, false));
   }
 
-  // With the keyboard open, the chips give up their space as soon as typing starts.
+  // With the keyboard open, the chips are hidden as soon as typing starts.
   function renderChips(isWriting: boolean): ReactNode {
     if (content.type !== 'daily' || draft.isSubmitted || (isWriting && !isBlank)) return null;
     return (

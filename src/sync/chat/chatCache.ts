@@ -49,7 +49,7 @@ export function createChatCache({ queryClient, memberId }: AccountContext): Chat
           queryClient.setQueryData(query.queryKey, updatedData);
         }
       };
-      // A response that is on its way may predate the event, and would overwrite it.
+      // A response in flight may predate the event, and would overwrite it.
       if (query.state.fetchStatus === 'fetching') void Promise.allSettled([query.promise]).then(applyUpdate);
       applyUpdate();
     }

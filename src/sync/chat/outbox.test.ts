@@ -81,7 +81,7 @@ test('a refused message keeps its text and the server’s reason', async () => {
   expect(getMessages()).toMatchObject([{ state: 'failed', text: 'Hello', refusal: 'Message for room_read_only' }]);
 });
 
-test('a message that waits for an upload does not hold back text', async () => {
+test('a message that waits for an upload does not block text', async () => {
   jest.spyOn(app.account.uploads, 'getStatus').mockImplementation((fileIds) => (fileIds.length ? 'pending' : 'ready'));
 
   await enqueueText('With a video', [{ id: 'file-1', kind: 'video' } as AttachmentView]);

@@ -53,7 +53,7 @@ export function createSessionManager(platform: PlatformAdapters): SessionManager
     return lastTransition;
   }
 
-  /** Handles an event of `account`, unless an earlier transition has closed it. Many 401s so cause one sign-out. */
+  /** Handles an event of `account`, unless an earlier transition has closed it. Concurrent 401s therefore cause one sign-out. */
   function handleAccountEvent(account: Account, transition: (open: OpenSession) => Promise<void>): void {
     runTransition(async () => (current?.account === account ? transition(current) : undefined)).catch(recordError);
   }

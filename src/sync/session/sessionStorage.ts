@@ -28,7 +28,7 @@ export function createSessionStorage(secureStorage: SecureStorageAdapter): Sessi
     async readSession() {
       const session = await storage.read<Omit<Session, 'token'>>('session');
       if (!session) {
-        // The iOS keychain outlives an uninstall and AsyncStorage does not, so a token alone is a reinstall's leftover.
+        // The iOS keychain outlives an uninstall and AsyncStorage does not, so a token alone predates a reinstall.
         await secureStorage.removeItem(TOKEN_KEY);
         return null;
       }

@@ -19,7 +19,7 @@ export interface Connection {
   close(): void;
 }
 
-/** Opens one WebSocket with a heartbeat. A phone is not told when a connection dies, so silence counts as a close. */
+/** Opens one WebSocket with a heartbeat. A dropped connection can fire no event, so a timeout counts as a close. */
 export function openConnection(url: string, listener: ConnectionListener): Connection {
   const socket = new WebSocket(url);
   let timer = setTimeout(handleTimeout, RESPONSE_TIMEOUT_MS);

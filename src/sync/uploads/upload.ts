@@ -6,7 +6,7 @@ export type PickedFile = {
   uri: string;
   name: string;
   mime: string;
-  /** A still image that stands for a video until the server has made its poster. */
+  /** A still image that represents a video until the server has made its poster. */
   posterUri?: string | null;
 } & Partial<Pick<AttachmentView, 'width' | 'height' | 'durationSec' | 'capturedAt' | 'caption'>>;
 

@@ -4,7 +4,7 @@ import { type ApiFailure, isNotFoundError, isRetryableStatus, toApiFailure } fro
 import { type OperationCall, type OperationName, sendOperation } from '@/api/operations';
 import type { ApiTag } from '@/api/tags';
 
-/** How long a write that offers Undo is held back. It outlasts the toast. */
+/** How long a write that offers Undo is delayed. It outlasts the toast. */
 export const UNDO_HOLD_MS = 7_000;
 
 /** Which state of its draft a write carries. */

@@ -82,7 +82,7 @@ test('retryWrite sends a refused write again', async () => {
   expect(writeQueue.countUnsent()).toBe(0);
 });
 
-test('a failing write holds back its own record and no other', async () => {
+test('a failing write blocks its own record and no other', async () => {
   server.on('POST /comments', ({ body }) => (body.id === 'a' ? respondWith(500) : {}));
   const { writeQueue } = await startSyncModules();
 
@@ -108,19 +108,39 @@ test('a write waits for its own uploads only', async () => {
   expect(getCreatedIds()).toEqual(['b', 'a']);
 });
 
-test('file_missing uploads the file again, and its local copy goes after the acknowledgement', async () => {
-  server.on('POST /comments', failOnce(refuse(422, 'file_missing', { details: { fileIds: ['photo'] } })));
-  const { writeQueue, uploads } = await startSyncModules();
-  uploads.finishUpload('photo');
-  await writeQueue.enqueueWrite({ ...buildCreateWrite('a'), fileIds: ['photo'] });
-  await advanceTime(MAX_RETRY_DELAY_MS);
-  expect(uploads.getStatus(['photo'])).toBe('pending');
+describe('after file_missing', () => {
+  async function sendWithMissingFile() {
+    server.on('POST /comments', failOnce(refuse(422, 'file_missing', { details: { fileIds: ['photo'] } })));
+    const modules = await startSyncModules();
+    modules.uploads.finishUpload('photo');
+    await modules.writeQueue.enqueueWrite({ ...buildCreateWrite('a'), fileIds: ['photo'] });
+    await advanceTime(MAX_RETRY_DELAY_MS);
+    return modules;
+  }
 
-  uploads.finishUpload('photo');
-  await advanceTime();
+  test('the file is uploaded again', async () => {
+    const { uploads } = await sendWithMissingFile();
 
-  expect(writeQueue.countUnsent()).toBe(0);
-  expect(uploads.hasLocalFile('photo')).toBe(false);
+    expect(uploads.getStatus(['photo'])).toBe('pending');
+  });
+
+  test('the write is sent when the second upload finishes', async () => {
+    const { writeQueue, uploads } = await sendWithMissingFile();
+
+    uploads.finishUpload('photo');
+    await advanceTime();
+
+    expect(writeQueue.countUnsent()).toBe(0);
+  });
+
+  test('the local copy is deleted after the acknowledgement', async () => {
+    const { uploads } = await sendWithMissingFile();
+
+    uploads.finishUpload('photo');
+    await advanceTime();
+
+    expect(uploads.hasLocalFile('photo')).toBe(false);
+  });
 });
 
 test('file_missing without a local copy refuses the write', async () => {

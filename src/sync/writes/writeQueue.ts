@@ -33,7 +33,7 @@ export interface WriteQueue extends Required<Omit<AccountModule, 'erase'>> {
   enqueueWrite(request: WriteRequest): Promise<string>;
   /** Undoes a write. Returns false when it has been attempted, because the server may have applied it. */
   cancelWrite(writeId: string): boolean;
-  /** Gives up on a write that is refused or keeps failing. */
+  /** Removes a write that is refused or keeps failing. */
   discardWrite(writeId: string): void;
   retryWrite(writeId: string): void;
   /** A write stays stored until `listener` resolves. After a crash, `listener` can receive the same write again. */

@@ -9,7 +9,7 @@ import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 type Props = { count: number; date: CalendarDate; onPress: (date: CalendarDate) => void; style: StyleProp<ViewStyle> };
 
-/** Stands for the entries of a day that have no room in the grid. */
+/** Represents the entries of a day that overflow the grid. */
 export function OverflowBlock({ count, date, onPress, style }: Props): ReactNode {
   const { t } = useTranslation('calendar');
   return (

@@ -21,7 +21,7 @@ export function TimeGrid({ columns, onShowMore, onRefresh }: Props): ReactNode {
   const paddingBottom = useScrollEndPadding();
   const refreshControl = useRefreshControl(onRefresh);
 
-  /** Starts at the working day or an earlier event. On a short screen, it moves on as far as the current time needs. */
+  /** Starts at the working day or an earlier event. On a short screen, it scrolls further to show the current time. */
   function scrollToWorkingDay({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     if (hasScrolled.current) return;
     hasScrolled.current = true;
