@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import KeyRound from 'lucide-react-native/icons/key-round';
+import Stamp from 'lucide-react-native/icons/stamp';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -17,7 +18,7 @@ import { showToast } from '@/stores/toast';
 type Props = { member: MemberView };
 
 export function MemberAccessButtons({ member: { id, name, loginId, status } }: Props): ReactNode {
-  const { t } = useTranslation('admin');
+  const { t } = useTranslation(['admin', 'approvals']);
   const navigation = useNavigation();
   const statusChange = useSetMemberStatus(id);
   const passwordReset = useResetMemberPassword(id);
@@ -50,6 +51,12 @@ export function MemberAccessButtons({ member: { id, name, loginId, status } }: P
           icon={ArrowRightLeft}
           label={t('members.reassignProjects')}
           onPress={() => navigation.navigate('ProjectOwners')}
+        />
+        <Button
+          variant="secondary"
+          icon={Stamp}
+          label={t('approvals:reassignment.title')}
+          onPress={() => navigation.navigate('ApprovalReassignment')}
         />
         <Button
           icon={UserCheck}

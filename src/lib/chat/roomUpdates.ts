@@ -47,6 +47,11 @@ export function matchesRoomFilter(room: RoomView, filter: RoomFilter): boolean {
   return filter === 'unread' ? room.unreadCount > 0 : filter === 'all' || room.kind === filter;
 }
 
+/** A member does not learn that a colleague opened a direct room with them until it has a message. */
+export function isRoomListed(room: RoomView, memberId: string): boolean {
+  return room.kind !== 'direct' || room.lastSequence > 0 || room.creatorId === memberId;
+}
+
 /** Orders rooms by their last message. A room that moved between two pages is kept once. */
 export function sortRooms(rooms: RoomView[]): RoomView[] {
   const uniqueRooms = [...new Map(rooms.map((room) => [room.id, room])).values()];

@@ -9,7 +9,9 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { QueryFallback } from '@/layout/QueryFallback';
 import { describeRoom, getRoomTitle } from '@/lib/chat/chatText';
+import { isRoomListed } from '@/lib/chat/roomUpdates';
 import { useRooms } from '@/services/chat/rooms';
+import { useCurrentMember } from '@/stores/session';
 
 import { SheetList } from '../SheetList';
 import { SheetRow } from '../SheetRow';
@@ -19,10 +21,11 @@ type Props = { filter: RoomFilter; selectedId?: string; onSelect: (room: RoomVie
 /** The rooms that accept messages, for a tall sheet. */
 export function RoomPickerList({ filter, selectedId, onSelect }: Props): ReactNode {
   const { t } = useTranslation('chat');
+  const memberId = useCurrentMember().id;
   const query = useRooms(filter);
   return (
     <SheetList
-      data={query.data?.filter(({ isReadOnly }) => !isReadOnly)}
+      data={query.data?.filter((room) => !room.isReadOnly && isRoomListed(room, memberId))}
       keyExtractor={({ id }) => id}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       renderItem={({ item: room }) => (

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { RoomFilter, RoomView } from '@/api/generated';
+import type { RoomFilter } from '@/api/generated';
 import { RoomRow } from '@/components/chat/RoomRow';
 import { ChipRow } from '@/components/ChipRow';
 import { SearchButton } from '@/components/search/SearchButton';
@@ -12,6 +12,7 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { HeaderButton } from '@/layout/HeaderButton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
+import { isRoomListed } from '@/lib/chat/roomUpdates';
 import { useNewChatMenu } from '@/modals/chat/useNewChatMenu';
 import { useRooms } from '@/services/chat/rooms';
 import { useCurrentMember } from '@/stores/session';
@@ -24,9 +25,6 @@ export function RoomListScreen(): ReactNode {
   const [filter, setFilter] = useState<RoomFilter>('all');
   const query = useRooms(filter);
   const { showNewChatMenu, isCreating } = useNewChatMenu();
-  // A member does not learn that a colleague opened a direct room with them until it has a message.
-  const isListed = (room: RoomView): boolean =>
-    room.kind !== 'direct' || room.lastSequence > 0 || room.creatorId === memberId;
 
   return (
     <ListScaffold
@@ -50,7 +48,7 @@ export function RoomListScreen(): ReactNode {
         />
       }
       query={query}
-      items={query.data?.filter(isListed)}
+      items={query.data?.filter((room) => isRoomListed(room, memberId))}
       getKey={(room) => room.id}
       renderItem={(room) => <RoomRow room={room} />}
       skeleton={<RowsSkeleton leading="avatar" />}

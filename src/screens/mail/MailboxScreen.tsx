@@ -16,7 +16,7 @@ import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import type { MailboxItem } from '@/lib/mail/mailboxItems';
 import type { ScreenProps } from '@/navigation/types';
-import { useMailbox, useMailOverview } from '@/services/mail/mailboxes';
+import { useMailbox, useMailboxCounts, useMailOverview } from '@/services/mail/mailboxes';
 
 const BOXES: MailBox[] = ['inbox', 'sent', 'scheduled', 'awaitingApproval', 'drafts'];
 const BOX_ICONS = { inbox: Inbox, sent: Send, scheduled: Clock, awaitingApproval: Stamp, drafts: Pencil };
@@ -28,13 +28,8 @@ export function MailboxScreen({ route, navigation }: ScreenProps<'Mailbox'>): Re
   const { t } = useTranslation('mail');
   const box = route.params?.box ?? 'inbox';
   const { query, items } = useMailbox(box);
-  const { data: overview, refetch: refetchOverview } = useMailOverview();
-  const counts: Partial<Record<MailBox, number>> = {
-    inbox: overview?.unreadCount,
-    scheduled: overview?.scheduledCount,
-    awaitingApproval: overview?.awaitingApprovalCount,
-    drafts: overview?.draftCount,
-  };
+  const { refetch: refetchOverview } = useMailOverview();
+  const counts = useMailboxCounts();
   return (
     <ScreenFrame
       header={<ScreenHeader title={t('title')} actions={<SearchButton scope="mail" />} />}

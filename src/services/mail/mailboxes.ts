@@ -28,6 +28,20 @@ export function useMailOverview(): UseQueryResult<MailOverview> {
   return useQuery(getMailOverviewOptions());
 }
 
+/** The Drafts count includes the drafts that exist only on this phone. */
+export function useMailboxCounts(): Partial<Record<MailBox, number>> {
+  const overview = useMailOverview().data;
+  const localCount = useDrafts(mailDraftKind, Infinity).filter(
+    ({ phase, revision }) => phase === 'editing' && revision === null,
+  ).length;
+  return {
+    inbox: overview?.unreadCount,
+    scheduled: overview?.scheduledCount,
+    awaitingApproval: overview?.awaitingApprovalCount,
+    drafts: (overview?.draftCount ?? 0) + localCount,
+  };
+}
+
 /** `items` includes the drafts, read marks and deletions that the server does not have yet. */
 export function useMailbox(box: MailBox): { query: UseInfiniteQueryResult<MailSummary[]>; items: MailboxItem[] } {
   const query = useInfiniteQuery({
