@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import type { AttachmentView } from '@/api/generated/types.gen';
+import { ComposeError } from '@/components/editor/ComposeError';
 import { ComposeHeader } from '@/components/editor/ComposeHeader';
-import { ComposeError } from '@/components/editor/ComposeRow';
 import { ComposeSummary } from '@/components/editor/ComposeSummary';
 import { ComposeTitleInput, type ComposeTitleProps } from '@/components/editor/ComposeTitleInput';
 import { DraftBanner, type DraftProblem } from '@/components/editor/DraftBanner';

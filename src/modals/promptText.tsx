@@ -6,9 +6,8 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 
-import { confirmDiscard } from './confirmAction';
+import { presentFormSheet } from './presentFormSheet';
 import { Sheet } from './Sheet';
-import { presentSheet } from './sheetStore';
 
 type Options = Pick<TextFieldProps, 'label' | 'placeholder' | 'multiline' | 'keyboardType' | 'autoCapitalize'> & {
   title: string;
@@ -80,20 +79,12 @@ function PromptForm({
 }
 
 /** Asks for one piece of text. Resolves with it trimmed, or `undefined` if the user dismisses and discards it. */
-export async function promptText({ title, initialValue = '', ...formProps }: Options): Promise<string | undefined> {
+export function promptText({ title, initialValue = '', ...formProps }: Options): Promise<string | undefined> {
   let typedText = initialValue;
-  do {
-    const confirmedText = await presentSheet<string>((controls, finish) => (
-      <Sheet {...controls} title={title}>
-        <PromptForm
-          {...formProps}
-          initialValue={typedText}
-          onChange={(text) => (typedText = text)}
-          onConfirm={finish}
-        />
-      </Sheet>
-    ));
-    if (confirmedText !== undefined) return confirmedText;
-  } while (typedText !== initialValue && !(await confirmDiscard()));
-  return undefined;
+  const hasChanges = (): boolean => typedText !== initialValue;
+  return presentFormSheet<string>(hasChanges, (controls, finish) => (
+    <Sheet {...controls} title={title}>
+      <PromptForm {...formProps} initialValue={typedText} onChange={(text) => (typedText = text)} onConfirm={finish} />
+    </Sheet>
+  ));
 }

@@ -14,6 +14,7 @@ import {
   type DraftRefusal,
   type DraftVersion,
   hasConflict,
+  isDraftNewerThan,
   isFinishedDraft,
   isSavedOnServer,
 } from '@/sync/drafts/draft';
@@ -146,8 +147,7 @@ export function useDrafts<Content extends DraftContent>(
   dataUpdatedAt: number,
 ): Draft<Content>[] {
   const { drafts } = useAccount();
-  const isSelected = (draft: Draft): boolean =>
-    draft.kindName === kind.name && (!isFinishedDraft(draft) || draft.updatedAt >= dataUpdatedAt);
+  const isSelected = (draft: Draft): boolean => draft.kindName === kind.name && isDraftNewerThan(draft, dataUpdatedAt);
   return useStore(
     drafts.store,
     useShallow(({ draftsById }) => Object.values(draftsById).filter(isSelected) as Draft<Content>[]),

@@ -6,7 +6,7 @@ import type { OperationName } from '@/api/operations';
 import { i18n } from '@/i18n';
 import { showErrorToast, showUndoToast } from '@/stores/toast';
 import { listUnsentItems, type UnsentItem } from '@/sync/unsentItems';
-import { type QueuedWrite, UNDO_HOLD_MS, type WriteRequest } from '@/sync/writes/write';
+import { isWriteNewerThan, type QueuedWrite, UNDO_HOLD_MS, type WriteRequest } from '@/sync/writes/write';
 
 import { useAccount } from './account';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
@@ -49,8 +49,8 @@ export function useQueuedWrites<Name extends OperationName>(
   dataUpdatedAt: number,
 ): QueuedWrite<Name>[] {
   const { writeQueue } = useAccount();
-  const isSelected = ({ operation, state, acknowledgedAt }: QueuedWrite): boolean =>
-    operations.includes(operation as Name) && state !== 'refused' && (acknowledgedAt ?? Infinity) >= dataUpdatedAt;
+  const isSelected = (write: QueuedWrite): boolean =>
+    operations.includes(write.operation as Name) && isWriteNewerThan(write, dataUpdatedAt);
   return useStore(
     writeQueue.store,
     useShallow(({ writes }) => writes.filter(isSelected) as QueuedWrite<Name>[]),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { ComposeError } from '@/components/editor/ComposeRow';
+import { ComposeError } from '@/components/editor/ComposeError';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
 import type { ApprovalContent } from '@/lib/approvals/approvalContent';

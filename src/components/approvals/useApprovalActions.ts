@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ApprovalAction, ApprovalView } from '@/api/generated/types.gen';
-import { findCommentLengthError } from '@/lib/comments/commentText';
 import { findMembers } from '@/lib/directory/directoryIndex';
 import { playHaptic } from '@/lib/haptics';
+import { findPlainTextError } from '@/lib/richText/contentSchemas';
 import { pickMember } from '@/modals/members/pickMembers';
 import { promptText } from '@/modals/promptText';
 import { type ApprovalCommand, useApprovalCommand, useCopyToDraft } from '@/services/approvals/documents';
@@ -44,7 +44,7 @@ export function useApprovalActions(approvalId: string): ApprovalActions {
       autoFocus: isRejection,
       isOptional: !isRejection,
       isDestructive: isRejection || action === 'withdraw',
-      validate: (text) => (isRejection && text === '' ? t('actions.reasonRequired') : findCommentLengthError(text)),
+      validate: (text) => (isRejection && text === '' ? t('actions.reasonRequired') : findPlainTextError(text)),
     });
     if (comment === undefined) return;
     const confirmSuccess = (): void => {

@@ -1,21 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
+import { LocalDraftBadge } from '@/components/LocalDraftBadge';
 import { RowGroup } from '@/components/RowGroup';
-import { StatusBadge } from '@/components/StatusBadge';
 import type { PostDraftRow } from '@/services/boards/drafts';
-import { useIsOnline } from '@/services/network';
-
-function DraftBadge({ status }: Pick<PostDraftRow, 'status'>): ReactNode {
-  const { t } = useTranslation('boards');
-  const isOnline = useIsOnline();
-  if (status === 'edited') return <Badge label={t('editor.unsavedEdit')} tone="amber" icon={Pencil} />;
-  return <StatusBadge status={status === 'sending' && !isOnline ? 'waiting' : status} />;
-}
 
 type Props = { boardId: string; drafts: PostDraftRow[] };
 
@@ -30,7 +20,7 @@ export function PostDraftList({ boardId, drafts }: Props): ReactNode {
         <ListRow
           key={id}
           title={title || t('untitled')}
-          trailing={<DraftBadge status={status} />}
+          trailing={<LocalDraftBadge status={status} />}
           onPress={() => navigation.navigate('PostEditor', { boardId, postId: id })}
         />
       ))}

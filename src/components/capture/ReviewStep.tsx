@@ -31,7 +31,7 @@ export function ReviewStep({ session, initialIndex, onBack }: Props): ReactNode 
   const { items, status } = useStore(session.store);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
   const [isMarkingUp, setIsMarkingUp] = useState(false);
-  const { flattenMarkup, stage } = useMarkupFlattener();
+  const { flattenMarkup, snapshotView } = useMarkupFlattener();
   const index = Math.min(selectedIndex, items.length - 1);
   const item = items[index];
   const isEditable = status === 'editing';
@@ -66,7 +66,7 @@ export function ReviewStep({ session, initialIndex, onBack }: Props): ReactNode 
   }
   return (
     <View className="flex-1 overflow-hidden">
-      {stage}
+      {snapshotView}
       <DarkScreen>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View className="flex-row items-center justify-between px-4 py-2.5">

@@ -19,26 +19,26 @@ type FlattenJob = {
 };
 
 /** Lays the photo out at one image pixel per device pixel, so that the snapshot loses no resolution. */
-function FlattenStage({ photo, strokes, resolve, reject }: FlattenJob): ReactNode {
-  const stageRef = useRef<View>(null);
+function SnapshotView({ photo, strokes, resolve, reject }: FlattenJob): ReactNode {
+  const viewRef = useRef<View>(null);
   const size = { width: photo.width / PixelRatio.get(), height: photo.height / PixelRatio.get() };
 
-  async function captureStage(): Promise<string> {
+  async function captureSnapshot(): Promise<string> {
     // The default iOS renderer returns a blank image for a view that is larger than the screen.
-    const location = await captureRef(stageRef, { format: 'jpg', quality: 1, useRenderInContext: true });
+    const location = await captureRef(viewRef, { format: 'jpg', quality: 1, useRenderInContext: true });
     // iOS returns a path, not a URI.
     return location.startsWith('/') ? `file://${location}` : location;
   }
 
   return (
-    <View ref={stageRef} aria-hidden collapsable={false} style={{ ...size, position: 'absolute' }}>
+    <View ref={viewRef} aria-hidden collapsable={false} style={{ ...size, position: 'absolute' }}>
       <Image
         source={photo.uri}
         cachePolicy="none"
         allowDownscaling={false}
         loading="eager"
         style={size}
-        onDisplay={() => requestAnimationFrame(() => captureStage().then(resolve, reject))}
+        onDisplay={() => requestAnimationFrame(() => captureSnapshot().then(resolve, reject))}
         onError={({ error }) => reject(new Error(`The photo to mark up failed to load: ${error}`))}
       />
       <MarkupLayer strokes={strokes} size={size} />
@@ -46,8 +46,8 @@ function FlattenStage({ photo, strokes, resolve, reject }: FlattenJob): ReactNod
   );
 }
 
-/** Render `stage` behind an opaque view. */
-export function useMarkupFlattener(): { flattenMarkup: FlattenMarkup; stage: ReactNode } {
+/** Render `snapshotView` behind an opaque view. */
+export function useMarkupFlattener(): { flattenMarkup: FlattenMarkup; snapshotView: ReactNode } {
   const [job, setJob] = useState<FlattenJob | null>(null);
 
   const flattenMarkup: FlattenMarkup = async (photo, strokes) => {
@@ -66,5 +66,5 @@ export function useMarkupFlattener(): { flattenMarkup: FlattenMarkup; stage: Rea
     }
   };
 
-  return { flattenMarkup, stage: job && <FlattenStage key={job.photo.uri} {...job} /> };
+  return { flattenMarkup, snapshotView: job && <SnapshotView key={job.photo.uri} {...job} /> };
 }

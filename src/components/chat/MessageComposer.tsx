@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { AttachmentView, MessageView, RoomView } from '@/api/generated';
+import { ComposeError } from '@/components/editor/ComposeError';
 import { describeMessage, getRoomTitle } from '@/lib/chat/chatText';
 import { EMPTY_ROOM_DRAFT, isDraftEmpty, toMessagePreview } from '@/lib/chat/message';
-import { findCommentLengthError } from '@/lib/comments/commentText';
+import { findPlainTextError } from '@/lib/richText/contentSchemas';
 import { useAttachmentPicker } from '@/modals/useAttachmentPicker';
 import { useRoomDraft, useSendMessage } from '@/services/chat/messages';
 import type { UploadOwner } from '@/sync/uploads/upload';
 
-import { ComposeError } from '../editor/ComposeRow';
 import { IconButton } from '../IconButton';
 import { AttachmentStrip } from '../media/AttachmentStrip';
 import { ComposerInput } from '../mentions/ComposerInput';
@@ -45,7 +45,7 @@ export function MessageComposer({ ref, room, onTyping, onSent }: Props): ReactNo
       if (text) onTyping();
     },
   });
-  const lengthError = findCommentLengthError(draft.text);
+  const lengthError = findPlainTextError(draft.text);
 
   useImperativeHandle(ref, () => ({
     startReply(message) {

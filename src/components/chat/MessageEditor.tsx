@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MessageView } from '@/api/generated';
+import { ComposeError } from '@/components/editor/ComposeError';
 import { describeContent } from '@/lib/chat/chatText';
 import { toContentPreview } from '@/lib/chat/message';
-import { findCommentLengthError } from '@/lib/comments/commentText';
 import type { MentionDraft } from '@/lib/mentions/mentionDraft';
+import { findPlainTextError } from '@/lib/richText/contentSchemas';
 import { useMessageEditing } from '@/services/chat/messages';
 
-import { ComposeError } from '../editor/ComposeRow';
 import { IconButton } from '../IconButton';
 import { ComposerInput } from '../mentions/ComposerInput';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
@@ -26,7 +26,7 @@ export function MessageEditor({ message, memberIds, onClose }: Props): ReactNode
   const { editMessage, isEditPending } = useMessageEditing();
   const [draft, setDraft] = useState<MentionDraft>({ text: message.text, mentions: message.mentionLabels });
   const input = useMentionInput({ draft, onChange: setDraft, memberIds });
-  const lengthError = findCommentLengthError(draft.text);
+  const lengthError = findPlainTextError(draft.text);
   const isEmpty = draft.text.trim() === '' && message.attachments.length === 0 && !message.link;
 
   return (

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ComposeError } from '@/components/editor/ComposeRow';
+import { ComposeError } from '@/components/editor/ComposeError';
 import { IconButton } from '@/components/IconButton';
 import { ComposerInput } from '@/components/mentions/ComposerInput';
 import { MentionSuggestions } from '@/components/mentions/MentionSuggestions';
 import { useMentionInput } from '@/components/mentions/useMentionInput';
-import { findCommentLengthError } from '@/lib/comments/commentText';
 import { EMPTY_MENTION_DRAFT } from '@/lib/mentions/mentionDraft';
+import { findPlainTextError } from '@/lib/richText/contentSchemas';
 import { type CommentTarget, useCommentWrites } from '@/services/comments';
 import { useMemberValue } from '@/services/useMemberValue';
 
@@ -31,7 +31,7 @@ export function CommentComposer({ target, memberIds, placeholder, autoFocus, idl
   const { addComment } = useCommentWrites();
   const [draft, setDraft] = useMemberValue(`commentDraft.${target.targetId}`, EMPTY_MENTION_DRAFT);
   const input = useMentionInput({ draft, onChange: setDraft, memberIds });
-  const error = findCommentLengthError(draft.text);
+  const error = findPlainTextError(draft.text);
   const isEmpty = draft.text.trim() === '';
 
   async function sendComment(): Promise<void> {

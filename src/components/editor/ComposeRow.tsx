@@ -5,17 +5,7 @@ import { Icon, type IconComponent } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import type { ColorName } from '@/theme/colors';
 
-type ErrorProps = { message: string | undefined; className?: string };
-
-/** Renders nothing without a `message`. */
-export function ComposeError({ message, className = '' }: ErrorProps): ReactNode {
-  if (!message) return null;
-  return (
-    <Text role="alert" aria-live="polite" variant="label" weight="regular" color="red" className={`pb-2 ${className}`}>
-      {message}
-    </Text>
-  );
-}
+import { ComposeError } from './ComposeError';
 
 type Props = {
   label: string;

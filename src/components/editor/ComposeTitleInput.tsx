@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Input } from '@/components/Input';
 
-import { ComposeError } from './ComposeRow';
+import { ComposeError } from './ComposeError';
 
 export type ComposeTitleProps = {
   /** The placeholder and the accessibility label. */

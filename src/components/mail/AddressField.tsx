@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { ComposeError } from '@/components/editor/ComposeRow';
+import { ComposeError } from '@/components/editor/ComposeError';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';

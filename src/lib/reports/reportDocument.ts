@@ -8,7 +8,7 @@ import { removeBlankSections } from './template';
 
 /** Returns the HTML of a report's PDF. An attachment that is not in `photoUris` is listed by name. */
 export function buildReportDocument(report: ReportView, photoUris: ReadonlyMap<string, string>): string {
-  const facts = [
+  const headerRows = [
     [i18n.t('reports:pdf.from'), joinDetails(report.author.name, report.departmentName)],
     [i18n.t('reports:editor.to'), report.recipients.map(({ member }) => member.name).join(', ')],
     [i18n.t('reports:editor.date'), report.date],
@@ -28,7 +28,7 @@ export function buildReportDocument(report: ReportView, photoUris: ReadonlyMap<s
         <header>
           <small>${joinDetails(i18n.t(`reports:typeTitles.${report.type}`), report.editedAt && i18n.t('reports:edited'))}</small>
           <h1>${escapeHtml(report.title)}</h1>
-          <table>${facts.map(([label, value]) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`).join('')}</table>
+          <table>${headerRows.map(([label, value]) => `<tr><th>${label}</th><td>${escapeHtml(value)}</td></tr>`).join('')}</table>
         </header>
         ${removeBlankSections(report.body)}
         <section>${figures.join('')}</section>

@@ -26,6 +26,10 @@ export function findTextError(schema: z.ZodString, text: string): string | undef
   return schema.safeParse(text).error?.issues[0]?.message;
 }
 
+export function findPlainTextError(text: string): string | undefined {
+  return findTextError(descriptionSchema, text);
+}
+
 /** Builds a schema from a function that returns each field's error, for rules that depend on several fields. */
 export function buildRuleSchema<Content>(
   findErrors: (content: Content) => Partial<Record<string, string>>,

@@ -6,11 +6,10 @@ import { MentionSuggestions } from '@/components/mentions/MentionSuggestions';
 import { useMentionInput } from '@/components/mentions/useMentionInput';
 import { TextField } from '@/components/TextField';
 import { i18n } from '@/i18n';
-import { findCommentLengthError } from '@/lib/comments/commentText';
 import type { MentionDraft } from '@/lib/mentions/mentionDraft';
-import { confirmDiscard } from '@/modals/confirmAction';
+import { findPlainTextError } from '@/lib/richText/contentSchemas';
+import { presentFormSheet } from '@/modals/presentFormSheet';
 import { Sheet } from '@/modals/Sheet';
-import { presentSheet } from '@/modals/sheetStore';
 
 type Props = {
   initialDraft: MentionDraft;
@@ -29,7 +28,7 @@ function CommentForm({ initialDraft, memberIds, onChange, onSave }: Props): Reac
       onChange(newDraft);
     },
   });
-  const error = findCommentLengthError(draft.text);
+  const error = findPlainTextError(draft.text);
   return (
     <>
       <MentionSuggestions input={input} />
@@ -53,23 +52,20 @@ function CommentForm({ initialDraft, memberIds, onChange, onSave }: Props): Reac
 }
 
 /** Resolves with the edited comment, or `undefined` if the user dismisses and discards it. */
-export async function promptCommentEdit(
+export function promptCommentEdit(
   initialDraft: MentionDraft,
   memberIds?: readonly string[],
 ): Promise<MentionDraft | undefined> {
   let typedDraft = initialDraft;
-  do {
-    const savedDraft = await presentSheet<MentionDraft>((controls, finish) => (
-      <Sheet {...controls} title={i18n.t('comments:editTitle')}>
-        <CommentForm
-          initialDraft={typedDraft}
-          memberIds={memberIds}
-          onChange={(draft) => (typedDraft = draft)}
-          onSave={finish}
-        />
-      </Sheet>
-    ));
-    if (savedDraft) return savedDraft;
-  } while (typedDraft.text !== initialDraft.text && !(await confirmDiscard()));
-  return undefined;
+  const hasChanges = (): boolean => typedDraft.text !== initialDraft.text;
+  return presentFormSheet<MentionDraft>(hasChanges, (controls, finish) => (
+    <Sheet {...controls} title={i18n.t('comments:editTitle')}>
+      <CommentForm
+        initialDraft={typedDraft}
+        memberIds={memberIds}
+        onChange={(draft) => (typedDraft = draft)}
+        onSave={finish}
+      />
+    </Sheet>
+  ));
 }

@@ -11,9 +11,8 @@ import { DueDateField } from '@/components/projects/DueDateField';
 import { i18n } from '@/i18n';
 import { createFormResolver } from '@/lib/formResolver';
 import { todoFormSchema, type TodoFormValues } from '@/lib/projects/formSchemas';
-import { confirmDiscard } from '@/modals/confirmAction';
+import { presentFormSheet } from '@/modals/presentFormSheet';
 import { Sheet } from '@/modals/Sheet';
-import { presentSheet } from '@/modals/sheetStore';
 
 type Options = { initialValues: TodoFormValues; onDelete?: () => void };
 
@@ -62,19 +61,17 @@ export async function promptTodo({ initialValues, onDelete }: Options): Promise<
   let enteredValues = initialValues;
   const hasChanges = (): boolean =>
     enteredValues.text !== initialValues.text || enteredValues.due !== initialValues.due;
-  do {
-    const result = await presentSheet<TodoFormValues | 'delete'>((controls, finish) => (
-      <Sheet {...controls} title={i18n.t(onDelete ? 'projects:todo.edit' : 'projects:todo.new')}>
-        <TodoForm
-          initialValues={enteredValues}
-          onChange={(values) => (enteredValues = values)}
-          onSave={finish}
-          onDelete={onDelete && (() => finish('delete'))}
-        />
-      </Sheet>
-    ));
-    if (result === 'delete') return void onDelete?.();
-    if (result) return result;
-  } while (hasChanges() && !(await confirmDiscard()));
+  const result = await presentFormSheet<TodoFormValues | 'delete'>(hasChanges, (controls, finish) => (
+    <Sheet {...controls} title={i18n.t(onDelete ? 'projects:todo.edit' : 'projects:todo.new')}>
+      <TodoForm
+        initialValues={enteredValues}
+        onChange={(values) => (enteredValues = values)}
+        onSave={finish}
+        onDelete={onDelete && (() => finish('delete'))}
+      />
+    </Sheet>
+  ));
+  if (result !== 'delete') return result;
+  onDelete?.();
   return undefined;
 }

@@ -1,5 +1,6 @@
 import type { PostSummary } from '@/api/generated/types.gen';
 import type { PostContent } from '@/lib/boards/schemas';
+import { getLocalDraftStatus, isOpenDraft, type LocalDraftStatus, omitLocalRecords } from '@/lib/localDraft';
 import { useDrafts } from '@/services/drafts';
 import type { Draft } from '@/sync/drafts/draft';
 import { postDraftKind } from '@/sync/drafts/postDraftKind';
@@ -9,38 +10,27 @@ import { usePosts } from './posts';
 export type PostDraftRow = {
   id: string;
   title: string;
-  /** `edited` is a published post with changes that are only on this phone. */
-  status: 'draft' | 'sending' | 'failed' | 'edited';
+  status: LocalDraftStatus;
   updatedAt: number;
 };
-
-function getRowStatus({ phase, refusal, isSubmitted }: Draft): PostDraftRow['status'] {
-  if (phase === 'submitting') return 'sending';
-  if (refusal?.isSubmit) return 'failed';
-  return isSubmitted ? 'edited' : 'draft';
-}
 
 /** Applies this phone's drafts to the server's, newest first. */
 export function mergePostDrafts(
   serverDrafts: readonly Pick<PostSummary, 'id' | 'title' | 'updatedAt'>[],
   localDrafts: readonly Draft<PostContent>[],
 ): PostDraftRow[] {
-  const serverRows = serverDrafts
-    .filter(({ id }) => !localDrafts.some((draft) => draft.id === id))
-    .map(({ id, title, updatedAt }): PostDraftRow => ({
-      id,
-      title,
-      status: 'draft',
-      updatedAt: Date.parse(updatedAt),
-    }));
-  const localRows = localDrafts
-    .filter(({ phase }) => phase === 'editing' || phase === 'submitting')
-    .map((draft) => ({
-      id: draft.id,
-      title: draft.content.title,
-      status: getRowStatus(draft),
-      updatedAt: draft.updatedAt,
-    }));
+  const serverRows = omitLocalRecords(serverDrafts, localDrafts).map(({ id, title, updatedAt }): PostDraftRow => ({
+    id,
+    title,
+    status: 'draft',
+    updatedAt: Date.parse(updatedAt),
+  }));
+  const localRows = localDrafts.filter(isOpenDraft).map((draft) => ({
+    id: draft.id,
+    title: draft.content.title,
+    status: getLocalDraftStatus(draft),
+    updatedAt: draft.updatedAt,
+  }));
   return [...localRows, ...serverRows].sort((first, second) => second.updatedAt - first.updatedAt);
 }
 

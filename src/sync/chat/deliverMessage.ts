@@ -20,20 +20,20 @@ function sendThroughSocket(
   signal: AbortSignal,
 ): Promise<MessageView | null> {
   return new Promise((resolve) => {
-    const stopWaiting = (): void => settle(null);
+    const stopWaiting = (): void => resolveDelivery(null);
     const timer = setTimeout(stopWaiting, ACKNOWLEDGEMENT_TIMEOUT_MS);
     signal.addEventListener('abort', stopWaiting);
     const unsubscribers = [
-      socket.subscribe('message.new', (message) => message.id === body.id && settle(message)),
-      socket.subscribe('error', (error) => error.id === body.id && settle(null)),
+      socket.subscribe('message.new', (message) => message.id === body.id && resolveDelivery(message)),
+      socket.subscribe('error', (error) => error.id === body.id && resolveDelivery(null)),
     ];
-    function settle(message: MessageView | null): void {
+    function resolveDelivery(message: MessageView | null): void {
       clearTimeout(timer);
       signal.removeEventListener('abort', stopWaiting);
       for (const unsubscribe of unsubscribers) unsubscribe();
       resolve(message);
     }
-    if (!socket.send('message.send', { ...body, roomId })) settle(null);
+    if (!socket.send('message.send', { ...body, roomId })) resolveDelivery(null);
   });
 }
 

@@ -71,6 +71,11 @@ export function isFinishedDraft(draft: Draft): boolean {
   return draft.phase === 'sent' || draft.phase === 'deleted';
 }
 
+/** Whether data fetched at `dataUpdatedAt` may lack the changes in `draft`. */
+export function isDraftNewerThan(draft: Draft, dataUpdatedAt: number): boolean {
+  return !isFinishedDraft(draft) || draft.updatedAt >= dataUpdatedAt;
+}
+
 export function hasConflict(draft: Draft): boolean {
   return draft.refusal?.code === 'revision_conflict';
 }

@@ -49,7 +49,7 @@ export interface DraftStore extends Required<Omit<AccountModule, 'erase'>> {
   sendWithoutPendingFiles(id: string): Promise<void>;
   /** Deletes the record once the Undo time has passed. For a submitted record it drops only the local edit. */
   deleteDraft<Content extends DraftContent>(target: DraftTarget<Content>): Promise<void>;
-  /** Takes back a submit or a delete. Resolves with false when the server may already have applied it. */
+  /** Reverts a submit or a delete. Resolves with false when the server may already have applied it. */
   reopenDraft(id: string): Promise<boolean>;
   resolveConflict(id: string, choice: 'mine' | 'theirs', theirs: DraftVersion): Promise<void>;
   /** Moves the content to the new record `newId` and leaves the record `id` as it is on the server. */

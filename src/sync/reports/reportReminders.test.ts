@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { setOnline, type SignedInApp, startSignedInEngine } from '@tests/engine';
-import { installFakeServer } from '@tests/fakeServer';
+import { installFakeServer, refuse } from '@tests/fakeServer';
 import { buildOverview, buildReportContent, buildReportDay } from '@tests/reports';
 
 import { REMINDER_PREFERENCE_KEY } from './reportReminders';
@@ -25,6 +25,17 @@ async function startWithOneDueDay() {
   const app = await startSignedInEngine({ server });
   await waitFor(() => expect(getScheduledReminders(app)).toHaveLength(1));
   return app;
+}
+
+function markDayOff({ account }: SignedInApp) {
+  const input = { path: { date: DUE_DATE } };
+  return account.writeQueue.enqueueWrite({
+    operation: 'addDayOff',
+    input,
+    recordId: DUE_DATE,
+    tags: [],
+    label: 'Day off',
+  });
 }
 
 const waitUntilCancelled = (app: SignedInApp) => waitFor(() => expect(getScheduledReminders(app)).toEqual([]));
@@ -60,15 +71,21 @@ test('a day off that is marked offline cancels the reminder', async () => {
   const app = await startWithOneDueDay();
   setOnline(false);
 
-  await app.account.writeQueue.enqueueWrite({
-    operation: 'addDayOff',
-    input: { path: { date: DUE_DATE } },
-    recordId: DUE_DATE,
-    tags: [],
-    label: null,
-  });
+  await markDayOff(app);
 
   await waitUntilCancelled(app);
+});
+
+test('a day off that the server refuses restores the reminder', async () => {
+  const app = await startWithOneDueDay();
+  app.server.on('PUT /reporting/days-off/:date', () => refuse(409, 'refused'));
+  setOnline(false);
+  await markDayOff(app);
+  await waitUntilCancelled(app);
+
+  setOnline(true);
+
+  await waitFor(() => expect(getScheduledReminders(app)).toHaveLength(1));
 });
 
 test('turning the reminder off cancels it', async () => {

@@ -9,11 +9,12 @@ import type { ReportContent } from '@/lib/reports/reportContent';
 import { type DaySources, isOutstanding, resolveDay } from '@/lib/reports/reportDays';
 import type { Reminder } from '@/platform/reminders';
 import { type AccountContext, type AccountModule, manageSubscriptions } from '@/sync/accountModule';
-import { type Draft, isFinishedDraft } from '@/sync/drafts/draft';
+import { type Draft, isDraftNewerThan } from '@/sync/drafts/draft';
 import type { DraftStore } from '@/sync/drafts/draftStore';
 import { reportDraftKind } from '@/sync/drafts/reportDraftKind';
 import type { MemberValues } from '@/sync/memberValues';
 import { createReminderScheduler } from '@/sync/reminderScheduler';
+import { isWriteNewerThan } from '@/sync/writes/write';
 import type { WriteQueue } from '@/sync/writes/writeQueue';
 
 import { getQueuedDaysOff, toLocalReport } from './localChanges';
@@ -57,11 +58,9 @@ export function createReportReminders(
     if (!overview) return;
     const reportDrafts = Object.values(drafts.store.getState().draftsById).filter(
       (draft): draft is Draft<ReportContent> =>
-        draft.kindName === reportDraftKind.name && (!isFinishedDraft(draft) || draft.updatedAt >= dataUpdatedAt),
+        draft.kindName === reportDraftKind.name && isDraftNewerThan(draft, dataUpdatedAt),
     );
-    const writes = writeQueue.store
-      .getState()
-      .writes.filter(({ acknowledgedAt }) => (acknowledgedAt ?? Infinity) >= dataUpdatedAt);
+    const writes = writeQueue.store.getState().writes.filter((write) => isWriteNewerThan(write, dataUpdatedAt));
     const sources = {
       serverDays: overview.days,
       localReports: reportDrafts.map(toLocalReport),

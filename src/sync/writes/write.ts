@@ -65,6 +65,11 @@ export function isUnsentWrite(write: QueuedWrite): boolean {
   return write.label !== null && write.state !== 'acknowledged';
 }
 
+/** Whether data fetched at `dataUpdatedAt` may lack the effect of `write`. A refused write has no effect. */
+export function isWriteNewerThan({ state, acknowledgedAt }: QueuedWrite, dataUpdatedAt: number): boolean {
+  return state !== 'refused' && (acknowledgedAt ?? Infinity) >= dataUpdatedAt;
+}
+
 export function getDueTime(write: QueuedWrite): number {
   return Math.max(write.retryAt, write.holdMs ? write.createdAt + write.holdMs : 0);
 }
