@@ -2,6 +2,7 @@ from uuid import UUID
 
 from crewday.approvals.access import lock_visible_approval
 from crewday.approvals.models import ApprovalDoc, ApprovalState
+from crewday.approvals.publishing import index_approval
 from crewday.approvals.queries import get_approval
 from crewday.approvals.schemas import ApprovalContent, ApprovalCreate, ApprovalUpdate, ApprovalView
 from crewday.approvals.validation import require_draft, require_drafter, validate_content
@@ -11,6 +12,7 @@ from crewday.core.members import CurrentMember
 from crewday.core.replay import advance_revision, delete_record, detect_replay
 from crewday.core.session import ServiceSession
 from crewday.files.attachments import add_attachments, delete_attachments, replace_attachments
+from crewday.search.index import remove_document
 
 
 async def create_approval(session: ServiceSession, *, member: CurrentMember, body: ApprovalCreate) -> ApprovalView:
@@ -49,6 +51,7 @@ async def delete_draft(session: ServiceSession, *, member: CurrentMember, approv
     require_drafter(approval, member)
     require_draft(approval)
     await delete_attachments(session, approval.target)
+    await remove_document(session, approval.target)
     await delete_record(session, approval)
     session.queue_change([member.id], Resource.APPROVALS)
 
@@ -72,6 +75,8 @@ async def save_approval(
 ) -> None:
     if new_state is ApprovalState.DRAFT:
         session.add(approval)
+        await session.flush()
+        await index_approval(session, approval)
         session.queue_change([drafter.id], Resource.APPROVALS)
     else:
         await submit_approval(session, drafter, approval)

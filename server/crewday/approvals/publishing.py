@@ -1,4 +1,4 @@
-"""The effects of a change to a submitted document: its history, notifications and search entry."""
+"""The effects of a change to a document: its history, notifications and search entry."""
 
 from uuid import UUID
 

@@ -4,7 +4,7 @@ from sqlalchemy import select
 
 from crewday.boards.access import fetch_visible_board, lock_visible_post, require_active_board, require_writable_board
 from crewday.boards.models import Board, BoardType, Post
-from crewday.boards.publishing import publish_post
+from crewday.boards.publishing import index_post, notify_about_post
 from crewday.boards.queries import get_post
 from crewday.boards.schemas import PostContent, PostCreate, PostUpdate, PostView
 from crewday.comments.models import Comment
@@ -67,8 +67,9 @@ async def save_post(session: ServiceSession, author: CurrentMember, post: Post, 
     session.add(post)
     await replace_attachments(session, member=author, target=post.target, body=content)
 
+    await index_post(session, board, post, content)
     if post.published_at:
-        await publish_post(session, author=author, board=board, post=post, content=content, previous_body=previous_body)
+        await notify_about_post(session, author=author, board=board, post=post, previous_body=previous_body)
     queue_post_change(session, author, post)
 
 
@@ -78,10 +79,9 @@ async def delete_post(session: ServiceSession, *, member: CurrentMember, post_id
         require_author(member, post)
     if post.author_id != member.id:
         record_audit_entry(session, "audit_post_deleted", org_id=member.org_id, actor_id=member.id, title=post.title)
-    if post.published_at:
-        await delete_notifications(session, match_source(post.target))
-        await delete_comments(session, post.target)
-        await remove_document(session, post.target)
+    await delete_notifications(session, match_source(post.target))
+    await delete_comments(session, post.target)
+    await remove_document(session, post.target)
     await delete_attachments(session, post.target)
     await delete_record(session, post)
     queue_post_change(session, member, post)

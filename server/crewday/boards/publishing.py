@@ -1,4 +1,4 @@
-"""The search entry and the notifications of a published post."""
+"""The search entry and the notifications of a post."""
 
 from uuid import UUID
 
@@ -24,23 +24,19 @@ def build_search_document(post: Post, org_id: UUID, attachment_text: str = "") -
         text=f"{extract_plain_text(post.body)}\n{attachment_text}",
         author_id=post.author_id,
         occurred_at=post.published_at or post.created_at,
-        access_ids=[org_id],
+        access_ids=[org_id if post.published_at else post.author_id],
     )
 
 
-async def publish_post(
-    session: ServiceSession,
-    *,
-    author: CurrentMember,
-    board: Board,
-    post: Post,
-    content: PostContent,
-    previous_body: str | None,
-) -> None:
-    """`previous_body` is the body that was published before this edit, or None at the first publication."""
+async def index_post(session: ServiceSession, board: Board, post: Post, content: PostContent) -> None:
     attachment_text = await fetch_attachment_text(session, post.target) if content.file_ids else ""
     await index_document(session, build_search_document(post, board.org_id, attachment_text))
 
+
+async def notify_about_post(
+    session: ServiceSession, *, author: CurrentMember, board: Board, post: Post, previous_body: str | None
+) -> None:
+    """`previous_body` is the body that was published before this edit, or None at the first publication."""
     reader_ids = select_active_member_ids(board.org_id)
     if previous_body is None and board.type is BoardType.NOTICE:
         member_ids = set(await session.scalars(reader_ids))

@@ -16,7 +16,7 @@ from crewday.mail.queries import list_recipients
 from crewday.notifications.delivery import Notice, delete_notifications, match_source, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.models import Member, MemberStatus
-from crewday.search.index import SearchDocument, index_document, remove_document
+from crewday.search.index import SearchDocument, index_document
 from crewday.search.models import SearchScope
 
 
@@ -28,7 +28,6 @@ def change_state(session: ServiceSession, mail: Mail, state: MailState) -> None:
 
 async def return_to_drafts(session: ServiceSession, mail: Mail) -> None:
     change_state(session, mail, MailState.DRAFT)
-    await remove_document(session, mail.target)
     await delete_notifications(session, match_source(mail.target), mail.approver_ids)
 
 

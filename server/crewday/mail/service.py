@@ -18,7 +18,7 @@ from crewday.mail.models import DeliveryState, Mail, MailCopy, MailDelivery, Mai
 from crewday.mail.queries import get_mail
 from crewday.mail.recipients import store_recipients
 from crewday.mail.schemas import MailContent, MailCreate, MailUpdate, MailView
-from crewday.mail.sending import return_to_drafts, send_or_schedule_mail
+from crewday.mail.sending import index_mail, return_to_drafts, send_or_schedule_mail
 from crewday.mail.validation import validate_references, validate_submission
 from crewday.notifications.delivery import delete_notifications, mark_source_read, match_source
 from crewday.search.index import remove_document
@@ -42,12 +42,11 @@ async def update_mail(session: ServiceSession, *, member: CurrentMember, mail_id
 
 async def save_mail(session: ServiceSession, sender: CurrentMember, mail: Mail, content: MailContent) -> None:
     await validate_references(session, sender, content)
-    if mail.state is MailState.REJECTED:
-        await remove_document(session, mail.target)
     await store_content(session, mail, content)
     recipients = await store_recipients(session, mail, is_draft=content.is_draft)
     await replace_attachments(session, member=sender, target=mail.target, body=content)
     if content.is_draft:
+        await index_mail(session, mail)
         return
     await validate_submission(session, mail, recipients)
     mail.rejection_reason = None

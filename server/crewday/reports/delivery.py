@@ -17,7 +17,7 @@ from crewday.notifications.delivery import (
     notify_members,
 )
 from crewday.notifications.models import NotificationType
-from crewday.reports.models import Report, ReportDelivery, ReportType
+from crewday.reports.models import Report, ReportDelivery, ReportState, ReportType
 from crewday.reports.schemas import ReportContent, ReportView
 from crewday.search.index import SearchDocument, index_document
 from crewday.search.models import SearchScope
@@ -73,6 +73,12 @@ async def publish_content(session: ServiceSession, report: Report, content: Repo
         .from_select(["report_id", "recipient_id", "date", "submitted_at"], deliveries.where(Report.id == report.id))
         .on_conflict_do_nothing()
     )
+    await index_report(session, report, content)
+    session.queue_change(report.recipient_ids, Resource.REPORTS)
+
+
+async def index_report(session: ServiceSession, report: Report, content: ReportContent) -> None:
+    recipient_ids = report.recipient_ids if report.state is ReportState.SUBMITTED else []
     attachment_text = await fetch_attachment_text(session, report.target) if content.file_ids else ""
     document = SearchDocument(
         source=report.target,
@@ -81,10 +87,9 @@ async def publish_content(session: ServiceSession, report: Report, content: Repo
         text=f"{extract_plain_text(report.body)}\n{attachment_text}",
         author_id=report.author_id,
         occurred_at=report.submitted_at or report.created_at,
-        access_ids=[report.author_id, *report.recipient_ids],
+        access_ids=[report.author_id, *recipient_ids],
     )
     await index_document(session, document)
-    session.queue_change(report.recipient_ids, Resource.REPORTS)
 
 
 def build_submission_notice(author: CurrentMember, report: Report) -> Notice:

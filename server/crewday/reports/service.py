@@ -13,12 +13,13 @@ from crewday.core.session import ServiceSession
 from crewday.files.attachments import add_attachments, delete_attachments, replace_attachments
 from crewday.notifications.delivery import mark_source_read
 from crewday.reports.access import select_visible_reports
-from crewday.reports.delivery import deliver_report, redeliver_report
+from crewday.reports.delivery import deliver_report, index_report, redeliver_report
 from crewday.reports.models import Report, ReportDelivery, ReportState
 from crewday.reports.queries import get_report
 from crewday.reports.schemas import ReportContent, ReportCreate, ReportUpdate, ReportView
 from crewday.reports.validation import validate_content
 from crewday.reports.versions import archive_version, replaces_content
+from crewday.search.index import remove_document
 
 
 async def create_report(session: ServiceSession, *, member: CurrentMember, body: ReportCreate) -> ReportView:
@@ -31,6 +32,8 @@ async def create_report(session: ServiceSession, *, member: CurrentMember, body:
         await add_attachments(session, member=member, target=report.target, body=body)
         if report.state is ReportState.SUBMITTED:
             await deliver_report(session, author=member, report=report, content=body)
+        else:
+            await index_report(session, report, body)
     return await get_report(session, member=member, report_id=body.id)
 
 
@@ -52,6 +55,8 @@ async def update_draft(session: ServiceSession, author: CurrentMember, report: R
     await replace_attachments(session, member=author, target=report.target, body=content)
     if report.state is ReportState.SUBMITTED:
         await deliver_report(session, author=author, report=report, content=content)
+    else:
+        await index_report(session, report, content)
 
 
 async def update_submitted_report(
@@ -91,6 +96,7 @@ async def delete_draft(session: ServiceSession, *, member: CurrentMember, report
     if report.state is not ReportState.DRAFT:
         raise ConflictError("report_already_submitted", report_id=report_id)
     await delete_attachments(session, report.target)
+    await remove_document(session, report.target)
     await delete_record(session, report)
     session.queue_change([member.id], Resource.REPORTS)
 

@@ -65,10 +65,11 @@ async def test_search_finds_title_body_file_name_and_number(drafter, first_appro
     assert await search_approval_ids(first_approver, text) == [approval["id"]]
 
 
-async def test_search_omits_a_draft(drafter):
-    await create_approval(drafter, state="draft")
+async def test_only_the_drafter_finds_a_draft(drafter, first_approver):
+    draft = await create_approval(drafter, first_approver, state="draft")
 
-    assert await search_approval_ids(drafter, "forklift") == []
+    assert await search_approval_ids(drafter, "forklift") == [draft["id"]]
+    assert await search_approval_ids(first_approver, "forklift") == []
 
 
 async def test_search_omits_a_document_without_access(approval, non_readers):

@@ -26,7 +26,6 @@ class Record:
     author: object
     # The one of `KEYWORDS` that its text contains.
     keyword: str
-    is_draft: bool
     room_id: str | None
 
     @property
@@ -54,10 +53,6 @@ async def attempt_request(client, method, path, body=None):
     """Return the response body, or None if it is empty or the request is refused."""
     response = await client.request(method, path, json=body)
     return response.json() if is_accepted(response) and response.content else None
-
-
-def is_draft_body(body):
-    return body.get("isDraft") is True or body.get("state") == "draft"
 
 
 class Scenario:
@@ -108,4 +103,4 @@ class Scenario:
         return self.random.choice([record for record in self.records if record.scope == scope])
 
     def add_record(self, scope, author, keyword, view):
-        self.records.append(Record(scope, view["id"], author, keyword, is_draft_body(view), view.get("roomId")))
+        self.records.append(Record(scope, view["id"], author, keyword, view.get("roomId")))

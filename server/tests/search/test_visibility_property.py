@@ -19,10 +19,7 @@ async def search_all_pages(client, keyword):
 
 
 async def assert_results_equal_readable_records(scenario, client):
-    # A draft is not indexed, so not even its author finds it.
-    readable_records = [
-        record for record in scenario.records if not record.is_draft and await record.fetch_view(client)
-    ]
+    readable_records = [record for record in scenario.records if await record.fetch_view(client)]
     for keyword in KEYWORDS:
         expected_results = [(record.scope, record.id) for record in readable_records if record.keyword == keyword]
         assert sorted(await search_all_pages(client, keyword)) == sorted(expected_results), client.login_id

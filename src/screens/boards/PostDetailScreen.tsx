@@ -36,8 +36,10 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
     if (shouldMarkRead) markPostRead(postId);
   }, [shouldMarkRead, markPostRead, postId]);
 
-  // "Waiting to send" also links to posts that are not published yet.
-  const draftBoardId = useLocalDraftBoardId(postId);
+  // "Waiting to send" and search also link to posts that are not published yet.
+  // A cached draft that is being refetched may have been published since.
+  const isServerDraft = query.isSuccess && query.fetchStatus === 'idle' && query.data.isDraft;
+  const draftBoardId = useLocalDraftBoardId(postId) ?? (isServerDraft ? query.data.boardId : undefined);
   useEffect(() => {
     if (draftBoardId) navigation.replace('PostEditor', { boardId: draftBoardId, postId });
   }, [draftBoardId, navigation, postId]);
