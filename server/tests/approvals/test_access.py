@@ -1,11 +1,8 @@
 import pytest
 
-from tests.support.approvals import create_approval, post_action, search_approval_ids
+from tests.support.approvals import create_approval, post_action
 from tests.support.files import upload_file
-
-
-def build_comment(approval):
-    return {"targetType": "approval", "targetId": approval["id"], "text": "Which supplier?"}
+from tests.support.records import build_comment, search_source_ids
 
 
 @pytest.fixture
@@ -26,7 +23,7 @@ async def test_action_without_access_returns_404(approval, non_readers):
 
 
 async def test_comment_without_access_returns_404(approval, unrelated_client):
-    assert (await unrelated_client.post("/comments", json=build_comment(approval))).status_code == 404
+    assert (await unrelated_client.post("/comments", json=build_comment("approval", approval))).status_code == 404
 
 
 async def test_draft_is_hidden_from_its_approvers(drafter, first_approver):
@@ -45,13 +42,13 @@ async def test_only_readers_download_an_attachment(drafter, first_approver, unre
 
 async def test_everyone_on_the_document_can_comment(approval, drafter, first_approver, second_approver):
     for client in (drafter, first_approver, second_approver):
-        await client.post_json("/comments", build_comment(approval))
+        await client.post_json("/comments", build_comment("approval", approval))
 
     assert len(await drafter.get_items("/comments", targetType="approval", targetId=approval["id"])) == 3
 
 
 async def test_comment_notifies_only_approvers_it_has_reached(approval, drafter, first_approver, second_approver):
-    await drafter.post_json("/comments", build_comment(approval))
+    await drafter.post_json("/comments", build_comment("approval", approval, "Which supplier?"))
 
     assert (await first_approver.get_items("/notifications"))[0]["preview"] == "Which supplier?"
     assert await second_approver.get_items("/notifications") == []
@@ -62,15 +59,15 @@ async def test_search_finds_title_body_file_name_and_number(drafter, first_appro
     file = await upload_file(drafter, b"2 batteries", "Quote.txt")
     approval = await create_approval(drafter, first_approver, fileIds=[file["id"]])
 
-    assert await search_approval_ids(first_approver, text) == [approval["id"]]
+    assert await search_source_ids(first_approver, text, scope="approval") == [approval["id"]]
 
 
 async def test_only_the_drafter_finds_a_draft(drafter, first_approver):
     draft = await create_approval(drafter, first_approver, state="draft")
 
-    assert await search_approval_ids(drafter, "forklift") == [draft["id"]]
-    assert await search_approval_ids(first_approver, "forklift") == []
+    assert await search_source_ids(drafter, "forklift", scope="approval") == [draft["id"]]
+    assert await search_source_ids(first_approver, "forklift", scope="approval") == []
 
 
 async def test_search_omits_a_document_without_access(approval, non_readers):
-    assert [await search_approval_ids(client, "forklift") for client in non_readers] == [[], [], []]
+    assert [await search_source_ids(client, "forklift", scope="approval") for client in non_readers] == [[], [], []]

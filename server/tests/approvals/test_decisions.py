@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.approvals import apply_action, get_approval, get_step_states, list_unread_titles, post_action
+from tests.support.approvals import apply_action, get_approval, get_step_states, post_action
+from tests.support.records import get_refusal, list_notification_titles
 
 
 async def test_approval_advances_to_the_next_step(approval, first_approver):
@@ -20,9 +21,9 @@ async def test_step_stores_its_comment_and_time(approval, first_approver):
 async def test_approval_moves_the_request_to_the_next_approver(approval, drafter, first_approver, second_approver):
     await apply_action(first_approver, approval, "approve")
 
-    assert await list_unread_titles(first_approver) == []
-    assert await list_unread_titles(second_approver) == ["Your approval is needed"]
-    assert await list_unread_titles(drafter) == []
+    assert await list_notification_titles(first_approver, unread=True) == []
+    assert await list_notification_titles(second_approver, unread=True) == ["Your approval is needed"]
+    assert await list_notification_titles(drafter, unread=True) == []
 
 
 async def test_last_approval_completes_the_document(approval, drafter, first_approver, second_approver):
@@ -31,21 +32,21 @@ async def test_last_approval_completes_the_document(approval, drafter, first_app
     result = await apply_action(second_approver, approval, "approve")
 
     assert result["state"] == "approved"
-    assert await list_unread_titles(drafter) == ["Your document was approved"]
+    assert await list_notification_titles(drafter, unread=True) == ["Your document was approved"]
 
 
 async def test_rejection_ends_the_document(approval, drafter, first_approver):
     result = await apply_action(first_approver, approval, "reject", comment="Get a second quote.")
 
     assert (result["state"], get_step_states(result)) == ("rejected", ["rejected", "waiting"])
-    assert await list_unread_titles(drafter) == ["Mina Kim rejected your document"]
+    assert await list_notification_titles(drafter, unread=True) == ["Mina Kim rejected your document"]
 
 
 @pytest.mark.parametrize("comment", [None, "", " \n\u3000"])
 async def test_rejection_with_a_blank_comment_returns_422(approval, first_approver, comment):
     response = await post_action(first_approver, approval, "reject", comment=comment)
 
-    assert (response.status_code, response.json()["code"]) == (422, "approval_comment_required")
+    assert get_refusal(response) == (422, "approval_comment_required")
     assert await get_approval(first_approver, approval) == approval
 
 
@@ -71,7 +72,7 @@ async def test_withdrawal_leaves_no_pending_step(approval, drafter):
 async def test_withdrawal_replaces_the_unread_request(approval, drafter, first_approver):
     await apply_action(drafter, approval, "withdraw")
 
-    assert await list_unread_titles(first_approver) == ["Jun Park withdrew a document"]
+    assert await list_notification_titles(first_approver, unread=True) == ["Jun Park withdrew a document"]
 
 
 async def test_withdrawal_after_step_1_returns_409(approval, drafter, first_approver):
@@ -79,7 +80,7 @@ async def test_withdrawal_after_step_1_returns_409(approval, drafter, first_appr
 
     response = await post_action(drafter, approval, "withdraw")
 
-    assert (response.status_code, response.json()["code"]) == (409, "approval_not_withdrawable")
+    assert get_refusal(response) == (409, "approval_not_withdrawable")
 
 
 async def test_withdrawal_by_an_approver_returns_403(approval, first_approver):

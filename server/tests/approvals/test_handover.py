@@ -1,15 +1,8 @@
 import pytest
 
-from tests.support.approvals import (
-    apply_action,
-    create_approval,
-    disable_member,
-    get_approval,
-    list_box_ids,
-    list_unread_titles,
-    post_action,
-    search_approval_ids,
-)
+from tests.support.approvals import apply_action, create_approval, get_approval, list_box_ids, post_action
+from tests.support.company import disable_member
+from tests.support.records import list_notification_titles, search_source_ids
 
 
 @pytest.fixture
@@ -35,8 +28,8 @@ async def test_passed_step_reaches_the_substitute(approval, first_approver, new_
     await pass_step(first_approver, approval, new_approver)
 
     assert await list_box_ids(new_approver, "toApprove") == [approval["id"]]
-    assert await list_unread_titles(new_approver) == ["Your approval is needed"]
-    assert await search_approval_ids(new_approver, "forklift") == [approval["id"]]
+    assert await list_notification_titles(new_approver, unread=True) == ["Your approval is needed"]
+    assert await search_source_ids(new_approver, "forklift", scope="approval") == [approval["id"]]
 
 
 async def test_previous_approver_can_no_longer_decide(approval, first_approver, new_approver):
@@ -54,12 +47,12 @@ async def test_history_records_a_passed_step(approval, first_approver, new_appro
 
 async def test_substitute_for_a_waiting_step_is_asked_in_turn(approval, first_approver, second_approver, new_approver):
     await pass_step(second_approver, approval, new_approver)
-    titles_while_waiting = await list_unread_titles(new_approver)
+    titles_while_waiting = await list_notification_titles(new_approver, unread=True)
 
     await apply_action(first_approver, approval, "approve")
 
     assert titles_while_waiting == []
-    assert await list_unread_titles(new_approver) == ["Your approval is needed"]
+    assert await list_notification_titles(new_approver, unread=True) == ["Your approval is needed"]
 
 
 async def test_passing_a_decided_step_returns_403(approval, first_approver, new_approver):

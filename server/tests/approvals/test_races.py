@@ -1,6 +1,7 @@
 from asyncio import gather
 
-from tests.support.approvals import create_approval, get_approval, get_step_states, list_unread_titles, post_action
+from tests.support.approvals import create_approval, get_approval, get_step_states, post_action
+from tests.support.records import list_notification_titles
 
 
 def get_event_kinds(approval):
@@ -26,7 +27,7 @@ async def test_concurrent_approvals_advance_one_step(approval, first_approver, s
     assert sum(response.is_success for response in responses) == 1
     assert get_step_states(result) == ["approved", "pending"]
     assert get_event_kinds(result) == ["submitted", "approved"]
-    assert await list_unread_titles(second_approver) == ["Your approval is needed"]
+    assert await list_notification_titles(second_approver, unread=True) == ["Your approval is needed"]
 
 
 async def test_approve_against_reassign_applies_exactly_one(approval, admin_client, first_approver, unrelated_client):

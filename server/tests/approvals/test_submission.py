@@ -5,14 +5,9 @@ import time_machine
 from sqlalchemy import update
 
 from crewday.organization.models import Organization
-from tests.support.approvals import (
-    build_approval,
-    build_approval_update,
-    create_approval,
-    disable_member,
-    get_step_states,
-    list_unread_titles,
-)
+from tests.support.approvals import build_approval, build_approval_update, create_approval, get_step_states
+from tests.support.company import disable_member
+from tests.support.records import get_refusal, list_notification_titles
 
 EXPENSE = {"formType": "expense", "currency": "USD"}
 
@@ -23,8 +18,8 @@ async def test_submission_makes_step_1_pending(approval):
 
 
 async def test_submission_notifies_only_the_first_approver(approval, first_approver, second_approver):
-    assert await list_unread_titles(first_approver) == ["Your approval is needed"]
-    assert await list_unread_titles(second_approver) == []
+    assert await list_notification_titles(first_approver, unread=True) == ["Your approval is needed"]
+    assert await list_notification_titles(second_approver, unread=True) == []
 
 
 async def test_mention_in_the_body_notifies_a_waiting_approver(drafter, first_approver, second_approver):
@@ -60,7 +55,7 @@ async def test_replayed_create_has_no_second_effect(drafter, first_approver):
     created = await drafter.post_json("/approvals", body)
 
     assert await drafter.post_json("/approvals", body) == created
-    assert len(await list_unread_titles(first_approver)) == 1
+    assert len(await list_notification_titles(first_approver, unread=True)) == 1
 
 
 async def test_replayed_submission_of_a_draft_succeeds(drafter, first_approver):
@@ -77,7 +72,7 @@ async def test_stale_draft_update_returns_409(drafter):
 
     response = await drafter.put(f"/approvals/{draft['id']}", json=build_approval_update(draft, title="Second"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "revision_conflict")
+    assert get_refusal(response) == (409, "revision_conflict")
 
 
 async def test_replayed_create_does_not_restore_a_deleted_draft(drafter):
@@ -91,7 +86,7 @@ async def test_replayed_create_does_not_restore_a_deleted_draft(drafter):
 async def test_submitted_document_cannot_be_updated(drafter, approval):
     response = await drafter.put(f"/approvals/{approval['id']}", json=build_approval_update(approval, title="Changed"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "approval_already_submitted")
+    assert get_refusal(response) == (409, "approval_already_submitted")
 
 
 async def test_submitted_document_cannot_be_deleted(drafter, approval):
@@ -149,13 +144,13 @@ async def test_invalid_amount_message_names_the_cause(drafter, first_approver, a
 async def test_drafter_in_the_line_returns_422(drafter, first_approver):
     response = await drafter.post("/approvals", json=build_approval(first_approver, drafter))
 
-    assert (response.status_code, response.json()["code"]) == (422, "approval_line_has_drafter")
+    assert get_refusal(response) == (422, "approval_line_has_drafter")
 
 
 async def test_duplicate_approver_returns_422(drafter, first_approver):
     response = await drafter.post("/approvals", json=build_approval(first_approver, first_approver))
 
-    assert (response.status_code, response.json()["code"]) == (422, "approval_line_has_duplicate")
+    assert get_refusal(response) == (422, "approval_line_has_duplicate")
 
 
 async def test_line_of_21_steps_is_refused_with_the_limit(drafter):
@@ -167,7 +162,7 @@ async def test_line_of_21_steps_is_refused_with_the_limit(drafter):
 async def test_approver_of_another_organization_returns_422(drafter, other_company):
     response = await drafter.post("/approvals", json=build_approval(other_company.admin_client))
 
-    assert (response.status_code, response.json()["code"]) == (422, "member_unavailable")
+    assert get_refusal(response) == (422, "member_unavailable")
 
 
 @pytest.mark.parametrize(("state", "expected_status"), [("draft", 200), ("inProgress", 422)])

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.records import get_refusal
+
 
 async def get_device_state(anonymous_client, company, login_id, device_id):
     body = {"companyCode": company.code, "loginId": login_id, "deviceId": device_id}
@@ -32,7 +34,7 @@ async def test_revoked_device_gets_401_on_its_next_request(company, member_clien
 
     response = await member_client.get("/notifications")
 
-    assert (response.status_code, response.json()["code"]) == (401, "device_revoked")
+    assert get_refusal(response) == (401, "device_revoked")
 
 
 async def test_revoking_every_device_does_not_reopen_the_account(company, member_client):

@@ -5,6 +5,7 @@ import time_machine
 
 from crewday.core.clock import get_current_time
 from tests.support.company import PASSWORD
+from tests.support.records import get_refusal
 
 PASSWORD_CHANGE = {"currentPassword": PASSWORD, "newPassword": "a different password"}
 
@@ -18,13 +19,13 @@ async def get_account_after(client, *, days):
 async def test_request_without_a_valid_token_returns_401(anonymous_client, headers):
     response = await anonymous_client.get("/me", headers=headers)
 
-    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+    assert get_refusal(response) == (401, "session_expired")
 
 
 async def test_unused_session_expires(member_client):
     response = await get_account_after(member_client, days=31)
 
-    assert (response.status_code, response.json()["code"]) == (401, "session_expired")
+    assert get_refusal(response) == (401, "session_expired")
 
 
 async def test_session_in_use_is_renewed(member_client):

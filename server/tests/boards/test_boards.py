@@ -5,7 +5,8 @@ from uuid import uuid4
 import pytest
 import time_machine
 
-from tests.support.boards import build_comment, create_board, create_post, get_board, get_post, put_post, send_post
+from tests.support.boards import create_board, create_post, get_board, get_post, put_post, send_post
+from tests.support.records import build_comment
 
 SETTINGS = {"name": "Canteen", "description": "Menus", "writerRole": "admin"}
 
@@ -86,7 +87,7 @@ async def test_archived_board_is_read_only(admin_client, member_client, board, p
     assert (await get_post(member_client, post))["board"]["canWrite"] is False
     assert (await send_post(member_client, board)).json()["code"] == "board_archived"
     assert (await put_post(member_client, post)).json()["code"] == "board_archived"
-    assert (await member_client.post("/comments", json=build_comment(post))).json()["code"] == "comments_closed"
+    assert (await member_client.post("/comments", json=build_comment("post", post))).json()["code"] == "comments_closed"
 
 
 async def test_restored_board_accepts_posts(admin_client, member_client, board):

@@ -4,15 +4,12 @@ from uuid import uuid4
 import pytest
 
 from tests.support.boards import create_board, create_post, get_post, update_post
+from tests.support.records import list_notification_titles
 
 
 @pytest.fixture
 async def board(admin_client):
     return await create_board(admin_client, "notice", name="Notices")
-
-
-async def list_notification_titles(client):
-    return [item["title"] for item in await client.get_items("/notifications") if item["type"] == "board"]
 
 
 async def list_reader_names(client, post, **query):
@@ -22,25 +19,25 @@ async def list_reader_names(client, post, **query):
 async def test_notice_notifies_everyone_but_its_author(admin_client, member_client, colleague_client, board):
     await create_post(member_client, board)
 
-    assert await list_notification_titles(admin_client) == ["Jun Park posted in Notices"]
-    assert await list_notification_titles(colleague_client) == ["Jun Park posted in Notices"]
-    assert await list_notification_titles(member_client) == []
+    assert await list_notification_titles(admin_client, type="board") == ["Jun Park posted in Notices"]
+    assert await list_notification_titles(colleague_client, type="board") == ["Jun Park posted in Notices"]
+    assert await list_notification_titles(member_client, type="board") == []
 
 
 async def test_general_post_notifies_nobody(admin_client, member_client):
     await create_post(member_client, await create_board(admin_client))
 
-    assert await list_notification_titles(admin_client) == []
+    assert await list_notification_titles(admin_client, type="board") == []
 
 
 async def test_only_first_publication_notifies(admin_client, member_client, board):
     draft = await create_post(member_client, board, isDraft=True)
-    assert await list_notification_titles(admin_client) == []
+    assert await list_notification_titles(admin_client, type="board") == []
 
     post = await update_post(member_client, draft, isDraft=False)
     await update_post(member_client, post, title="Corrected")
 
-    assert len(await list_notification_titles(admin_client)) == 1
+    assert len(await list_notification_titles(admin_client, type="board")) == 1
 
 
 async def test_concurrent_replays_notify_once(admin_client, member_client, board):
@@ -48,13 +45,13 @@ async def test_concurrent_replays_notify_once(admin_client, member_client, board
 
     await asyncio.gather(*(create_post(member_client, board, id=post_id) for _ in range(5)))
 
-    assert len(await list_notification_titles(admin_client)) == 1
+    assert len(await list_notification_titles(admin_client, type="board")) == 1
 
 
 async def test_deletion_removes_notifications(admin_client, member_client, post):
     await member_client.delete_json(f"/posts/{post['id']}")
 
-    assert await list_notification_titles(admin_client) == []
+    assert await list_notification_titles(admin_client, type="board") == []
 
 
 async def test_reading_marks_notification_read(admin_client, post):

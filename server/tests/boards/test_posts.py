@@ -4,17 +4,10 @@ from uuid import UUID, uuid4
 import pytest
 
 from crewday.core.queries import acquire_advisory_lock
-from tests.support.boards import (
-    build_comment,
-    create_board,
-    create_post,
-    list_post_titles,
-    put_post,
-    send_post,
-    update_post,
-)
+from tests.support.boards import create_board, create_post, list_post_titles, put_post, send_post, update_post
 from tests.support.files import upload_photo
 from tests.support.locks import send_in_lock_order
+from tests.support.records import build_comment
 
 
 async def test_title_and_body_alone_publish_a_post(colleague_client, board, post):
@@ -91,7 +84,7 @@ async def test_deletion_by_admin_is_audited(admin_client, board, post):
 
 
 async def test_admin_deletes_another_members_comment(admin_client, member_client, post):
-    comment = await member_client.post_json("/comments", build_comment(post))
+    comment = await member_client.post_json("/comments", build_comment("post", post))
 
     assert (await admin_client.delete(f"/comments/{comment['id']}")).status_code == 204
 
@@ -171,7 +164,7 @@ async def test_attachment_is_readable_only_while_post_is_published(member_client
 
 @pytest.mark.parametrize("query", ["budget", "friday", "spreadsheet"])
 async def test_search_finds_post_by_title_body_and_comment(colleague_client, post, query):
-    await colleague_client.post_json("/comments", build_comment(post, "Which spreadsheet?"))
+    await colleague_client.post_json("/comments", build_comment("post", post, "Which spreadsheet?"))
 
     [result] = await colleague_client.get_items("/search", q=query, scope="board")
 
@@ -180,7 +173,7 @@ async def test_search_finds_post_by_title_body_and_comment(colleague_client, pos
 
 @pytest.mark.parametrize("method", ["PATCH", "DELETE"])
 async def test_comment_change_that_races_the_deletion_of_its_post_returns_404(context, member_client, post, method):
-    comment = await member_client.post_json("/comments", build_comment(post))
+    comment = await member_client.post_json("/comments", build_comment("post", post))
 
     responses = await send_in_lock_order(
         context,

@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.support.boards import build_comment, create_board, create_post, get_post, list_post_titles
+from tests.support.boards import create_board, create_post, get_post, list_post_titles
+from tests.support.records import build_comment
 
 
 @pytest.fixture
@@ -12,7 +13,7 @@ async def board(admin_client):
 
 @pytest.fixture
 async def answer(colleague_client, post):
-    return await colleague_client.post_json("/comments", build_comment(post, "@Jun ask the IT desk."))
+    return await colleague_client.post_json("/comments", build_comment("post", post, "@Jun ask the IT desk."))
 
 
 async def accept_answer(client, post, comment_id):
@@ -54,7 +55,7 @@ async def test_answer_to_another_question_returns_422(member_client, board, answ
 
 async def test_comment_on_general_post_cannot_be_accepted(admin_client):
     post = await create_post(admin_client, await create_board(admin_client))
-    comment = await admin_client.post_json("/comments", build_comment(post))
+    comment = await admin_client.post_json("/comments", build_comment("post", post))
 
     assert (await accept_answer(admin_client, post, comment["id"])).json()["code"] == "post_not_question"
 

@@ -6,8 +6,8 @@ from crewday.core.clock import get_current_time
 from tests.support.calendar import (
     build_event,
     create_event,
-    get_event_notices,
     get_event_path,
+    list_event_notice_titles,
     list_event_values,
     respond_to_event,
 )
@@ -54,7 +54,7 @@ async def test_replayed_response_notifies_the_organizer_once(event, member_clien
     await respond_to_event(colleague_client, event, "declined")
     await respond_to_event(colleague_client, event, "declined")
 
-    assert await get_event_notices(member_client) == ["Mina Kim declined your invitation"]
+    assert await list_event_notice_titles(member_client) == ["Mina Kim declined your invitation"]
 
 
 async def test_reader_who_is_not_invited_cannot_respond(admin_client, member_client):
@@ -77,13 +77,13 @@ async def test_reader_who_is_not_invited_cannot_respond(admin_client, member_cli
 async def test_attendee_is_told_of_a_change(event, member_client, colleague_client, changes, expected_notices):
     await member_client.patch_json(get_event_path(event), changes)
 
-    assert await get_event_notices(colleague_client) == ["Jun Park invited you", *expected_notices]
+    assert await list_event_notice_titles(colleague_client) == ["Jun Park invited you", *expected_notices]
 
 
 async def test_cancellation_replaces_the_invitation_notice(event, member_client, colleague_client):
     await member_client.delete_json(get_event_path(event))
 
-    assert await get_event_notices(colleague_client) == ["Jun Park cancelled an event on 3/8"]
+    assert await list_event_notice_titles(colleague_client) == ["Jun Park cancelled an event on 3/8"]
 
 
 @pytest.mark.parametrize(

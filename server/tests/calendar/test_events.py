@@ -4,7 +4,14 @@ from uuid import uuid4
 import pytest
 
 from crewday.calendar import queries
-from tests.support.calendar import build_event, create_event, get_event_notices, get_event_path, list_event_values
+from tests.support.calendar import (
+    build_event,
+    create_event,
+    get_event_path,
+    list_event_notice_titles,
+    list_event_values,
+)
+from tests.support.records import get_refusal
 
 
 async def test_created_event_has_the_submitted_fields(member_client, colleague_client):
@@ -39,7 +46,7 @@ async def test_instant_at_midnight_stays_an_instant(member_client):
 async def test_invalid_event_is_refused(member_client, fields, expected_code):
     response = await member_client.post("/events", json=build_event(**fields))
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert get_refusal(response) == (422, expected_code)
 
 
 async def test_update_changes_only_the_sent_fields(member_client):
@@ -63,7 +70,7 @@ async def test_concurrent_replays_create_one_event_and_one_invitation(member_cli
     await asyncio.gather(*(create_event(member_client, colleague_client, id=event_id) for _ in range(5)))
 
     assert await list_event_values(member_client, "id") == [event_id]
-    assert await get_event_notices(colleague_client) == ["Jun Park invited you"]
+    assert await list_event_notice_titles(colleague_client) == ["Jun Park invited you"]
 
 
 async def test_replay_does_not_restore_a_deleted_event(member_client):
@@ -122,7 +129,7 @@ async def test_multi_day_event_is_listed_on_its_last_date(member_client):
 async def test_reversed_or_oversized_range_is_refused(member_client, path, end):
     response = await member_client.get(path, params={"start": "2027-03-01", "end": end})
 
-    assert (response.status_code, response.json()["code"]) == (422, "calendar_range_invalid")
+    assert get_refusal(response) == (422, "calendar_range_invalid")
 
 
 async def test_range_with_too_many_occurrences_is_refused(member_client, monkeypatch):

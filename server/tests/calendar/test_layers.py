@@ -1,8 +1,15 @@
 import pytest
 
-from tests.support.calendar import build_event, create_event, get_event_notices, get_event_path, list_event_values
+from tests.support.calendar import (
+    build_event,
+    create_event,
+    get_event_path,
+    list_event_notice_titles,
+    list_event_values,
+)
 from tests.support.company import PASSWORD
 from tests.support.projects import close_project, create_project, create_task, remove_project_member
+from tests.support.records import get_refusal
 from tests.support.sockets import record_frames
 
 CALENDAR_CHANGED = {"type": "records.changed", "data": {"resource": "calendar"}}
@@ -98,7 +105,7 @@ async def test_removed_project_member_loses_events_and_invitations(project, memb
     await remove_project_member(member_client, project, colleague_client)
 
     assert await list_event_values(colleague_client, "id") == []
-    assert await get_event_notices(colleague_client) == []
+    assert await list_event_notice_titles(colleague_client) == []
 
 
 async def test_closed_project_layer_is_read_only(project, member_client, colleague_client):
@@ -166,7 +173,7 @@ async def test_replayed_sharing_notifies_the_viewer_once(member_client, colleagu
     await share_calendar(member_client, colleague_client)
     await share_calendar(member_client, colleague_client)
 
-    assert await get_event_notices(colleague_client) == ["Jun Park shared their calendar with you"]
+    assert await list_event_notice_titles(colleague_client) == ["Jun Park shared their calendar with you"]
 
 
 async def test_layer_cannot_be_shared_with_another_organization(member_client, other_company):
@@ -200,7 +207,7 @@ async def test_task_layer_query_count_is_independent_of_row_count(project, membe
 async def test_department_cannot_take_the_id_of_a_members_calendar(member_client, admin_client):
     response = await admin_client.post("/departments", json={"id": member_client.member_id, "name": "Audit"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_refusal(response) == (409, "id_conflict")
 
 
 async def test_member_cannot_take_the_id_of_a_projects_calendar(project, admin_client):
@@ -208,4 +215,4 @@ async def test_member_cannot_take_the_id_of_a_projects_calendar(project, admin_c
 
     response = await admin_client.post("/members", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_refusal(response) == (409, "id_conflict")

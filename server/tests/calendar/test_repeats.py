@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.support.calendar import create_event, get_event_notices, get_event_path, list_event_values
+from tests.support.calendar import create_event, get_event_path, list_event_notice_titles, list_event_values
 
 MOVED_TIMES = {"start": "2027-03-17T14:00:00Z", "end": "2027-03-17T15:00:00Z"}
 
@@ -98,7 +98,7 @@ async def test_concurrent_replays_change_an_occurrence_once(member_client, colle
     await asyncio.gather(*(member_client.patch_json(path, MOVED_TIMES) for _ in range(3)))
 
     assert await list_march_times(member_client) == ["08T09:00", "17T14:00", "22T09:00"]
-    assert await get_event_notices(colleague_client) == ["Jun Park invited you", "Jun Park moved an event"]
+    assert await list_event_notice_titles(colleague_client) == ["Jun Park invited you", "Jun Park moved an event"]
 
 
 async def test_deleting_one_occurrence_leaves_the_others(member_client, series):

@@ -15,6 +15,7 @@ from tests.support.chat import (
 )
 from tests.support.locks import send_in_lock_order
 from tests.support.projects import close_project, create_project, remove_project_member
+from tests.support.records import get_refusal
 from tests.support.sockets import record_frames
 
 
@@ -185,7 +186,7 @@ async def test_room_of_a_closed_project_is_read_only(member_client):
 
     response = await post_message(member_client, project)
 
-    assert (response.status_code, response.json()["code"]) == (409, "room_read_only")
+    assert get_refusal(response) == (409, "room_read_only")
 
 
 async def test_project_cannot_take_the_id_of_a_group(unrelated_client, room):

@@ -1,8 +1,5 @@
 from tests.support.chat import get_message_path, send_message
-
-
-async def find_message_ids(client, query):
-    return [result["sourceId"] for result in await client.get_items("/search", q=query, scope="chat")]
+from tests.support.records import search_source_ids
 
 
 async def test_result_names_the_message_and_its_room(member_client, colleague_client, room):
@@ -19,8 +16,8 @@ async def test_search_follows_an_edit(member_client, room):
 
     await member_client.patch_json(get_message_path(message), {"text": "The barrier is bent"})
 
-    assert await find_message_ids(member_client, "leveler") == []
-    assert await find_message_ids(member_client, "barrier") == [message["id"]]
+    assert await search_source_ids(member_client, "leveler", scope="chat") == []
+    assert await search_source_ids(member_client, "barrier", scope="chat") == [message["id"]]
 
 
 async def test_deleted_message_is_not_found(member_client, room):
@@ -28,7 +25,7 @@ async def test_deleted_message_is_not_found(member_client, room):
 
     await member_client.delete_json(get_message_path(message))
 
-    assert await find_message_ids(member_client, "leveler") == []
+    assert await search_source_ids(member_client, "leveler", scope="chat") == []
 
 
 async def test_member_who_left_finds_no_messages(member_client, colleague_client, room):
@@ -36,4 +33,4 @@ async def test_member_who_left_finds_no_messages(member_client, colleague_client
 
     await colleague_client.post_json(f"/rooms/{room['id']}/leave")
 
-    assert await find_message_ids(colleague_client, "leveler") == []
+    assert await search_source_ids(colleague_client, "leveler", scope="chat") == []

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.support.records import get_refusal
+
 
 async def test_pages_cover_every_row_once(admin_client, member_client, colleague_client):
     first_page = await admin_client.get_json("/devices", limit=2)
@@ -16,4 +18,4 @@ async def test_full_last_page_has_no_cursor(admin_client, member_client):
 async def test_malformed_cursor_returns_422(admin_client, cursor):
     response = await admin_client.get("/devices", params={"cursor": cursor})
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_cursor")
+    assert get_refusal(response) == (422, "invalid_cursor")

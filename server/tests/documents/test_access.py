@@ -1,16 +1,9 @@
 import pytest
 
-from tests.support.documents import (
-    apply_action,
-    create_folder,
-    list_document_notifications,
-    list_names,
-    post_action,
-    search_document_ids,
-    upload_document,
-)
+from tests.support.documents import apply_action, create_folder, list_names, post_action, upload_document
 from tests.support.files import post_file
 from tests.support.projects import close_project, create_project, remove_project_member
+from tests.support.records import get_refusal, search_source_ids
 
 
 async def assert_hidden(client, document):
@@ -29,7 +22,7 @@ async def assert_hidden(client, document):
     ]
     assert {response.status_code for response in responses} == {404}
     assert await client.get_items("/documents") == []
-    assert await search_document_ids(client, document["name"]) == []
+    assert await search_source_ids(client, document["name"], scope="document") == []
 
 
 async def post_management_actions(client, entry):
@@ -70,8 +63,8 @@ async def test_department_document_is_found_by_subdepartment_and_admin(company, 
 
     document = await upload_document(logistics_client, department_folder)
 
-    assert await search_document_ids(logistics_client, "budget") == [document["id"]]
-    assert await search_document_ids(admin_client, "budget") == [document["id"]]
+    assert await search_source_ids(logistics_client, "budget", scope="document") == [document["id"]]
+    assert await search_source_ids(admin_client, "budget", scope="document") == [document["id"]]
 
 
 async def test_removed_member_loses_own_project_document(project, project_folder, member_client, colleague_client):
@@ -87,7 +80,7 @@ async def test_removed_member_loses_document_notifications(project, project_fold
 
     await remove_project_member(member_client, project, colleague_client)
 
-    assert await list_document_notifications(colleague_client) == []
+    assert await colleague_client.get_items("/notifications", type="document") == []
 
 
 async def test_folder_moved_to_personal_root_is_hidden(folder, document, member_client, colleague_client):
@@ -107,7 +100,7 @@ async def test_closed_project_folder_is_read_only(project, project_folder, docum
         *await post_management_actions(member_client, project_document),
     ]
 
-    assert {(response.status_code, response.json()["code"]) for response in responses} == {(409, "project_closed")}
+    assert {get_refusal(response) for response in responses} == {(409, "project_closed")}
     assert await list_names(member_client, project_folder) == ["plan.txt"]
 
 
@@ -146,14 +139,14 @@ async def test_folder_creator_cannot_remove_documents_of_others(folder, member_c
 
     response = await post_action(member_client, folder, action, parentId=member_client.member_id)
 
-    assert (response.status_code, response.json()["code"]) == (403, "folder_has_foreign_entries")
+    assert get_refusal(response) == (403, "folder_has_foreign_entries")
 
 
 @pytest.mark.parametrize("path", ["/folders", "/projects"])
 async def test_id_of_existing_root_folder_returns_409(member_client, colleague_client, path):
     response = await member_client.post(path, json={"id": colleague_client.member_id, "name": "A", "scope": "company"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_refusal(response) == (409, "id_conflict")
 
 
 async def test_department_with_documents_cannot_be_deleted(department_folder, admin_client):
@@ -161,7 +154,7 @@ async def test_department_with_documents_cannot_be_deleted(department_folder, ad
 
     response = await admin_client.delete(f"/departments/{department_folder['id']}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "department_in_use")
+    assert get_refusal(response) == (409, "department_in_use")
 
 
 async def test_department_with_only_trashed_documents_can_be_deleted(department_folder, admin_client):

@@ -12,6 +12,7 @@ from tests.support.documents import (
     upload_document,
 )
 from tests.support.projects import create_project
+from tests.support.records import get_refusal
 
 
 async def create_nested_folders(client, level_count):
@@ -57,7 +58,7 @@ async def test_folder_without_parent_is_created_in_root_of_its_scope(company, sc
 async def test_folder_without_parent_or_default_root_returns_422(member_client, scope):
     response = await member_client.post("/folders", json={"name": "Forms", "scope": scope})
 
-    assert (response.status_code, response.json()["code"]) == (422, "folder_parent_required")
+    assert get_refusal(response) == (422, "folder_parent_required")
 
 
 async def test_personal_folder_inside_company_folder_returns_422(folder, member_client):
@@ -65,7 +66,7 @@ async def test_personal_folder_inside_company_folder_returns_422(folder, member_
         "/folders", json={"name": "Mine", "scope": "personal", "parentId": folder["id"]}
     )
 
-    assert (response.status_code, response.json()["code"]) == (422, "folder_scope_mismatch")
+    assert get_refusal(response) == (422, "folder_scope_mismatch")
 
 
 async def test_concurrent_replays_create_one_folder(folder, member_client):
@@ -79,7 +80,7 @@ async def test_concurrent_replays_create_one_folder(folder, member_client):
 async def test_duplicate_folder_name_returns_409(folder, colleague_client):
     response = await colleague_client.post("/folders", json={"name": folder["name"], "scope": "company"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "folder_entry_name_taken")
+    assert get_refusal(response) == (409, "folder_entry_name_taken")
 
 
 async def test_folder_at_level_21_returns_422(member_client):
@@ -96,7 +97,7 @@ async def test_move_that_puts_subfolder_at_level_21_returns_422(folder, member_c
 
     response = await post_action(member_client, folder, "move", parentId=parent["id"])
 
-    assert (response.status_code, response.json()["code"]) == (422, "folder_too_deep")
+    assert get_refusal(response) == (422, "folder_too_deep")
 
 
 @pytest.mark.parametrize(
@@ -138,7 +139,7 @@ async def test_rename_to_name_of_sibling_returns_409(folder, document, member_cl
 
     response = await post_action(member_client, document, "rename", name="rates.txt")
 
-    assert (response.status_code, response.json()["code"]) == (409, "folder_entry_name_taken")
+    assert get_refusal(response) == (409, "folder_entry_name_taken")
 
 
 async def test_moved_folder_takes_its_descendants(folder, member_client):
@@ -156,7 +157,7 @@ async def test_move_onto_same_name_returns_409(document, personal_folder, member
 
     response = await post_action(member_client, document, "move", parentId=personal_folder["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "folder_entry_name_taken")
+    assert get_refusal(response) == (409, "folder_entry_name_taken")
 
 
 async def test_move_into_own_subfolder_returns_409(folder, member_client):
@@ -164,7 +165,7 @@ async def test_move_into_own_subfolder_returns_409(folder, member_client):
 
     response = await post_action(member_client, folder, "move", parentId=subfolder["id"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "folder_cycle")
+    assert get_refusal(response) == (409, "folder_cycle")
 
 
 async def test_concurrent_opposite_moves_create_no_cycle(folder, member_client):

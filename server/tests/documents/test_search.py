@@ -1,4 +1,5 @@
-from tests.support.documents import apply_action, create_folder, search_document_ids, upload_document
+from tests.support.documents import apply_action, create_folder, upload_document
+from tests.support.records import search_source_ids
 
 
 async def test_part_of_file_name_is_found_and_highlighted(folder, member_client, colleague_client):
@@ -20,8 +21,8 @@ async def test_results_name_their_folders(document, project_folder, member_clien
 async def test_renamed_document_is_found_only_by_new_name(document, member_client):
     await apply_action(member_client, document, "rename", name="forecast.txt")
 
-    assert await search_document_ids(member_client, "forecast") == [document["id"]]
-    assert await search_document_ids(member_client, "budget") == []
+    assert await search_source_ids(member_client, "forecast", scope="document") == [document["id"]]
+    assert await search_source_ids(member_client, "budget", scope="document") == []
 
 
 async def test_document_in_moved_folder_is_found_by_new_readers(folder, member_client, colleague_client):
@@ -30,12 +31,12 @@ async def test_document_in_moved_folder_is_found_by_new_readers(folder, member_c
 
     await apply_action(member_client, drafts, "move", parentId=folder["id"])
 
-    assert await search_document_ids(colleague_client, "budget") == [document["id"]]
+    assert await search_source_ids(colleague_client, "budget", scope="document") == [document["id"]]
 
 
 async def test_trashed_document_is_not_found_until_restored(document, member_client):
     await apply_action(member_client, document, "trash")
-    assert await search_document_ids(member_client, "budget") == []
+    assert await search_source_ids(member_client, "budget", scope="document") == []
 
     await apply_action(member_client, document, "restore")
-    assert await search_document_ids(member_client, "budget") == [document["id"]]
+    assert await search_source_ids(member_client, "budget", scope="document") == [document["id"]]

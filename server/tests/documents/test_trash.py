@@ -15,6 +15,7 @@ from tests.support.documents import (
     upload_document,
 )
 from tests.support.files import post_file
+from tests.support.records import get_refusal
 
 
 async def list_trashed_names(client):
@@ -105,7 +106,7 @@ def test_numbered_name_fits_length_limit():
 async def test_permanent_deletion_outside_trash_returns_409(document, member_client):
     response = await member_client.delete(f"/folder-entries/{document['id']}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "folder_entry_not_trashed")
+    assert get_refusal(response) == (409, "folder_entry_not_trashed")
 
 
 async def test_replayed_create_does_not_restore_deleted_folder(folder, document, member_client):

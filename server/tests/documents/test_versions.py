@@ -5,15 +5,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.documents import (
-    apply_action,
-    list_document_notifications,
-    list_names,
-    list_versions,
-    upload_document,
-)
+from tests.support.documents import apply_action, list_names, list_versions, upload_document
 from tests.support.files import upload_file
 from tests.support.projects import remove_project_member
+from tests.support.records import get_refusal
 
 
 async def get_download_name(client, file):
@@ -117,7 +112,7 @@ async def test_restoring_latest_version_returns_409(document, member_client):
         f"/documents/{document['id']}/versions", json={"sourceVersionId": version["id"]}
     )
 
-    assert (response.status_code, response.json()["code"]) == (409, "document_version_is_latest")
+    assert get_refusal(response) == (409, "document_version_is_latest")
 
 
 async def test_restoring_version_of_other_document_returns_404(folder, first_version, member_client):
@@ -138,11 +133,11 @@ async def test_renamed_document_downloads_under_new_name(document, member_client
 async def test_new_version_notifies_only_earlier_uploaders(
     unrelated_client, document, first_version, member_client, colleague_client
 ):
-    [notification] = await list_document_notifications(member_client)
+    [notification] = await member_client.get_items("/notifications", type="document")
 
     assert (notification["title"], notification["sourceId"]) == ("Mina Kim added version 2", document["id"])
-    assert await list_document_notifications(colleague_client) == []
-    assert await list_document_notifications(unrelated_client) == []
+    assert await colleague_client.get_items("/notifications", type="document") == []
+    assert await unrelated_client.get_items("/notifications", type="document") == []
 
 
 async def test_new_version_does_not_notify_uploader_without_access(
@@ -153,19 +148,21 @@ async def test_new_version_does_not_notify_uploader_without_access(
 
     await upload_document(member_client, project_folder)
 
-    assert await list_document_notifications(colleague_client) == []
+    assert await colleague_client.get_items("/notifications", type="document") == []
 
 
 async def test_new_project_file_notifies_other_project_members(project_folder, member_client, colleague_client):
     await upload_document(member_client, project_folder)
 
-    [notification] = await list_document_notifications(colleague_client)
+    [notification] = await colleague_client.get_items("/notifications", type="document")
 
     assert notification["title"] == "Jun Park added a file to Warehouse move"
-    assert await list_document_notifications(member_client) == []
+    assert await member_client.get_items("/notifications", type="document") == []
 
 
 async def test_file_moved_into_project_notifies_its_members(document, project_folder, member_client, colleague_client):
     await apply_action(member_client, document, "move", parentId=project_folder["id"])
 
-    assert [item["sourceId"] for item in await list_document_notifications(colleague_client)] == [document["id"]]
+    assert [item["sourceId"] for item in await colleague_client.get_items("/notifications", type="document")] == [
+        document["id"]
+    ]

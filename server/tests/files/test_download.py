@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.files import upload_file, upload_photo
 from tests.support.media import build_photo, build_video, is_scene_upright, read_photo_location, read_video_location
+from tests.support.records import get_refusal
 from tests.support.reports import build_report, create_report
 
 ROUTE_SUFFIXES = ["", "/thumbnail", "/display"]
@@ -55,7 +56,7 @@ async def test_attaching_damaged_photo_with_location_returns_422(member_client, 
 
     response = await member_client.post("/reports", json=build_report(colleague_client, fileIds=[file["id"]]))
 
-    assert (response.status_code, response.json()["code"]) == (422, "file_location_unremovable")
+    assert get_refusal(response) == (422, "file_location_unremovable")
     assert "damaged.jpg" in response.json()["message"]
 
 

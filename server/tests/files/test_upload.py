@@ -10,6 +10,7 @@ import pytest
 from crewday.core.limits import MAX_FILE_BYTES
 from tests.support.files import post_file, upload_file, upload_photo
 from tests.support.media import build_photo, build_video, build_voice_clip, draw_scene, encode_image
+from tests.support.records import get_refusal
 
 
 class TrackedBody:
@@ -107,7 +108,7 @@ async def test_name_above_limit_returns_422(member_client):
 async def test_form_without_file_returns_422(member_client):
     response = await member_client.post("/files", data={"name": "minutes.txt"})
 
-    assert (response.status_code, response.json()["code"]) == (422, "file_required")
+    assert get_refusal(response) == (422, "file_required")
 
 
 async def test_concurrent_replays_store_one_file(member_client):
@@ -161,7 +162,7 @@ async def test_full_disk_returns_507_and_leaves_nothing(member_client, list_stor
 
     response = await post_file(member_client, id=file_id)
 
-    assert (response.status_code, response.json()["code"]) == (507, "storage_full")
+    assert get_refusal(response) == (507, "storage_full")
     assert (await member_client.get(f"/files/{file_id}")).status_code == 404
     assert list_stored_keys() == []
 

@@ -2,18 +2,17 @@ import asyncio
 
 import pytest
 
+from tests.support.clock import advance_clock
 from tests.support.mail import (
-    advance_clock,
     build_mail_update,
     create_mail,
     get_future_time,
     get_mail,
-    get_refusal,
     list_mail_ids,
-    list_notification_titles,
     post_mail,
     update_mail,
 )
+from tests.support.records import get_refusal, list_notification_titles
 
 
 @pytest.fixture

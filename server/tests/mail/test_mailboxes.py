@@ -6,7 +6,8 @@ from sqlalchemy import select
 from crewday.files.models import Attachment
 from crewday.mail.models import Mail
 from tests.support.files import upload_file
-from tests.support.mail import build_mail, create_mail, get_future_time, get_mail, get_refusal, list_mail_ids
+from tests.support.mail import build_mail, create_mail, get_future_time, get_mail, list_mail_ids
+from tests.support.records import get_refusal
 
 
 @pytest.fixture

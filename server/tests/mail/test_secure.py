@@ -5,8 +5,9 @@ from PIL import Image
 
 from crewday.mail.watermark import load_font
 from tests.support.files import upload_file, upload_photo
-from tests.support.mail import create_mail, get_refusal, post_mail
+from tests.support.mail import create_mail, post_mail
 from tests.support.media import build_pdf, build_spreadsheet
+from tests.support.records import get_refusal
 from tests.support.reports import build_report
 
 

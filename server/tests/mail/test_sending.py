@@ -2,20 +2,19 @@ import asyncio
 
 import pytest
 
+from tests.support.company import disable_member
 from tests.support.files import upload_file
 from tests.support.mail import (
     build_mail,
     build_mail_update,
     create_mail,
-    disable_member,
     get_address,
     get_future_time,
-    get_refusal,
     list_mail_ids,
-    list_notification_titles,
     post_mail,
     update_mail,
 )
+from tests.support.records import get_refusal, list_notification_titles
 
 
 async def test_mail_reaches_to_and_cc(member_client, colleague_client, approver_client):
@@ -75,8 +74,8 @@ async def test_invalid_submission_returns_422(member_client, colleague_client, f
     assert get_refusal(response) == (422, expected_code)
 
 
-async def test_disabled_recipient_returns_422(context, member_client, colleague_client):
-    await disable_member(context, colleague_client)
+async def test_disabled_recipient_returns_422(member_client, colleague_client, admin_client):
+    await disable_member(admin_client, colleague_client)
 
     assert get_refusal(await post_mail(member_client, colleague_client)) == (422, "mail_recipient_disabled")
 

@@ -7,10 +7,12 @@ from crewday.api import build_app
 from crewday.mail.models import MailDelivery
 from crewday.mail.smtp_delivery import MAX_ATTEMPT_COUNT, deliver_outside_mails
 from crewday.mail.smtp_message import build_message
+from tests.support.clock import advance_clock
 from tests.support.company import Company
 from tests.support.files import upload_file
-from tests.support.mail import advance_clock, create_mail, get_mail, get_refusal, list_notification_titles, post_mail
+from tests.support.mail import create_mail, get_mail, post_mail
 from tests.support.media import build_pdf, build_photo, read_photo_location
+from tests.support.records import get_refusal, list_notification_titles
 from tests.support.smtp import serve_smtp
 
 CARRIER_ADDRESS = "carrier@example.org"

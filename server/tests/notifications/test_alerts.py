@@ -1,6 +1,6 @@
 import pytest
 
-from tests.notifications.notices import ALWAYS_QUIET, SETTINGS_PATH, send_notice
+from tests.support.notifications import ALWAYS_QUIET, SETTINGS_PATH, send_notice
 
 ALERTS_PATH = "/notifications/alerts"
 

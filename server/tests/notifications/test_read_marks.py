@@ -1,4 +1,4 @@
-from tests.notifications.notices import send_notice
+from tests.support.notifications import send_notice
 
 
 async def list_previews(client, **query):

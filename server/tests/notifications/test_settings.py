@@ -4,7 +4,7 @@ from datetime import datetime
 import pytest
 
 from crewday.notifications.schemas import NotificationPreferences
-from tests.notifications.notices import SETTINGS_PATH
+from tests.support.notifications import SETTINGS_PATH
 
 
 async def test_defaults_mute_nothing(member_client):

@@ -1,19 +1,13 @@
 import asyncio
-from datetime import timedelta
 from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-import time_machine
 
-from crewday.core.clock import get_current_time
 from crewday.notifications.emails import send_unread_emails
-from tests.notifications.notices import ALWAYS_QUIET, SETTINGS_PATH, send_notice
+from tests.support.clock import advance_clock
+from tests.support.notifications import ALWAYS_QUIET, SETTINGS_PATH, send_notice
 from tests.support.smtp import serve_smtp
-
-
-def advance_clock(minutes):
-    return time_machine.travel(get_current_time() + timedelta(minutes=minutes))
 
 
 @pytest.fixture

@@ -1,6 +1,7 @@
 import pytest
 
-from tests.organization.support import download_passwords, download_sheet, get_members, import_file, list_audit_messages
+from tests.support.organization import download_passwords, download_sheet, get_members, import_file, list_audit_messages
+from tests.support.records import get_refusal
 
 RECORD_ROUTES = [
     ("PATCH", "/members/{member_id}", {"role": "admin"}),
@@ -39,7 +40,7 @@ async def record_ids(company, member_client):
 async def test_admin_route_refuses_ordinary_member(member_client, record_ids, method, path, body):
     response = await member_client.request(method, path.format_map(record_ids), json=body)
 
-    assert (response.status_code, response.json()["code"]) == (403, "admin_required")
+    assert get_refusal(response) == (403, "admin_required")
 
 
 @pytest.mark.parametrize(("method", "path", "body"), RECORD_ROUTES)

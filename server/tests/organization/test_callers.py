@@ -4,6 +4,7 @@ import phonenumbers
 import pytest
 
 from crewday.organization.callers import build_match_keys, get_international_prefix_pattern
+from tests.support.company import disable_member
 
 
 async def list_callers(client):
@@ -77,7 +78,7 @@ async def test_international_prefix_is_that_of_the_phone_region(admin_client):
 async def test_disabled_member_is_not_a_caller(company, admin_client):
     leo_client = await company.add_member("Leo Novak", phones=["+12025550143"])
 
-    await admin_client.post_json(f"/members/{leo_client.member_id}/disable")
+    await disable_member(admin_client, leo_client)
 
     assert await list_callers(admin_client) == []
 

@@ -4,7 +4,9 @@ from uuid import uuid4
 import pytest
 
 from crewday.core.limits import MAX_TREE_DEPTH
-from tests.organization.support import get_departments, get_members
+from tests.support.company import disable_member
+from tests.support.organization import get_departments, get_members
+from tests.support.records import get_refusal
 
 
 @pytest.fixture
@@ -26,7 +28,7 @@ async def test_rename_keeps_parent(admin_client, operations_id, logistics_id):
 async def test_siblings_cannot_share_name(admin_client, operations_id):
     response = await admin_client.post("/departments", json={"name": "OPERATIONS"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "department_name_taken")
+    assert get_refusal(response) == (409, "department_name_taken")
 
 
 async def test_move_beside_department_of_same_name_is_refused(company, admin_client, logistics_id):
@@ -46,7 +48,7 @@ async def test_moved_department_becomes_last_sibling(admin_client, logistics_id)
 async def test_move_below_own_subdepartment_is_refused(admin_client, operations_id, logistics_id):
     response = await admin_client.patch(f"/departments/{operations_id}", json={"parentId": logistics_id})
 
-    assert (response.status_code, response.json()["code"]) == (409, "department_cycle")
+    assert get_refusal(response) == (409, "department_cycle")
 
 
 async def test_concurrent_moves_cannot_form_cycle(company, admin_client, operations_id):
@@ -84,7 +86,7 @@ async def test_sort_moves_department_to_index(company, admin_client, name, index
 async def test_department_with_subdepartment_cannot_be_deleted(admin_client, operations_id, logistics_id):
     response = await admin_client.delete(f"/departments/{operations_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "department_has_children")
+    assert get_refusal(response) == (409, "department_has_children")
 
 
 async def test_department_with_member_cannot_be_deleted(company, admin_client, logistics_id):
@@ -92,12 +94,12 @@ async def test_department_with_member_cannot_be_deleted(company, admin_client, l
 
     response = await admin_client.delete(f"/departments/{logistics_id}")
 
-    assert (response.status_code, response.json()["code"]) == (409, "department_has_members")
+    assert get_refusal(response) == (409, "department_has_members")
 
 
 async def test_delete_moves_disabled_member_to_parent(company, admin_client, operations_id, logistics_id):
     client = await company.add_member("Mina Kim", deptId=logistics_id)
-    await admin_client.post_json(f"/members/{client.member_id}/disable")
+    await disable_member(admin_client, client)
 
     await admin_client.delete_json(f"/departments/{logistics_id}")
 

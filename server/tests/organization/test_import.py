@@ -3,7 +3,7 @@ import asyncio
 import pytest
 from pydantic import SecretStr
 
-from tests.organization.support import (
+from tests.support.organization import (
     download_passwords,
     download_sheet,
     get_departments,

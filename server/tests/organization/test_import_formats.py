@@ -1,7 +1,8 @@
 import pytest
 
 from crewday.organization.imports.spreadsheets import MAX_MEMBER_COUNT
-from tests.organization.support import build_workbook, get_members, import_file, preview_file, save_workbook
+from tests.support.organization import build_workbook, get_members, import_file, preview_file, save_workbook
+from tests.support.records import get_refusal
 
 ROWS = [["Login ID", "Name"], ["mina", "Mina Kim"]]
 
@@ -49,7 +50,7 @@ async def test_file_variant_gives_same_member(admin_client, variant):
 async def test_unusable_file_is_refused_with_cause(admin_client, code):
     response = await admin_client.post("/member-import", content=REFUSED_FILES[code])
 
-    assert (response.status_code, response.json()["code"]) == (422, code)
+    assert get_refusal(response) == (422, code)
 
 
 async def test_row_number_counts_title_and_blank_rows(admin_client):

@@ -5,8 +5,9 @@ import pytest
 
 from crewday.organization import members
 from crewday.organization.schemas import CompanyDirectory
-from tests.organization.support import get_members, list_audit_messages
-from tests.support.company import PASSWORD
+from tests.support.company import PASSWORD, disable_member
+from tests.support.organization import get_members, list_audit_messages
+from tests.support.records import get_refusal
 
 
 def build_member(**fields):
@@ -85,7 +86,7 @@ async def test_removing_email_gives_in_app_address(admin_client, member_client):
 async def test_update_refuses_identifier_of_another_member(admin_client, member_client, body, code):
     response = await admin_client.patch(f"/members/{member_client.member_id}", json=body)
 
-    assert (response.status_code, response.json()["code"]) == (409, code)
+    assert get_refusal(response) == (409, code)
 
 
 async def test_moved_member_is_listed_in_new_department(company, admin_client, member_client):
@@ -107,16 +108,16 @@ async def test_demoted_admin_loses_access_on_next_request(company, admin_client)
 async def test_last_admin_cannot_be_demoted(admin_client):
     response = await admin_client.patch(f"/members/{admin_client.member_id}", json={"role": "member"})
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_admin")
+    assert get_refusal(response) == (409, "last_admin")
 
 
 async def test_last_active_admin_cannot_be_disabled(company, admin_client):
     second_admin = await company.add_member("Mina Kim", role="admin")
-    await admin_client.post_json(f"/members/{second_admin.member_id}/disable")
+    await disable_member(admin_client, second_admin)
 
     response = await admin_client.post(f"/members/{admin_client.member_id}/disable")
 
-    assert (response.status_code, response.json()["code"]) == (409, "last_admin")
+    assert get_refusal(response) == (409, "last_admin")
 
 
 async def test_admins_who_remove_each_other_concurrently_leave_one(company, admin_client, member_client):
@@ -132,15 +133,15 @@ async def test_admins_who_remove_each_other_concurrently_leave_one(company, admi
 
 
 async def test_disabled_member_is_signed_out(admin_client, member_client):
-    await admin_client.post_json(f"/members/{member_client.member_id}/disable")
+    await disable_member(admin_client, member_client)
 
     response = await member_client.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (401, "member_disabled")
+    assert get_refusal(response) == (401, "member_disabled")
 
 
 async def test_enabled_member_signs_in_again(company, admin_client, member_client):
-    await admin_client.post_json(f"/members/{member_client.member_id}/disable")
+    await disable_member(admin_client, member_client)
     await admin_client.post_json(f"/members/{member_client.member_id}/enable")
 
     client = await company.sign_in(member_client.login_id, deviceId=member_client.device_id)
@@ -149,7 +150,7 @@ async def test_enabled_member_signs_in_again(company, admin_client, member_clien
 
 
 async def test_enabling_does_not_restore_ended_session(admin_client, member_client):
-    await admin_client.post_json(f"/members/{member_client.member_id}/disable")
+    await disable_member(admin_client, member_client)
     await admin_client.post_json(f"/members/{member_client.member_id}/enable")
 
     assert (await member_client.get("/me")).status_code == 401
@@ -159,7 +160,7 @@ async def test_messages_of_disabled_member_stay_readable(admin_client, member_cl
     room = await member_client.post_json("/rooms", {"kind": "direct", "memberIds": [colleague_client.member_id]})
     await member_client.post_json(f"/rooms/{room['id']}/messages", {"kind": "text", "text": "Handover notes"})
 
-    await admin_client.post_json(f"/members/{member_client.member_id}/disable")
+    await disable_member(admin_client, member_client)
 
     [message] = await colleague_client.get_items(f"/rooms/{room['id']}/messages")
     assert (message["sender"]["name"], message["text"]) == ("Jun Park", "Handover notes")

@@ -1,5 +1,5 @@
-from tests.organization.support import get_members
 from tests.support.files import upload_file, upload_photo
+from tests.support.organization import get_members
 
 
 async def set_photo(client):

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.organization.support import list_audit_messages
+from tests.support.organization import list_audit_messages
 
 SETTINGS = {"name": "한빛상사", "timeZone": "Asia/Seoul", "phoneRegion": "KR"}
 

@@ -1,8 +1,5 @@
-from uuid import UUID
-
 import pytest
 
-from crewday.organization.models import Member, MemberStatus
 from tests.support.projects import create_project, create_task
 
 
@@ -25,13 +22,3 @@ def non_member_client(request, unrelated_client, admin_client, other_company):
         "other_organization": other_company.admin_client,
     }
     return clients[request.param]
-
-
-@pytest.fixture
-def disable_member(context):
-    async def set_disabled_status(client):
-        async with context.begin_transaction() as session:
-            member = await session.get_one(Member, UUID(client.member_id))
-            member.status = MemberStatus.DISABLED
-
-    return set_disabled_status

@@ -1,5 +1,6 @@
 import asyncio
 
+from tests.support.company import disable_member
 from tests.support.projects import (
     close_project,
     create_project,
@@ -102,11 +103,9 @@ async def test_transfer_moves_owner_rights(project, member_client, colleague_cli
     assert (await colleague_client.post(f"/projects/{project['id']}/close")).status_code == 200
 
 
-async def test_admin_transfers_closed_project_of_disabled_owner(
-    project, member_client, colleague_client, admin_client, disable_member
-):
+async def test_admin_transfers_closed_project_of_disabled_owner(project, member_client, colleague_client, admin_client):
     await close_project(member_client, project)
-    await disable_member(member_client)
+    await disable_member(admin_client, member_client)
 
     response = await request_transfer(admin_client, project, colleague_client)
 
@@ -120,10 +119,10 @@ async def test_admin_cannot_join_project_by_transfer(project, admin_client):
 
 
 async def test_project_without_active_members_is_transferred_to_non_member(
-    member_client, unrelated_client, admin_client, disable_member
+    member_client, unrelated_client, admin_client
 ):
     project = await create_project(member_client)
-    await disable_member(member_client)
+    await disable_member(admin_client, member_client)
 
     await request_transfer(admin_client, project, unrelated_client)
 
@@ -134,12 +133,10 @@ async def test_transfer_by_admin_of_another_organization_returns_404(project, co
     assert (await request_transfer(other_company.admin_client, project, colleague_client)).status_code == 404
 
 
-async def test_ownership_list_starts_with_disabled_owners(
-    member_client, colleague_client, admin_client, disable_member
-):
+async def test_ownership_list_starts_with_disabled_owners(member_client, colleague_client, admin_client):
     await create_project(colleague_client, name="Alpha")
     await create_project(member_client, name="Beta")
-    await disable_member(member_client)
+    await disable_member(admin_client, member_client)
 
     first_page = await admin_client.get_json("/project-ownerships", limit=1)
     remaining = await admin_client.get_items("/project-ownerships", cursor=first_page["nextCursor"])

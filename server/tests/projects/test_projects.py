@@ -10,6 +10,7 @@ from tests.support.projects import (
     get_notification_titles,
     remove_project_member,
 )
+from tests.support.records import get_refusal
 
 
 async def test_creator_becomes_owner_and_first_member(project, member_client, colleague_client):
@@ -131,7 +132,7 @@ async def test_closed_project_refuses_writes(project, task, member_client, unrel
         await member_client.post("/todos", json={"projectId": project["id"], "text": "Sweep"}),
     ]
 
-    assert {(response.status_code, response.json()["code"]) for response in responses} == {(409, "project_closed")}
+    assert {get_refusal(response) for response in responses} == {(409, "project_closed")}
 
 
 async def test_reopened_project_accepts_tasks(project, member_client):

@@ -2,15 +2,9 @@ import asyncio
 from datetime import UTC, datetime
 from uuid import uuid4
 
+from tests.support.company import disable_member
 from tests.support.projects import close_project, create_task, get_notification_titles, remove_project_member
-
-
-def build_comment(task):
-    return {"targetType": "task", "targetId": task["id"], "text": "Ordered 400"}
-
-
-async def search_task_ids(client, text):
-    return [result["sourceId"] for result in await client.get_items("/search", q=text, scope="task")]
+from tests.support.records import build_comment, search_source_ids
 
 
 async def test_concurrent_replays_create_one_task_and_one_notification(project, member_client, colleague_client):
@@ -35,8 +29,8 @@ async def test_assignee_outside_project_is_refused(task, member_client, unrelate
     assert "assigneeId" in response.json()["fieldErrors"]
 
 
-async def test_disabled_assignee_is_refused(task, member_client, colleague_client, disable_member):
-    await disable_member(colleague_client)
+async def test_disabled_assignee_is_refused(task, member_client, colleague_client, admin_client):
+    await disable_member(admin_client, colleague_client)
 
     response = await member_client.patch(f"/tasks/{task['id']}", json={"assigneeId": colleague_client.member_id})
 
@@ -104,7 +98,7 @@ async def test_task_is_404_for_non_member(project, task, non_member_client):
         await non_member_client.patch(f"/tasks/{task['id']}", json={"status": "done"}),
         await non_member_client.delete(f"/tasks/{task['id']}"),
         await non_member_client.post("/tasks", json={"projectId": project["id"], "title": "Sweep"}),
-        await non_member_client.post("/comments", json=build_comment(task)),
+        await non_member_client.post("/comments", json=build_comment("task", task)),
     ]
 
     assert {response.status_code for response in responses} == {404}
@@ -131,7 +125,7 @@ async def test_replayed_create_does_not_restore_deleted_task(task, member_client
 async def test_comment_notifies_assignee(project, member_client, colleague_client):
     task = await create_task(member_client, project, assigneeId=colleague_client.member_id)
 
-    await member_client.post_json("/comments", build_comment(task))
+    await member_client.post_json("/comments", build_comment("task", task))
 
     assert "Jun Park commented on Order rack labels" in await get_notification_titles(colleague_client, task)
 
@@ -139,7 +133,7 @@ async def test_comment_notifies_assignee(project, member_client, colleague_clien
 async def test_comment_in_closed_project_is_refused(project, task, member_client):
     await close_project(member_client, project)
 
-    response = await member_client.post("/comments", json=build_comment(task))
+    response = await member_client.post("/comments", json=build_comment("task", task))
 
     assert response.json()["code"] == "comments_closed"
 
@@ -147,16 +141,16 @@ async def test_comment_in_closed_project_is_refused(project, task, member_client
 async def test_renamed_task_is_found_by_new_title(task, member_client, colleague_client):
     await member_client.patch_json(f"/tasks/{task['id']}", {"title": "Order shelving"})
 
-    assert await search_task_ids(colleague_client, "shelving") == [task["id"]]
+    assert await search_source_ids(colleague_client, "shelving", scope="task") == [task["id"]]
 
 
 async def test_deleted_task_is_not_found(task, member_client):
     await member_client.delete_json(f"/tasks/{task['id']}")
 
-    assert await search_task_ids(member_client, task["title"]) == []
+    assert await search_source_ids(member_client, task["title"], scope="task") == []
 
 
 async def test_removed_member_loses_search_results(project, task, member_client, colleague_client):
     await remove_project_member(member_client, project, colleague_client)
 
-    assert await search_task_ids(colleague_client, task["title"]) == []
+    assert await search_source_ids(colleague_client, task["title"], scope="task") == []

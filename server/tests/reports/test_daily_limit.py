@@ -2,6 +2,7 @@ import asyncio
 
 import pytest
 
+from tests.support.records import get_refusal
 from tests.support.reports import build_report, create_report, put_report
 
 
@@ -11,7 +12,7 @@ async def test_second_daily_report_is_refused_and_names_the_first(member_client,
 
     response = await member_client.post("/reports", json=build_report(type="daily"))
 
-    assert (response.status_code, response.json()["code"]) == (409, "daily_report_exists")
+    assert get_refusal(response) == (409, "daily_report_exists")
     assert response.json()["details"] == {"reportId": first_report["id"], "state": state, "date": first_report["date"]}
 
 

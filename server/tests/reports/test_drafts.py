@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.files import upload_file
+from tests.support.records import get_refusal
 from tests.support.reports import build_report, build_report_update, create_report, put_report, update_report
 
 
@@ -34,7 +35,7 @@ async def test_stale_revision_does_not_overwrite(member_client, saved_draft):
 
     response = await put_report(member_client, saved_draft, title="From the tablet")
 
-    assert (response.status_code, response.json()["code"]) == (409, "revision_conflict")
+    assert get_refusal(response) == (409, "revision_conflict")
     assert (await member_client.get_json(f"/reports/{saved_draft['id']}"))["title"] == "From the phone"
 
 

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from tests.support.files import upload_photo
+from tests.support.records import get_refusal
 from tests.support.reports import build_report, create_report
 from tests.support.sockets import record_frames
 
@@ -68,7 +69,7 @@ async def test_id_of_another_members_report_is_refused(member_client, unrelated_
 
     response = await unrelated_client.post("/reports", json=build_report(id=report["id"]))
 
-    assert (response.status_code, response.json()["code"]) == (409, "id_conflict")
+    assert get_refusal(response) == (409, "id_conflict")
 
 
 async def test_submission_needs_a_title(member_client):
@@ -80,7 +81,7 @@ async def test_submission_needs_a_title(member_client):
 async def test_recipient_in_another_organization_is_refused(member_client, other_company):
     response = await member_client.post("/reports", json=build_report(other_company.admin_client, state="draft"))
 
-    assert (response.status_code, response.json()["code"]) == (422, "member_unavailable")
+    assert get_refusal(response) == (422, "member_unavailable")
 
 
 @pytest.mark.parametrize(("date", "expected_status"), [("2026-06-02", 201), ("2026-06-03", 422)])

@@ -6,6 +6,7 @@ from tests.search.scenario import attempt_request, is_accepted
 from tests.support.approvals import build_approval
 from tests.support.documents import create_folder, upload_document
 from tests.support.mail import build_mail, get_future_time
+from tests.support.records import build_revision
 from tests.support.reports import build_report
 
 
@@ -70,8 +71,7 @@ async def edit_record(scenario):
     elif record.scope in {"chat", "task"}:
         response = await record.author.patch(record.path, json=content)
     elif view := await record.fetch_view(record.author):
-        version = {"baseRevision": view["revision"], "mutationId": str(uuid4())}
-        response = await record.author.put(record.path, json=content | version)
+        response = await record.author.put(record.path, json=content | build_revision(view))
     else:
         return
     if is_accepted(response):

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from tests.support.records import build_revision
 
 CONTENT_FIELDS = ("formType", "title", "body", "approverIds", "fileIds", "state")
 
@@ -16,7 +16,7 @@ def build_approval(*approvers, **fields):
 
 def build_approval_update(approval, **fields):
     content = {name: approval[name] for name in CONTENT_FIELDS}
-    return {**content, "baseRevision": approval["revision"], "mutationId": str(uuid4()), **fields}
+    return {**content, **build_revision(approval), **fields}
 
 
 async def create_approval(drafter, *approvers, **fields):
@@ -37,18 +37,6 @@ async def apply_action(client, approval, action, **fields):
 
 async def list_box_ids(client, box):
     return [approval["id"] for approval in await client.get_items("/approvals", box=box)]
-
-
-async def list_unread_titles(client):
-    return [item["title"] for item in await client.get_items("/notifications") if not item["read"]]
-
-
-async def search_approval_ids(client, text):
-    return [item["sourceId"] for item in await client.get_items("/search", q=text, scope="approval")]
-
-
-async def disable_member(admin_client, client):
-    await admin_client.post_json(f"/members/{client.member_id}/disable")
 
 
 def get_step_states(approval):

@@ -1,4 +1,4 @@
-from uuid import uuid4
+from tests.support.records import build_revision
 
 
 async def create_board(admin_client, board_type="general", **fields):
@@ -22,7 +22,7 @@ async def create_post(client, board, **fields):
 
 async def put_post(client, post, **fields):
     content = {name: post[name] for name in ("title", "body", "fileIds", "isDraft")}
-    body = {**content, "baseRevision": post["revision"], "mutationId": str(uuid4()), **fields}
+    body = {**content, **build_revision(post), **fields}
     return await client.put(f"/posts/{post['id']}", json=body)
 
 
@@ -38,7 +38,3 @@ async def get_post(client, post):
 
 async def list_post_titles(client, board, **query):
     return [post["title"] for post in await client.get_items(f"/boards/{board['id']}/posts", **query)]
-
-
-def build_comment(post, text="Ask the IT desk."):
-    return {"targetType": "post", "targetId": post["id"], "text": text}

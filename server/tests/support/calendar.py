@@ -1,3 +1,6 @@
+from tests.support.records import list_notification_titles
+
+
 def build_event(**fields):
     return {
         "layer": "personal",
@@ -27,6 +30,6 @@ async def respond_to_event(client, event, response):
     await client.put_json(f"/events/{event['id']}/response", {"response": response})
 
 
-async def get_event_notices(client):
+async def list_event_notice_titles(client):
     """Return the titles of the member's event notifications, oldest first."""
-    return [item["title"] for item in reversed(await client.get_items("/notifications")) if item["type"] == "event"]
+    return list(reversed(await list_notification_titles(client, type="event")))

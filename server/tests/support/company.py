@@ -110,3 +110,7 @@ class Company:
     async def revoke_device(self, client):
         device = await self.find_device(client.device_id)
         await self.admin_client.post_json(f"/devices/{device['id']}/revoke")
+
+
+async def disable_member(admin_client, client):
+    await admin_client.post_json(f"/members/{client.member_id}/disable")

@@ -32,11 +32,3 @@ async def post_action(client, entry, action, **body):
 
 async def apply_action(client, entry, action, **body):
     return await client.post_json(f"/folder-entries/{entry['id']}/{action}", body)
-
-
-async def search_document_ids(client, text):
-    return [item["sourceId"] for item in await client.get_items("/search", q=text, scope="document")]
-
-
-async def list_document_notifications(client):
-    return [item for item in await client.get_items("/notifications") if item["type"] == "document"]

@@ -1,11 +1,8 @@
 from datetime import timedelta
 from uuid import uuid4
 
-import time_machine
-from sqlalchemy import update
-
 from crewday.core.clock import get_current_time
-from crewday.organization.models import Member, MemberStatus
+from tests.support.records import build_revision
 
 CONTENT_FIELDS = ("to", "cc", "subject", "body", "fileIds", "secure", "sendAt", "approverId")
 
@@ -16,10 +13,6 @@ def get_address(client):
 
 def get_future_time(minutes):
     return (get_current_time() + timedelta(minutes=minutes)).isoformat()
-
-
-def advance_clock(minutes):
-    return time_machine.travel(get_future_time(minutes))
 
 
 def build_mail(*recipients, **fields):
@@ -38,7 +31,7 @@ def build_mail(*recipients, **fields):
 
 def build_mail_update(mail, **fields):
     content = {name: mail[name] for name in CONTENT_FIELDS}
-    return {**content, "isDraft": False, "baseRevision": mail["revision"], "mutationId": str(uuid4()), **fields}
+    return {**content, "isDraft": False, **build_revision(mail), **fields}
 
 
 async def post_mail(sender, *recipients, **fields):
@@ -59,16 +52,3 @@ async def get_mail(client, mail):
 
 async def list_mail_ids(client, box):
     return [mail["id"] for mail in await client.get_items("/mails", box=box)]
-
-
-async def list_notification_titles(client):
-    return [notification["title"] for notification in await client.get_items("/notifications")]
-
-
-def get_refusal(response):
-    return response.status_code, response.json()["code"]
-
-
-async def disable_member(context, client):
-    async with context.begin_transaction() as session:
-        await session.execute(update(Member).where(Member.id == client.member_id).values(status=MemberStatus.DISABLED))

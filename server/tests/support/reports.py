@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+from tests.support.records import build_revision
+
 CONTENT_FIELDS = ("type", "date", "title", "body", "recipientIds", "fileIds", "state")
 
 
@@ -19,7 +21,7 @@ def build_report(*recipients, **fields):
 
 def build_report_update(report, **fields):
     content = {name: report[name] for name in CONTENT_FIELDS}
-    return {**content, "baseRevision": report["revision"], "mutationId": str(uuid4()), **fields}
+    return {**content, **build_revision(report), **fields}
 
 
 async def create_report(author, *recipients, **fields):
