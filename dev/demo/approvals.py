@@ -38,7 +38,7 @@ async def apply_action(
     action: Literal["approve", "reject", "withdraw"],
     comment: str | None = None,
 ) -> None:
-    async with demo.act_as(login_id, at=demo.get_past_time(days_ago, "11:20")) as (session, member):
+    async with demo.act_as(login_id, at=demo.get_past_time(days_ago, "16:50")) as (session, member):
         body = ApprovalAction(action=action, comment=comment)
         approval = await act_on_approval(session, member=member, approval_id=approval_id, body=body)
         if days_ago > 1:

@@ -4,11 +4,13 @@ from uuid import UUID
 
 from sqlalchemy import select
 
+from crewday.calendar.models import Event
 from crewday.chat.models import Room, RoomKind
 from crewday.chat.reading import mark_room_read
 from crewday.chat.rooms import create_room, set_room_muted
-from crewday.chat.schemas import MessageCreate, RoomCreate, RoomRead
+from crewday.chat.schemas import ItemLinkInput, MessageCreate, RoomCreate, RoomRead
 from crewday.chat.sending import send_message
+from crewday.core.targets import TargetType
 from dev.demo.media import build_photo, build_spreadsheet, build_voice_clip, upload_file
 from dev.demo.support.demo import Demo
 
@@ -51,6 +53,18 @@ async def open_room(demo: Demo, creator: str, *login_ids: str, name: str | None 
         return DemoRoom(demo, (await create_room(session, member=member, body=body)).id)
 
 
+async def build_event_link(demo: Demo, title: str) -> ItemLinkInput:
+    async with demo.context.open_read_session() as session:
+        event = (await session.execute(select(Event).where(Event.title == title))).scalar_one()
+        return ItemLinkInput(
+            source_type=TargetType.EVENT,
+            source_id=event.id,
+            title=title,
+            description=event.location,
+            starts_at=event.start_at,
+        )
+
+
 async def load_project_rooms(demo: Demo) -> None:
     move = await find_project_room(demo, "Warehouse move")
     await move.send_message("mina", 2, "09:05", "The lease for Pier Road is signed. We get the keys on Monday.")
@@ -82,6 +96,7 @@ async def load_group(demo: Demo) -> None:
     group = await open_room(demo, "mina", "jun", "leo", "imani", "tomas", name="Shift leads")
     await group.send_message("mina", 1, "17:05", "Next week’s rota is up. Tell me by tomorrow if anything clashes.")
     await group.send_message("jun", 1, "17:20", "Looks fine for the day shift.")
+    await group.send_message("mina", 0, "09:15", link=await build_event_link(demo, "Safety walk"))
     await group.send_message("leo", 0, "11:24", "Can anyone swap Saturday with me? I’ll take your Monday.")
     await group.send_message("imani", 0, "11:27", "I can, if I’m out by 3.")
     await group.send_message("leo", 0, "11:30", "Perfect. @Jun Park is that OK with you?")

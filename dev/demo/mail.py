@@ -111,7 +111,7 @@ async def load_unread_mail(demo: Demo) -> None:
         "priya",
         "Carrier quotes for the north route",
         ["Hi Jun,", "Northline is 8% cheaper and collects until 6 PM. Shall we switch from next month?", "Priya"],
-        at=demo.get_past_time(0, "09:18"),
+        at=demo.get_past_time(0, "15:48"),
         to=["jun"],
         cc=["leo"],
     )

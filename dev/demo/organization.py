@@ -1,8 +1,10 @@
-"""A week of admin work: a new hire, and a temporary worker who has left."""
+"""A week of admin work: a new hire, and a temporary worker who has left. Two members have a photo."""
 
 from crewday.organization import members
 from crewday.organization.models import MemberStatus
+from crewday.organization.profile import set_photo
 from crewday.organization.schemas import MemberCreate, MemberUpdate
+from dev.demo.media import build_photo, upload_file
 from dev.demo.support.demo import Demo
 from dev.demo.support.logins import PASSWORD
 
@@ -20,3 +22,8 @@ async def load_demo(demo: Demo) -> None:
     async with demo.act_as("grace", at=demo.get_past_time(1, "14:05")) as (session, grace):
         update = MemberUpdate(dept_id=demo.department_ids["People and IT"])
         await members.update_member(session, admin=grace, member_id=new_member.id, body=update)
+
+    for seed, login_id in enumerate(["omar", "daniel"]):
+        async with demo.act_as(login_id, at=demo.get_past_time(30, "10:00")) as (session, member):
+            file_id = await upload_file(session, member, "Profile.jpg", build_photo("portrait", seed))
+            await set_photo(session, member=member, file_id=file_id)

@@ -107,8 +107,8 @@ PROJECTS = [
 ]
 
 LABEL_COMMENTS = [
-    ("jun", "08:40", "The supplier has the yellow ones in stock. Do we want barcodes on all of them?"),
-    ("mina", "09:05", "Yes, on all of them. Add 40 spares too."),
+    ("jun", "15:55", "The supplier has the yellow ones in stock. Do we want barcodes on all of them?"),
+    ("mina", "16:25", "Yes. @Jun Park add 40 spares too."),
 ]
 
 # (member, text, days from today until it is due, project, is done)

@@ -2,9 +2,7 @@
 
 from datetime import date, datetime, timedelta
 from random import Random
-from uuid import UUID
-
-from dev.demo.support.demo import Demo
+from uuid import UUID, uuid4
 
 from crewday.comments.schemas import CommentCreate
 from crewday.comments.service import create_comment
@@ -13,9 +11,10 @@ from crewday.reports.days import set_day_off
 from crewday.reports.models import ReportState, ReportType
 from crewday.reports.rule_schemas import ReportingRuleInput
 from crewday.reports.rules import set_rule
-from crewday.reports.schemas import ReportCreate
-from crewday.reports.service import create_report, mark_report_read
+from crewday.reports.schemas import ReportCreate, ReportUpdate
+from crewday.reports.service import create_report, mark_report_read, update_report
 from dev.demo.media import build_photo, build_spreadsheet, build_video, upload_file
+from dev.demo.support.demo import Demo
 
 HISTORY_DAYS = 21
 CREW_HISTORY_DAYS = 7
@@ -124,10 +123,10 @@ async def send_report(
         return (await create_report(session, member=author, body=body)).id
 
 
-async def mark_read(demo: Demo, report_id: UUID, login_ids: list[str], *, at: datetime) -> None:
+async def mark_read(demo: Demo, report_id: UUID, login_ids: list[str], *, at: datetime, version: int = 1) -> None:
     async with demo.begin_transaction(at=at) as session:
         for login_id in login_ids:
-            await mark_report_read(session, member=demo.members[login_id], report_id=report_id, version=1)
+            await mark_report_read(session, member=demo.members[login_id], report_id=report_id, version=version)
 
 
 async def add_comment(demo: Demo, login_id: str, report_id: UUID, text: str, *, at: datetime) -> None:
@@ -164,8 +163,7 @@ async def load_adhoc_reports(demo: Demo) -> None:
         type=ReportType.ADHOC,
         date=demo.today,
         title="Dock 3 leveler damage",
-        body="<p>The leveler lip is bent and no longer sits flat on a trailer. <strong>Dock 3 is closed</strong> until "
-        "it has been repaired; trucks go to docks 1 and 2.</p>",
+        body="<p>The leveler lip is bent and no longer sits flat on a trailer.</p>",
         recipient_ids=demo.get_member_ids("mina", "omar"),
         state=ReportState.SUBMITTED,
     )
@@ -175,7 +173,13 @@ async def load_adhoc_reports(demo: Demo) -> None:
         "Dock 3.mp4": build_video("dock", 3),
     }
     report_id = await send_report(demo, "jun", damage_report, at=demo.get_past_time(0, "14:14"), files=files)
-    await mark_read(demo, report_id, ["mina", "omar"], at=demo.get_past_time(0, "14:25"))
+    damage_report.body += "<p><strong>Dock 3 is closed</strong> until it has been repaired.</p>"
+    async with demo.act_as("jun", at=demo.get_past_time(0, "14:20")) as (session, jun):
+        edit = ReportUpdate(
+            **damage_report.model_dump(exclude={"id"}, by_alias=False), base_revision=1, mutation_id=uuid4()
+        )
+        await update_report(session, member=jun, report_id=report_id, body=edit)
+    await mark_read(demo, report_id, ["mina", "omar"], at=demo.get_past_time(0, "14:25"), version=2)
     text = "Good catch. @Omar Haddad can you open a claim with the carrier?"
     await add_comment(demo, "mina", report_id, text, at=demo.get_past_time(0, "14:28"))
     await add_comment(
@@ -192,7 +196,7 @@ async def load_adhoc_reports(demo: Demo) -> None:
     )
     rates = build_spreadsheet(["Carrier", "Per pallet"], [["Northline", 46], ["Bluewater", 41], ["Redstone", 43]])
     await send_report(
-        demo, "priya", rates_report, at=demo.get_past_time(0, "16:10"), files={"Carrier rates.xlsx": rates}
+        demo, "priya", rates_report, at=demo.get_past_time(0, "10:05"), files={"Carrier rates.xlsx": rates}
     )
 
 

@@ -172,6 +172,21 @@ def draw_whiteboard(random: Random) -> Canvas:
     return canvas
 
 
+def draw_portrait(random: Random) -> Canvas:
+    canvas = Canvas(random.choice(NOTE_COLORS))
+    skin_color, hair_color = random.choice(SKIN_COLORS), random.choice(HAIR_COLORS)
+    canvas.draw_circle(200, 345, 125, random.choice(SHIRT_COLORS))
+    canvas.draw_rectangle(178, 180, 44, 66, skin_color, radius=22)
+    canvas.draw_rectangle(178, 180, 44, 66, "#00000018", radius=22)
+    canvas.draw_rectangle(134, 48, 132, 120, hair_color, radius=58)
+    canvas.draw_rectangle(146, 84, 108, 124, skin_color, radius=50)
+    for side in (-1, 1):
+        canvas.draw_circle(200 + side * 55, 146, 11, skin_color)
+        canvas.draw_circle(200 + side * 22, 140, 5, hair_color)
+    canvas.draw_rectangle(184, 172, 32, 9, "#FFFFFF", radius=4)
+    return canvas
+
+
 SCENES: dict[str, Callable[[Random], Canvas]] = {
     "racks": draw_racks,
     "dock": draw_dock,
@@ -179,6 +194,7 @@ SCENES: dict[str, Callable[[Random], Canvas]] = {
     "team_event": draw_team_event,
     "outing": draw_outing,
     "whiteboard": draw_whiteboard,
+    "portrait": draw_portrait,
 }
 
 
