@@ -1,5 +1,6 @@
 """Marking of a query's terms in the original text of a result."""
 
+import re
 from bisect import bisect_left, bisect_right
 from functools import cache
 from itertools import accumulate
@@ -11,6 +12,8 @@ from crewday.search.tokens import WORD_CHARACTER, Term, fold_text
 
 SNIPPET_LENGTH = 140
 SNIPPET_LEAD_LENGTH = 30
+# Without a separator, headings and list items would read as one sentence.
+UNPUNCTUATED_LINE_END_PATTERN = re.compile(r"(?<=\w)\n+(?=\S)")
 
 WORD_CHARACTER_PATTERN = regex.compile(WORD_CHARACTER, regex.VERSION1)
 
@@ -51,7 +54,7 @@ def highlight_text(text: str, terms: set[Term]) -> list[TextSegment]:
 
 def build_snippet(text: str, terms: set[Term]) -> list[TextSegment]:
     """Return the part of `text` around its first match, or its start if only the title matched."""
-    line = " ".join(text.split())
+    line = " ".join(UNPUNCTUATED_LINE_END_PATTERN.sub(" · ", text).split())
     first_match_offset, _ = min(find_match_spans(line, terms), default=(0, 0))
     start = 0
     if first_match_offset > SNIPPET_LEAD_LENGTH:

@@ -54,6 +54,14 @@ async def test_query_needs_two_characters(member_client):
     assert (response.status_code, response.json()["message"]) == (422, "Enter at least 2 characters.")
 
 
+async def test_snippet_separates_list_items(member_client):
+    await create_report(member_client, body="<ul><li><p>Sent the budget</p></li><li><p>Counted aisle 1</p></li></ul>")
+
+    [result] = await member_client.get_items("/search", q="budget")
+
+    assert join_segments(result["snippet"]) == "Sent the budget · Counted aisle 1"
+
+
 async def test_snippet_shows_the_text_around_the_match(member_client):
     await create_report(member_client, body=f"<p>{'filler ' * 100}the budget holds{' filler' * 100}</p>")
 
