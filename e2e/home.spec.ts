@@ -10,7 +10,7 @@ function sendReport(author: TestMember, recipient: TestMember, title: string) {
 
 test('a notification appears live and opens its source', async ({ organization, openApp }) => {
   const { page } = await openApp(organization.admin);
-  await expect(page.getByText('No notifications yet')).toBeVisible();
+  await expect(page.getByText('Bring your team in')).toBeVisible();
 
   await requestDevice(await organization.createMember('Leo Rossi'), 'Galaxy S25');
   await expect(page.getByRole('tab', { name: 'Home, 1 new' })).toBeVisible();
@@ -68,7 +68,7 @@ test('tapping a system notification opens its source', async ({ organization, op
   const firstPoll = app.page.waitForResponse('**/notifications/alerts');
   await app.restart();
   await firstPoll;
-  await expect(app.page.getByText('No notifications yet')).toBeVisible();
+  await expect(app.page.getByText('Bring your team in')).toBeVisible();
 
   await requestDevice(await organization.createMember('Leo Rossi'), 'Galaxy S25');
 

@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FirstMembersPrompt } from '@/components/admin/FirstMembersPrompt';
+import { useFirstMembersPrompt } from '@/components/admin/useFirstMembersPrompt';
+import { StateView } from '@/components/StateView';
 import { getNoResultsState } from '@/components/noResultsState';
 import { QueryList } from '@/layout/QueryList';
 import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
@@ -54,7 +55,7 @@ export const ChartList = memo(function ChartList({ searchText }: Props): ReactNo
       renderItem={renderItem}
       empty={getNoResultsState(t('chart.noResults'))}
       // The only member of a company is its admin.
-      listFooter={!searchText && directory?.membersById.size === 1 && <FirstMembersPrompt />}
+      listFooter={!searchText && firstMembersPrompt && <StateView {...firstMembersPrompt} />}
       errorTitle={t('loadError')}
     />
   );

@@ -4,7 +4,8 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AdminMemberRow } from '@/components/admin/AdminMemberRow';
-import { FirstMembersPrompt } from '@/components/admin/FirstMembersPrompt';
+import { useFirstMembersPrompt } from '@/components/admin/useFirstMembersPrompt';
+import { StateView } from '@/components/StateView';
 import { Button } from '@/components/Button';
 import { ChipRow } from '@/components/ChipRow';
 import { getNoResultsState } from '@/components/noResultsState';
@@ -26,7 +27,8 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
     () => filterMembers([...(directory?.membersById.values() ?? [])], filter, searchText),
     [directory, filter, searchText],
   );
-  const isOnlyMember = directory?.membersById.size === 1 && members.length === 1;
+  const firstMembersPrompt = useFirstMembersPrompt();
+  const isOnlyMember = firstMembersPrompt !== undefined && members.length === 1;
 
   return (
     <ListScaffold
@@ -63,7 +65,7 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
       renderItem={(member) => (
         <AdminMemberRow member={member} departmentName={findDepartmentName(directory, member.id)} />
       )}
-      listFooter={isOnlyMember && <FirstMembersPrompt />}
+      listFooter={isOnlyMember && <StateView {...firstMembersPrompt} />}
       skeleton={<RowsSkeleton leading="avatar" />}
       empty={
         !searchText && (filter === 'unassigned' || filter === 'disabled')

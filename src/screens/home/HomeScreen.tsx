@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { NotificationView } from '@/api/generated';
+import { useFirstMembersPrompt } from '@/components/admin/useFirstMembersPrompt';
 import { Avatar } from '@/components/Avatar';
 import { NotificationFilters } from '@/components/home/NotificationFilters';
 import { NOTIFICATION_KINDS } from '@/components/home/notificationKinds';
@@ -31,9 +32,10 @@ import { useCurrentMember } from '@/stores/session';
 
 function useEmptyState(filter: NotificationFilter): StateViewProps {
   const { t } = useTranslation('home');
+  const firstMembersPrompt = useFirstMembersPrompt();
   switch (filter) {
     case 'all':
-      return { icon: Bell, title: t('empty.allTitle'), message: t('empty.allMessage') };
+      return firstMembersPrompt ?? { icon: Bell, title: t('empty.allTitle'), message: t('empty.allMessage') };
     case 'unread':
       return { icon: CheckCheck, tone: 'green', title: t('empty.unreadTitle'), message: t('empty.unreadMessage') };
     case 'mention':
