@@ -111,3 +111,35 @@ export function ArticleSkeleton(): ReactNode {
     </Skeleton>
   );
 }
+
+export function FieldsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-5 pt-1">
+        {[22, 34, 26, 30].map((widthPercent) => (
+          <View key={widthPercent} className="gap-2.5">
+            <SkeletonLine widthPercent={widthPercent} />
+            <SkeletonBlock className="h-[50px] rounded-control" />
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
+export function PhotoGridSkeleton(): ReactNode {
+  const indexes = [0, 1, 2];
+  return (
+    <Skeleton>
+      <View className="gap-2">
+        {indexes.map((rowIndex) => (
+          <View key={rowIndex} className="flex-row gap-2">
+            {indexes.map((columnIndex) => (
+              <SkeletonBlock key={columnIndex} className="aspect-square flex-1 rounded-control" />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { CardsSkeleton } from '@/components/Skeleton';
+import { FieldsSkeleton } from '@/components/Skeleton';
 
 import { QueryFallback } from './QueryFallback';
 import type { ScreenQuery } from './queryState';
@@ -15,7 +15,7 @@ export function FormFallback({ title, query, background }: Props): ReactNode {
   return (
     <ScreenFrame background={background} header={<ScreenHeader variant="modal" title={title} />}>
       <ScrollBody>
-        <QueryFallback query={query} skeleton={<CardsSkeleton cardCount={2} />} />
+        <QueryFallback query={query} skeleton={<FieldsSkeleton />} />
       </ScrollBody>
     </ScreenFrame>
   );

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 
 import type { ItemLink } from '@/api/generated';
 import { formatDateTime, formatMediumDate } from '@/lib/formatDate';
-import { joinDetails } from '@/lib/formatText';
 import { openItem } from '@/navigation/openItem';
 
 import { IconTile } from '../IconTile';
@@ -15,13 +14,14 @@ type Props = { link: ItemLink; onLongPress: () => void };
 
 export function LinkCard({ link, onLongPress }: Props): ReactNode {
   const { title, description, startsAt, date, sourceType } = link;
+  const time = date ? formatMediumDate(date) : startsAt && formatDateTime(startsAt);
   return (
     <RowGroup>
       <ListRow
         title={title}
         titleLines={2}
-        subtitle={joinDetails(date ? formatMediumDate(date) : startsAt && formatDateTime(startsAt), description)}
-        subtitleLines={2}
+        subtitle={[time, description].filter(Boolean).join('\n')}
+        subtitleLines={3}
         leading={sourceType === 'event' ? <IconTile icon={CalendarDays} tone="violet" /> : <IconTile icon={Link} />}
         hasChevron
         onPress={() => openItem(link)}

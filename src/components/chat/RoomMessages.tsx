@@ -42,7 +42,13 @@ export function RoomMessages({ room, isRoomCurrent, navigation, actions }: Props
   if (rows.length === 0 || query.isLoading) {
     return (
       <View className="flex-1 justify-center overflow-hidden">
-        {query.data && <StateView icon={MessageCircle} title={t('room.emptyTitle')} message={t('room.emptyMessage')} />}
+        {query.data && (
+          <StateView
+            icon={MessageCircle}
+            title={t('room.emptyTitle')}
+            message={room.isReadOnly ? undefined : t('room.emptyMessage')}
+          />
+        )}
         <QueryFallback query={query} skeleton={<MessagesSkeleton />} errorTitle={t('room.loadError')} />
       </View>
     );

@@ -1,5 +1,5 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -62,7 +62,7 @@ export function ProjectMemberRow({ project, member, canManage }: Props): ReactNo
         canManage &&
         !isOwner && (
           <IconButton
-            icon={Ellipsis}
+            icon={EllipsisVertical}
             color="foreground-muted"
             label={t('members.manage', { name: member.name })}
             onPress={showMenu}

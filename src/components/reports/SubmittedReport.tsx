@@ -12,6 +12,7 @@ import { Button } from '@/components/Button';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { IconButton } from '@/components/IconButton';
+import { ArticleSkeleton } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import type { LocalReport } from '@/lib/reports/localReport';
@@ -51,6 +52,7 @@ export function SubmittedReport({ reportId, unsavedEdit, onShowReport }: Props):
       query={query}
       scrollRef={scrollRef}
       background="surface"
+      skeleton={<ArticleSkeleton />}
       errorTitle={t('detail.loadError')}
       unavailableTitle={t('detail.unavailable')}
       renderActions={(report) => (

@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 
 import { formatListTime } from '@/lib/formatDate';
@@ -25,7 +25,7 @@ export function UnsentItemRow({ item }: Props): ReactNode {
     <ListRow
       title={item.label}
       leading={<IconTile icon={icon} tone={tone} size={52} />}
-      trailing={!hasRetryButton && <Icon icon={Ellipsis} size={22} />}
+      trailing={!hasRetryButton && <Icon icon={EllipsisVertical} size={22} />}
       action={hasRetryButton && <RetryButton name={item.label} onPress={() => retryItem(item)} />}
       onPress={() => showItemActions(item)}
     >

@@ -176,10 +176,10 @@ export function MemberBrowser({
             <QueryFallback query={directoryQuery} skeleton={<RowsSkeleton leading="avatar" />} />
             {directory && (
               <StateView
-                icon={SearchX}
+                icon={query ? SearchX : Users}
                 tone="gray"
                 title={query ? t('common:states.noResultsTitle') : t('members.empty')}
-                message={query ? t('common:states.noResultsMessage') : undefined}
+                message={query ? t('common:states.noResultsMessage') : t('members.emptyMessage')}
               />
             )}
           </View>

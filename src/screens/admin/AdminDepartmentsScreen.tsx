@@ -1,5 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Network from 'lucide-react-native/icons/network';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useState } from 'react';
@@ -46,7 +46,11 @@ export function AdminDepartmentsScreen(): ReactNode {
     };
     if (!isReordering || !directory) {
       return (
-        <ListRow {...rowProps} trailing={<Icon icon={Ellipsis} />} onPress={() => showDepartmentMenu(department)} />
+        <ListRow
+          {...rowProps}
+          trailing={<Icon icon={EllipsisVertical} />}
+          onPress={() => showDepartmentMenu(department)}
+        />
       );
     }
     const siblings = listChildDepartments(directory, department.parentId);

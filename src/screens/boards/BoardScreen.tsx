@@ -51,7 +51,12 @@ export function BoardScreen({ route, navigation }: ScreenProps<'Board'>): ReactN
         <PostList board={board} filter={filter} drafts={drafts} {...postList} />
       ) : (
         <ScrollBody>
-          <QueryFallback query={query} skeleton={<CardsSkeleton />} errorTitle={t('board.loadError')} />
+          <QueryFallback
+            query={query}
+            skeleton={<CardsSkeleton />}
+            errorTitle={t('board.loadError')}
+            unavailableTitle={t('board.unavailable')}
+          />
         </ScrollBody>
       )}
     </ScreenFrame>

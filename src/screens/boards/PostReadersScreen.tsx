@@ -48,6 +48,7 @@ export function PostReadersScreen({ route }: ScreenProps<'PostReaders'>): ReactN
         />
       }
       query={query}
+      errorTitle={t('readers.loadError')}
       items={query.data}
       getKey={({ member }) => member.id}
       renderItem={(reader) => <ReaderRow {...reader} />}

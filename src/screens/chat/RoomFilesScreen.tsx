@@ -9,6 +9,7 @@ import { AttachmentTile } from '@/components/media/AttachmentTile';
 import { FileRow } from '@/components/media/FileRow';
 import { useOpenViewer } from '@/components/media/useOpenViewer';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { PhotoGridSkeleton } from '@/components/Skeleton';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { groupByDay } from '@/lib/sections';
@@ -84,6 +85,7 @@ export function RoomFilesScreen({ route, navigation }: ScreenProps<'RoomFiles'>)
         title: t(`files.empty.${filter}`),
         message: t('files.emptyMessage'),
       }}
+      skeleton={isMedia ? <PhotoGridSkeleton /> : undefined}
       errorTitle={t('files.loadError')}
       unavailableTitle={t('room.unavailable')}
     />

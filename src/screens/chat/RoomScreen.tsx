@@ -13,7 +13,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { useRoom } from '@/services/chat/rooms';
 
 export function RoomScreen({ route, navigation }: ScreenProps<'Room'>): ReactNode {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'common']);
   const { roomId, messageId } = route.params;
   const query = useRoom(roomId);
   const room = getAvailableData(query);
@@ -21,19 +21,20 @@ export function RoomScreen({ route, navigation }: ScreenProps<'Room'>): ReactNod
     <ScreenFrame
       header={
         <ScreenHeader
-          title={room && getRoomTitle(room)}
+          title={room ? getRoomTitle(room) : t('common:tabs.Chat')}
           subtitle={room && (findDirectPeer(room)?.title || describeRoom(room))}
           actions={
-            <>
-              <SearchButton scope="chat" roomId={roomId} />
-              {room && (
+            room && (
+              <>
+                <SearchButton scope="chat" roomId={roomId} />
+
                 <IconButton
                   icon={Ellipsis}
                   label={t('details.title')}
                   onPress={() => navigation.navigate('RoomDetails', { roomId })}
                 />
-              )}
-            </>
+              </>
+            )
           }
         />
       }

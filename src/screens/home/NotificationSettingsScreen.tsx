@@ -76,7 +76,12 @@ export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation('home');
   const { query, queuedChange, changeSettings } = useNotificationSettings();
   return (
-    <DetailScaffold title={t('settings.title')} query={query} skeleton={<RowsSkeleton />}>
+    <DetailScaffold
+      title={t('settings.title')}
+      query={query}
+      errorTitle={t('settings.loadError')}
+      skeleton={<RowsSkeleton />}
+    >
       {(savedSettings) => {
         const sectionProps = { settings: { ...savedSettings, ...queuedChange }, onChange: changeSettings };
         return (

@@ -58,6 +58,7 @@ export function ReportMonthScreen(): ReactNode {
           <MonthSwitcher month={month} onChange={setMonth} />
           <QueryFallback
             query={query}
+            errorTitle={t('month.loadError')}
             skeleton={
               <Skeleton>
                 <SkeletonBlock className="mx-2 h-[278px] rounded-control" />

@@ -58,6 +58,7 @@ export function ReportTeamScreen({ route }: ScreenProps<'ReportTeam'>): ReactNod
       header={<ScreenHeader title={t('team.title')} subtitle={formatFullDate(date)} />}
       listHeader={<TeamStatusCard date={date} onDateChange={setDate} />}
       query={query}
+      errorTitle={t('loadError')}
       sections={sections}
       getKey={({ member }) => member.id}
       renderItem={renderMember}

@@ -19,6 +19,7 @@ export function ReportVersionsScreen({ route }: ScreenProps<'ReportVersions'>): 
     <ListScaffold
       header={<ScreenHeader title={t('versions.title')} />}
       query={query}
+      errorTitle={t('versions.loadError')}
       sections={query.data?.map((version) => ({
         key: version.id,
         title: joinDetails(t('versions.label', { version: version.version }), formatDateTime(version.createdAt)),

@@ -1,15 +1,16 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import Info from 'lucide-react-native/icons/info';
 import Network from 'lucide-react-native/icons/network';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Banner } from '@/components/Banner';
 import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { getTreeIndent } from '@/components/organization/treeIndent';
-import { Text } from '@/components/Text';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { type DepartmentNode, flattenDepartments } from '@/lib/directory/directoryIndex';
@@ -55,16 +56,14 @@ export function ReportingRulesScreen({ navigation }: ScreenProps<'ReportingRules
   const { t } = useTranslation('reports');
   const query = useDepartmentRules();
   const { data } = query;
+  const rows = data && flattenDepartments(data.directory.rootDepartments);
   return (
     <ListScaffold
       header={<ScreenHeader title={t('rule.listTitle')} />}
-      listHeader={
-        <Text variant="secondary" color="foreground-secondary" className="px-0.5">
-          {t('rule.intro')}
-        </Text>
-      }
+      listHeader={Boolean(rows?.length) && <Banner tone="blue" icon={Info} message={t('rule.intro')} />}
       query={query}
-      items={data && flattenDepartments(data.directory.rootDepartments)}
+      errorTitle={t('rule.loadError')}
+      items={rows}
       getKey={({ department }) => department.id}
       renderItem={(row) =>
         data && (
@@ -75,7 +74,12 @@ export function ReportingRulesScreen({ navigation }: ScreenProps<'ReportingRules
           />
         )
       }
-      empty={{ icon: Network, title: t('rule.emptyTitle'), message: t('rule.emptyMessage') }}
+      empty={{
+        icon: Network,
+        title: t('rule.emptyTitle'),
+        message: t('rule.emptyMessage'),
+        action: { label: t('rule.openDepartments'), onPress: () => navigation.navigate('AdminDepartments') },
+      }}
     />
   );
 }
