@@ -2,6 +2,7 @@ import { getActionFromState, getStateFromPath, StackActions } from '@react-navig
 
 import { LINKING } from '@/navigation/linking';
 import { navigationRef } from '@/navigation/navigationRef';
+import { STACK_ROUTES } from '@/navigation/stackRoutes';
 import type { RouteTarget } from '@/navigation/types';
 import { type LanguagePreference, setLanguagePreference } from '@/stores/preferences';
 import type { Credentials } from '@/stores/session';
@@ -17,8 +18,10 @@ type Automation = {
   signIn(credentials: Omit<Credentials, 'serverUrl'>): Promise<void>;
   isNavigationReady(): boolean;
   navigateTo(destination: Destination): void;
-  /** Unmounts every screen and shows Home. */
+  /** Unmounts every screen and shows the More tab, which is the cheapest to render. */
   resetNavigation(): void;
+  getRouteName(): string | undefined;
+  listRouteNames(): string[];
   setLanguage(language: LanguagePreference): Promise<void>;
   isFetching(): boolean;
   /** Drops the data of closed screens from memory, so that they next open from storage. */
@@ -47,7 +50,9 @@ export function exposeAutomation(engine: SyncEngine): void {
     signIn: (credentials) => engine.signIn({ ...credentials, serverUrl: getDevServerUrl() }),
     isNavigationReady: () => navigationRef.isReady(),
     navigateTo,
-    resetNavigation: () => navigationRef.resetRoot({ routes: [{ name: 'Tabs' }] }),
+    resetNavigation: () => navigationRef.resetRoot({ routes: [{ name: 'Tabs', params: { screen: 'More' } }] }),
+    getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
+    listRouteNames: () => Object.keys(STACK_ROUTES),
     setLanguage: setLanguagePreference,
     isFetching: () => Boolean(engine.getAccount()?.queryClient.isFetching()),
     evictUnusedQueries: () =>
@@ -56,8 +61,14 @@ export function exposeAutomation(engine: SyncEngine): void {
       const account = engine.getAccount();
       if (!account) return;
       await account.clearQueryCache();
-      // The empty key matches every query.
-      account.queryClient.setQueryDefaults([], { retry: false });
+      const defaultOptions = account.queryClient.getDefaultOptions();
+      account.queryClient.setDefaultOptions({
+        ...defaultOptions,
+        queries: { ...defaultOptions.queries, retry: false },
+      });
+      // A query that is already mounted refetches with the options that it has.
+      for (const query of account.queryClient.getQueryCache().getAll())
+        query.setOptions({ ...query.options, retry: false });
       void account.queryClient.resetQueries();
     },
   };

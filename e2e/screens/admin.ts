@@ -1,6 +1,7 @@
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { pressButton } from '../support/capture';
 import { chooseMemberFile, findMemberId } from '../support/organization';
 
 const MEMBER_FILE = [
@@ -12,20 +13,23 @@ const MEMBER_FILE = [
 ];
 
 const getMemberRoute =
-  (loginId: string) =>
+  (loginId: string, suffix = '') =>
   async (client: Client): Promise<string> =>
-    `admin/members/${await findMemberId(client, loginId)}`;
+    `admin/members/${await findMemberId(client, loginId)}${suffix}`;
 
 defineScreens('admin', [
   { name: 'members', login: 'admin', route: 'admin/members', states: ['offline', 'empty'] },
   { name: 'member', login: 'admin', route: getMemberRoute('jun'), states: [] },
   { name: 'member-disabled', login: 'admin', route: getMemberRoute('bruno.costa'), states: [] },
+  { name: 'member-edit', login: 'admin', route: getMemberRoute('jun', '/edit'), states: [] },
+  { name: 'member-role', login: 'admin', route: getMemberRoute('jun'), buttons: [/^Role/] },
+  { name: 'member-errors', login: 'admin', route: 'admin/members/new', buttons: ['Add'] },
   { name: 'member-new', login: 'admin', route: 'admin/members/new', states: [] },
   {
     name: 'member-department',
     login: 'admin',
     route: getMemberRoute('jun'),
-    prepare: (page) => page.getByRole('button', { name: 'Department' }).click(),
+    buttons: [/^Department/],
   },
   {
     name: 'sign-in-details',
@@ -42,13 +46,13 @@ defineScreens('admin', [
     name: 'department-menu',
     login: 'admin',
     route: 'admin/departments',
-    prepare: (page) => page.getByRole('button', { name: 'Logistics' }).click(),
+    buttons: [/Logistics/],
   },
   {
     name: 'department-order',
     login: 'admin',
     route: 'admin/departments',
-    prepare: (page) => page.getByRole('button', { name: 'Reorder' }).click(),
+    prepare: (page) => pressButton(page, 'Reorder'),
   },
   { name: 'import', login: 'admin', route: 'admin/import', states: [] },
   {
@@ -80,15 +84,13 @@ defineScreens('admin', [
     },
   },
   { name: 'company', login: 'admin', route: 'admin/company', states: [] },
+  { name: 'country-picker', login: 'admin', route: 'admin/company', buttons: [/^Phone region/] },
   { name: 'audit-log', login: 'admin', route: 'admin/audit-log', states: ['offline', 'loading', 'error'] },
   { name: 'devices', login: 'admin', route: 'admin/devices', states: ['offline', 'loading', 'error'] },
   {
     name: 'revoke-device',
     login: 'admin',
     route: 'admin/devices',
-    async prepare(page) {
-      await page.getByRole('button', { name: 'Options for' }).first().click();
-      await page.getByRole('button', { name: 'Revoke access' }).click();
-    },
+    buttons: [/^Options for/, /^Revoke access/],
   },
 ]);

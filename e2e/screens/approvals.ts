@@ -1,19 +1,17 @@
-import type { Page } from '@playwright/test';
-
 import { type ApprovalBox, listApprovals } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
 
-function buildRouteFinder(box: ApprovalBox, title: string, routePrefix = 'approvals/'): (client: Client) => Promise<string> {
+function buildRouteFinder(
+  box: ApprovalBox,
+  title: string,
+  routePrefix = 'approvals/',
+): (client: Client) => Promise<string> {
   return async (client) => {
     const { items } = (await listApprovals({ client, query: { box } })).data;
     return `${routePrefix}${items.find((item) => item.title === title)?.id}`;
   };
-}
-
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 const findPendingRoute = buildRouteFinder('toApprove', 'Forklift battery replacement');
@@ -29,25 +27,21 @@ defineScreens('approvals', [
   { name: 'detail-leave', route: buildRouteFinder('toApprove', 'Family visit'), states: [] },
   { name: 'detail-passed', route: findPassedRoute, states: [] },
   { name: 'detail-rejected', route: buildRouteFinder('rejected', 'Pallet wrapping machine'), states: [] },
-  { name: 'approve-sheet', route: findPendingRoute, states: [], prepare: (page) => clickButton(page, 'Approve') },
-  { name: 'reject-sheet', route: findPendingRoute, states: [], prepare: (page) => clickButton(page, 'Reject') },
-  { name: 'history-sheet', route: findPassedRoute, states: [], prepare: (page) => clickButton(page, 'History') },
+  { name: 'approve-sheet', route: findPendingRoute, buttons: ['Approve'] },
+  { name: 'reject-sheet', route: findPendingRoute, buttons: ['Reject'] },
+  { name: 'history-sheet', route: findPassedRoute, buttons: ['History'] },
   { name: 'editor', route: findDraftRoute, states: [] },
-  { name: 'currency-sheet', route: findDraftRoute, states: [], prepare: (page) => clickButton(page, /^Currency/) },
+  { name: 'currency-sheet', route: findDraftRoute, buttons: [/^Currency/] },
   {
     name: 'editor-leave',
     route: 'approvals/new',
-    states: [],
     prepare: (page) => page.getByRole('tab', { name: 'Leave' }).click(),
   },
   {
     name: 'editor-errors',
     route: 'approvals/new',
-    states: [],
-    async prepare(page) {
-      await page.getByRole('tab', { name: 'Expense' }).click();
-      await clickButton(page, 'Submit');
-    },
+    prepare: (page) => page.getByRole('tab', { name: 'Expense' }).click(),
+    buttons: ['Submit'],
   },
   { name: 'reassignment', route: 'admin/approvers', login: 'admin' },
 ]);

@@ -33,7 +33,7 @@ defineScreens('auth', [
       await page.getByText(json.message).waitFor();
     },
   },
-  { name: 'missing-fields', login: null, prepare: (page) => page.getByRole('button', { name: 'Sign in' }).click() },
+  { name: 'missing-fields', login: null, buttons: ['Sign in'] },
   {
     name: 'wrong-password',
     login: null,
@@ -54,7 +54,7 @@ defineScreens('auth', [
   {
     name: 'forgotten-password',
     login: null,
-    prepare: (page) => page.getByRole('button', { name: 'Forgot your password?' }).click(),
+    buttons: ['Forgot your password?'],
   },
   {
     name: 'pending-device',
@@ -87,11 +87,5 @@ defineScreens('auth', [
       await page.getByRole('button', { name: 'Change password' }).waitFor();
     },
   },
-  {
-    name: 'sign-out',
-    async prepare(page) {
-      await page.getByRole('tab', { name: 'More' }).click();
-      await page.getByRole('button', { name: 'Sign out' }).click();
-    },
-  },
+  { name: 'sign-out', route: 'more', buttons: ['Sign out'] },
 ]);

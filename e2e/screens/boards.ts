@@ -1,11 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { listBoards, listPosts } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
-import { defineScreens } from '../screenshots/defineScreens';
-
-type RouteLookup = (client: Client) => Promise<string>;
+import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
+import { pressButton } from '../support/capture';
 
 async function findBoardId(client: Client, boardName: string): Promise<string> {
   const { items } = (await listBoards({ client })).data;
@@ -23,8 +20,6 @@ function routeToPost(boardName: string, index: number, suffix = ''): RouteLookup
   };
 }
 
-const pressButton = (name: string) => (page: Page) => page.getByRole('button', { name }).click();
-
 defineScreens('boards', [
   { name: 'list', route: 'boards' },
   { name: 'notices', login: 'admin', route: routeToBoard('Notices') },
@@ -34,14 +29,14 @@ defineScreens('boards', [
   { name: 'archived', route: routeToBoard('Office renovation'), states: [] },
   { name: 'notice', login: 'admin', route: routeToPost('Notices', 0) },
   { name: 'readers', login: 'admin', route: routeToPost('Notices', 0, '/readers') },
-  { name: 'post-menu', login: 'admin', route: routeToPost('Notices', 0), prepare: pressButton('More options') },
+  { name: 'post-menu', login: 'admin', route: routeToPost('Notices', 0), buttons: ['More options'] },
   { name: 'post', route: routeToPost('Lounge', 1), states: [] },
   { name: 'answered-question', route: routeToPost('Ask anything', 0), states: [] },
   { name: 'open-question', route: routeToPost('Ask anything', 1), states: [] },
   { name: 'editor', login: 'admin', route: routeToBoard('Notices', '/write'), states: [] },
   { name: 'admin', login: 'admin', route: 'admin/boards' },
-  { name: 'admin-reorder', login: 'admin', route: 'admin/boards', prepare: pressButton('Reorder') },
-  { name: 'admin-menu', login: 'admin', route: 'admin/boards', prepare: pressButton('Options for Lounge') },
+  { name: 'admin-reorder', login: 'admin', route: 'admin/boards', prepare: (page) => pressButton(page, 'Reorder') },
+  { name: 'admin-menu', login: 'admin', route: 'admin/boards', buttons: ['Options for Lounge'] },
   { name: 'board-new', login: 'admin', route: 'admin/boards/new', states: [] },
   {
     name: 'board-edit',

@@ -20,7 +20,7 @@ function selectView(name: string): (page: Page) => Promise<void> {
 
 defineScreens('calendar', [
   { name: 'month', route: 'calendar' },
-  { name: 'layers', route: 'calendar', prepare: (page) => page.getByRole('button', { name: 'Layers' }).click() },
+  { name: 'layers', route: 'calendar', buttons: ['Layers'] },
   { name: 'week', route: 'calendar', prepare: selectView('Week') },
   {
     name: 'day',
@@ -36,15 +36,17 @@ defineScreens('calendar', [
     name: 'scope-sheet',
     login: 'admin',
     route: routeToEvent('Team sync'),
-    prepare: (page) => page.getByRole('button', { name: 'Edit event' }).click(),
+    buttons: ['Edit event'],
   },
+  { name: 'share-to-chat', route: routeToEvent('Safety walk'), buttons: ['Share to chat'] },
   { name: 'new-event', route: 'events/new', states: [] },
   {
     name: 'layer-picker',
     route: 'events/new',
-    prepare: (page) => page.getByRole('button', { name: /^Layer,/ }).click(),
+    buttons: [/^Layer,/],
   },
   { name: 'edit-series', login: 'admin', route: routeToEvent('Team sync', '/edit'), states: [] },
   { name: 'settings', login: 'admin', route: 'calendar/settings' },
+  { name: 'date-picker', login: 'admin', route: 'calendar/settings/holiday', buttons: [/^Date/] },
   { name: 'holiday-form', login: 'admin', route: 'calendar/settings/holiday', states: [] },
 ]);

@@ -1,9 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { listRooms } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { pressButton } from '../support/capture';
 import { chooseMessageAction, getComposer, openMessageMenu, sendText } from '../support/chat';
 
 const OWN_MESSAGE = 'On it. The leveler lip is bent.';
@@ -15,19 +14,18 @@ function buildRoomRoute(name: string, suffix = '') {
   };
 }
 
-const pressButton = (name: string | RegExp) => (page: Page) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-
 const route = buildRoomRoute('Warehouse move');
 
 defineScreens('chat', [
   { name: 'list', route: 'chat' },
-  { name: 'new', route: 'chat', prepare: pressButton('New') },
+  { name: 'new', route: 'chat', buttons: ['New'] },
+  { name: 'project-picker', route: 'chat', buttons: ['New', /^Open a project/], states: ['empty'] },
+  { name: 'colleague-picker', route: 'chat', buttons: ['New', /^Message a colleague/], states: ['empty'] },
   { name: 'room', route },
   { name: 'unread-room', route: buildRoomRoute('Shift leads'), states: [] },
   { name: 'closed-room', route: buildRoomRoute('Year-end stocktake'), states: [] },
   { name: 'message-menu', route, prepare: (page) => openMessageMenu(page, OWN_MESSAGE) },
-  { name: 'readers', route, prepare: pressButton(/^Read by/) },
+  { name: 'readers', route, buttons: [/^Read by/] },
   { name: 'edit', route, prepare: (page) => chooseMessageAction(page, OWN_MESSAGE, 'Edit') },
   {
     name: 'reply',
@@ -41,7 +39,7 @@ defineScreens('chat', [
     name: 'recording',
     route,
     async prepare(page) {
-      await pressButton('Record a voice message')(page);
+      await pressButton(page, 'Record a voice message');
       await page.getByRole('timer').waitFor();
     },
   },
@@ -59,4 +57,5 @@ defineScreens('chat', [
   },
   { name: 'details', route: buildRoomRoute('Shift leads', '/details') },
   { name: 'files', route: buildRoomRoute('Warehouse move', '/files') },
+  { name: 'leave', route: buildRoomRoute('Shift leads', '/details'), buttons: [/^Leave/] },
 ]);

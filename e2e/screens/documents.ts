@@ -3,11 +3,9 @@ import type { Page } from '@playwright/test';
 import { type DocumentView, getDocument, listRootFolders, searchRecords } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
-import { defineScreens } from '../screenshots/defineScreens';
+import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 import type { AppDriver } from '../support/AppDriver';
 import { pressButton } from '../support/capture';
-
-type RouteLookup = (client: Client) => Promise<string>;
 
 async function findDocument(client: Client, name: string): Promise<DocumentView> {
   const { data } = await searchRecords({ client, query: { q: name, scope: 'document' } });
@@ -67,14 +65,14 @@ defineScreens('documents', [
   { name: 'empty-folder', route: routeToRoot('Operations'), states: [] },
   { name: 'closed-project', route: routeToRoot('Year-end stocktake'), states: [] },
   { name: 'uploading', route: financeRoute, prepare: queueUpload },
-  { name: 'folder-menu', login: 'admin', route: financeRoute, prepare: pressButtons('More options') },
-  { name: 'file-menu', route: financeRoute, prepare: pressButtons(/^Options for logistics/) },
-  { name: 'rename', route: personalRoute, prepare: pressButtons(/^Options for Handover/, 'Rename') },
+  { name: 'folder-menu', login: 'admin', route: financeRoute, buttons: ['More options'] },
+  { name: 'file-menu', route: financeRoute, buttons: [/^Options for logistics/] },
+  { name: 'rename', route: personalRoute, buttons: [/^Options for Handover/, 'Rename'] },
   { name: 'move', route: personalRoute, prepare: chooseDestination },
   { name: 'attach', route: { name: 'MailCompose', params: undefined }, prepare: chooseStoredDocument },
   { name: 'document', route: budgetRoute },
   { name: 'photo-document', route: routeToDocument('Aisle racks'), states: [] },
-  { name: 'version-menu', route: budgetRoute, prepare: pressButtons('Options for Version 2') },
+  { name: 'version-menu', route: budgetRoute, buttons: ['Options for Version 2'] },
   { name: 'trash', route: 'documents/trash' },
-  { name: 'delete', route: 'documents/trash', prepare: pressButtons(/^Options for Old/, 'Delete forever') },
+  { name: 'delete', route: 'documents/trash', buttons: [/^Options for Old/, 'Delete forever'] },
 ]);

@@ -2,6 +2,6 @@ import { defineScreens } from '../screenshots/defineScreens';
 
 defineScreens('home', [
   { name: 'home' },
-  { name: 'type-filter', prepare: (page) => page.getByRole('button', { name: 'Type', exact: true }).click() },
+  { name: 'type-filter', buttons: ['Type'] },
   { name: 'settings', route: 'settings/notifications', states: ['loading', 'error'] },
 ]);

@@ -1,9 +1,10 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-import { getMail, listMails, type MailBox } from '@/api/generated';
+import { getMail, listMails, type MailBox, type MailDeliveryView } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { LONG_PRESS_MS } from '../support/chat';
 
 async function findMailId(client: Client, box: MailBox, subject: string): Promise<string> {
   const { data } = await listMails({ client, query: { box } });
@@ -25,32 +26,46 @@ const getPagesRoute = (fileIndex: number) => async (client: Client) => {
 };
 
 const typeRecipients = (text: string) => (page: Page) => page.getByRole('textbox', { name: 'To' }).fill(text);
-const pressButton = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).first().click();
+const getMailRow = (page: Page): Locator => page.getByText('Busan container arrives a day early');
 const pressSwitch = (name: string) => (page: Page) => page.getByRole('switch', { name }).click();
+
+/** The demo runs no mail worker, so the failure is added to the response. */
+async function openUndeliveredMail(page: Page): Promise<void> {
+  const deliveries: MailDeliveryView[] = [
+    { address: 'sales@northline.example', state: 'refused', attemptCount: 1, serverReply: '550 No such user' },
+  ];
+  await page.route(/\/mails\/[\da-f-]{36}$/, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), deliveries } });
+  });
+  await getMailRow(page).click();
+}
 
 defineScreens('mail', [
   { name: 'inbox', route: 'mail' },
   { name: 'sent', route: 'mail?box=sent', states: ['empty'] },
+  { name: 'row-menu', route: 'mail', prepare: (page) => getMailRow(page).click({ delay: LONG_PRESS_MS }) },
+  { name: 'undelivered', route: 'mail?box=sent', prepare: openUndeliveredMail },
   { name: 'scheduled', route: 'mail?box=scheduled', states: ['empty'] },
   { name: 'awaiting', route: 'mail?box=awaitingApproval', states: ['empty'] },
   { name: 'drafts', route: 'mail?box=drafts', states: ['empty'] },
   { name: 'detail', route: getDetailRoute('inbox', 'Shift rota') },
-  { name: 'detail-menu', route: getDetailRoute('inbox', 'Shift rota'), prepare: pressButton('More options') },
-  { name: 'recipients', route: getDetailRoute('inbox', 'Thank you'), prepare: pressButton(/Grace Whitfield/) },
+  { name: 'detail-menu', route: getDetailRoute('inbox', 'Shift rota'), buttons: ['More options'] },
+  { name: 'recipients', route: getDetailRoute('inbox', 'Thank you'), buttons: [/Grace Whitfield/] },
   { name: 'detail-scheduled', route: getDetailRoute('scheduled', 'Stocktake'), states: [] },
   { name: 'decision', login: 'admin', route: getDetailRoute('awaitingApproval', 'North'), states: [] },
   {
     name: 'reject',
     login: 'admin',
     route: getDetailRoute('awaitingApproval', 'North'),
-    prepare: pressButton('Reject'),
+    buttons: ['Reject'],
   },
   { name: 'secure', route: getDetailRoute('inbox', 'Lease'), states: [] },
   { name: 'secure-photo', route: getPagesRoute(0), states: [] },
   { name: 'secure-pdf', route: getPagesRoute(1), states: ['error'] },
   { name: 'compose', route: 'mail/write', states: [] },
   { name: 'compose-rejected', route: getDraftRoute('Overtime'), states: [] },
-  { name: 'compose-sources', route: 'mail/write', prepare: pressButton('Add recipients: To') },
+  { name: 'compose-sources', route: 'mail/write', buttons: ['Add recipients: To'] },
   { name: 'compose-send-time', route: 'mail/write', prepare: pressSwitch('Send later') },
   { name: 'compose-suggestions', login: 'approver', route: 'mail/write', prepare: typeRecipients('kim') },
   {

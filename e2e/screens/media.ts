@@ -39,7 +39,7 @@ async function grantOnly(page: Page, permissions: string[]): Promise<void> {
 }
 
 defineScreens('media', [
-  { name: 'source-sheet', route, prepare: (page) => pressButton(page, 'Attach a file') },
+  { name: 'source-sheet', route, buttons: ['Attach a file'] },
   { name: 'camera', route, prepare: takePhotos },
   {
     name: 'recording-muted',

@@ -4,7 +4,7 @@ import type { Client } from '@/api/generated/client';
 import { defineScreens } from '../screenshots/defineScreens';
 import { findMemberId } from '../support/organization';
 
-const getCardRoute = async (client: Client): Promise<string> => `members/${await findMemberId(client, 'mina')}`;
+const getCardRoute = (loginId: string) => async (client: Client) => `members/${await findMemberId(client, loginId)}`;
 
 // The directory is stored on the phone at sign-in, so these screens have no loading or error state to capture.
 defineScreens('organization', [
@@ -26,7 +26,8 @@ defineScreens('organization', [
       return `members?departmentId=${departments.find(({ name }) => name === 'Operations')?.id}`;
     },
   },
-  { name: 'card', route: getCardRoute, states: ['offline'] },
+  { name: 'card', route: getCardRoute('mina'), states: ['offline'] },
+  { name: 'card-photo', route: getCardRoute('omar'), states: [] },
   { name: 'card-missing', route: 'members/unknown', states: [] },
-  { name: 'choose-number', route: getCardRoute, prepare: (page) => page.getByRole('button', { name: 'Call' }).click() },
+  { name: 'choose-number', route: getCardRoute('mina'), buttons: [/^Call/] },
 ]);

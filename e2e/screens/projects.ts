@@ -1,11 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { listAssignedTasks, listProjects } from '@/api/generated';
-import type { Client } from '@/api/generated/client';
 
-import { defineScreens } from '../screenshots/defineScreens';
-
-type RouteLookup = (client: Client) => Promise<string>;
+import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 
 function routeToProject(suffix = ''): RouteLookup {
   return async (client) => {
@@ -21,21 +16,18 @@ function routeToTask(suffix = ''): RouteLookup {
   };
 }
 
-function pressButton(name: string): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name }).click();
-}
-
 defineScreens('projects', [
   { name: 'work', route: 'work' },
   { name: 'overview', route: 'my-work' },
   { name: 'todos', route: 'my-work?scope=todos', states: [] },
-  { name: 'todo-sheet', route: 'my-work?scope=todos', prepare: pressButton('Call the label supplier') },
+  { name: 'todo-sheet', route: 'my-work?scope=todos', buttons: [/Call the label supplier/] },
   { name: 'list', route: 'projects' },
   { name: 'project-form', route: 'projects/new', states: [] },
+  { name: 'project-edit', login: 'admin', route: routeToProject('/edit'), states: [] },
   { name: 'tasks', route: routeToProject() },
   { name: 'project-todos', route: routeToProject('?tab=todos'), states: [] },
   { name: 'chat', route: routeToProject('?tab=chat'), states: [] },
-  { name: 'menu', login: 'admin', route: routeToProject(), prepare: pressButton('More options') },
+  { name: 'menu', login: 'admin', route: routeToProject(), buttons: ['More options'] },
   { name: 'members', login: 'admin', route: routeToProject('/members') },
   {
     name: 'closed',
@@ -46,4 +38,5 @@ defineScreens('projects', [
   { name: 'owners', login: 'admin', route: 'projects/owners' },
   { name: 'task', route: routeToTask() },
   { name: 'task-form', route: routeToTask('/edit'), states: [] },
+  { name: 'task-new', route: routeToProject('/tasks/new'), states: [] },
 ]);

@@ -1,35 +1,81 @@
 import { expect, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
-import { listReportingRules, listReports } from '@/api/generated';
+import {
+  getAccount,
+  getReport,
+  listReportingRules,
+  listReports,
+  type ReportState,
+  updateReport,
+} from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { getDemoClient } from '../screenshots/demoApps';
+import type { AppDriver } from '../support/AppDriver';
+import { pressButton } from '../support/capture';
 import { getEditorBody } from '../support/editor';
+import { createReportDraft } from '../support/uploads';
 
-async function findOwnReportId(client: Client, title: string): Promise<string | undefined> {
+async function findOwnReportId(client: Client, title: string, state: ReportState): Promise<string | undefined> {
   const { data } = await listReports({ client });
-  return data.items.find((report) => report.title.startsWith(title))?.id;
+  return data.items.find((report) => report.title.startsWith(title) && report.state === state)?.id;
 }
 
 const getDraftRoute = async (client: Client): Promise<string> =>
-  `reports/write?reportId=${await findOwnReportId(client, 'Rack relabeling')}`;
-const getDetailRoute = async (client: Client): Promise<string> => `reports/${await findOwnReportId(client, 'Dock 3')}`;
+  `reports/write?reportId=${await findOwnReportId(client, 'Rack relabeling', 'draft')}`;
+const getDetailRoute = async (client: Client): Promise<string> =>
+  `reports/${await findOwnReportId(client, 'Dock 3', 'submitted')}`;
+const getCommentedRoute = async (): Promise<string> => getDetailRoute(await getDemoClient('member'));
 const getRuleRoute = async (client: Client): Promise<string> =>
   `admin/reporting-rules/${(await listReportingRules({ client })).data.items[0]?.deptId}`;
 
-const pressButton = (name: string | RegExp) => (page: Page) => page.getByRole('button', { name }).first().click();
+async function getReceivedRoute(client: Client): Promise<string> {
+  const { data } = await listReports({ client, query: { box: 'received' } });
+  return `reports/${data.items.find(({ title }) => title === 'High-bay put-away')?.id}`;
+}
+
+async function openNewDraftOffline(page: Page, app: AppDriver): Promise<string> {
+  const client = await getDemoClient('member');
+  const { data: recipient } = await getAccount({ client: await getDemoClient('admin') });
+  const reportId = await createReportDraft(client, recipient.member.id);
+  await app.navigate({ name: 'ReportEditor', params: { reportId } });
+  await expect(getEditorBody(page)).toContainText('leveler');
+  await app.goOffline();
+  return reportId;
+}
+
+async function editOnTwoDevices(page: Page, app: AppDriver): Promise<void> {
+  const client = await getDemoClient('member');
+  const path = { id: await openNewDraftOffline(page, app) };
+  await getEditorBody(page).fill('The leveler lip is bent. Dock 3 is closed.');
+  const { data: draft } = await getReport({ client, path });
+  const body = '<p>The leveler lip is bent. The repair is booked for Monday.</p>';
+  await updateReport({
+    client,
+    path,
+    body: { ...draft, body, baseRevision: draft.revision, mutationId: randomUUID() },
+  });
+  await app.goOnline();
+}
+
+async function submitOffline(page: Page, app: AppDriver): Promise<void> {
+  await openNewDraftOffline(page, app);
+  await pressButton(page, 'Submit');
+}
 
 defineScreens('reports', [
   { name: 'mine', route: 'reports' },
   { name: 'received', route: 'reports?box=received' },
-  { name: 'filter', route: 'reports?box=received', prepare: pressButton('Filter and export') },
+  { name: 'filter', route: 'reports?box=received', buttons: ['Filter and export'] },
   { name: 'team', route: 'reports/team', states: ['offline', 'loading', 'error'] },
   { name: 'month', route: 'reports/month' },
   { name: 'editor', route: getDraftRoute },
   { name: 'editor-writing', route: getDraftRoute, prepare: (page) => getEditorBody(page).locator('li').last().click() },
   { name: 'editor-new', login: 'admin', route: 'reports/write', states: [] },
-  { name: 'editor-errors', login: 'admin', route: 'reports/write?type=adhoc', prepare: pressButton('Submit') },
-  { name: 'recipients', route: getDraftRoute, prepare: pressButton(/^To,/) },
+  { name: 'editor-errors', login: 'admin', route: 'reports/write?type=adhoc', buttons: ['Submit'] },
+  { name: 'recipients', route: getDraftRoute, buttons: [/^To,/] },
   {
     name: 'duplicate',
     route: 'reports/write',
@@ -40,16 +86,19 @@ defineScreens('reports', [
     },
   },
   { name: 'detail', route: getDetailRoute },
-  { name: 'detail-received', login: 'admin', route: 'reports?box=received', prepare: pressButton(/High-bay put-away/) },
-  { name: 'readers', route: getDetailRoute, prepare: pressButton(/Read by/) },
+  { name: 'detail-received', login: 'admin', route: getReceivedRoute, states: [] },
+  { name: 'readers', route: getDetailRoute, buttons: [/Read by/] },
   {
     name: 'mention',
     route: getDetailRoute,
     prepare: (page) => page.getByLabel('Add a comment').pressSequentially('Trailer 4471, @'),
   },
   { name: 'versions', route: async (client) => `${await getDetailRoute(client)}/versions` },
+  { name: 'comment-edit', login: 'admin', route: getCommentedRoute, buttons: [/^Options for Mina/, 'Edit'] },
   { name: 'rules', login: 'admin', route: 'admin/reporting-rules' },
   { name: 'rule', login: 'admin', route: getRuleRoute, states: [] },
-  { name: 'rule-time-zone', login: 'admin', route: getRuleRoute, prepare: pressButton(/^Time zone/) },
-  { name: 'rule-template', login: 'admin', route: getRuleRoute, prepare: pressButton('Edit template') },
+  { name: 'rule-time-zone', login: 'admin', route: getRuleRoute, buttons: [/^Time zone/] },
+  { name: 'rule-template', login: 'admin', route: getRuleRoute, prepare: (page) => pressButton(page, /Edit template/) },
+  { name: 'conflict', route: 'reports', prepare: editOnTwoDevices, buttons: ['Compare'] },
+  { name: 'waiting', route: 'reports', prepare: submitOffline },
 ]);

@@ -19,6 +19,12 @@ defineScreens('search', [
   { name: 'intro', route: 'search', states: [] },
   { name: 'hint', route: 'search', prepare: enterQuery('b', 'Keep typing') },
   { name: 'results', route: 'search', prepare: enterQuery('budget', /^Report · /) },
+  {
+    name: 'request',
+    route: 'search',
+    prepare: (page) => page.getByRole('searchbox').fill('forklift'),
+    states: ['offline', 'loading', 'error'],
+  },
   { name: 'no-results', route: 'search', prepare: enterQuery('zeppelin', 'No results') },
   { name: 'recent', route: 'search', prepare: saveRecentSearch },
 ]);

@@ -5,20 +5,20 @@ import type { Client } from '@/api/generated/client';
 
 import type { Destination } from '../../dev/automation';
 import { defineScreens } from '../screenshots/defineScreens';
-import { createDemoClient } from '../screenshots/demoApps';
+import { getDemoClient } from '../screenshots/demoApps';
 import type { AppDriver } from '../support/AppDriver';
 import { createReportDraft, submitWithFiles } from '../support/uploads';
 
 const SLOW_NETWORK = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 100_000 };
 
 async function createEditorRoute(client: Client): Promise<Destination> {
-  const { data: recipient } = await getAccount({ client: await createDemoClient('admin') });
+  const { data: recipient } = await getAccount({ client: await getDemoClient('admin') });
   return { name: 'ReportEditor', params: { reportId: await createReportDraft(client, recipient.member.id) } };
 }
 
 async function queueItems(page: Page, app: AppDriver): Promise<void> {
   await page.getByRole('button', { name: 'Attach a file' }).waitFor();
-  const { data: rooms } = await listRooms({ client: await createDemoClient('member') });
+  const { data: rooms } = await listRooms({ client: await getDemoClient('member') });
   await app.navigate({ name: 'Room', params: { roomId: rooms.items[0]?.id ?? '' } });
   await page.getByRole('textbox', { name: 'Message' }).fill('I’ll send a report with video.');
   await app.goOffline();
@@ -44,10 +44,8 @@ defineScreens('uploads', [
   {
     name: 'options-sheet',
     route: createEditorRoute,
-    async prepare(page, app) {
-      await queueItems(page, app);
-      await page.getByRole('button', { name: 'Options', exact: true }).click();
-    },
+    prepare: queueItems,
+    buttons: ['Options'],
   },
   {
     name: 'home-banner',
@@ -55,9 +53,9 @@ defineScreens('uploads', [
     async prepare(page, app) {
       await queueItems(page, app);
       await page.evaluate(() => automation.resetNavigation());
+      await page.getByRole('tab', { name: 'Home' }).click();
       await page.getByRole('button', { name: 'View', exact: true }).waitFor();
     },
-    prepareKorean: (page) => page.getByRole('button', { name: '보기', exact: true }).waitFor(),
   },
   { name: 'all-sent', route: 'waiting-to-send', states: [] },
 ]);

@@ -14,8 +14,10 @@ const RULE_IDS = [
 
 /** Returns one line for each unlabeled control and each text with low contrast. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
+  // AxeBuilder evaluates its source for every analysis, so a page that has axe gets an empty statement instead.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
   // Legacy mode runs in the page. The default mode opens a second page for every analysis.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .options({ resultTypes: ['violations'] })
     .withRules(RULE_IDS)
     .exclude('iframe')

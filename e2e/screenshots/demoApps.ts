@@ -6,6 +6,7 @@ import { deviceId } from '../../dev/device.json';
 import testLogins from '../../dev/testLogins.json';
 import { AppDriver } from '../support/AppDriver';
 import { createApiSession, type Login } from '../support/members';
+import { dismissSheet } from './buttons';
 import { applyVariant } from './capture';
 
 export type LoginName = 'member' | 'admin' | 'approver' | 'emptyCompany';
@@ -17,8 +18,11 @@ export function getDemoLogin(name: LoginName | 'pendingDevice'): Login {
   return { ...testLogins[name], password: testLogins.password, deviceId };
 }
 
-export async function createDemoClient(name: LoginName): Promise<Client> {
-  const { client } = await createApiSession(getDemoLogin(name));
+const demoClients = new Map<LoginName, Client>();
+
+export async function getDemoClient(name: LoginName): Promise<Client> {
+  const client = demoClients.get(name) ?? (await createApiSession(getDemoLogin(name))).client;
+  demoClients.set(name, client);
   return client;
 }
 
@@ -26,7 +30,7 @@ export async function createDemoClient(name: LoginName): Promise<Client> {
 export class DemoAppPool {
   private readonly idleApps = new Map<LoginName | null, AppDriver>();
 
-  /** Returns the app on Home, or on the sign-in screen when `login` is null. */
+  /** Returns the app on a tab, or on the sign-in screen when `login` is null. */
   async acquireApp(browser: Browser, login: LoginName | null): Promise<AppDriver> {
     const idleApp = this.idleApps.get(login);
     this.idleApps.delete(login);
@@ -37,11 +41,10 @@ export class DemoAppPool {
   }
 
   async releaseApp(login: LoginName | null, app: AppDriver): Promise<void> {
-    await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await dismissSheet(app.page);
     await app.goOnline();
     await app.page.evaluate(() => automation.resetNavigation());
     await applyVariant(app.page, 'light');
-    await app.page.evaluate(() => automation.resetQueries());
     this.idleApps.set(login, app);
   }
 }

@@ -7,9 +7,9 @@ export default defineConfig({
   testDir: '../screens',
   testMatch: selection.features.map((feature: string) => `${feature}.ts`),
   outputDir: '../../test-results/screenshots',
-  // Every screen shows the same demo company, and opening an item marks it as read.
-  workers: 1,
-  reporter: 'list',
+  // Opening an item marks it as read in the shared demo company, so unread counts are repeatable only with one worker.
+  workers: Number(process.env.E2E_WORKERS ?? 1),
+  reporter: [['list'], ['./RouteCoverageReporter.ts']],
   timeout: 300_000,
   expect: { timeout: 20_000 },
   use: {

@@ -22,3 +22,6 @@ export const selection = {
   variants: selectOptions(VARIANTS, process.env.SCREENSHOT_VARIANTS),
   outputDirectory: process.env.SCREENSHOT_DIRECTORY ?? '.data/screenshots',
 };
+
+export const isEveryScreenSelected =
+  selection.features.includes('*') && !selection.screenNames && selection.states.includes('loaded');

@@ -32,6 +32,11 @@ function enforceMediaPermissions(): void {
   };
 }
 
+/** React's development build reports every element and render to DevTools through these, which is slow. */
+function disableReactProfiling(): void {
+  Object.assign(console, { createTask: undefined, timeStamp: undefined });
+}
+
 /** One phone: the app in a browser context of its own, with its own storage, network state and device ID. */
 export class AppDriver {
   readonly page: Page;
@@ -45,6 +50,7 @@ export class AppDriver {
   static async launch(browser: Browser, deviceId: string, options: BrowserContextOptions = {}): Promise<AppDriver> {
     const context = await browser.newContext({ ...PHONE_OPTIONS, ...options });
     await context.addInitScript(enforceMediaPermissions);
+    await context.addInitScript(disableReactProfiling);
     await context.addInitScript(
       (overrides) => {
         if (window === window.top && location.protocol === 'http:') Object.assign(localStorage, overrides);

@@ -4,7 +4,7 @@ import { createRoom, type MessageView, sendMessage } from '@/api/generated';
 
 import type { TestMember, TestOrganization } from './members';
 
-const LONG_PRESS_MS = 900;
+export const LONG_PRESS_MS = 900;
 
 type TestGroup = { jun: TestMember; mina: TestMember; roomId: string; route: string };
 
