@@ -1,5 +1,6 @@
 import type { MemberView } from '@/api/generated/types.gen';
 
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const LATIN_ACCENT_PATTERN = /[\u0300-\u036f]/g;
 /** iOS keyboards and word processors replace the straight apostrophe with these. */
 const CURLY_APOSTROPHE_PATTERN = /[‘’]/g;
@@ -9,10 +10,11 @@ const PHONE_QUERY_PATTERN = /^[\d\s+()./\u200e-\u2015\u202a-\u202e-]+$/;
 /** A shorter stored number is an extension, which could end any longer query by chance. */
 const MIN_NATIONAL_NUMBER_LENGTH = 7;
 
-type SearchKeys = { name: string; text: string; phoneDigits: string[] };
+type SearchKeys = { name: string; text: string };
 
 /** NFKD also splits Hangul into letters, so a syllable that is still being composed matches. */
 function foldText(text: string): string {
+  if (PRINTABLE_ASCII_PATTERN.test(text)) return text.toLowerCase();
   return text.normalize('NFKD').replace(LATIN_ACCENT_PATTERN, '').replace(CURLY_APOSTROPHE_PATTERN, "'").toLowerCase();
 }
 
@@ -30,7 +32,7 @@ function getSearchKeys(member: MemberView): SearchKeys {
     // Korean names are commonly searched by their initial consonants.
     const name = `${foldedName} ${foldedName.match(HANGUL_INITIAL_PATTERN)?.join('') ?? ''}`;
     const text = `${name} ${foldText([member.title, member.email].join(' '))}`;
-    keys = { name, text, phoneDigits: member.phones.map(getSignificantDigits) };
+    keys = { name, text };
     keysByMember.set(member, keys);
   }
   return keys;
@@ -44,7 +46,8 @@ function includesTerms(text: string, terms: string[]): boolean {
   return terms.every((term) => text.includes(term));
 }
 
-function matchesPhone(phoneDigits: string, queryDigits: string): boolean {
+function matchesPhone(phone: string, queryDigits: string): boolean {
+  const phoneDigits = getSignificantDigits(phone);
   return (
     phoneDigits.includes(queryDigits) ||
     (phoneDigits.length >= MIN_NATIONAL_NUMBER_LENGTH && queryDigits.endsWith(phoneDigits))
@@ -58,8 +61,8 @@ export function searchMembers(members: readonly MemberView[], query: string): Me
   const nameMatches: MemberView[] = [];
   const otherMatches: MemberView[] = [];
   for (const member of members) {
-    const { name, text, phoneDigits } = getSearchKeys(member);
-    const hasPhoneMatch = queryDigits !== '' && phoneDigits.some((digits) => matchesPhone(digits, queryDigits));
+    const { name, text } = getSearchKeys(member);
+    const hasPhoneMatch = queryDigits !== '' && member.phones.some((phone) => matchesPhone(phone, queryDigits));
     if (includesTerms(name, terms)) nameMatches.push(member);
     else if (hasPhoneMatch || includesTerms(text, terms)) otherMatches.push(member);
   }
