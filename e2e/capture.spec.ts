@@ -4,7 +4,8 @@ import { readFile } from 'node:fs/promises';
 import { createReport, getReport } from '@/api/generated';
 
 import { type AppDriver, expect, test as baseTest } from './fixtures';
-import { drawStroke, openCamera, pressButton, startRecording } from './support/capture';
+import { pressButton } from './support/buttons';
+import { drawStroke, openCamera, startRecording } from './support/capture';
 
 type DraftReport = {
   /** The author's app, with the draft open in the editor. */

@@ -12,7 +12,8 @@ import {
 } from '@/api/generated';
 
 import { expect, test, type TestMember } from './fixtures';
-import { pressButton, waitForCameraFrame } from './support/capture';
+import { pressButton } from './support/buttons';
+import { waitForCameraFrame } from './support/capture';
 import { createTestGroup } from './support/chat';
 import type { TestOrganization } from './support/members';
 import { createReportDraft } from './support/uploads';

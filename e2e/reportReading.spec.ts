@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { createDepartment, createFile, getReportOverview, listNotifications } from '@/api/generated';
 
 import { expect, test } from './fixtures';
-import { pressButton } from './support/capture';
+import { pressButton } from './support/buttons';
 import { getEditorBody } from './support/editor';
 import { createReportingTeam, storeReport } from './support/reports';
 

@@ -5,7 +5,8 @@ import type { Page } from '@playwright/test';
 import { getReport, updateReport } from '@/api/generated';
 
 import { expect, test } from './fixtures';
-import { openCamera, pressButton } from './support/capture';
+import { pressButton } from './support/buttons';
+import { openCamera } from './support/capture';
 import { getEditorBody } from './support/editor';
 import {
   createReportingTeam,

@@ -1,7 +1,7 @@
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
-import { pressButton } from '../support/capture';
+import { pressButton } from '../support/buttons';
 import { chooseMemberFile, findMemberId } from '../support/organization';
 
 const MEMBER_FILE = [

@@ -2,7 +2,7 @@ import { listBoards, listPosts } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
-import { pressButton } from '../support/capture';
+import { pressButton } from '../support/buttons';
 
 async function findBoardId(client: Client, boardName: string): Promise<string> {
   const { items } = (await listBoards({ client })).data;

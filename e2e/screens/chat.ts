@@ -2,7 +2,7 @@ import { listRooms } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
-import { pressButton } from '../support/capture';
+import { pressButton } from '../support/buttons';
 import { chooseMessageAction, getComposer, openMessageMenu, sendText } from '../support/chat';
 
 const OWN_MESSAGE = 'On it. The leveler lip is bent.';

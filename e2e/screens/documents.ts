@@ -5,7 +5,7 @@ import type { Client } from '@/api/generated/client';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 import type { AppDriver } from '../support/AppDriver';
-import { pressButton } from '../support/capture';
+import { pressButton } from '../support/buttons';
 
 async function findDocument(client: Client, name: string): Promise<DocumentView> {
   const { data } = await searchRecords({ client, query: { q: name, scope: 'document' } });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { defineScreens } from '../screenshots/defineScreens';
-import { drawStroke, openCamera, pressButton, startRecording } from '../support/capture';
+import { pressButton } from '../support/buttons';
+import { drawStroke, openCamera, startRecording } from '../support/capture';
 
 const route = 'reports/write?type=adhoc';
 

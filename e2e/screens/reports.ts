@@ -14,7 +14,7 @@ import type { Client } from '@/api/generated/client';
 import { defineScreens } from '../screenshots/defineScreens';
 import { getDemoClient } from '../screenshots/demoApps';
 import type { AppDriver } from '../support/AppDriver';
-import { pressButton } from '../support/capture';
+import { pressButton } from '../support/buttons';
 import { getEditorBody } from '../support/editor';
 import { createReportDraft } from '../support/uploads';
 

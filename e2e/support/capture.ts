@@ -1,8 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from './buttons';
 
 /** Opens the camera from a compose screen. */
 export async function openCamera(page: Page): Promise<void> {

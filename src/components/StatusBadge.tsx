@@ -14,9 +14,7 @@ import type { IconComponent } from './Icon';
 
 /** Keyed by the state values, so the same state looks the same in every feature. */
 const STATUS_BADGES = {
-  active: { tone: 'green' },
   approved: { tone: 'green', icon: Check },
-  awaitingApproval: { tone: 'amber', icon: Clock },
   closed: { tone: 'gray' },
   disabled: { tone: 'gray' },
   doing: { tone: 'blue' },
@@ -28,10 +26,7 @@ const STATUS_BADGES = {
   pending: { tone: 'amber', icon: Clock },
   refused: { tone: 'red', icon: CircleAlert },
   rejected: { tone: 'red', icon: X },
-  revoked: { tone: 'red' },
-  scheduled: { tone: 'violet', icon: Clock },
   sending: { tone: 'blue', icon: ArrowUp },
-  sent: { tone: 'green', icon: Check },
   submitted: { tone: 'green', icon: Check },
   todo: { tone: 'gray' },
   waiting: { tone: 'gray' },

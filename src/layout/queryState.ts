@@ -24,6 +24,11 @@ export function getAvailableData<Data>({ data, error }: ScreenQuery<Data>): Data
   return isUnavailableError(error) ? undefined : data;
 }
 
+/** Returns `data` only while no refetch is running or has failed, so that it is not an outdated copy. */
+export function getSettledData<Data>({ data, error, fetchStatus }: ScreenQuery<Data>): Data | undefined {
+  return !error && fetchStatus === 'idle' ? data : undefined;
+}
+
 export function useQueryState({ data, error, fetchStatus }: ScreenQuery): QueryState {
   const isOnline = useIsOnline();
   if (isUnavailableError(error)) return 'unavailable';

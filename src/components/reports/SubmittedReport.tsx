@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 
@@ -15,7 +15,9 @@ import { IconButton } from '@/components/IconButton';
 import { ArticleSkeleton } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
+import { getSettledData } from '@/layout/queryState';
 import type { LocalReport } from '@/lib/reports/localReport';
+import type { RootNavigation } from '@/navigation/types';
 import { useComments } from '@/services/comments';
 import { useShareReportPdf } from '@/services/reports/pdf';
 import { useMarkReportRead, usePrefetchUnreadReports, useReport, useUnreadReports } from '@/services/reports/reading';
@@ -33,7 +35,7 @@ type Props = { reportId: string; unsavedEdit: LocalReport | undefined; onShowRep
 
 export function SubmittedReport({ reportId, unsavedEdit, onShowReport }: Props): ReactNode {
   const { t } = useTranslation(['reports', 'common']);
-  const navigation = useNavigation();
+  const navigation = useNavigation<RootNavigation>();
   const currentMemberId = useCurrentMember().id;
   const scrollRef = useRef<ScrollView>(null);
   const query = useReport(reportId);
@@ -43,6 +45,12 @@ export function SubmittedReport({ reportId, unsavedEdit, onShowReport }: Props):
   const { sharePdf, isPreparing } = useShareReportPdf();
   useMarkReportRead(query.data, useIsFocused());
   usePrefetchUnreadReports();
+
+  // Search also links to drafts that were written on another device.
+  const isDraft = getSettledData(query)?.state === 'draft';
+  useEffect(() => {
+    if (isDraft) navigation.replace('ReportEditor', { reportId });
+  }, [isDraft, navigation, reportId]);
 
   const openEditor = (): void => navigation.navigate('ReportEditor', { reportId });
 

@@ -12,6 +12,7 @@ import { PostMenuButton } from '@/components/boards/PostMenuButton';
 import { ReadStatisticsCard } from '@/components/boards/ReadStatisticsCard';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { DetailScaffold } from '@/layout/DetailScaffold';
+import { getSettledData } from '@/layout/queryState';
 import type { ScreenProps } from '@/navigation/types';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useLocalDraftBoardId } from '@/services/boards/drafts';
@@ -37,9 +38,8 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
   }, [shouldMarkRead, markPostRead, postId]);
 
   // "Waiting to send" and search also link to posts that are not published yet.
-  // A cached draft that is being refetched may have been published since.
-  const isServerDraft = query.isSuccess && query.fetchStatus === 'idle' && query.data.isDraft;
-  const draftBoardId = useLocalDraftBoardId(postId) ?? (isServerDraft ? query.data.boardId : undefined);
+  const settledPost = getSettledData(query);
+  const draftBoardId = useLocalDraftBoardId(postId) ?? (settledPost?.isDraft ? settledPost.boardId : undefined);
   useEffect(() => {
     if (draftBoardId) navigation.replace('PostEditor', { boardId: draftBoardId, postId });
   }, [draftBoardId, navigation, postId]);
