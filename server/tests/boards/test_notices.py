@@ -30,9 +30,14 @@ async def test_general_post_notifies_nobody(admin_client, member_client):
     assert await list_notification_titles(admin_client, type="board") == []
 
 
+async def test_draft_notifies_nobody(admin_client, member_client, board):
+    await create_post(member_client, board, isDraft=True)
+
+    assert await list_notification_titles(admin_client, type="board") == []
+
+
 async def test_only_first_publication_notifies(admin_client, member_client, board):
     draft = await create_post(member_client, board, isDraft=True)
-    assert await list_notification_titles(admin_client, type="board") == []
 
     post = await update_post(member_client, draft, isDraft=False)
     await update_post(member_client, post, title="Corrected")

@@ -150,15 +150,22 @@ async def test_only_gallery_lists_every_photo(admin_client, board_type, expected
     assert (len(summary["thumbnails"]), summary["mediaCount"]) == (expected_count, 4)
 
 
-async def test_attachment_is_readable_only_while_post_is_published(member_client, colleague_client, board):
+@pytest.mark.parametrize(("is_draft", "expected_status"), [(True, 404), (False, 200)])
+async def test_attachment_is_readable_once_published(member_client, colleague_client, board, is_draft, expected_status):
     file_id = (await upload_photo(member_client))["id"]
     draft = await create_post(member_client, board, fileIds=[file_id], isDraft=True)
-    assert (await colleague_client.get(f"/files/{file_id}")).status_code == 404
 
-    await update_post(member_client, draft, isDraft=False)
-    assert (await colleague_client.get(f"/files/{file_id}")).status_code == 200
+    await update_post(member_client, draft, isDraft=is_draft)
 
-    await member_client.delete_json(f"/posts/{draft['id']}")
+    assert (await colleague_client.get(f"/files/{file_id}")).status_code == expected_status
+
+
+async def test_attachment_of_a_deleted_post_is_not_readable(member_client, colleague_client, board):
+    file_id = (await upload_photo(member_client))["id"]
+    post = await create_post(member_client, board, fileIds=[file_id])
+
+    await member_client.delete_json(f"/posts/{post['id']}")
+
     assert (await colleague_client.get(f"/files/{file_id}")).status_code == 404
 
 

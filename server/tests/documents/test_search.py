@@ -34,9 +34,15 @@ async def test_document_in_moved_folder_is_found_by_new_readers(folder, member_c
     assert await search_source_ids(colleague_client, "budget", scope="document") == [document["id"]]
 
 
-async def test_trashed_document_is_not_found_until_restored(document, member_client):
+async def test_trashed_document_is_not_found(document, member_client):
     await apply_action(member_client, document, "trash")
+
     assert await search_source_ids(member_client, "budget", scope="document") == []
 
+
+async def test_restored_document_is_found(document, member_client):
+    await apply_action(member_client, document, "trash")
+
     await apply_action(member_client, document, "restore")
+
     assert await search_source_ids(member_client, "budget", scope="document") == [document["id"]]
