@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import { getRoom, listMessages, listRooms } from '@/api/generated';
 
 import { expect, test } from './fixtures';
-import { pressButton, waitForCameraFrame } from './support/capture';
+import { pressButton } from './support/buttons';
+import { waitForCameraFrame } from './support/capture';
 import { createTestGroup, getBubble } from './support/chat';
 
 const pickMember = (page: Page, name: string) => page.getByRole('checkbox', { name }).click();

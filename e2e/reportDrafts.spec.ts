@@ -1,7 +1,7 @@
 import { getReport, listReports } from '@/api/generated';
 
 import { type AppDriver, expect, test } from './fixtures';
-import { pressButton } from './support/capture';
+import { pressButton } from './support/buttons';
 import { createReportDraft, submitWithFiles } from './support/uploads';
 
 const DRAFT_ROW_NAME = /^Dock 3 leveler damage/;

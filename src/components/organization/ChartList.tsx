@@ -18,6 +18,7 @@ type Props = { searchText: string };
 export const ChartList = memo(function ChartList({ searchText }: Props): ReactNode {
   const { t } = useTranslation('organization');
   const organization = useCurrentOrganization();
+  const firstMembersPrompt = useFirstMembersPrompt();
   const query = useDirectory();
   const directory = query.data;
   const { sections, toggleDepartment } = useChartSections(directory, searchText);
