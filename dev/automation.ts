@@ -55,8 +55,7 @@ export function exposeAutomation(engine: SyncEngine): void {
     listRouteNames: () => Object.keys(STACK_ROUTES),
     setLanguage: setLanguagePreference,
     isFetching: () => Boolean(engine.getAccount()?.queryClient.isFetching()),
-    evictUnusedQueries: () =>
-      engine.getAccount()?.queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 }),
+    evictUnusedQueries: () => void engine.getAccount()?.queryClient.resetQueries({ type: 'inactive' }),
     async resetQueries() {
       const account = engine.getAccount();
       if (!account) return;

@@ -20,13 +20,13 @@ function getDirectoryIndex(directory: CompanyDirectory): DirectoryIndex {
 }
 
 /** Every member and department: from the phone's copy at first and while offline, then from the server. */
-export function useDirectory(): DirectoryQuery {
+export function useDirectory({ enabled = true } = {}): DirectoryQuery {
   const { directoryFile } = useAccount();
-  const { data: fetchedDirectory, error, fetchStatus, refetch } = useQuery(directoryFile.queryOptions);
+  const { data: fetchedDirectory, error, fetchStatus, refetch } = useQuery({ ...directoryFile.queryOptions, enabled });
   const storedQuery = useQuery({
     queryKey: ['storedDirectory'],
     queryFn: directoryFile.readDirectory,
-    enabled: fetchedDirectory === undefined,
+    enabled: enabled && fetchedDirectory === undefined,
     meta: MEMORY_ONLY,
     networkMode: 'always',
     staleTime: 'static',

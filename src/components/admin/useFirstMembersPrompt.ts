@@ -9,11 +9,11 @@ import { useDirectory } from '@/services/directory';
 import { useIsAdmin } from '@/stores/session';
 
 /** Returns what an admin sees while they are the only member, and `undefined` otherwise. */
-export function useFirstMembersPrompt(): StateViewProps | undefined {
+export function useFirstMembersPrompt({ enabled = true } = {}): StateViewProps | undefined {
   const { t } = useTranslation('admin');
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const memberCount = useDirectory().data?.membersById.size;
+  const memberCount = useDirectory({ enabled: enabled && isAdmin }).data?.membersById.size;
   if (!isAdmin || memberCount !== 1) return undefined;
   return {
     icon: Users,

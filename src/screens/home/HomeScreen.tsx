@@ -30,9 +30,10 @@ import {
 import { useNotificationPrompt } from '@/services/useNotificationPrompt';
 import { useCurrentMember } from '@/stores/session';
 
-function useEmptyState(filter: NotificationFilter): StateViewProps {
+function useEmptyState(filter: NotificationFilter, isListEmpty: boolean): StateViewProps {
   const { t } = useTranslation('home');
-  const firstMembersPrompt = useFirstMembersPrompt();
+  // The prompt loads the whole directory, which an ordinary launch must not do.
+  const firstMembersPrompt = useFirstMembersPrompt({ enabled: isListEmpty });
   switch (filter) {
     case 'all':
       return firstMembersPrompt ?? { icon: Bell, title: t('empty.allTitle'), message: t('empty.allMessage') };
@@ -68,7 +69,7 @@ export function HomeScreen(): ReactNode {
   const { query, notifications } = useNotificationList(filter);
   const unreadCount = useUnreadNotificationCount();
   const { markRead, markAllRead } = useReadMarkActions();
-  const emptyState = useEmptyState(filter);
+  const emptyState = useEmptyState(filter, query.data?.length === 0);
   useNotificationPrompt();
 
   const openNotification = useCallback(
