@@ -21,6 +21,10 @@ test('getUri resolves a path against the current container and escapes the name'
   expect(files.getUri('documents/a%20b #1.docx')).toBe(`${Paths.document.uri}a%2520b%20%231.docx`);
 });
 
+test('getUri escapes the characters that Android rejects in a URI', () => {
+  expect(files.getUri('documents/[Notice]^2.pdf')).toBe(`${Paths.document.uri}%5BNotice%5D%5E2.pdf`);
+});
+
 test('copyRange replaces the destination with the bytes of the range', async () => {
   await files.writeText('documents/video.mp4', '0123456789');
   await files.copyRange('documents/video.mp4', { offset: 0, length: 8 }, 'cache/chunks/1');

@@ -42,7 +42,9 @@ const MEDIA_CACHE_DIRECTORIES: LocalPath[] = [
 
 function getUri(path: LocalPath): string {
   const [root, ...segments] = path.split('/');
-  return Paths.join(root === 'documents' ? Paths.document : Paths.cache, ...segments);
+  const uri = Paths.join(root === 'documents' ? Paths.document : Paths.cache, ...segments);
+  // `Paths.join` leaves these characters unescaped, and on Android `java.net.URI` rejects them.
+  return uri.replace(/[[\]^|]/g, encodeURIComponent);
 }
 
 function findEntry(path: LocalPath): File | Directory | null {
