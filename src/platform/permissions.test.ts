@@ -30,7 +30,24 @@ describe.each([
     expect(requestPermission).not.toHaveBeenCalled();
   });
 
+  test.each([
+    { canAskAgain: true, expectedState: 'undetermined' },
+    { canAskAgain: false, expectedState: 'denied' },
+  ])('reads a denial with canAskAgain=$canAskAgain as $expectedState', async ({ canAskAgain, expectedState }) => {
+    (getPermission as jest.Mock).mockResolvedValueOnce({ status: 'denied', canAskAgain });
+
+    expect(await createPermissionsAdapter().getState(name)).toBe(expectedState);
+  });
+
+  test('does not request a permission that is granted', async () => {
+    (getPermission as jest.Mock).mockResolvedValueOnce({ granted: true });
+
+    expect(await createPermissionsAdapter().requestAccess(name)).toBe('granted');
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
   test('returns the answer to the prompt', async () => {
+    (getPermission as jest.Mock).mockResolvedValueOnce({ granted: false });
     (requestPermission as jest.Mock).mockResolvedValueOnce({ status: 'denied' });
 
     expect(await createPermissionsAdapter().requestAccess(name)).toBe('denied');

@@ -4,6 +4,7 @@ import * as Contacts from 'expo-contacts';
 import * as Notifications from 'expo-notifications';
 
 export type PermissionName = 'camera' | 'microphone' | 'contacts' | 'notifications';
+/** `undetermined` means that the system can still show its prompt. */
 export type PermissionState = 'granted' | 'denied' | 'undetermined';
 
 export interface PermissionsAdapter {
@@ -22,7 +23,16 @@ export function createPermissionsAdapter(): PermissionsAdapter {
     notifications: { get: Notifications.getPermissionsAsync, request: Notifications.requestPermissionsAsync },
   };
   return {
-    getState: async (name) => (await apis[name].get()).status,
-    requestAccess: async (name) => (await apis[name].request()).status,
+    async getState(name) {
+      const { status, canAskAgain } = await apis[name].get();
+      // Android reports `denied` before the first notification prompt, and after "Only this time" has expired.
+      return status === 'denied' && canAskAgain ? 'undetermined' : status;
+    },
+
+    async requestAccess(name) {
+      // On Android even a request without a prompt pauses the activity, which cancels a touch and closes the socket.
+      if ((await apis[name].get()).granted) return 'granted';
+      return (await apis[name].request()).status;
+    },
   };
 }
