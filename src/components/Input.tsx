@@ -1,4 +1,12 @@
-import { createContext, createElement, useContext, type ComponentType, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  createElement,
+  useContext,
+  useState,
+  type ComponentType,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { FONT_FAMILIES, TYPE_SCALE, type TextVariant } from '@/theme/typography';
@@ -12,8 +20,9 @@ export const InputComponentContext = createContext<ComponentType<NativeInputProp
 export type InputProps = Omit<NativeInputProps, 'className'> & { variant?: TextVariant };
 
 /** A text input with the theme's type and colors and no frame. The frame around it shows focus. */
-export function Input({ variant = 'reading', style, ...inputProps }: InputProps): ReactNode {
+export function Input({ variant = 'reading', style, autoFocus, onFocus, ...inputProps }: InputProps): ReactNode {
   const colors = useColors();
+  const [wasFocused, setWasFocused] = useState(false);
   const { fontSize, weight } = TYPE_SCALE[variant];
   return createElement(useContext(InputComponentContext), {
     placeholderTextColor: colors['foreground-muted'],
@@ -25,6 +34,12 @@ export function Input({ variant = 'reading', style, ...inputProps }: InputProps)
       { minWidth: 0, padding: 0, outlineStyle: 'solid', outlineWidth: 0 },
       style,
     ],
+    // iOS recreates the native view after an ancestor had `display: none`, and would then focus it again.
+    autoFocus: autoFocus && !wasFocused,
+    onFocus(event) {
+      setWasFocused(true);
+      onFocus?.(event);
+    },
     ...inputProps,
   });
 }
