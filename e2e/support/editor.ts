@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-/** The rich-text body of the compose screen on top. */
+/** The rich-text body of the compose screen on top, once it accepts input. */
 export function getEditorBody(page: Page): Locator {
-  return page.locator('iframe:visible').contentFrame().locator('.ProseMirror');
+  return page.locator('iframe:visible').contentFrame().locator('.ProseMirror[contenteditable="true"]');
 }

@@ -1,5 +1,5 @@
 import { type EditorBridge, RichText } from '@10play/tentap-editor';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, useReducer } from 'react';
 
 export type RichTextViewProps = { editor: EditorBridge; accessibilityLabel: string };
 
@@ -7,8 +7,19 @@ export type RichTextViewProps = { editor: EditorBridge; accessibilityLabel: stri
 export type RichTextViewAdapter = ComponentType<RichTextViewProps>;
 
 export function WebViewRichText({ editor, accessibilityLabel }: RichTextViewProps): ReactElement {
-  // The document's CSS already applies the font scale, which Android's default textZoom would apply again.
+  // The system ends a WebView's process to free memory, such as for the camera, and leaves the view blank.
+  const [mountKey, remountWebView] = useReducer((key: number) => key + 1, 0);
+
   return (
-    <RichText editor={editor} accessibilityLabel={accessibilityLabel} containerStyle={{ flex: 1 }} textZoom={100} />
+    <RichText
+      key={mountKey}
+      editor={editor}
+      accessibilityLabel={accessibilityLabel}
+      containerStyle={{ flex: 1 }}
+      // The document's CSS already applies the font scale, which Android's default would apply again.
+      textZoom={100}
+      onContentProcessDidTerminate={remountWebView}
+      onRenderProcessGone={remountWebView}
+    />
   );
 }

@@ -11,6 +11,8 @@ import { createEditorBridges, HEIGHT_OBSERVER_SCRIPT } from './editorBridges';
 
 /** tentap's `getHTML` never settles if the WebView is gone. */
 const FLUSH_TIMEOUT_MS = 1000;
+/** The editor clamps a position to its document. */
+const END_POSITION = Number.MAX_SAFE_INTEGER;
 
 type Options = {
   /** HTML. Only a value that the editor did not report itself is written into the document. */
@@ -38,10 +40,11 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
   const [loadCount, setLoadCount] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   const [isWriting, setIsWriting] = useState(autoFocus);
+  const [preparation, setPreparation] = useState<{ loadCount: number; shouldFocus: boolean }>();
+  const isPrepared = preparation?.loadCount === loadCount;
+  const shouldFocus = isPrepared && preparation.shouldFocus;
   const [initialOptions] = useState(() => ({
     initialContent: value,
-    // Android opens the keyboard only through tentap's own autofocus, which starts at the end of the document.
-    autofocus: autoFocus && Platform.OS === 'android',
     bridgeExtensions: createEditorBridges(css, {
       onLoad: () => setLoadCount((count) => count + 1),
       onFocus: () => setIsWriting(true),
@@ -54,6 +57,10 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
 
   const editor = useEditorBridge({
     ...initialOptions,
+    // A keystroke during `prepareDocument` would count as unedited, and the cursor would then move away from it.
+    editable: isPrepared,
+    // Android opens the keyboard only through tentap's own autofocus.
+    autofocus: shouldFocus && Platform.OS === 'android',
     theme: useMemo(() => ({ webview: { backgroundColor: colors.surface } }), [colors]),
     onChange: () => void reportChanges(),
   });
@@ -83,11 +90,22 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
     editor.injectJS(HEIGHT_OBSERVER_SCRIPT);
     if (value !== initialOptions.initialContent) editor.setContent(value);
     await resetChanges();
-    if (isWriting) editor.focus(findFirstEmptyPosition(await editor.getJSON()) ?? 'end');
+    if (isWriting) {
+      const position = findFirstEmptyPosition(await editor.getJSON()) ?? END_POSITION;
+      editor.setSelection(position, position);
+    }
+    setPreparation({ loadCount, shouldFocus: isWriting });
   });
   useEffect(() => {
     if (loadCount > 0) void prepareDocument();
   }, [loadCount]);
+
+  const focusDocument = useEffectEvent(() => {
+    if (isWriting) editor.focus(null);
+  });
+  useEffect(() => {
+    if (shouldFocus) focusDocument();
+  }, [shouldFocus]);
 
   const applyCss = useEffectEvent(() => editor.injectCSS(css, CoreBridge.name));
   useEffect(() => {
