@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { startSignedInEngine } from '@tests/engine';
+import { refuse } from '@tests/fakeServer';
 import { renderHookWithProviders } from '@tests/render';
 
 import { useToastStore } from '@/stores/toast';
@@ -8,6 +9,7 @@ import type { RemoteFile } from '@/sync/downloads';
 import { useDownload } from './downloads';
 
 const PLAN = { id: 'file-1', name: 'Plan.pdf', mime: 'application/pdf' };
+const EXPORT = { path: '/reports/export', name: 'Reports.xlsx', mime: 'application/zip' };
 
 async function setUpDownloads() {
   const app = await startSignedInEngine();
@@ -18,7 +20,12 @@ async function setUpDownloads() {
     return 200;
   });
   const { result } = renderHookWithProviders(useDownload, app);
-  return { files, transfer, openFile: (file: RemoteFile) => act(() => result.current.openFile(file)) };
+  return {
+    server: app.server,
+    files,
+    transfer,
+    openFile: (file: RemoteFile) => act(() => result.current.openFile(file)),
+  };
 }
 
 test('a stored file is downloaded once', async () => {
@@ -33,10 +40,9 @@ test('a stored file is downloaded once', async () => {
 
 test('an export is downloaded each time', async () => {
   const { transfer, openFile } = await setUpDownloads();
-  const spreadsheet = { path: '/reports/export', name: 'Reports.xlsx', mime: 'application/zip' };
 
-  await openFile(spreadsheet);
-  await openFile(spreadsheet);
+  await openFile(EXPORT);
+  await openFile(EXPORT);
 
   expect(transfer.downloadFile).toHaveBeenCalledTimes(2);
 });
@@ -61,4 +67,14 @@ test('a deleted file says so', async () => {
   await openFile(PLAN);
 
   expect(useToastStore.getState().toast?.message).toBe('This file was deleted, or you no longer have access to it.');
+});
+
+test('a refused export shows the message of the server', async () => {
+  const { server, transfer, openFile } = await setUpDownloads();
+  transfer.downloadFile.mockResolvedValue(422);
+  server.on('GET /reports/export', () => refuse(422, 'export_too_large', { message: 'Choose a shorter period.' }));
+
+  await openFile(EXPORT);
+
+  expect(useToastStore.getState().toast?.message).toBe('Choose a shorter period.');
 });

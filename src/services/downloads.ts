@@ -1,6 +1,7 @@
+import type { AxiosInstance } from 'axios';
 import { useEffect, useRef, useState } from 'react';
 
-import { parseErrorResponse } from '@/api/errors';
+import { getErrorMessage, isRetryableStatus, parseErrorResponse } from '@/api/errors';
 import { i18n } from '@/i18n';
 import { usePlatform } from '@/platform/PlatformContext';
 import type { NamedFile } from '@/platform/transfer';
@@ -19,16 +20,23 @@ export type Download = {
   cancel(): void;
 };
 
-function getDownloadErrorMessage({ status }: DownloadError): string {
+async function fetchErrorMessage(
+  http: AxiosInstance,
+  remoteFile: RemoteFile,
+  { status }: DownloadError,
+): Promise<string> {
   if (status === null) return i18n.t('uploads:download.interrupted');
   if (status === 403) return i18n.t('uploads:download.forbidden');
   if (status === 404) return i18n.t('uploads:download.unavailable');
-  return parseErrorResponse(status, null).message;
+  const statusMessage = parseErrorResponse(status, null).message;
+  if ('id' in remoteFile || isRetryableStatus(status)) return statusMessage;
+  // A native download discards the body of an error response, so a refused export is requested again for its reason.
+  return http.get(remoteFile.path).then(() => statusMessage, getErrorMessage);
 }
 
 /** Downloads one file at a time and hands it to the system. Failures are shown as toasts; unmounting cancels. */
 export function useDownload(): Download {
-  const { serverUrl, getRequestHeaders, uploads } = useAccount();
+  const { serverUrl, getRequestHeaders, http, uploads } = useAccount();
   const platform = usePlatform();
   const [progress, setProgress] = useState<number | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
@@ -58,7 +66,7 @@ export function useDownload(): Download {
       await handleFile({ uri, name: remoteFile.name, mime: remoteFile.mime });
     } catch (error) {
       if (controller.signal.aborted) return;
-      if (error instanceof DownloadError) return showErrorToast(getDownloadErrorMessage(error));
+      if (error instanceof DownloadError) return showErrorToast(await fetchErrorMessage(http, remoteFile, error));
       platform.crashReporter.recordError(error);
       showErrorToast(failureMessage);
     }
