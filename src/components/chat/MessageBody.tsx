@@ -14,6 +14,9 @@ import { Text } from '../Text';
 import { LinkCard } from './LinkCard';
 import { VoiceClip } from './VoiceClip';
 
+const BUBBLE_CLASS_NAME = 'max-w-full rounded-[18px]';
+const TAIL_RADIUS = 6;
+
 type QuoteProps = { quote: MessagePreview; isOwn: boolean; onPress: () => void; onLongPress: () => void };
 
 function Quote({ quote, isOwn, onPress, onLongPress }: QuoteProps): ReactNode {
@@ -48,11 +51,15 @@ type Props = {
 export function MessageBody({ message, isOwn, onLongPress, onQuotePress }: Props): ReactNode {
   const { t } = useTranslation('chat');
   const { text, attachments, link, replyTo } = message;
-  const shapeClassName = `max-w-full rounded-[18px] ${isOwn ? 'rounded-ee-md' : 'rounded-es-md'}`;
+  // Android draws the class `rounded-es` on the opposite corner.
+  const tailStyle = isOwn ? { borderBottomEndRadius: TAIL_RADIUS } : { borderBottomStartRadius: TAIL_RADIUS };
 
   if (message.state === 'sent' && message.deletedAt) {
     return (
-      <View className={`flex-row items-center gap-1.5 border border-border px-3.5 py-2 ${shapeClassName}`}>
+      <View
+        className={`flex-row items-center gap-1.5 border border-border px-3.5 py-2 ${BUBBLE_CLASS_NAME}`}
+        style={tailStyle}
+      >
         <Icon icon={Ban} size={14} />
         <Text variant="secondary" color="foreground-muted" className="shrink">
           {t('message.deleted')}
@@ -76,7 +83,8 @@ export function MessageBody({ message, isOwn, onLongPress, onQuotePress }: Props
           accessible={false}
           focusable={false}
           onLongPress={onLongPress}
-          className={`active:opacity-80 ${shapeClassName} ${isOwn ? 'bg-primary' : 'border border-border bg-surface'}`}
+          className={`active:opacity-80 ${BUBBLE_CLASS_NAME} ${isOwn ? 'bg-primary' : 'border border-border bg-surface'}`}
+          style={tailStyle}
         >
           {replyTo && (
             <Quote quote={replyTo} isOwn={isOwn} onPress={() => onQuotePress(replyTo.id)} onLongPress={onLongPress} />

@@ -16,6 +16,7 @@ import { IconButton } from '../IconButton';
 import { ComposerInput } from '../mentions/ComposerInput';
 import { MentionSuggestions } from '../mentions/MentionSuggestions';
 import { useMentionInput } from '../mentions/useMentionInput';
+import { useHardwareBack } from '../useHardwareBack';
 import { ComposerNotice } from './ComposerNotice';
 
 type Props = { message: MessageView; memberIds: string[]; onClose: () => void };
@@ -28,6 +29,8 @@ export function MessageEditor({ message, memberIds, onClose }: Props): ReactNode
   const input = useMentionInput({ draft, onChange: setDraft, memberIds });
   const lengthError = findPlainTextError(draft.text);
   const isEmpty = draft.text.trim() === '' && message.attachments.length === 0 && !message.link;
+
+  useHardwareBack(true, onClose);
 
   return (
     <>

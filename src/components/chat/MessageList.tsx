@@ -55,6 +55,7 @@ export function MessageList({ timeline, rows, navigation, isDirect, actions, onV
   const olderPaging = useTimelinePaging(location, timeline, 'older');
   const newerPaging = useTimelinePaging(location, timeline, 'newer');
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const isAtEndRef = useRef(false);
 
   function findTargetIndex(): number | undefined {
     const index = target ? rows.findIndex(({ message }) => matchesAnchor(message, target)) : -1;
@@ -95,6 +96,13 @@ export function MessageList({ timeline, rows, navigation, isDirect, actions, onV
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
     const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
     setIsFarFromEnd(distanceToEnd > layoutMeasurement.height * JUMP_BUTTON_THRESHOLD);
+    isAtEndRef.current = distanceToEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD;
+  }
+
+  // FlashList checks its own threshold after a resize, when the keyboard has already covered the last messages.
+  function keepEndInView(): void {
+    if (isAtEndRef.current && !newerPaging.hasMore)
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
   }
 
   return (
@@ -116,6 +124,7 @@ export function MessageList({ timeline, rows, navigation, isDirect, actions, onV
         onStartReachedThreshold={1}
         onEndReached={newerPaging.loadPage}
         onScroll={trackScroll}
+        onLayout={keepEndInView}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportVisibleRows}
         keyboardShouldPersistTaps="handled"

@@ -16,6 +16,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
 import { Text } from '@/components/Text';
+import { useHardwareBack } from '@/components/useHardwareBack';
 import { QueryFallback } from '@/layout/QueryFallback';
 import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
 import { buildPickerRows, type MemberScope, type PickerRow } from '@/lib/directory/pickerRows';
@@ -77,6 +78,9 @@ export function MemberBrowser({
     [directory, allowedIds, excludedIds, query, department, ownDepartmentId],
   );
   const selectedIdSet = useMemo(() => new Set(selectedIds), [selectedIds]);
+
+  const openParentDepartment = (): void => setDepartmentId(department?.parentId ?? null);
+  useHardwareBack(department !== undefined, openParentDepartment);
 
   // Memoized, so that a keystroke renders only the field and leaves the rows to the deferred render.
   const renderRow = useCallback(
@@ -154,11 +158,7 @@ export function MemberBrowser({
       {children}
       {directory && department && !query && (
         <View className="flex-row items-center pe-5 ps-2">
-          <IconButton
-            icon={ChevronLeft}
-            label={t('members.parentDepartment')}
-            onPress={() => setDepartmentId(department.parentId)}
-          />
+          <IconButton icon={ChevronLeft} label={t('members.parentDepartment')} onPress={openParentDepartment} />
           <Text weight="semibold" numberOfLines={1} ellipsizeMode="head" className="flex-1">
             {formatDepartmentPath(directory, department.id)}
           </Text>

@@ -113,7 +113,8 @@ export function useRoomWrites(room: RoomView): RoomWrites {
   const add = useOnlineMutation({ ...addRoomMembersMutation(), invalidates: ['chat'], onSuccess });
   const leave = useOnlineMutation({ ...leaveRoomMutation(), invalidates: ['chat'] });
   return {
-    isMuted: mute.isPending ? mute.variables.body.isMuted : room.isMuted,
+    // A recycled list row keeps this hook's state when it shows another room.
+    isMuted: mute.isPending && mute.variables.path.id === room.id ? mute.variables.body.isMuted : room.isMuted,
     setMuted: (isMuted) => mute.mutate({ path, body: { isMuted } }),
     renameRoom: (name) => rename.mutate({ path, body: { name } }),
     addMembers: (memberIds) => add.mutate({ path, body: { memberIds } }),
