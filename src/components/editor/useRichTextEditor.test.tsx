@@ -34,6 +34,9 @@ function renderEditor() {
   return { actions, emitMessage, answerRequest };
 }
 
+// On Android tentap starts timers that it never clears.
+beforeEach(() => jest.useFakeTimers());
+
 test('the document is read-only until its initial content has been read', async () => {
   const { actions, emitMessage } = renderEditor();
 

@@ -94,10 +94,14 @@ export function useRichTextEditor({ value, onChange, placeholder, autoFocus = fa
       const position = findFirstEmptyPosition(await editor.getJSON()) ?? END_POSITION;
       editor.setSelection(position, position);
     }
-    setPreparation({ loadCount, shouldFocus: isWriting });
+    return { loadCount, shouldFocus: isWriting };
   });
   useEffect(() => {
-    if (loadCount > 0) void prepareDocument();
+    let isLatestLoad = true;
+    if (loadCount > 0) void prepareDocument().then((result) => isLatestLoad && setPreparation(result));
+    return () => {
+      isLatestLoad = false;
+    };
   }, [loadCount]);
 
   const focusDocument = useEffectEvent(() => {
