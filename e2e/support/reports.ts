@@ -52,7 +52,7 @@ export async function fetchReceivedReports({ client }: TestMember): Promise<Repo
 /** Starts today's report from Home's card and types `text` where the cursor is. */
 export async function writeTodaysReport(page: Page, text: string): Promise<void> {
   await page.getByRole('button', { name: 'Today’s report, Not started' }).click();
-  await expect(page.getByRole('switch', { name: 'Bulleted list' })).toBeChecked();
+  await expect(getEditorBody(page)).toBeFocused();
   await page.keyboard.type(text);
   await expect(getEditorBody(page).locator('li').first()).toHaveText(text);
 }
