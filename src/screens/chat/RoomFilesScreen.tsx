@@ -41,7 +41,8 @@ export function RoomFilesScreen({ route, navigation }: ScreenProps<'RoomFiles'>)
   }));
 
   function renderFile({ attachment }: SharedFile): ReactNode {
-    if (!isMedia) return <FileRow attachment={attachment} />;
+    // The key keeps a recycled row from showing the download of its previous file.
+    if (!isMedia) return <FileRow key={attachment.id} attachment={attachment} />;
     return (
       <View className="aspect-square">
         <AttachmentTile
