@@ -27,7 +27,7 @@ export function ProjectSummary({ project }: Props): ReactNode {
   return (
     <>
       {project.status === 'closed' && (
-        <Banner icon={Lock} message={t('project.readOnly')} action={isOwner ? reopenAction : undefined} />
+        <Banner tone="gray" icon={Lock} message={t('project.readOnly')} action={isOwner ? reopenAction : undefined} />
       )}
       <Card className="gap-2.5" onPress={() => navigation.navigate('ProjectMembers', { projectId: project.id })}>
         <View className="flex-row items-center gap-2">

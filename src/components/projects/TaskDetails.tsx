@@ -55,7 +55,7 @@ export function TaskDetails({ task, memberIds }: Props): ReactNode {
 
   return (
     <>
-      {!isEditable && <Banner icon={Lock} message={t('project.readOnly')} />}
+      {!isEditable && <Banner tone="gray" icon={Lock} message={t('project.readOnly')} />}
       <Card className="gap-3">
         <View className="gap-1">
           <Text role="heading" variant="title" selectable>

@@ -8,7 +8,7 @@ import { IconTile } from '@/components/IconTile';
 import { ListRow } from '@/components/ListRow';
 import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { Span, Text } from '@/components/Text';
-import { formatDayLabel } from '@/lib/formatDate';
+import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 
 function renderSegments(segments: TextSegment[]): ReactNode {
@@ -47,7 +47,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }:
       onPress={() => onOpen(result)}
     >
       <Text variant="caption" color="foreground-muted" numberOfLines={1} className="pt-1">
-        {joinDetails(t(`scopes.${result.scope}`), origin, formatDayLabel(result.occurredAt))}
+        {joinDetails(t(`scopes.${result.scope}`), origin, formatListTime(result.occurredAt))}
       </Text>
     </ListRow>
   );
