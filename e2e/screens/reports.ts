@@ -61,8 +61,10 @@ async function editOnTwoDevices(page: Page, app: AppDriver): Promise<void> {
 }
 
 async function submitOffline(page: Page, app: AppDriver): Promise<void> {
-  await openNewDraftOffline(page, app);
+  const reportId = await openNewDraftOffline(page, app);
   await pressButton(page, 'Submit');
+  await page.getByRole('tab', { name: 'Mine' }).waitFor();
+  await app.navigate({ name: 'ReportDetail', params: { reportId } });
 }
 
 defineScreens('reports', [
