@@ -8,7 +8,7 @@ import { getDevSettings } from './settings';
 export async function checkPrerequisites(): Promise<void> {
   if (!existsSync(CREWDAY_PATH)) {
     throw new ScriptError(
-      "The server's packages are not installed. With Poetry 2.2 or later, run: poetry -C server install",
+      "The server's packages are not installed. With Poetry 2.2 or later, run: poetry -P server install",
     );
   }
   await runCommand({ env: getDevSettings() })`${PYTHON_PATH} -m dev.server.prerequisites`;
