@@ -28,7 +28,7 @@ export async function startApi(
 }
 
 export function startWorker({ settings, logDirectory }: Backend): void {
-  startService({ name: 'worker', command: [CREWDAY_PATH, 'worker', '--beat'], environment: settings, logDirectory });
+  startService({ name: 'worker', command: [CREWDAY_PATH, 'worker'], environment: settings, logDirectory });
 }
 
 /** Starts an SMTP server that stores every message in a Maildir, and returns `backend` configured to send to it. */
