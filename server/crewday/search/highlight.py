@@ -61,4 +61,5 @@ def build_snippet(text: str, terms: set[Term]) -> list[TextSegment]:
         lead_offset = first_match_offset - SNIPPET_LEAD_LENGTH
         start = max(line.find(" ", lead_offset, first_match_offset) + 1, lead_offset)
     end = start + SNIPPET_LENGTH
-    return highlight_text(f"{'…' if start else ''}{line[start:end]}{'…' if end < len(line) else ''}", terms)
+    excerpt = line[start:end].removeprefix("· ")
+    return highlight_text(f"{'…' if start else ''}{excerpt}{'…' if end < len(line) else ''}", terms)
