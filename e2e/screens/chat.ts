@@ -44,6 +44,12 @@ defineScreens('chat', [
     },
   },
   {
+    name: 'microphone-refused',
+    route,
+    prepare: (page) => page.context().clearPermissions(),
+    buttons: ['Record a voice message'],
+  },
+  {
     name: 'failed-message',
     route,
     async prepare(page, app) {

@@ -99,6 +99,7 @@ defineScreens('reports', [
   { name: 'comment-edit', login: 'admin', route: getCommentedRoute, buttons: [/^Options for Mina/, 'Edit'] },
   { name: 'rules', login: 'admin', route: 'admin/reporting-rules' },
   { name: 'rule', login: 'admin', route: getRuleRoute, states: [] },
+  { name: 'rule-due-time', login: 'admin', route: getRuleRoute, buttons: [/^Due time/] },
   { name: 'rule-time-zone', login: 'admin', route: getRuleRoute, buttons: [/^Time zone/] },
   { name: 'rule-template', login: 'admin', route: getRuleRoute, prepare: (page) => pressButton(page, /Edit template/) },
   { name: 'conflict', route: 'reports', prepare: editOnTwoDevices, buttons: ['Compare'] },
