@@ -96,7 +96,7 @@ export function RichTextToolbar({ controller, attachActions }: Props): ReactNode
         <ToolButton
           icon={Bold}
           label={t('toolbar.bold')}
-          isActive={Boolean(state.isBoldActive)}
+          isActive={isWriting && Boolean(state.isBoldActive)}
           onPress={editor.toggleBold}
         />
         {isWriting && (
@@ -110,25 +110,25 @@ export function RichTextToolbar({ controller, attachActions }: Props): ReactNode
         <ToolButton
           icon={Heading}
           label={t('toolbar.heading')}
-          isActive={state.headingLevel !== undefined}
+          isActive={isWriting && state.headingLevel !== undefined}
           onPress={() => editor.toggleHeading(HEADING_LEVEL)}
         />
         <ToolButton
           icon={state.isOrderedListActive ? ListOrdered : List}
           label={t(state.isOrderedListActive ? 'toolbar.numberedList' : 'toolbar.bulletedList')}
-          isActive={isListActive}
+          isActive={isWriting && isListActive}
           onPress={isListActive ? editor.toggleOrderedList : editor.toggleBulletList}
         />
         <ToolButton
           icon={ListTodo}
           label={t('toolbar.checklist')}
-          isActive={Boolean(state.isTaskListActive)}
+          isActive={isWriting && Boolean(state.isTaskListActive)}
           onPress={editor.toggleTaskList}
         />
         <ToolButton
           icon={Link}
           label={t('toolbar.link')}
-          isActive={Boolean(state.isLinkActive)}
+          isActive={isWriting && Boolean(state.isLinkActive)}
           onPress={() => (state.canSetLink || state.isLinkActive ? setIsEditingLink(true) : showToast(t('link.hint')))}
         />
       </ScrollView>
