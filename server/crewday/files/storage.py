@@ -100,11 +100,14 @@ async def has_object(storage: ObjectStore, key: str) -> bool:
     return True
 
 
+async def delete_object(storage: ObjectStore, key: str) -> None:
+    # S3 accepts a missing key; a directory does not.
+    with suppress(FileNotFoundError):
+        await storage.delete_async(key)
+
+
 async def delete_objects(storage: ObjectStore, keys: Iterable[str]) -> None:
-    for key in keys:
-        # S3 accepts a missing key; a directory does not.
-        with suppress(FileNotFoundError):
-            await storage.delete_async(key)
+    await asyncio.gather(*(delete_object(storage, key) for key in keys))
 
 
 async def delete_content(storage: ObjectStore, content_id: UUID) -> None:
