@@ -2,7 +2,7 @@ from datetime import date, datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import bindparam
+from sqlalchemy import Uuid, bindparam
 
 from crewday.comments.queries import select_comment_count
 from crewday.core.members import BOUND_MEMBER, CurrentMember
@@ -36,7 +36,9 @@ def build_detail_statement() -> AnySelect:
 
 @cache
 def build_project_query(*, filters_by_assignee: bool, filters_by_due: bool) -> PagedQuery[TaskView]:
-    statement = select_task_views().where(Task.project_id == bindparam("project_id"))
+    # A generic plan assumes a project of average size, and would sort every matching task of a large one.
+    project_id = bindparam("project_id", type_=Uuid(), literal_execute=filters_by_assignee or filters_by_due)
+    statement = select_task_views().where(Task.project_id == project_id)
     if filters_by_assignee:
         statement = statement.where(Task.assignee_id == bindparam("assignee_id"))
     if filters_by_due:
