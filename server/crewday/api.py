@@ -1,6 +1,7 @@
 """The HTTP and WebSocket application."""
 
 import asyncio
+import gc
 import json
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
@@ -75,4 +76,8 @@ def build_app(context: ServerContext) -> ASGIApp:
 def create_app() -> ASGIApp:
     """The factory that uvicorn calls in each server process."""
     configure_logging()
-    return build_app(ServerContext(Settings(), FEATURES))
+    app = build_app(ServerContext(Settings(), FEATURES))
+    # A full collection would scan every imported module and route, and pause requests for over 100 ms.
+    gc.collect()
+    gc.freeze()
+    return app

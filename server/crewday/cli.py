@@ -1,4 +1,4 @@
-"""The `crewday` command."""
+"""The `crewday` command. Alembic and Celery are imported where they are used, to keep them out of API processes."""
 
 import asyncio
 from collections.abc import Awaitable, Callable, Coroutine
@@ -24,7 +24,6 @@ from crewday.core.logs import configure_logging
 from crewday.core.session import ServiceSession
 from crewday.core.settings import Settings
 from crewday.core.translations import Language
-from crewday.migrations.runner import generate_migration, upgrade_database
 from crewday.organization import service as organization_service
 from crewday.organization.fields import NewPassword, normalize_company_code, normalize_login_id
 from crewday.organization.models import Member
@@ -80,6 +79,8 @@ def run_cli() -> None:
 @run_cli.command("migrate")
 def migrate_database() -> None:
     """Create or upgrade the database schema."""
+    from crewday.migrations.runner import upgrade_database
+
     run_operation(upgrade_database(load_settings().database_url))
     click.echo("The database is up to date.")
 
@@ -114,7 +115,6 @@ def serve_api(host: str, port: int, workers: int) -> None:
 @click.option("--concurrency", default=4, show_default=True, help="Number of jobs that run at once.")
 def run_worker(beat: bool, concurrency: int) -> None:
     """Run scheduled mail, outgoing mail, reminders and clean-up."""
-    # Imported here to keep Celery out of the memory of API processes.
     from crewday.worker import start_worker
 
     settings = load_settings()
@@ -196,4 +196,6 @@ def export_openapi(output_path: Path) -> None:
 @click.argument("message")
 def create_migration(message: str) -> None:
     """Write a migration for the difference between the models and the database."""
+    from crewday.migrations.runner import generate_migration
+
     run_operation(generate_migration(load_settings().database_url, message))
