@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { changePassword, createMember, listDevices, revokeDevice } from '@/api/generated';
 
 import { expect, test, type TestMember, type TestOrganization } from './fixtures';
+import { getSheetButton, pressButton } from './support/buttons';
 import { submitSignInForm } from './support/signInForm';
 
 async function expectHome(page: Page) {
@@ -29,6 +30,17 @@ test('a member corrects a wrong password and stays signed in after an offline re
   await app.restart();
 
   await expectHome(app.page);
+});
+
+test('signing in after signing out from More opens Home', async ({ organization: { admin }, openApp }) => {
+  const { page } = await openApp(admin);
+  await page.getByRole('tab', { name: 'More' }).click();
+  await pressButton(page, 'Sign out');
+  await getSheetButton(page, 'Sign out').click();
+
+  await submitSignInForm(page, admin);
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
 
 test('an unknown device waits until an admin approves it, then reaches Home', async ({

@@ -49,6 +49,8 @@ type Props = {
 export function AppNavigator({ opensLaunchLink }: Props): ReactNode {
   const theme = useNavigationTheme();
   const isSignedIn = useSessionStore((session) => session.status === 'signedIn');
+  // Each new container reads the launch link again, but the link belongs to the first session only.
+  const hasSignedOut = useSessionStore((session) => session.hasSignedOut);
 
   // This container has no linking, so the launch link is still unread when the member has signed in.
   if (!isSignedIn) {
@@ -70,7 +72,7 @@ export function AppNavigator({ opensLaunchLink }: Props): ReactNode {
       theme={theme}
       documentTitle={DOCUMENT_TITLE}
       linking={LINKING}
-      initialState={opensLaunchLink ? undefined : { routes: [{ name: 'Tabs' }] }}
+      initialState={opensLaunchLink && !hasSignedOut ? undefined : { routes: [{ name: 'Tabs' }] }}
       onReady={openDeferredItem}
     >
       <SheetHost>

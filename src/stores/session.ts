@@ -18,6 +18,8 @@ export type SessionState = {
   pendingCredentials: Credentials | null;
   /** Why the server ended the last session. */
   signOutReason: SignOutReason | null;
+  /** True once a session has ended since the app launched. */
+  hasSignedOut: boolean;
 };
 
 /** Only the sync engine writes to this store. */
@@ -27,6 +29,7 @@ export const useSessionStore = create<SessionState>(() => ({
   identity: null,
   pendingCredentials: null,
   signOutReason: null,
+  hasSignedOut: false,
 }));
 
 function useProfile(): Profile {

@@ -96,7 +96,7 @@ export function createSessionManager(platform: PlatformAdapters): SessionManager
     await sessionStorage.writeSession({ ...session, state: 'erasing' }).catch(recordError);
     client.setConfig({ axios: undefined });
     accountStore.setState({ account: null });
-    useSessionStore.setState({ status: 'signedOut', profile: null, identity, signOutReason });
+    useSessionStore.setState({ status: 'signedOut', profile: null, identity, signOutReason, hasSignedOut: true });
     await account.erase();
     await sessionStorage.removeSession(identity);
   }
