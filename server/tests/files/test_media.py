@@ -67,7 +67,7 @@ def test_photo_is_upright_for_every_exif_orientation(process_content, orientatio
 
 
 def test_large_photo_is_upright_without_rotating_its_pixels(process_content, monkeypatch):
-    monkeypatch.setattr(images, "LARGE_IMAGE_PIXELS", 1000)
+    monkeypatch.setattr(images, "MAX_ROTATED_PHOTO_PIXELS", 1000)
 
     media = process_content(build_photo(size=(600, 400), orientation=6))
 
@@ -103,7 +103,7 @@ def test_photo_copy_has_no_location(process_content, image_format):
 
 
 def test_large_photo_copy_has_no_location(process_content, monkeypatch):
-    monkeypatch.setattr(images, "LARGE_IMAGE_PIXELS", 1000)
+    monkeypatch.setattr(images, "MAX_ROTATED_PHOTO_PIXELS", 1000)
 
     media = process_content(build_photo(orientation=6, has_location=True))
 

@@ -18,6 +18,7 @@ PHOTO_FORMATS = ("JPEG", "MPO", "HEIF")
 MAX_PHOTO_PIXELS = 250_000_000
 MAX_OTHER_PIXELS = 100_000_000
 LARGE_IMAGE_PIXELS = 50_000_000
+MAX_ROTATED_PHOTO_PIXELS = 8_000_000
 COPY_QUALITY = 92
 # The EXIF orientations that exchange width and height.
 TRANSPOSED_ORIENTATIONS = (5, 6, 7, 8)
@@ -72,7 +73,7 @@ def process_image(source: Path, *, mime: str, copy_path: Path) -> ProcessedMedia
                 captured_at = _read_capture_time(image)
                 _reduce_exif_to_orientation(image)
                 # Rotating needs a second buffer, so the copy of a large image keeps the orientation tag instead.
-                if not is_large:
+                if pixel_count <= (MAX_ROTATED_PHOTO_PIXELS if image.format in PHOTO_FORMATS else LARGE_IMAGE_PIXELS):
                     ImageOps.exif_transpose(image, in_place=True)
                 previews = create_previews(image)
             except DECODE_ERRORS as error:
