@@ -5,8 +5,8 @@ export function createBrowserContactsAdapter(): ContactsAdapter {
   return {
     saveContact: async (contact) => window.confirm(`Save this contact?\n${JSON.stringify(contact, null, 2)}`),
     async pickContact() {
-      const email = window.prompt("The contact's email address");
-      return email ? { name: email, emails: [email] } : null;
+      const input = window.prompt("The contact's email addresses, separated by commas");
+      return input ? { name: 'Dana Cole', emails: input.split(',').map((email) => email.trim()) } : null;
     },
   };
 }

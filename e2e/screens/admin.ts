@@ -1,6 +1,10 @@
+import type { Page } from '@playwright/test';
+
+import { createDepartment, deleteDepartment } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { getDemoClient } from '../screenshots/demoApps';
 import { pressButton } from '../support/buttons';
 import { chooseMemberFile, findMemberId } from '../support/organization';
 
@@ -16,6 +20,16 @@ const getMemberRoute =
   (loginId: string, suffix = '') =>
   async (client: Client): Promise<string> =>
     `admin/members/${await findMemberId(client, loginId)}${suffix}`;
+
+/** Only an empty department can be deleted. It is removed again so that other screens do not show it. */
+async function openDepartmentDeletion(page: Page): Promise<void> {
+  const client = await getDemoClient('admin');
+  const { data: department } = await createDepartment({ client, body: { name: 'Returns' } });
+  await pressButton(page, /^Returns/);
+  await pressButton(page, 'Delete');
+  await page.getByRole('heading', { name: 'Delete Returns?' }).waitFor();
+  await deleteDepartment({ client, path: { id: department.id } });
+}
 
 defineScreens('admin', [
   { name: 'members', login: 'admin', route: 'admin/members', states: ['offline', 'empty'] },
@@ -93,4 +107,21 @@ defineScreens('admin', [
     route: 'admin/devices',
     buttons: [/^Options for/, /^Revoke access/],
   },
+  { name: 'device-menu', login: 'admin', route: 'admin/devices', buttons: [/^Options for/] },
+  { name: 'decline-device', login: 'admin', route: 'admin/devices', buttons: ['Decline'] },
+  { name: 'reset-password', login: 'admin', route: getMemberRoute('jun'), buttons: ['Reset password'] },
+  { name: 'disable-member', login: 'admin', route: getMemberRoute('jun'), buttons: ['Disable account'] },
+  {
+    name: 'own-demotion',
+    login: 'admin',
+    route: getMemberRoute('mina'),
+    async prepare(page) {
+      await pressButton(page, /^Role/);
+      await page.getByRole('radio', { name: /^Member/ }).click();
+    },
+  },
+  { name: 'department-add', login: 'admin', route: 'admin/departments', buttons: [/Logistics/, 'Add subdepartment'] },
+  { name: 'department-rename', login: 'admin', route: 'admin/departments', buttons: [/Logistics/, 'Rename'] },
+  { name: 'department-move', login: 'admin', route: 'admin/departments', buttons: [/Logistics/, 'Move to…'] },
+  { name: 'department-delete', login: 'admin', route: 'admin/departments', prepare: openDepartmentDeletion },
 ]);

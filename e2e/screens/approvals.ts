@@ -1,7 +1,10 @@
+import type { Page } from '@playwright/test';
+
 import { type ApprovalBox, listApprovals } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { pressButton } from '../support/buttons';
 
 function buildRouteFinder(
   box: ApprovalBox,
@@ -17,6 +20,11 @@ function buildRouteFinder(
 const findPendingRoute = buildRouteFinder('toApprove', 'Forklift battery replacement');
 const findPassedRoute = buildRouteFinder('inProgress', 'Forklift license renewals');
 const findDraftRoute = buildRouteFinder('drafted', 'Floor marking tape', 'approvals/new?approvalId=');
+
+async function pickNewApprover(page: Page): Promise<void> {
+  await page.getByRole('dialog').getByRole('searchbox').fill('Helen');
+  await page.getByRole('radio', { name: /Helen Vasquez/ }).click();
+}
 
 defineScreens('approvals', [
   { name: 'to-approve', route: 'approvals' },
@@ -44,4 +52,29 @@ defineScreens('approvals', [
     buttons: ['Submit'],
   },
   { name: 'reassignment', route: 'admin/approvers', login: 'admin' },
+  { name: 'approver-menu', route: findPendingRoute, buttons: ['More options'] },
+  { name: 'pass-picker', route: findPendingRoute, buttons: ['More options', 'Pass to a colleague'] },
+  {
+    name: 'pass-sheet',
+    route: findPendingRoute,
+    async prepare(page) {
+      await pressButton(page, 'More options');
+      await pressButton(page, 'Pass to a colleague');
+      await pickNewApprover(page);
+    },
+  },
+  {
+    name: 'withdraw-sheet',
+    route: buildRouteFinder('inProgress', 'Weekend access to Pier Road'),
+    buttons: ['More options', 'Withdraw'],
+  },
+  {
+    name: 'reassignment-sheet',
+    route: 'admin/approvers',
+    login: 'admin',
+    async prepare(page) {
+      await pressButton(page, /Jun Park/);
+      await pickNewApprover(page);
+    },
+  },
 ]);

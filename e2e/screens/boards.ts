@@ -44,4 +44,7 @@ defineScreens('boards', [
     route: async (client) => `admin/boards/${await findBoardId(client, 'Notices')}`,
     states: [],
   },
+  { name: 'archive-board', login: 'admin', route: 'admin/boards', buttons: ['Options for Lounge', 'Archive'] },
+  { name: 'delete-post', login: 'admin', route: routeToPost('Notices', 0), buttons: ['More options', 'Delete post'] },
+  { name: 'answer-menu', login: 'admin', route: routeToPost('Ask anything', 0), buttons: [/^Options for/] },
 ]);

@@ -5,6 +5,7 @@ import { listEvents } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { pressButton } from '../support/buttons';
 
 function routeToEvent(title: string, suffix = ''): (client: Client) => Promise<string> {
   return async (client) => {
@@ -49,4 +50,23 @@ defineScreens('calendar', [
   { name: 'settings', login: 'admin', route: 'calendar/settings' },
   { name: 'date-picker', login: 'admin', route: 'calendar/settings/holiday', buttons: [/^Date/] },
   { name: 'holiday-form', login: 'admin', route: 'calendar/settings/holiday', states: [] },
+  { name: 'repeat-picker', route: 'events/new', buttons: [/^Repeat,/] },
+  { name: 'reminder-picker', route: 'events/new', buttons: [/^Reminder,/] },
+  { name: 'first-day-picker', route: 'calendar/settings', buttons: [/^Week starts on/] },
+  {
+    name: 'delete-series',
+    login: 'admin',
+    route: routeToEvent('Team sync'),
+    buttons: ['Delete event', 'All events in the series'],
+  },
+  {
+    name: 'project-picker',
+    route: 'events/new',
+    async prepare(page) {
+      await pressButton(page, /^Layer,/);
+      await page.getByRole('radio', { name: /^Project/ }).click();
+      await page.getByRole('dialog').waitFor({ state: 'hidden' });
+    },
+    buttons: [/^Project/],
+  },
 ]);

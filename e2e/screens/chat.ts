@@ -2,8 +2,8 @@ import { listRooms } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
-import { pressButton } from '../support/buttons';
-import { chooseMessageAction, getComposer, openMessageMenu, sendText } from '../support/chat';
+import { getButton, getSheetButton, pressButton } from '../support/buttons';
+import { chooseMessageAction, getComposer, LONG_PRESS_MS, openMessageMenu, sendText } from '../support/chat';
 
 const OWN_MESSAGE = 'On it. The leveler lip is bent.';
 
@@ -64,4 +64,23 @@ defineScreens('chat', [
   { name: 'details', route: buildRoomRoute('Shift leads', '/details') },
   { name: 'files', route: buildRoomRoute('Warehouse move', '/files') },
   { name: 'leave', route: buildRoomRoute('Shift leads', '/details'), buttons: [/^Leave/] },
+  { name: 'rename-group', route: buildRoomRoute('Shift leads', '/details'), buttons: [/^Rename group/] },
+  { name: 'add-members', route: buildRoomRoute('Shift leads', '/details'), buttons: [/^Add members/] },
+  { name: 'delete-message', route, prepare: (page) => chooseMessageAction(page, OWN_MESSAGE, 'Delete') },
+  {
+    name: 'room-menu',
+    route: 'chat',
+    prepare: (page) => getButton(page, /^Shift leads/).click({ delay: LONG_PRESS_MS }),
+  },
+  {
+    name: 'group-name',
+    route: 'chat',
+    async prepare(page) {
+      await pressButton(page, 'New');
+      await pressButton(page, /^Start a group/);
+      await page.getByRole('dialog').getByRole('searchbox').fill('Helen');
+      await page.getByRole('checkbox', { name: /Helen Vasquez/ }).click();
+      await getSheetButton(page, /^Next/).click();
+    },
+  },
 ]);

@@ -5,7 +5,8 @@ import type { Client } from '@/api/generated/client';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 import type { AppDriver } from '../support/AppDriver';
-import { pressButton } from '../support/buttons';
+import { getButton, pressButton } from '../support/buttons';
+import { LONG_PRESS_MS } from '../support/chat';
 
 async function findDocument(client: Client, name: string): Promise<DocumentView> {
   const { data } = await searchRecords({ client, query: { q: name, scope: 'document' } });
@@ -75,4 +76,23 @@ defineScreens('documents', [
   { name: 'version-menu', route: budgetRoute, buttons: ['Options for Version 2'] },
   { name: 'trash', route: 'documents/trash' },
   { name: 'delete', route: 'documents/trash', buttons: [/^Options for Old/, 'Delete forever'] },
+  { name: 'trash-menu', route: 'documents/trash', buttons: [/^Options for Old/] },
+  { name: 'document-menu', route: budgetRoute, buttons: ['More options'] },
+  { name: 'sort-picker', route: financeRoute, buttons: ['More options', /^Sort by/] },
+  { name: 'new-folder', route: financeRoute, buttons: ['More options', 'New folder'] },
+  {
+    name: 'folder-row-menu',
+    login: 'admin',
+    route: financeRoute,
+    prepare: (page) => getButton(page, /^Contracts/).click({ delay: LONG_PRESS_MS }),
+  },
+  {
+    name: 'discard-upload',
+    route: financeRoute,
+    async prepare(page, app) {
+      await queueUpload(page, app);
+      await app.navigate('waiting-to-send');
+    },
+    buttons: [/^Discard/],
+  },
 ]);

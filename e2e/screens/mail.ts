@@ -4,6 +4,7 @@ import { getMail, listMails, type MailBox, type MailDeliveryView } from '@/api/g
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
+import { pressButton } from '../support/buttons';
 import { LONG_PRESS_MS } from '../support/chat';
 
 async function findMailId(client: Client, box: MailBox, subject: string): Promise<string> {
@@ -39,6 +40,13 @@ async function openUndeliveredMail(page: Page): Promise<void> {
     await route.fulfill({ response, json: { ...(await response.json()), deliveries } });
   });
   await getMailRow(page).click();
+}
+
+async function pickContactWithTwoAddresses(page: Page): Promise<void> {
+  page.once('dialog', (dialog) => dialog.accept('dana.cole@northline.example, sales@northline.example'));
+  await pressButton(page, 'Add recipients: To');
+  await page.getByRole('radio', { name: 'Phone contacts' }).click();
+  await page.getByRole('radio', { name: 'sales@northline.example' }).waitFor();
 }
 
 defineScreens('mail', [
@@ -85,4 +93,6 @@ defineScreens('mail', [
       await page.getByRole('dialog').getByText('Mina Kim').click();
     },
   },
+  { name: 'compose-contact-addresses', route: 'mail/write', prepare: pickContactWithTwoAddresses },
+  { name: 'attachment-menu', route: getDetailRoute('inbox', 'Shift rota'), buttons: [/^Save or share/] },
 ]);

@@ -70,4 +70,22 @@ defineScreens('media', [
       await pressButton(page, 'View');
     },
   },
+  {
+    name: 'caption-sheet',
+    route,
+    async prepare(page) {
+      await openAttachmentActions(page);
+      await pressButton(page, 'Edit caption');
+    },
+  },
+  {
+    name: 'remove-photo',
+    route,
+    async prepare(page) {
+      await takePhotos(page);
+      await pressButton(page, 'Next (2)');
+    },
+    buttons: ['Delete'],
+  },
+  { name: 'discard-captures', route, prepare: takePhotos, buttons: ['Close'] },
 ]);

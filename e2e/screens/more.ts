@@ -1,4 +1,20 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { PageDeviceView } from '@/api/generated';
+
 import { defineScreens } from '../screenshots/defineScreens';
+
+/** The demo member has one device, so a second one is added to the response. */
+async function addSecondDevice(page: Page): Promise<void> {
+  await page.route(/\/me\/devices/, async (route) => {
+    const response = await route.fetch();
+    const { items }: PageDeviceView = await response.json();
+    const oldPhone = { ...items[0], id: randomUUID(), deviceName: 'Galaxy S22', isCurrent: false };
+    await route.fulfill({ response, json: { items: [...items, oldPhone], nextCursor: null } });
+  });
+  await page.evaluate(() => automation.resetQueries());
+}
 
 defineScreens('more', [
   { name: 'more', login: 'admin', route: 'more', states: [] },
@@ -17,4 +33,6 @@ defineScreens('more', [
   { name: 'permissions', route: 'permissions', states: [] },
   { name: 'clear-cache', route: 'more', buttons: [/^Clear cache/] },
   { name: 'appearance', route: 'more', buttons: [/^Appearance/] },
+  { name: 'language', route: 'more', buttons: [/^Language/] },
+  { name: 'revoke-own-device', route: 'profile/devices', prepare: addSecondDevice, buttons: [/^Revoke/] },
 ]);

@@ -39,4 +39,22 @@ defineScreens('projects', [
   { name: 'task', route: routeToTask() },
   { name: 'task-form', route: routeToTask('/edit'), states: [] },
   { name: 'task-new', route: routeToProject('/tasks/new'), states: [] },
+  { name: 'task-menu', route: routeToTask(), buttons: ['More options'] },
+  { name: 'close-project', login: 'admin', route: routeToProject(), buttons: ['More options', 'Close project'] },
+  { name: 'leave-project', route: routeToProject(), buttons: ['More options', 'Leave project'] },
+  { name: 'owner-picker', login: 'admin', route: routeToProject(), buttons: ['More options', 'Transfer ownership'] },
+  { name: 'member-menu', login: 'admin', route: routeToProject('/members'), buttons: [/^Options for/] },
+  { name: 'make-owner', login: 'admin', route: routeToProject('/members'), buttons: [/^Options for/, 'Make owner'] },
+  {
+    name: 'remove-member',
+    login: 'admin',
+    route: routeToProject('/members'),
+    buttons: [/^Options for/, 'Remove from project'],
+  },
+  {
+    name: 'discard-changes',
+    route: 'projects/new',
+    prepare: (page) => page.getByRole('textbox', { name: 'Project name' }).fill('Dock repairs'),
+    buttons: ['Close'],
+  },
 ]);

@@ -104,4 +104,36 @@ defineScreens('reports', [
   { name: 'rule-template', login: 'admin', route: getRuleRoute, prepare: (page) => pressButton(page, /Edit template/) },
   { name: 'conflict', route: 'reports', prepare: editOnTwoDevices, buttons: ['Compare'] },
   { name: 'waiting', route: 'reports', prepare: submitOffline },
+  { name: 'draft-menu', route: getDraftRoute, buttons: ['More options'] },
+  { name: 'comment-menu', login: 'admin', route: getCommentedRoute, buttons: [/^Options for Mina/] },
+  { name: 'delete-comment', login: 'admin', route: getCommentedRoute, buttons: [/^Options for Mina/, 'Delete'] },
+  { name: 'remove-rule', login: 'admin', route: getRuleRoute, buttons: ['Remove rule'] },
+  {
+    name: 'day-menu',
+    route: 'reports/month',
+    async prepare(page) {
+      await pressButton(page, 'Next month');
+      await page
+        .getByRole('radio', { name: /^Wednesday/, disabled: false })
+        .first()
+        .click();
+    },
+  },
+  {
+    name: 'filter-department',
+    route: 'reports?box=received',
+    async prepare(page) {
+      await pressButton(page, 'Filter and export');
+      await pressButton(page, /^Department/);
+    },
+  },
+  {
+    name: 'edit-menu',
+    route: getDetailRoute,
+    async prepare(page) {
+      await pressButton(page, 'Edit');
+      await page.getByRole('textbox', { name: 'Title' }).fill('Dock 3 leveler repair');
+    },
+    buttons: ['More options'],
+  },
 ]);

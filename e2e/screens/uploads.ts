@@ -58,4 +58,15 @@ defineScreens('uploads', [
     },
   },
   { name: 'all-sent', route: 'waiting-to-send', states: [] },
+  {
+    name: 'discard-item',
+    route: 'my-work?scope=todos',
+    async prepare(page, app) {
+      await page.getByRole('checkbox').first().waitFor();
+      await app.goOffline();
+      await page.getByRole('checkbox').first().click();
+      await app.navigate('waiting-to-send');
+    },
+    buttons: [/^Call the label supplier/, 'Discard'],
+  },
 ]);
