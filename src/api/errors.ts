@@ -28,6 +28,16 @@ export class OfflineError extends Error {
   }
 }
 
+/** The server's refusal of a write that the write queue sent. */
+export class RefusalError extends Error {
+  readonly failure: ApiFailure;
+
+  constructor(failure: ApiFailure) {
+    super(`The server refused the write with status=${failure.status} code=${failure.code}`);
+    this.failure = failure;
+  }
+}
+
 function buildFailure(status: number | null, code: string, message: string): ApiFailure {
   return { status, code, message, fieldErrors: {}, details: {} };
 }
@@ -53,6 +63,7 @@ export function parseErrorText(status: number, text: string): ApiFailure {
 }
 
 export function toApiFailure(error: unknown): ApiFailure {
+  if (error instanceof RefusalError) return error.failure;
   if (error instanceof OfflineError) return buildFailure(null, 'offline', i18n.t('sync:errors.offline'));
   if (!isAxiosError(error)) return buildFailure(null, 'unknown', i18n.t('sync:errors.unknown'));
   if (!error.response) return buildFailure(null, 'unreachable', i18n.t('sync:errors.unreachable'));

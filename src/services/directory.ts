@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import type { CompanyDirectory, MemberView } from '@/api/generated/types.gen';
+import type { CompanyDirectory, MemberSummary, MemberView } from '@/api/generated/types.gen';
 import { buildDirectoryIndex, type DirectoryIndex, findMembers } from '@/lib/directory/directoryIndex';
 import { MEMORY_ONLY } from '@/sync/queryCache';
 
@@ -42,4 +42,11 @@ export function useDirectory({ enabled = true } = {}): DirectoryQuery {
 
 export function useMembers(memberIds: readonly string[]): MemberView[] {
   return findMembers(useDirectory().data, memberIds);
+}
+
+/** Returns a function that names members for a queued write. It reads the directory that a picker has loaded. */
+export function useFindMemberSummaries(): (memberIds: readonly string[]) => (MemberSummary & { title: string })[] {
+  const directory = useDirectory({ enabled: false }).data;
+  return (memberIds) =>
+    findMembers(directory, memberIds).map(({ id, name, photoFileId, title }) => ({ id, name, photoFileId, title }));
 }

@@ -22,6 +22,11 @@ type Options<Data, Failure, Variables, Values extends FieldValues> = Omit<
 
 export type Mutation<Variables, Data = unknown> = UseMutationResult<Data, Error, Variables>;
 
+/** Shows field errors beside the fields of `form`, and any other error as a toast. */
+export function showMutationError<Values extends FieldValues>(error: unknown, form?: FormErrorTarget<Values>): void {
+  if (!form || !applyFieldErrors(error, form)) showErrorToast(getErrorMessage(error));
+}
+
 /** A write that is sent now or not at all. */
 export function useOnlineMutation<Data, Failure = Error, Variables = void, Values extends FieldValues = FieldValues>({
   invalidates,
@@ -30,9 +35,7 @@ export function useOnlineMutation<Data, Failure = Error, Variables = void, Value
 }: Options<Data, Failure, Variables, Values>): UseMutationResult<Data, Failure, Variables> {
   const queryClient = useQueryClient();
   return useMutation<Data, Failure, Variables>({
-    onError(error) {
-      if (!form || !applyFieldErrors(error, form)) showErrorToast(getErrorMessage(error));
-    },
+    onError: (error) => showMutationError(error, form),
     ...options,
     onMutate() {
       if (!onlineManager.isOnline()) throw new OfflineError();

@@ -3,6 +3,9 @@ import { type AxiosInstance, isAxiosError } from 'axios';
 import { type ApiFailure, isNotFoundError, isRetryableStatus, toApiFailure } from '@/api/errors';
 import { type OperationCall, type OperationName, sendOperation } from '@/api/operations';
 import type { ApiTag } from '@/api/tags';
+import type { QueuedPatch } from '@/lib/recordPatches';
+
+import type { PatchedRecords, RecordType, WritePatches } from './writePatches';
 
 /** How long a write that offers Undo is delayed. It outlasts the toast. */
 export const UNDO_HOLD_MS = 7_000;
@@ -18,6 +21,8 @@ export type DraftSnapshot = {
 export type WriteRequest<Name extends OperationName = OperationName> = OperationCall<Name> & {
   /** Writes with the same `recordId` are sent one at a time, in order. */
   recordId: string;
+  /** Also keeps its order with every write that shares a tag, because it changes what those are allowed to do. */
+  isBarrier?: boolean;
   /** Invalidated when the server answers. */
   tags: ApiTag[];
   /** Names the write to the user. Null when its loss is not worth reporting, as for a read mark. */
@@ -25,6 +30,8 @@ export type WriteRequest<Name extends OperationName = OperationName> = Operation
   /** The write waits until these files are uploaded. */
   fileIds?: string[];
   holdMs?: number;
+  /** How cached records look until the server has the write. They are never sent. */
+  patches?: WritePatches;
   /** JSON that screens need, beyond `input`, to show the write before the server has it. It is never sent. */
   localData?: unknown;
   /** Set by the draft store, which then handles the write's refusal and its files. */
@@ -43,7 +50,15 @@ export type QueuedWrite<Name extends OperationName = OperationName> = WriteReque
   acknowledgedAt: number | null;
 };
 
+export type WriteQueueState = {
+  /** Oldest first. */
+  writes: QueuedWrite[];
+  /** The writes whose `submitWrite` call is still waiting for the server. */
+  awaitedIds: string[];
+};
+
 export type WriteResult = { type: 'acknowledged'; response: unknown } | { type: 'refused'; failure: ApiFailure };
+export type WriteOutcome = WriteResult | { type: 'queued'; writeId: string };
 export type AttemptResult = WriteResult | { type: 'retry'; failure: ApiFailure };
 
 /** The part of the upload queue that writes and drafts depend on. */
@@ -70,17 +85,47 @@ export function isWriteNewerThan({ state, acknowledgedAt }: QueuedWrite, dataUpd
   return state !== 'refused' && (acknowledgedAt ?? Infinity) >= dataUpdatedAt;
 }
 
+/** Selects the writes whose patches apply to data fetched at `dataUpdatedAt`. An awaited write has a pending button. */
+export function selectPatchingWrites(
+  { writes, awaitedIds }: WriteQueueState,
+  recordType: RecordType,
+  dataUpdatedAt: number,
+): QueuedWrite[] {
+  return writes.filter(
+    (write) => write.patches?.[recordType] && isWriteNewerThan(write, dataUpdatedAt) && !awaitedIds.includes(write.id),
+  );
+}
+
+export function listPatches<Type extends RecordType>(
+  writes: QueuedWrite[],
+  recordType: Type,
+): QueuedPatch<PatchedRecords[Type]>[] {
+  return writes.flatMap(
+    (write) => write.patches?.[recordType]?.map((patch) => ({ ...patch, isUnsent: isUnsentWrite(write) })) ?? [],
+  );
+}
+
 export function getDueTime(write: QueuedWrite): number {
   return Math.max(write.retryAt, write.holdMs ? write.createdAt + write.holdMs : 0);
 }
 
-/** Selects the oldest pending write of each record. */
+/** Selects the oldest pending write of each record, unless a barrier holds it back. */
 export function selectNextWrites(writes: QueuedWrite[]): QueuedWrite[] {
-  const writeByRecordId = new Map<string, QueuedWrite>();
+  const nextWrites: QueuedWrite[] = [];
+  const earlierRecordIds = new Set<string>();
+  const earlierTags = new Set<ApiTag>();
+  const barrierTags = new Set<ApiTag>();
   for (const write of writes.filter(isPendingWrite)) {
-    if (!writeByRecordId.has(write.recordId)) writeByRecordId.set(write.recordId, write);
+    const blockingTags = write.isBarrier ? earlierTags : barrierTags;
+    const isBlocked = earlierRecordIds.has(write.recordId) || write.tags.some((tag) => blockingTags.has(tag));
+    if (!isBlocked) nextWrites.push(write);
+    earlierRecordIds.add(write.recordId);
+    for (const tag of write.tags) {
+      earlierTags.add(tag);
+      if (write.isBarrier) barrierTags.add(tag);
+    }
   }
-  return [...writeByRecordId.values()];
+  return nextWrites;
 }
 
 export async function attemptWrite(

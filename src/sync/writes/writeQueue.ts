@@ -10,10 +10,13 @@ import { getRetryDelay } from '../backoff';
 import {
   attemptWrite,
   getDueTime,
+  isPendingWrite,
   isUnsentWrite,
   type QueuedWrite,
   selectNextWrites,
   type UploadTracker,
+  type WriteOutcome,
+  type WriteQueueState,
   type WriteRequest,
   type WriteResult,
 } from './write';
@@ -22,15 +25,21 @@ const KEY_PREFIX = 'write/';
 const MAX_CONCURRENT_SENDS = 4;
 /** Lists show an acknowledged write until they have refetched, so it stays in memory this long. */
 const ACKNOWLEDGED_RETENTION_MS = 10 * 60 * 1000;
+/** How long `submitWrite` waits for the server's answer before it reports the write as queued. */
+export const OUTCOME_TIMEOUT_MS = 8_000;
 
 type ResultListener = (write: QueuedWrite, result: WriteResult) => void | Promise<void>;
 type WriteProgress = Partial<Pick<QueuedWrite, 'state' | 'attemptCount' | 'retryAt' | 'failure' | 'acknowledgedAt'>>;
 
 export interface WriteQueue extends Required<Omit<AccountModule, 'erase'>> {
-  /** Holds the writes, oldest first. */
-  store: StoreApi<{ writes: QueuedWrite[] }>;
+  store: StoreApi<WriteQueueState>;
   /** Resolves with the write's id once it is stored. Rejects, and queues nothing, when storage fails. */
   enqueueWrite(request: WriteRequest): Promise<string>;
+  /**
+   * Like `enqueueWrite`, but waits for the first attempt. If the server answers it, the write leaves the queue and only
+   * the caller gets the result.
+   */
+  submitWrite(request: WriteRequest): Promise<WriteOutcome>;
   /** Undoes a write. Returns false when it has been attempted, because the server may have applied it. */
   cancelWrite(writeId: string): boolean;
   /** Removes a write that is refused or keeps failing. */
@@ -44,7 +53,8 @@ export interface WriteQueue extends Required<Omit<AccountModule, 'erase'>> {
 export function createWriteQueue(context: AccountContext, uploads: UploadTracker): WriteQueue {
   const { storage, http, queryClient } = context;
   const { recordError } = context.platform.crashReporter;
-  const store = createStore<{ writes: QueuedWrite[] }>(() => ({ writes: [] }));
+  const store = createStore<WriteQueueState>(() => ({ writes: [], awaitedIds: [] }));
+  const outcomeResolvers = new Map<string, (outcome: WriteOutcome) => void>();
   const resultListeners = new Set<ResultListener>();
   const activeSends = new Set<Promise<void>>();
   let isRunning = false;
@@ -68,7 +78,25 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
     if (write.fileIds && !write.draft) await uploads.removeUploads(write.fileIds);
   }
 
-  async function settleWrite(write: QueuedWrite, result: WriteResult): Promise<void> {
+  function waitForOutcome(writeId: string): Promise<WriteOutcome> {
+    const publishAwaitedIds = (): void => store.setState({ awaitedIds: [...outcomeResolvers.keys()] });
+    return new Promise((resolve) => {
+      const outcomeTimer = setTimeout(() => reportQueued(writeId), OUTCOME_TIMEOUT_MS);
+      outcomeResolvers.set(writeId, (outcome) => {
+        clearTimeout(outcomeTimer);
+        outcomeResolvers.delete(writeId);
+        publishAwaitedIds();
+        resolve(outcome);
+      });
+      publishAwaitedIds();
+    });
+  }
+
+  function reportQueued(writeId: string): void {
+    outcomeResolvers.get(writeId)?.({ type: 'queued', writeId });
+  }
+
+  async function recordResult(write: QueuedWrite, result: WriteResult): Promise<void> {
     for (const listener of resultListeners) await listener(write, result);
     if (result.type === 'acknowledged') {
       await releaseFiles(write);
@@ -81,11 +109,23 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
       await storage.write(KEY_PREFIX + write.id, { ...write, ...refusal });
       updateWrite(write.id, refusal);
     }
+  }
+
+  async function settleWrite(write: QueuedWrite, result: WriteResult): Promise<void> {
+    const resolveOutcome = outcomeResolvers.get(write.id);
+    if (resolveOutcome) {
+      removeWrite(write.id);
+      resolveOutcome(result);
+      if (result.type === 'acknowledged') await releaseFiles(write);
+    } else {
+      await recordResult(write, result);
+    }
     void invalidateTags(queryClient, write.tags);
   }
 
   function scheduleRetry(write: QueuedWrite, failure: ApiFailure): void {
     updateWrite(write.id, { state: 'waiting', failure, retryAt: Date.now() + getRetryDelay(write.attemptCount) });
+    reportQueued(write.id);
   }
 
   async function sendWrite(waitingWrite: QueuedWrite): Promise<void> {
@@ -123,11 +163,11 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
     }
   }
 
-  async function enqueueWrite(request: WriteRequest): Promise<string> {
+  async function storeWrite(writeId: string, request: WriteRequest): Promise<string> {
     const now = Date.now();
     const write: QueuedWrite = {
       ...request,
-      id: randomUUID(),
+      id: writeId,
       sequence: (getWrites().at(-1)?.sequence ?? 0) + 1,
       createdAt: now,
       state: 'waiting',
@@ -151,6 +191,16 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
     return write.id;
   }
 
+  async function submitWrite(request: WriteRequest): Promise<WriteOutcome> {
+    const writeId = randomUUID();
+    const followsFailingWrite = getWrites().some(
+      (write) => write.recordId === request.recordId && isPendingWrite(write) && write.failure,
+    );
+    const outcome = onlineManager.isOnline() && !followsFailingWrite ? waitForOutcome(writeId) : undefined;
+    await storeWrite(writeId, request);
+    return outcome ?? { type: 'queued', writeId };
+  }
+
   function discardWrite(writeId: string): void {
     const write = findWrite(writeId);
     if (!write || write.state === 'sending') return;
@@ -160,7 +210,8 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
 
   return {
     store,
-    enqueueWrite,
+    enqueueWrite: (request) => storeWrite(randomUUID(), request),
+    submitWrite,
     discardWrite,
     cancelWrite(writeId) {
       if (findWrite(writeId)?.attemptCount !== 0) return false;
@@ -189,6 +240,7 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
       isRunning = false;
       unsubscribeFromUploads?.();
       clearTimeout(timer);
+      for (const writeId of store.getState().awaitedIds) reportQueued(writeId);
     },
     async flush() {
       for (const write of getWrites()) {
