@@ -8,6 +8,7 @@ import { type LanguagePreference, setLanguagePreference } from '@/stores/prefere
 import type { Credentials } from '@/stores/session';
 import type { SyncEngine } from '@/sync/engine';
 
+import { setFontScale } from './platform/fontScale';
 import { getDevServerUrl } from './serverUrl';
 
 /** A link path such as `reports/123`, or a route's name and params. */
@@ -23,6 +24,8 @@ type Automation = {
   getRouteName(): string | undefined;
   listRouteNames(): string[];
   setLanguage(language: LanguagePreference): Promise<void>;
+  /** Changes the simulated system text size. 1 is the default. */
+  setFontScale(fontScale: number): void;
   isFetching(): boolean;
   /** Drops the data of closed screens from memory, so that they next open from storage. */
   evictUnusedQueries(): void;
@@ -54,6 +57,7 @@ export function exposeAutomation(engine: SyncEngine): void {
     getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
     listRouteNames: () => Object.keys(STACK_ROUTES),
     setLanguage: setLanguagePreference,
+    setFontScale,
     isFetching: () => Boolean(engine.getAccount()?.queryClient.isFetching()),
     evictUnusedQueries: () => void engine.getAccount()?.queryClient.resetQueries({ type: 'inactive' }),
     async resetQueries() {

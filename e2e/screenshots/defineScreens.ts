@@ -68,7 +68,7 @@ async function showScreen(
   }
 }
 
-/** Returns the accessibility violations of all variants. */
+/** Returns the violations of all variants. */
 async function captureVariants(page: Page, screenPath: string, state: State, buttons: ButtonName[]): Promise<string[]> {
   const violations: string[] = [];
   const buttonIndexes = await pressButtonsByName(page, buttons);
@@ -97,7 +97,7 @@ async function annotateRoutes(page: Page): Promise<void> {
 export function defineScreens(feature: string, screens: ScreenDefinition[]): void {
   // Violations are reported last, because Playwright restarts the browser after each failed test.
   const violations: string[] = [];
-  test.afterAll(() => expect(violations, 'accessibility violations').toEqual([]));
+  test.afterAll(() => expect(violations, 'accessibility and text layout violations').toEqual([]));
 
   for (const screen of screens.filter(({ name }) => selection.screenNames?.includes(name) ?? true)) {
     const { name, login: screenLogin = 'member', buttons = [], states = getDefaultStates(screen) } = screen;

@@ -1,5 +1,5 @@
 export const STATES = ['loaded', 'offline', 'loading', 'error', 'missing', 'empty'] as const;
-export const VARIANTS = ['light', 'dark', 'korean'] as const;
+export const VARIANTS = ['light', 'dark', 'wide', 'large-text', 'korean'] as const;
 
 export type State = (typeof STATES)[number];
 export type Variant = (typeof VARIANTS)[number];

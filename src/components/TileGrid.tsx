@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = { children?: ReactNode };
 
@@ -12,6 +12,5 @@ export function TileGrid({ children }: Props): ReactNode {
 
 /** Takes a whole row when the system text is large. */
 export function TileCell({ children }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  return <View className={`grow ${fontScale >= SINGLE_COLUMN_FONT_SCALE ? 'w-full' : 'w-2/5'}`}>{children}</View>;
+  return <View className={`grow ${useIsLargeText() ? 'w-full' : 'w-2/5'}`}>{children}</View>;
 }
