@@ -223,3 +223,19 @@ test.describe('a second daily report for one date', () => {
       .toMatchObject([{ type: 'adhoc', body: expect.stringContaining('aisle 2') }, { type: 'daily' }]);
   });
 });
+
+test('a long title wraps, and Return moves to the body', async ({ organization, openApp }) => {
+  const { page } = await openApp(organization.admin, { route: 'reports/write?type=adhoc' });
+  const titleInput = page.getByRole('textbox', { name: 'Title' });
+  const getHeight = () => titleInput.evaluate((input) => input.clientHeight);
+  await getEditorBody(page).waitFor();
+  const singleLineHeight = await getHeight();
+
+  await titleInput.fill('Dock 3 leveler repair and the claim against Northline');
+  await titleInput.press('Enter');
+
+  await expect(getEditorBody(page)).toBeFocused();
+  await pressButton(page, 'Hide keyboard');
+  await expect(titleInput).toHaveValue('Dock 3 leveler repair and the claim against Northline');
+  expect(await getHeight()).toBeGreaterThan(singleLineHeight);
+});
