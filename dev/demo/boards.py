@@ -121,7 +121,7 @@ GALLERY_POSTS = [
 ]
 QUESTIONS = [
     DemoPost(
-        "tomas",
+        "jun",
         7,
         "10:40",
         "How do I claim mileage?",

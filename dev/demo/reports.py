@@ -1,4 +1,4 @@
-"""Three weeks of reports in Logistics. Jun has a draft for today, one missing day and unread reports from his crew."""
+"""Three weeks of reports in Logistics. Jun has a daily draft, one missing day and unread reports from his crew."""
 
 from datetime import date, datetime, timedelta
 from random import Random
@@ -139,7 +139,7 @@ async def load_daily_report(demo: Demo, login_id: str, day: date, day_index: int
     topics = DAILY_TOPICS[login_id]
     title, done_items, plan = topics[day_index % len(topics)]
     recipients = ["mina", "omar" if login_id == "jun" else "jun"]
-    is_draft = login_id == "jun" and day == demo.today
+    is_draft = login_id == "jun" and day_index == 0
     body = ReportCreate(
         type=ReportType.DAILY,
         date=day,
