@@ -1,6 +1,6 @@
 import type { MemberView } from '@/api/generated/types.gen';
 
-import { type DepartmentNode, type DirectoryIndex, findMembers } from './directoryIndex';
+import type { DepartmentNode, DirectoryIndex } from './directoryIndex';
 import { searchByName, searchMembers } from './searchDirectory';
 
 export type MemberScope = {
@@ -31,9 +31,8 @@ function listDepartments(directory: DirectoryIndex, view: PickerView): Departmen
 }
 
 function listMembers(directory: DirectoryIndex, view: PickerView): MemberView[] {
-  const members = view.allowedIds
-    ? findMembers(directory, view.allowedIds).filter(({ status }) => status === 'active')
-    : directory.activeMembers;
+  const allowedIds = view.allowedIds && new Set(view.allowedIds);
+  const members = allowedIds ? directory.activeMembers.filter(({ id }) => allowedIds.has(id)) : directory.activeMembers;
   return view.query ? searchMembers(members, view.query) : (view.department?.members ?? members);
 }
 

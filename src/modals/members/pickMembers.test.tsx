@@ -44,6 +44,14 @@ test('allowedIds hides every other member', async () => {
   expect(await screen.findAllByRole('checkbox')).toHaveLength(1);
 });
 
+test('allowed members are listed in the order of the directory', async () => {
+  await openPicker(await startApp(), { allowedIds: ['omar', 'mina'] });
+
+  const [firstOption] = await screen.findAllByRole('checkbox');
+
+  expect(firstOption).toHaveTextContent(/Mina/);
+});
+
 test('members are listed after a restart without a connection', async () => {
   const app = await startApp();
   await waitFor(async () => expect(await app.account.directoryFile.readDirectory()).not.toBeNull());
