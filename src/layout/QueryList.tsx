@@ -36,6 +36,8 @@ export type QueryListProps<Item> = QueryFallbackProps & {
   renderItem: (item: Item) => ReactNode;
   rowStyle?: RowStyle;
   empty: StateViewProps;
+  /** Replaces every state without rows, for a `listHeader` that leaves no room for them. */
+  fallback?: ReactNode;
   /** Blocks that scroll with the list and stay in every state. */
   listHeader?: ReactNode;
   listFooter?: ReactNode;
@@ -51,6 +53,7 @@ export function QueryList<Item>({
   renderItem,
   rowStyle = 'grouped',
   empty,
+  fallback,
   listHeader,
   listFooter,
   skeleton = <RowsSkeleton />,
@@ -121,13 +124,17 @@ export function QueryList<Item>({
       }
       ListEmptyComponent={
         <View className="grow px-4">
-          {state === 'ready' && <StateView {...empty} />}
-          <QueryFallback
-            query={query}
-            skeleton={skeleton}
-            errorTitle={errorTitle}
-            unavailableTitle={unavailableTitle}
-          />
+          {fallback ?? (
+            <>
+              {state === 'ready' && <StateView {...empty} />}
+              <QueryFallback
+                query={query}
+                skeleton={skeleton}
+                errorTitle={errorTitle}
+                unavailableTitle={unavailableTitle}
+              />
+            </>
+          )}
         </View>
       }
       ListFooterComponent={

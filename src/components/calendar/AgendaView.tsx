@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getAgendaDates } from '@/lib/calendar/views';
 import { useTwoMonthEntries } from '@/services/calendar/entries';
@@ -9,12 +8,11 @@ import { SwipePager } from './SwipePager';
 import type { CalendarViewProps } from './viewProps';
 
 export function AgendaView({ date, onPage }: CalendarViewProps): ReactNode {
-  const { t } = useTranslation('calendar');
   const query = useTwoMonthEntries(date);
   return (
     <SwipePager fillsParent onPage={onPage}>
       {/* The key resets the scroll position for each page. */}
-      <EntryList key={date} query={query} dates={getAgendaDates(date)} emptyTitle={t('empty.agenda')} />
+      <EntryList key={date} query={query} dates={getAgendaDates(date)} />
     </SwipePager>
   );
 }

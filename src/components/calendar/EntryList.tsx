@@ -4,34 +4,27 @@ import { useTranslation } from 'react-i18next';
 
 import { QueryList } from '@/layout/QueryList';
 import { getEntriesOnDate } from '@/lib/calendar/entries';
+import { formatDayHeading } from '@/lib/calendar/views';
 import type { CalendarDate } from '@/lib/calendarDate';
-import { formatFullDate } from '@/lib/formatDate';
-import { joinDetails } from '@/lib/formatText';
 import type { EntryQuery } from '@/services/calendar/entries';
-import { useHiddenLayers } from '@/services/calendar/layers';
 import { useToday } from '@/services/clock';
 
 import { type DatedEntry, EntryRow } from './EntryRow';
+import { useEmptyMessage } from './useEmptyMessage';
 
 const getRowKey = ({ entry }: DatedEntry): string => entry.key;
 const renderRow = (row: DatedEntry): ReactNode => <EntryRow {...row} />;
 
-type Props = {
-  query: EntryQuery;
-  dates: CalendarDate[];
-  emptyTitle: string;
-  listHeader?: ReactNode;
-  skeleton?: ReactNode;
-};
+type Props = { query: EntryQuery; dates: CalendarDate[]; listHeader?: ReactNode; fallback?: ReactNode };
 
 /** The entries of each of `dates` under its heading. An entry of several days is listed on each of them. */
-export function EntryList({ query, dates, emptyTitle, ...listProps }: Props): ReactNode {
-  const { t } = useTranslation(['calendar', 'common']);
+export function EntryList({ query, dates, ...listProps }: Props): ReactNode {
+  const { t } = useTranslation('calendar');
   const today = useToday();
-  const hasHiddenLayers = useHiddenLayers().hiddenIds.length > 0;
+  const emptyMessage = useEmptyMessage();
   const sections = dates.map((date) => ({
     key: date,
-    title: joinDetails(date === today && t('common:time.today'), formatFullDate(date)),
+    title: formatDayHeading(date, today),
     items: getEntriesOnDate(query.data ?? [], date).map((entry) => ({ entry, date })),
   }));
   return (
@@ -41,12 +34,7 @@ export function EntryList({ query, dates, emptyTitle, ...listProps }: Props): Re
       getKey={getRowKey}
       renderItem={renderRow}
       errorTitle={t('loadError')}
-      empty={{
-        icon: CalendarDays,
-        tone: 'violet',
-        title: emptyTitle,
-        message: t(hasHiddenLayers ? 'empty.hiddenLayers' : 'empty.message'),
-      }}
+      empty={{ icon: CalendarDays, tone: 'violet', title: t('empty.agenda'), message: emptyMessage }}
       {...listProps}
     />
   );

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { type DayMarking, MonthGrid } from '@/components/MonthGrid';
-import { RowsSkeleton } from '@/components/Skeleton';
+import { useQueryState } from '@/layout/queryState';
+import { RetryBanner } from '@/layout/RetryBanner';
 import { getEntriesOnDate } from '@/lib/calendar/entries';
 import { HOLIDAY_STYLE } from '@/lib/calendar/layers';
 import { type CalendarDate, getMonthStart } from '@/lib/calendarDate';
 import { joinDetails } from '@/lib/formatText';
 import { useMonthEntries } from '@/services/calendar/entries';
 
+import { DayFallback } from './DayFallback';
 import { EntryList } from './EntryList';
 import { SwipePager } from './SwipePager';
 import type { CalendarViewProps } from './viewProps';
@@ -17,6 +19,8 @@ import type { CalendarViewProps } from './viewProps';
 export function MonthView({ date, onSelectDate, onPage }: CalendarViewProps): ReactNode {
   const { t } = useTranslation('calendar');
   const query = useMonthEntries(date);
+  const state = useQueryState(query);
+  const hasFailed = state === 'error' || state === 'unavailable';
 
   function getMarking(day: CalendarDate): DayMarking {
     const entries = getEntriesOnDate(query.data ?? [], day);
@@ -34,20 +38,23 @@ export function MonthView({ date, onSelectDate, onPage }: CalendarViewProps): Re
     <EntryList
       query={query}
       dates={[date]}
-      emptyTitle={t('empty.day')}
-      skeleton={<RowsSkeleton rowCount={3} />}
+      fallback={<DayFallback date={date} query={query} />}
       listHeader={
-        <Card padding="none" className="px-1.5 pb-1 pt-2.5">
-          <SwipePager onPage={onPage}>
-            <MonthGrid
-              key={getMonthStart(date)}
-              month={date}
-              selectedDate={date}
-              onSelect={onSelectDate}
-              getMarking={getMarking}
-            />
-          </SwipePager>
-        </Card>
+        <>
+          {/* Above the grid, because a small screen ends with the grid. */}
+          {hasFailed && <RetryBanner message={t('loadError')} onRetry={query.refetch} />}
+          <Card padding="none" className="px-1.5 pb-1 pt-2.5">
+            <SwipePager onPage={onPage}>
+              <MonthGrid
+                key={getMonthStart(date)}
+                month={date}
+                selectedDate={date}
+                onSelect={onSelectDate}
+                getMarking={getMarking}
+              />
+            </SwipePager>
+          </Card>
+        </>
       }
     />
   );

@@ -1,5 +1,6 @@
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 
+import { i18n } from '@/i18n';
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -8,7 +9,8 @@ import {
   toCalendarDate,
   toLocalDate,
 } from '@/lib/calendarDate';
-import { formatDateRange, formatMonth } from '@/lib/formatDate';
+import { formatDateRange, formatFullDate, formatMonth } from '@/lib/formatDate';
+import { joinDetails } from '@/lib/formatText';
 
 export const CALENDAR_VIEWS = ['month', 'week', 'agenda'] as const;
 
@@ -33,4 +35,8 @@ export function formatViewTitle(view: CalendarView, date: CalendarDate): string 
   if (view === 'agenda') return formatDateRange(date, getAgendaEnd(date));
   const weekStart = getWeekStart(date);
   return formatDateRange(weekStart, addCalendarDays(weekStart, 6));
+}
+
+export function formatDayHeading(date: CalendarDate, today: CalendarDate): string {
+  return joinDetails(date === today && i18n.t('time.today'), formatFullDate(date));
 }
