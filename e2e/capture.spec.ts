@@ -142,3 +142,19 @@ test('with the camera refused, a photo can still be attached from the library', 
 
   await expect(page.getByText('Attachments · 1', { exact: true })).toBeVisible();
 });
+
+test('captures that are not attached survive a restart, and Home offers them back', async ({ draft }) => {
+  const { app } = draft;
+  await openCamera(app.page);
+  await pressButton(app.page, 'Take photo');
+  await expect(app.page.getByRole('button', { name: 'Next (1)' })).toBeVisible();
+
+  await app.restart();
+  await pressButton(app.page, 'Review');
+  await app.page.getByRole('button', { name: 'Write a report' }).click();
+  await expect(app.page.getByRole('textbox', { name: 'Title' })).toBeVisible();
+  await pressButton(app.page, 'Review');
+  await pressButton(app.page, 'Attach 1 item');
+
+  await expect(app.page.getByText('Attachments · 1', { exact: true })).toBeVisible();
+});

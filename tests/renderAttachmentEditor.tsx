@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { screen } from '@testing-library/react-native';
 import { createStore, useStore } from 'zustand';
 
 import type { AttachmentView } from '@/api/generated';
@@ -9,7 +10,7 @@ import type { RootParams } from '@/navigation/types';
 import type { PlatformAdapters } from '@/platform/adapters';
 import { CaptureScreen } from '@/screens/media/CaptureScreen';
 
-import { startSignedInEngine } from './engine';
+import { restartEngine, type SignedInApp, startSignedInEngine } from './engine';
 import { createFakeAdapters } from './fakeAdapters';
 import { createFakeTransferAdapter } from './fakeFiles';
 import { renderWithProviders } from './render';
@@ -19,9 +20,7 @@ type Drafts = { openDraftId: 'first' | 'second'; first: AttachmentView[]; second
 const Stack = createNativeStackNavigator<RootParams>();
 
 /** Renders a minimal editor that can show either of two drafts, in a stack with the real capture screen. */
-export async function renderAttachmentEditor(adapters: Partial<PlatformAdapters> = {}) {
-  const transfer = createFakeTransferAdapter();
-  const app = await startSignedInEngine({ platform: createFakeAdapters({ transfer, ...adapters }) });
+function renderEditorStack(app: SignedInApp) {
   const drafts = createStore<Drafts>(() => ({ openDraftId: 'first', first: [], second: [] }));
 
   function EditorScreen() {
@@ -52,5 +51,17 @@ export async function renderAttachmentEditor(adapters: Partial<PlatformAdapters>
     </Stack.Navigator>,
     app,
   );
-  return { ...app, transfer, drafts };
+  return { ...app, drafts };
+}
+
+export async function renderAttachmentEditor(adapters: Partial<PlatformAdapters> = {}) {
+  const transfer = createFakeTransferAdapter();
+  const app = await startSignedInEngine({ platform: createFakeAdapters({ transfer, ...adapters }) });
+  return { ...renderEditorStack(app), transfer };
+}
+
+/** Launches the app again, with empty drafts. */
+export async function restartAttachmentEditor(app: SignedInApp) {
+  await screen.unmountAsync();
+  return renderEditorStack(await restartEngine(app));
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import type { AttachmentView } from '@/api/generated/types.gen';
+import { RecoveredCapturesBanner } from '@/components/capture/RecoveredCapturesBanner';
 import { ComposeError } from '@/components/editor/ComposeError';
 import { ComposeHeader } from '@/components/editor/ComposeHeader';
 import { ComposeSummary } from '@/components/editor/ComposeSummary';
@@ -126,6 +127,7 @@ function ComposeForm<Content extends ComposeContent>({
         handledRefusalCodes={handledRefusalCodes}
         onCompare={() => setIsComparing(true)}
       />
+      {!body.isWriting && <RecoveredCapturesBanner onReview={picker.openRecovered} className="mx-4 mb-2" />}
       {body.isWriting && (
         <ComposeSummary
           summary={getSummary(draft.content)}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import Folder from 'lucide-react-native/icons/folder';
+import History from 'lucide-react-native/icons/history';
 import Images from 'lucide-react-native/icons/images';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +9,12 @@ import { Keyboard } from 'react-native';
 
 import type { AttachmentView } from '@/api/generated';
 import { formatFileSize } from '@/lib/formatNumber';
+import type { CaptureSource } from '@/lib/media/captureItem';
 import { MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@/lib/media/limits';
 import type { RootNavigation } from '@/navigation/types';
-import { usePlatform } from '@/platform/PlatformContext';
+import { useAccount } from '@/services/account';
 import { attachDeviceFiles, showAttachmentLimit, type AttachmentRequest } from '@/services/capture/attachmentRequest';
 import { openCaptureSession } from '@/services/capture/captureSession';
-import { useUploadQueue } from '@/services/uploads';
 
 import { attachStoredDocuments } from './documents/attachStoredDocuments';
 import { showActionSheet } from './showActionSheet';
@@ -23,7 +24,10 @@ type Options = Pick<AttachmentRequest, 'owner' | 'onAttach'> & {
   attachments?: AttachmentView[];
 };
 
-export type AttachmentPicker = Record<'openSheet' | 'openCamera' | 'openLibrary' | 'openFiles', () => void>;
+export type AttachmentPicker = Record<
+  'openSheet' | 'openCamera' | 'openLibrary' | 'openFiles' | 'openRecovered',
+  () => void
+>;
 
 /**
  * `onAttach` receives files that are on the server or in the upload queue. It is the `onAttach` of the render in which
@@ -32,8 +36,8 @@ export type AttachmentPicker = Record<'openSheet' | 'openCamera' | 'openLibrary'
 export function useAttachmentPicker({ owner, attachments = [], onAttach }: Options): AttachmentPicker {
   const { t } = useTranslation(['media', 'documents']);
   const navigation = useNavigation<RootNavigation>();
-  const platform = usePlatform();
-  const uploads = useUploadQueue();
+  const account = useAccount();
+  const { platform, captures, uploads } = account;
   const isProfilePhoto = owner.type === 'member';
   const isRecord = !isProfilePhoto && owner.type !== 'folder';
   const request: AttachmentRequest = {
@@ -44,24 +48,33 @@ export function useAttachmentPicker({ owner, attachments = [], onAttach }: Optio
     hasCaptions: isRecord,
   };
 
-  function openCapture(source: 'camera' | 'library'): void {
+  function openCapture(source: CaptureSource): void {
     // A second tap arrives while the capture screen is sliding in.
     if (!navigation.isFocused()) return;
     Keyboard.dismiss();
-    const session = openCaptureSession(request, platform, uploads);
+    const session = openCaptureSession(request, account);
     if (source === 'library') void session.importFromLibrary();
+    if (source === 'recovered') session.importRecoveredItems();
     navigation.push('Capture', { sessionId: session.id, source });
   }
 
   const openCamera = (): void => openCapture('camera');
   const openLibrary = (): void => openCapture('library');
+  const openRecovered = (): void => openCapture('recovered');
   const openFiles = (): void => void attachDeviceFiles(request, uploads, platform.crashReporter);
 
   function openSheet(): void {
     const describe = (text: string): string | undefined => (isProfilePhoto ? undefined : text);
     const filesHint = t('sources.filesHint', { max: formatFileSize(MAX_FILE_SIZE_BYTES) });
+    const recoveredCount = isProfilePhoto ? 0 : captures.state.getState().recoveredItems.length;
     showActionSheet({
       actions: [
+        recoveredCount > 0 && {
+          label: t('sources.recovered'),
+          description: t('sources.recoveredHint', { count: recoveredCount }),
+          icon: History,
+          onPress: openRecovered,
+        },
         {
           label: t('sources.camera'),
           description: describe(t('sources.cameraHint')),
@@ -91,5 +104,6 @@ export function useAttachmentPicker({ owner, attachments = [], onAttach }: Optio
     openCamera: checkLimit(openCamera),
     openLibrary: checkLimit(openLibrary),
     openFiles: checkLimit(openFiles),
+    openRecovered: checkLimit(openRecovered),
   };
 }

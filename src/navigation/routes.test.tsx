@@ -47,10 +47,10 @@ const MAX_SETTLE_STEP_COUNT = 20;
 
 /** The params of the routes that need more than the ids in their path. */
 const PARAMS_BUILDERS: Partial<Record<StackRouteName, (app: SignedInApp) => object>> = {
-  Capture({ platform, account }) {
+  Capture({ account }) {
     const owner = { type: 'report', id: SAMPLE_ID } as const;
     const request = { owner, freeCount: 1, isPhotoOnly: false, hasCaptions: true, onAttach: jest.fn() };
-    return { sessionId: openCaptureSession(request, platform, account.uploads).id, source: 'camera' };
+    return { sessionId: openCaptureSession(request, account).id, source: 'camera' };
   },
   MediaViewer: () => ({ attachments: [buildSampleRecord('AttachmentView')], initialFileId: SAMPLE_ID }),
   SecurePages: () => ({ name: 'Lease.pdf' }),

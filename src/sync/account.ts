@@ -7,6 +7,7 @@ import type { Profile } from '@/stores/session';
 
 import { type AccountContext, type AccountModule, combineModules, manageSubscriptions } from './accountModule';
 import { createCallerDirectorySync } from './callerDirectory';
+import { type CaptureStore, createCaptureStore } from './captureStore';
 import { createDirectoryFile, type DirectoryFile } from './directoryFile';
 import { createEventReminders } from './calendar/eventReminders';
 import { type ChatModule, createChatModule } from './chat/chatModule';
@@ -29,6 +30,7 @@ import { createWriteQueue, type WriteQueue } from './writes/writeQueue';
 /** Everything that the app holds for one session of one member. No part of it is shared with another session. */
 export interface Account extends AccountContext, Required<AccountModule> {
   socket: SocketClient;
+  captures: CaptureStore;
   uploads: UploadQueue;
   writeQueue: WriteQueue;
   drafts: DraftStore;
@@ -62,6 +64,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
   };
 
   const socket = createSocketClient(context, buildSocketUrl(serverUrl, token));
+  const captures = createCaptureStore(context);
   const uploads = createUploadQueue(context);
   const writeQueue = createWriteQueue(context, uploads);
   const drafts = createDraftStore(context, { writeQueue, uploads, socket, kinds: DRAFT_KINDS });
@@ -79,6 +82,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
   ]);
 
   const modules = combineModules(platform.crashReporter, [
+    captures,
     uploads,
     writeQueue,
     // Precedes `drafts`, whose handling of a refusal ends the wait that the notice checks for.
@@ -105,6 +109,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     ...context,
     ...modules,
     socket,
+    captures,
     uploads,
     writeQueue,
     drafts,

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import type { FolderView } from '@/api/generated';
 import { getFolderName } from '@/lib/documents/documentText';
 import { MAX_ENTRY_NAME_LENGTH } from '@/lib/documents/entryNames';
-import { playHaptic } from '@/lib/haptics';
 import { promptEntryName } from '@/modals/documents/promptEntryName';
 import { useAttachmentPicker } from '@/modals/useAttachmentPicker';
 import { useCreateFolder } from '@/services/documents';
@@ -20,7 +19,6 @@ export function useFolderAdditions(folderId: string, folder: FolderView | undefi
   const createFolder = useCreateFolder();
   const picker = useAttachmentPicker({
     owner: { type: 'folder', id: folderId, title: folder && getFolderName(folder) },
-    onAttach: () => playHaptic('success'),
   });
   if (!folder || folder.isReadOnly) return undefined;
 

@@ -28,6 +28,9 @@ export type CaptureItem = CapturedMedia & {
   strokes: Stroke[];
 };
 
+/** `recovered` is for items that had not been attached when the app or the session ended. */
+export type CaptureSource = 'camera' | 'library' | 'recovered';
+
 export const MAX_CAPTION_LENGTH = 255;
 
 const UNKNOWN_MEDIA_SIZE: Size = { width: 3, height: 4 };

@@ -49,5 +49,5 @@ export async function attachStoredDocuments(
   const files = await presentSheet<AttachmentView[]>((controls, finish) => (
     <StoredDocumentSheet controls={controls} attachedFiles={attachedFiles} freeCount={freeCount} onChoose={finish} />
   ));
-  if (files) onAttach(files);
+  if (files) onAttach?.(files);
 }

@@ -1,6 +1,7 @@
 import type { AttachmentView } from '@/api/generated';
+import type { CaptureSource } from '@/lib/media/captureItem';
 
 export type MediaParams = {
-  Capture: { sessionId: string; source: 'camera' | 'library' };
+  Capture: { sessionId: string; source: CaptureSource };
   MediaViewer: { attachments: AttachmentView[]; initialFileId: string };
 };

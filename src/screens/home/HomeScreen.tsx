@@ -9,6 +9,8 @@ import { Pressable } from 'react-native';
 import type { NotificationView } from '@/api/generated';
 import { useFirstMembersPrompt } from '@/components/admin/useFirstMembersPrompt';
 import { Avatar } from '@/components/Avatar';
+import { RecoveredCapturesBanner } from '@/components/capture/RecoveredCapturesBanner';
+import { useRecoveredCaptureMenu } from '@/components/capture/useRecoveredCaptureMenu';
 import { NotificationFilters } from '@/components/home/NotificationFilters';
 import { NOTIFICATION_KINDS } from '@/components/home/notificationKinds';
 import { NotificationRow } from '@/components/home/NotificationRow';
@@ -70,6 +72,7 @@ export function HomeScreen(): ReactNode {
   const unreadCount = useUnreadNotificationCount();
   const { markRead, markAllRead } = useReadMarkActions();
   const emptyState = useEmptyState(filter, query.data?.length === 0);
+  const showRecoveredCaptureMenu = useRecoveredCaptureMenu();
   useNotificationPrompt();
 
   const openNotification = useCallback(
@@ -103,6 +106,7 @@ export function HomeScreen(): ReactNode {
       listHeader={
         <>
           <UnsentBanner />
+          <RecoveredCapturesBanner onReview={showRecoveredCaptureMenu} />
           <SummaryGrid />
           <NotificationFilters filter={filter} onChange={setFilter} />
         </>

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { createFakePermissionsAdapter, createFakeVideoAdapter } from '@tests/fakeCapture';
 import { pressButton } from '@tests/press';
-import { renderAttachmentEditor } from '@tests/renderAttachmentEditor';
+import { renderAttachmentEditor, restartAttachmentEditor } from '@tests/renderAttachmentEditor';
 import { CameraView } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -158,7 +158,7 @@ describe('camera', () => {
     await pressButton('Close');
     await pressButton('Discard');
 
-    await waitFor(async () => expect(await platform.files.getSize('cache/Camera')).toBeNull());
+    await waitFor(async () => expect(await platform.files.getSize('documents/captures')).toBeNull());
   });
 });
 
@@ -218,5 +218,52 @@ describe('review', () => {
 
     expect(await screen.findByText('tour.mp4 is over the 100 MB limit.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Attach 1 item' })).toBeNull();
+  });
+});
+
+describe('recovery', () => {
+  async function openRecoveredItems() {
+    await pressButton('Open sheet');
+    await pressButton(/Recovered photos and videos/);
+  }
+
+  test('attaches a photo with its edits after a restart', async () => {
+    const app = await reviewPhotos(1);
+    await fireEventAsync.changeText(screen.getByLabelText('Caption'), 'Crushed corner');
+    await pressButton('Rotate');
+    const { drafts } = await restartAttachmentEditor(app);
+
+    await openRecoveredItems();
+    await pressButton('Attach 1 item');
+
+    await waitFor(() =>
+      expect(drafts.getState().first).toMatchObject([{ caption: 'Crushed corner', width: 1920, height: 2560 }]),
+    );
+  });
+
+  test('offers the items again when they are kept for later', async () => {
+    await restartAttachmentEditor(await reviewPhotos(2));
+    await openRecoveredItems();
+
+    await pressButton('Back');
+    await pressButton('Keep for later');
+
+    await openRecoveredItems();
+    expect(await screen.findByRole('button', { name: 'Attach 2 items' })).toBeVisible();
+  });
+
+  test('recovers only the remaining item when the app ends while attaching', async () => {
+    const app = await reviewPhotos(2);
+    const { addFile } = app.account.uploads;
+    jest
+      .spyOn(app.account.uploads, 'addFile')
+      .mockImplementationOnce(addFile)
+      .mockReturnValueOnce(new Promise(() => {}));
+    await pressButton('Attach 2 items');
+    await waitFor(() => expect(app.drafts.getState().first).toHaveLength(1));
+
+    const { account } = await restartAttachmentEditor(app);
+
+    expect(account.captures.state.getState().recoveredItems).toHaveLength(1);
   });
 });

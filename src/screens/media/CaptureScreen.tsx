@@ -11,34 +11,29 @@ import { DarkScreen } from '@/components/media/DarkScreen';
 import { Spinner } from '@/components/Spinner';
 import { Text } from '@/components/Text';
 import { playHaptic } from '@/lib/haptics';
-import { confirmAction } from '@/modals/confirmAction';
+import { confirmCaptureDiscard } from '@/modals/confirmCaptureDiscard';
 import type { ScreenProps } from '@/navigation/types';
 import { getCaptureSession } from '@/services/capture/captureSession';
 
 /** The camera and the review are steps of one route, so that one guard covers every way of leaving them. */
 export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): ReactNode {
-  const { t } = useTranslation(['media', 'common']);
+  const { t } = useTranslation('media');
   const isFocused = useIsFocused();
   const [session] = useState(() => getCaptureSession(route.params.sessionId));
   const [source, setSource] = useState(route.params.source);
   const [reviewIndex, setReviewIndex] = useState<number | null>(null);
   const itemCount = useStore(session.store, ({ items }) => items.length);
   const status = useStore(session.store, (state) => state.status);
-  const isFinished = status === 'attached' || (source === 'library' && status === 'editing' && itemCount === 0);
+  const isFinished = status === 'attached' || (source !== 'camera' && status === 'editing' && itemCount === 0);
   if (itemCount === 0 && reviewIndex !== null) setReviewIndex(null);
 
   useEffect(() => session.closeSession, [session]);
 
   usePreventRemove(itemCount > 0 && !isFinished, async ({ data }) => {
     if (status === 'attaching') return;
-    const isConfirmed = await confirmAction({
-      title: t('review.discardTitle', { count: itemCount }),
-      message: t(source === 'camera' ? 'review.discardCaptures' : 'review.discardSelection'),
-      confirmLabel: t('common:actions.discard'),
-      cancelLabel: t('review.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    const isConfirmed = await confirmCaptureDiscard(itemCount, source);
+    if (isConfirmed) session.discardItems();
+    if (isConfirmed || source === 'recovered') navigation.dispatch(data.action);
   });
 
   useEffect(() => {
@@ -61,7 +56,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       </DarkScreen>
     );
   }
-  if (source === 'library') return <ReviewStep session={session} initialIndex={0} onBack={navigation.goBack} />;
+  if (source !== 'camera') return <ReviewStep session={session} initialIndex={0} onBack={navigation.goBack} />;
   if (reviewIndex !== null) {
     return <ReviewStep session={session} initialIndex={reviewIndex} onBack={() => setReviewIndex(null)} />;
   }

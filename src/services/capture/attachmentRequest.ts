@@ -1,6 +1,7 @@
 import type { AttachmentView } from '@/api/generated';
 import { i18n } from '@/i18n';
 import { formatFileSize } from '@/lib/formatNumber';
+import { playHaptic } from '@/lib/haptics';
 import { FileTooLargeError, MAX_ATTACHMENT_COUNT, MAX_FILE_SIZE_BYTES } from '@/lib/media/limits';
 import type { CrashReporterAdapter } from '@/platform/crashReporter';
 import { showErrorToast } from '@/stores/toast';
@@ -16,7 +17,8 @@ export type AttachmentRequest = {
   freeCount: number;
   isPhotoOnly: boolean;
   hasCaptions: boolean;
-  onAttach: (attachments: AttachmentView[]) => void;
+  /** A folder needs none: its uploads are complete by themselves. */
+  onAttach?: (attachments: AttachmentView[]) => void;
 };
 
 export function showAttachmentLimit(): void {
@@ -70,5 +72,7 @@ export async function attachDeviceFiles(
     (file) => uploads.addFile(file, owner),
     crashReporter,
   );
-  if (attachments.length > 0) onAttach(attachments);
+  if (attachments.length === 0) return;
+  playHaptic('success');
+  onAttach?.(attachments);
 }

@@ -2,11 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { CapturedMedia, CaptureItem } from '@/lib/media/captureItem';
-import { getFileExtension } from '@/lib/media/fileNames';
-import { FileTooLargeError, MAX_FILE_SIZE_BYTES } from '@/lib/media/limits';
-import type { PlatformAdapters } from '@/platform/adapters';
 import type { LocalPath } from '@/platform/files';
-import type { UploadQueue } from '@/sync/uploads/uploadQueue';
+import type { Account } from '@/sync/account';
 
 import { limitSelection, processEachFile, reportPickerError, type AttachmentRequest } from './attachmentRequest';
 import { exportPhoto, type FlattenMarkup } from './exportPhoto';
@@ -26,12 +23,14 @@ export type CaptureSession = {
   addMedia(media: CapturedMedia): Promise<void>;
   /** Resolves to the number of items that were added. */
   importFromLibrary(): Promise<number>;
+  importRecoveredItems(): void;
   updateItem(item: CaptureItem): void;
   removeItem(itemId: string): void;
   setOriginalQuality(isOriginalQuality: boolean): void;
-  /** Queues every item for upload and passes them to `request.onAttach`. An item that fails stays in the session. */
+  /** Queues each item for upload and passes it to `request.onAttach`. An item that fails stays in the session. */
   attachItems(flattenMarkup: FlattenMarkup): Promise<void>;
-  /** Deletes the files that were not attached. */
+  discardItems(): void;
+  /** Items that were neither attached nor discarded stay on the phone as recovered items. */
   closeSession(): void;
 };
 
@@ -46,11 +45,11 @@ export function getCaptureSession(sessionId: string): CaptureSession {
 
 export function openCaptureSession(
   request: AttachmentRequest,
-  { files, video, crashReporter }: PlatformAdapters,
-  uploads: Pick<UploadQueue, 'addFile'>,
+  { platform, captures, uploads }: Pick<Account, 'platform' | 'captures' | 'uploads'>,
 ): CaptureSession {
+  const { files, crashReporter } = platform;
   const sessionId = randomUUID();
-  const directory: LocalPath = `cache/Camera/${sessionId}`;
+  const exportDirectory: LocalPath = `cache/Camera/${sessionId}`;
   const store = createStore<CaptureSessionState>(() => ({
     items: [],
     // Documents stores a file unchanged unless the user asks for a smaller one.
@@ -59,16 +58,7 @@ export function openCaptureSession(
   }));
 
   async function addMedia(media: CapturedMedia): Promise<void> {
-    const id = randomUUID();
-    const path: LocalPath = `${directory}/${id}${getFileExtension(media.uri)}`;
-    await files.moveFile(media.uri, path);
-    const sizeBytes = (await files.getSize(path)) ?? 0;
-    if (sizeBytes > MAX_FILE_SIZE_BYTES) throw new FileTooLargeError(media.name, sizeBytes);
-
-    const uri = files.getUri(path);
-    // A video that this phone cannot decode is kept without a poster.
-    const videoInfo = media.kind === 'video' && (await video.readVideoInfo(uri).catch(crashReporter.recordError));
-    const item = { ...media, ...(videoInfo || {}), id, uri, sizeBytes, caption: '', rotationDegrees: 0, strokes: [] };
+    const item = await captures.addMedia(media);
     store.setState(({ items }) => ({ items: [...items, item] }));
   }
 
@@ -84,6 +74,7 @@ export function openCaptureSession(
   }
 
   function removeItem(itemId: string): void {
+    captures.deleteItems(store.getState().items.filter(({ id }) => id === itemId));
     store.setState(({ items }) => ({ items: items.filter(({ id }) => id !== itemId) }));
   }
 
@@ -92,22 +83,24 @@ export function openCaptureSession(
     if (status !== 'editing') return;
     store.setState({ status: 'attaching' });
 
-    const results = await processEachFile(
+    const attachedItems = await processEachFile(
       items,
       async (item) => {
-        const outputPath: LocalPath = `${directory}/${item.id}-export.jpg`;
+        const outputPath: LocalPath = `${exportDirectory}/${item.id}.jpg`;
         const file =
           item.kind === 'image'
             ? await exportPhoto(item, { isOriginalQuality, flattenMarkup, files, outputPath })
             : item;
         const attachment = await uploads.addFile({ ...file, caption: item.caption.trim() }, request.owner);
-        return { itemId: item.id, attachment };
+        // If the app ends midway, each item is either in its owner or still in `captures`.
+        request.onAttach?.([attachment]);
+        captures.deleteItems([item]);
+        return item;
       },
       crashReporter,
     );
 
-    if (results.length > 0) request.onAttach(results.map(({ attachment }) => attachment));
-    const failedItems = items.filter(({ id }) => !results.some(({ itemId }) => itemId === id));
+    const failedItems = items.filter((item) => !attachedItems.includes(item));
     store.setState(failedItems.length > 0 ? { status: 'editing', items: failedItems } : { status: 'attached' });
   }
 
@@ -119,12 +112,17 @@ export function openCaptureSession(
     importFromLibrary,
     removeItem,
     attachItems,
-    updateItem: (item) =>
-      store.setState(({ items }) => ({ items: items.map((current) => (current.id === item.id ? item : current)) })),
+    importRecoveredItems: () => store.setState({ items: captures.acquireItems(request.freeCount) }),
+    updateItem(item) {
+      store.setState(({ items }) => ({ items: items.map((current) => (current.id === item.id ? item : current)) }));
+      captures.saveEdits(item);
+    },
     setOriginalQuality: (isOriginalQuality) => store.setState({ isOriginalQuality }),
+    discardItems: () => captures.deleteItems(store.getState().items),
     closeSession() {
       openSessions.delete(sessionId);
-      files.deletePath(directory).catch(crashReporter.recordError);
+      captures.releaseItems(store.getState().items);
+      files.deletePath(exportDirectory).catch(crashReporter.recordError);
     },
   };
   openSessions.set(sessionId, session);
