@@ -1,6 +1,6 @@
 """Which posts are new to a member, and who has read a notice."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -100,10 +100,15 @@ async def mark_post_read(session: ServiceSession, *, member: CurrentMember, post
     session.queue_change([member.id, post.author_id], Resource.BOARDS)
 
 
-async def mark_board_read(session: ServiceSession, *, member: CurrentMember, board_id: UUID) -> None:
+async def mark_board_read(
+    session: ServiceSession, *, member: CurrentMember, board_id: UUID, published_until: datetime | None
+) -> None:
     board = await fetch_visible_board(session, member, board_id)
     # The author of a notice relies on its readers having opened it.
     if board.type is BoardType.NOTICE:
         raise ConflictError("board_requires_reading", board_id=board_id)
-    await insert_read_marks(session, member, select_visible_posts(member).where(Post.board_id == board_id, IS_NEW))
+    new_posts = select_visible_posts(member).where(Post.board_id == board_id, IS_NEW)
+    if published_until:
+        new_posts = new_posts.where(Post.published_at <= published_until)
+    await insert_read_marks(session, member, new_posts)
     session.queue_change([member.id], Resource.BOARDS)

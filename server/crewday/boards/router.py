@@ -22,6 +22,7 @@ from crewday.boards.schemas import (
 from crewday.core.dependencies import SessionDep
 from crewday.core.frames import Resource
 from crewday.core.pagination import Page, PageDep
+from crewday.core.schemas import Instant
 
 router = APIRouter(tags=[Resource.BOARDS])
 
@@ -63,8 +64,14 @@ async def restore_board(session: SessionDep, admin: AdminDep, id: UUID) -> Board
 
 
 @router.post("/boards/{id}/read", status_code=204)
-async def mark_board_read(session: SessionDep, member: MemberDep, id: UUID) -> None:
-    await reading.mark_board_read(session, member=member, board_id=id)
+async def mark_board_read(
+    session: SessionDep,
+    member: MemberDep,
+    id: UUID,
+    published_until: Annotated[Instant | None, Query(alias="publishedUntil")] = None,
+) -> None:
+    """Posts published after `publishedUntil` stay new, so that a queued request does not mark them unseen."""
+    await reading.mark_board_read(session, member=member, board_id=id, published_until=published_until)
 
 
 @router.get("/boards/{id}/posts")

@@ -1,6 +1,7 @@
 """Invitations. A change to the attendees of a series, or a response to it, also applies to its overrides."""
 
 from collections.abc import Collection, Set
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import Select, delete, select, update
@@ -9,7 +10,8 @@ from sqlalchemy.dialects.postgresql import insert
 from crewday.calendar.access import select_visible_events
 from crewday.calendar.models import AttendeeResponse, Event, EventAttendee, EventLayer
 from crewday.calendar.notices import get_event_target, notify_about_event, queue_event_change
-from crewday.core.errors import ForbiddenError
+from crewday.calendar.schedule import Schedule
+from crewday.core.errors import ConflictError, ForbiddenError
 from crewday.core.members import CurrentMember
 from crewday.core.queries import get_table, lock_record_or_404
 from crewday.core.session import ServiceSession
@@ -71,7 +73,12 @@ async def reset_responses(session: ServiceSession, actor: CurrentMember, event: 
 
 
 async def respond_to_event(
-    session: ServiceSession, *, member: CurrentMember, event_id: UUID, response: AttendeeResponse
+    session: ServiceSession,
+    *,
+    member: CurrentMember,
+    event_id: UUID,
+    response: AttendeeResponse,
+    expected_start: datetime | date | None = None,
 ) -> None:
     """Record the response. Only a changed response notifies the organizer, so a replay has no second effect."""
     event = await lock_record_or_404(session, select_visible_events(member).where(Event.id == event_id))
@@ -80,6 +87,8 @@ async def respond_to_event(
         raise ForbiddenError("event_not_invited", event_id=event_id, member_id=member.id)
     if event.layer is EventLayer.PROJECT:
         require_active_project(await session.get_one(Project, event.owner_ref))
+    if expected_start and not Schedule.from_event(event).has_start(expected_start):
+        raise ConflictError("event_moved", event_id=event_id, start=expected_start)
     changed_ids = await session.scalars(
         update(EventAttendee)
         .where(

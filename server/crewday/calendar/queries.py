@@ -86,7 +86,6 @@ def build_detail_statement() -> AnySelect:
     )
     statement = select_event_summaries().add_columns(
         Event.description,
-        Event.series_id,
         select_member_summary(Event.creator_id).label("creator"),
         attendees.scalar_subquery().label("attendees"),
         build_edit_condition(BOUND_MEMBER).label("can_edit"),

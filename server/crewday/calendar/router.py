@@ -75,7 +75,9 @@ async def delete_event(session: SessionDep, member: MemberDep, id: UUID, occurre
 
 @router.put("/events/{id}/response", status_code=204)
 async def respond_to_event(session: SessionDep, member: MemberDep, id: UUID, body: InvitationReply) -> None:
-    await attendees.respond_to_event(session, member=member, event_id=id, response=body.response)
+    await attendees.respond_to_event(
+        session, member=member, event_id=id, response=body.response, expected_start=body.start
+    )
 
 
 @router.get("/calendar/tasks")

@@ -131,6 +131,12 @@ class Schedule(NamedTuple):
     def has_occurrence(self, occurrence_date: date) -> bool:
         return self.repeats_on(occurrence_date) and occurrence_date not in self.excluded_dates
 
+    def has_start(self, start: datetime | date) -> bool:
+        """Return whether an occurrence, excluded or not, begins exactly at `start`."""
+        local_date = self.get_local_date(start)
+        is_scheduled = local_date == self.start_date or self.repeats_on(local_date)
+        return is_scheduled and self.get_occurrence(local_date).start == start
+
     def generate_occurrences(self, period: Period) -> Iterator[Occurrence]:
         """Yield the occurrences that overlap `period`, in order."""
         if self.repeat is None:

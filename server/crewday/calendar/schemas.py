@@ -74,6 +74,9 @@ class EventUpdate(ApiModel):
 
 class InvitationReply(ApiModel):
     response: Literal[AttendeeResponse.ACCEPTED, AttendeeResponse.DECLINED]
+    start: DateOrInstant | None = Field(
+        default=None, description="The `start` that the caller saw. The reply is refused if the event has moved since."
+    )
 
 
 class EventSummary(ApiModel):
@@ -92,6 +95,8 @@ class EventSummary(ApiModel):
     location: str
     reminder_minutes: int | None
     repeat: EventRepeat | None
+    # Set on an occurrence that was changed on its own.
+    series_id: UUID | None = None
     # The caller's response, if they are an attendee.
     response: AttendeeResponse | None
 
@@ -110,8 +115,6 @@ class EventView(EventSummary):
     # The values that an update of the whole series changes.
     first_start: datetime | date
     first_end: datetime | date
-    # Set on an occurrence that was changed on its own.
-    series_id: UUID | None
     can_edit: bool
 
 

@@ -10,7 +10,7 @@ from crewday.calendar.queries import get_event
 from crewday.calendar.schedule import Schedule
 from crewday.calendar.schemas import EventCreate, EventUpdate, EventView
 from crewday.calendar.series import get_or_create_override, update_overrides
-from crewday.core.errors import InvalidInputError
+from crewday.core.errors import InvalidInputError, NotFoundError
 from crewday.core.members import CurrentMember
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
@@ -82,9 +82,16 @@ async def lock_event_or_occurrence(
     session: ServiceSession, member: CurrentMember, event_id: UUID, occurrence: datetime | date | None
 ) -> Event:
     event = await lock_editable_event(session, member, event_id)
-    if occurrence is None or event.repeat is None:
+    if occurrence is None or event.series_id:
         return event
-    return await get_or_create_override(session, event, Schedule.from_event(event).get_local_date(occurrence))
+    schedule = Schedule.from_event(event)
+    occurrence_date = schedule.get_local_date(occurrence)
+    if event.repeat:
+        return await get_or_create_override(session, event, occurrence_date)
+    # A queued write can name an occurrence of a series that has since stopped repeating.
+    if occurrence_date != schedule.start_date:
+        raise NotFoundError("not_found", event_id=event_id, occurrence=occurrence)
+    return event
 
 
 async def apply_update(session: ServiceSession, member: CurrentMember, event: Event, body: EventUpdate) -> set[str]:

@@ -6,11 +6,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from crewday.chat.access import lock_visible_room
 from crewday.chat.append import append_room_change
-from crewday.chat.models import Room, RoomKind, RoomMember
+from crewday.chat.models import Message, MessageKind, Room, RoomKind, RoomMember
 from crewday.chat.notices import delete_room_notices
 from crewday.chat.room_queries import fetch_room
 from crewday.chat.schemas import RoomChange, RoomCreate, RoomDetail
-from crewday.core.errors import ForbiddenError, InvalidInputError
+from crewday.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from crewday.core.frames import Resource
 from crewday.core.limits import MAX_RECIPIENT_COUNT
 from crewday.core.members import CurrentMember
@@ -105,8 +105,19 @@ async def add_room_members(
     return await fetch_room(session, member=member, room_id=room_id)
 
 
+async def has_left_room(session: ServiceSession, member: CurrentMember, room_id: UUID) -> bool:
+    changes = select(Message.id).filter_by(room_id=room_id, sender_id=member.id, kind=MessageKind.SYSTEM)
+    return await session.scalar(changes.where(Message.room_change["action"].as_string() == "left").limit(1)) is not None
+
+
 async def leave_room(session: ServiceSession, *, member: CurrentMember, room_id: UUID) -> None:
-    _, member_ids = await lock_group(session, member, room_id)
+    try:
+        _, member_ids = await lock_group(session, member, room_id)
+    except NotFoundError:
+        # A replay no longer sees the room.
+        if await has_left_room(session, member, room_id):
+            return
+        raise
     await delete_room_members(session, room_id, [member.id])
     await append_room_change(session, member, room_id, RoomChange(action="left"))
     session.queue_change(member_ids, Resource.CHAT)

@@ -60,10 +60,14 @@ async def lock_writable_entry(
     return LockedEntry(row.FolderEntry, row.can_manage, row.is_moderator)
 
 
+def require_manageable_entry(locked: LockedEntry, member: CurrentMember) -> None:
+    if not locked.can_manage:
+        raise ForbiddenError("folder_entry_not_manageable", entry_id=locked.entry.id, member_id=member.id)
+
+
 async def lock_manageable_entry(
     session: ServiceSession, member: CurrentMember, entry_id: UUID, *, includes_trash: bool = False
 ) -> LockedEntry:
     locked = await lock_writable_entry(session, member, entry_id, includes_trash=includes_trash)
-    if not locked.can_manage:
-        raise ForbiddenError("folder_entry_not_manageable", entry_id=entry_id, member_id=member.id)
+    require_manageable_entry(locked, member)
     return locked

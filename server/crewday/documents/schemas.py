@@ -37,6 +37,11 @@ class FolderEntryMove(ApiModel):
 class DocumentVersionRestore(ApiModel):
     id: UUID = Field(default_factory=uuid4)
     source_version_id: UUID
+    base_version: int | None = Field(
+        default=None,
+        ge=1,
+        description="The latest version that the caller saw. The restore is refused if another member has replaced it.",
+    )
 
 
 class FolderLink(ApiModel):

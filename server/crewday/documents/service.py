@@ -5,7 +5,12 @@ from crewday.core.members import CurrentMember
 from crewday.core.replay import detect_replay
 from crewday.core.session import ServiceSession
 from crewday.documents import tree
-from crewday.documents.locks import lock_manageable_entry, lock_writable_folder
+from crewday.documents.locks import (
+    lock_manageable_entry,
+    lock_writable_entry,
+    lock_writable_folder,
+    require_manageable_entry,
+)
 from crewday.documents.models import FolderEntry, FolderScope
 from crewday.documents.publishing import notify_project_members, queue_root_change, update_search_access
 from crewday.documents.queries import get_folder
@@ -56,10 +61,12 @@ async def rename_entry(session: ServiceSession, *, member: CurrentMember, entry_
 
 
 async def move_entry(session: ServiceSession, *, member: CurrentMember, entry_id: UUID, parent_id: UUID) -> None:
-    locked = await lock_manageable_entry(session, member, entry_id)
+    locked = await lock_writable_entry(session, member, entry_id)
     entry = locked.entry
+    # Precedes `require_manageable_entry`, because the sender of a replay may not manage the entry in its new root.
     if parent_id == entry.parent_id:
         return
+    require_manageable_entry(locked, member)
     parent = await lock_writable_folder(session, member, parent_id)
     changes_root = parent.root_id != entry.root_id
     if changes_root:

@@ -50,6 +50,8 @@ async def restore_version(
     source = await fetch_scalar_or_404(session, statement)
     if source.version == document.version:
         raise ConflictError("document_version_is_latest", version=source.version)
+    if body.base_version not in (None, document.version) and document.updated_by_id != member.id:
+        raise ConflictError("document_has_newer_version", version=document.version)
     file = await copy_file_record(session, source.file_id, name=document.name)
     await append_version(session, member, document, file, version_id=body.id, restored_from_version=source.version)
 

@@ -123,9 +123,11 @@ async def transfer_project(
         project = await lock_record_or_404(session, statement)
     else:
         project = await lock_visible_project(session, member, project_id)
-        require_owner(project, member)
+    # Precedes `require_owner`, because the sender of a replay is no longer the owner.
     if owner_id == project.owner_id:
         return project
+    if not member.is_admin:
+        require_owner(project, member)
     await require_eligible_owner(session, project, owner_id)
     if member.id != project.owner_id:
         owner = await session.get_one(Member, owner_id)

@@ -121,3 +121,35 @@ async def test_upcoming_events_can_require_a_reminder(member_client):
     await create_event(member_client, title="With reminder", reminderMinutes=0, **build_times(2))
 
     assert await list_upcoming_titles(member_client, requiresReminder=True) == ["With reminder"]
+
+
+async def test_response_to_a_time_that_has_changed_is_refused(event, member_client, colleague_client):
+    await member_client.patch_json(get_event_path(event), build_times(48))
+
+    reply = {"response": "accepted", "start": event["start"]}
+    response = await colleague_client.put(f"/events/{event['id']}/response", json=reply)
+
+    assert (response.status_code, response.json()["code"]) == (409, "event_moved")
+
+
+@pytest.mark.parametrize(
+    "fields",
+    [{}, {"repeat": "weekly"}, {"repeat": "daily", "allDay": True, "start": "2027-03-08", "end": "2027-03-08"}],
+)
+async def test_response_to_a_current_start_is_recorded(member_client, colleague_client, fields):
+    event = await create_event(member_client, colleague_client, timeZone="America/New_York", **fields)
+    last_start = (await list_event_values(colleague_client, "start"))[-1]
+
+    await colleague_client.put_json(f"/events/{event['id']}/response", {"response": "accepted", "start": last_start})
+
+    assert set(await list_event_values(colleague_client, "response")) == {"accepted"}
+
+
+async def test_replayed_move_keeps_a_later_response(event, member_client, colleague_client):
+    times = {"start": "2027-03-17T14:00:00Z", "end": "2027-03-17T15:00:00Z"}
+    await member_client.patch_json(get_event_path(event), times)
+    await respond_to_event(colleague_client, event, "accepted")
+
+    await member_client.patch_json(get_event_path(event), times)
+
+    assert await list_event_values(colleague_client, "response") == ["accepted"]

@@ -163,3 +163,26 @@ async def test_occurrence_cannot_change_series_fields(member_client, series, cha
     response = await member_client.patch(get_event_path(series, "2027-03-15"), json=changes)
 
     assert response.json()["code"] == "event_series_field"
+
+
+async def test_late_deletion_of_an_occurrence_keeps_an_event_that_stopped_repeating(member_client, series):
+    await member_client.patch_json(get_event_path(series), {"repeat": None})
+
+    await member_client.delete(get_event_path(series, "2027-03-15"))
+
+    assert await list_march_times(member_client) == ["08T09:00"]
+
+
+async def test_replayed_deletion_of_an_occurrence_notifies_once(member_client, colleague_client, series):
+    await member_client.delete_json(get_event_path(series, "2027-03-15"))
+    titles = await list_event_notice_titles(colleague_client)
+
+    await member_client.delete(get_event_path(series, "2027-03-15"))
+
+    assert await list_event_notice_titles(colleague_client) == titles
+
+
+async def test_listed_override_names_its_series(member_client, series):
+    await member_client.patch_json(get_event_path(series, "2027-03-15"), MOVED_TIMES)
+
+    assert await list_event_values(member_client, "seriesId") == [None, series["id"], None]

@@ -194,3 +194,14 @@ async def test_list_query_count_is_independent_of_row_count(
     await apply_action(member_client, await create_folder(member_client, "Old"), "trash")
 
     assert await count_queries(member_client, path) == expected_count
+
+
+async def test_replayed_move_succeeds_where_the_sender_does_not_manage_the_entry(
+    project_folder, folder, member_client, colleague_client
+):
+    document = await upload_document(colleague_client, project_folder)
+    await apply_action(member_client, document, "move", parentId=folder["id"])
+
+    response = await post_action(member_client, document, "move", parentId=folder["id"])
+
+    assert response.status_code == 204

@@ -166,3 +166,23 @@ async def test_file_moved_into_project_notifies_its_members(document, project_fo
     assert [item["sourceId"] for item in await colleague_client.get_items("/notifications", type="document")] == [
         document["id"]
     ]
+
+
+async def test_restore_is_refused_when_a_colleague_has_replaced_the_base_version(
+    folder, document, first_version, member_client, colleague_client
+):
+    await upload_document(colleague_client, folder, content=b"Final budget")
+    body = {"sourceVersionId": first_version["id"], "baseVersion": 2}
+
+    response = await member_client.post(f"/documents/{document['id']}/versions", json=body)
+
+    assert get_refusal(response) == (409, "document_has_newer_version")
+
+
+async def test_restore_follows_the_callers_own_newer_version(folder, document, first_version, member_client):
+    await upload_document(member_client, folder, content=b"Final budget")
+    body = {"sourceVersionId": first_version["id"], "baseVersion": 2}
+
+    restored = await member_client.post_json(f"/documents/{document['id']}/versions", body)
+
+    assert restored["version"] == 4
