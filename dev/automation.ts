@@ -6,9 +6,11 @@ import { STACK_ROUTES } from '@/navigation/stackRoutes';
 import type { RouteTarget } from '@/navigation/types';
 import { type LanguagePreference, setLanguagePreference } from '@/stores/preferences';
 import type { Credentials } from '@/stores/session';
+import { useToastStore } from '@/stores/toast';
 import type { SyncEngine } from '@/sync/engine';
 
 import { setFontScale } from './platform/fontScale';
+import { recordTranslations, retranslatePage } from './retranslation';
 import { getDevServerUrl } from './serverUrl';
 
 /** A link path such as `reports/123`, or a route's name and params. */
@@ -24,6 +26,9 @@ type Automation = {
   getRouteName(): string | undefined;
   listRouteNames(): string[];
   setLanguage(language: LanguagePreference): Promise<void>;
+  retranslatePage(): void;
+  /** Keeps each toast on screen until the next one replaces it. */
+  keepToastsVisible(): void;
   /** Changes the simulated system text size. 1 is the default. */
   setFontScale(fontScale: number): void;
   isFetching(): boolean;
@@ -48,7 +53,14 @@ function navigateTo(destination: Destination): void {
   navigationRef.dispatch(action);
 }
 
+function keepToastsVisible(): void {
+  useToastStore.subscribe(({ toast }, previousState) => {
+    if (!toast && previousState.toast) useToastStore.setState(previousState);
+  });
+}
+
 export function exposeAutomation(engine: SyncEngine): void {
+  recordTranslations();
   globalThis.automation = {
     signIn: (credentials) => engine.signIn({ ...credentials, serverUrl: getDevServerUrl() }),
     isNavigationReady: () => navigationRef.isReady(),
@@ -57,6 +69,8 @@ export function exposeAutomation(engine: SyncEngine): void {
     getRouteName: () => (navigationRef.isReady() ? navigationRef.getCurrentRoute()?.name : undefined),
     listRouteNames: () => Object.keys(STACK_ROUTES),
     setLanguage: setLanguagePreference,
+    retranslatePage,
+    keepToastsVisible,
     setFontScale,
     isFetching: () => Boolean(engine.getAccount()?.queryClient.isFetching()),
     evictUnusedQueries: () => void engine.getAccount()?.queryClient.resetQueries({ type: 'inactive' }),

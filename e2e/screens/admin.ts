@@ -31,11 +31,32 @@ async function openDepartmentDeletion(page: Page): Promise<void> {
   await deleteDepartment({ client, path: { id: department.id } });
 }
 
+async function enterSearch(page: Page, text: string): Promise<void> {
+  await pressButton(page, 'Search');
+  await page.getByRole('searchbox').fill(text);
+}
+
+async function fillNewMember(page: Page): Promise<void> {
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Alexandria Featherstonehaugh-Cholmondeley');
+  await page.getByRole('textbox', { name: 'Login ID' }).fill('alexandria');
+}
+
 defineScreens('admin', [
   { name: 'members', login: 'admin', route: 'admin/members', states: ['offline', 'empty'] },
   { name: 'member', login: 'admin', route: getMemberRoute('jun'), states: [] },
   { name: 'member-disabled', login: 'admin', route: getMemberRoute('bruno.costa'), states: [] },
   { name: 'member-edit', login: 'admin', route: getMemberRoute('jun', '/edit'), states: [] },
+  {
+    name: 'member-save',
+    login: 'admin',
+    route: getMemberRoute('jun', '/edit'),
+    prepare: (page) => page.getByRole('textbox', { name: 'Job title' }).fill('Shift lead'),
+    submit: 'Save',
+  },
+  { name: 'member-add', login: 'admin', route: 'admin/members/new', prepare: fillNewMember, submit: 'Add' },
+  { name: 'member-discard', login: 'admin', route: 'admin/members/new', prepare: fillNewMember, buttons: ['Close'] },
+  { name: 'member-new-role', login: 'admin', route: 'admin/members/new', buttons: [/^Role/] },
+  { name: 'member-new-department', login: 'admin', route: 'admin/members/new', buttons: [/^Department/] },
   { name: 'member-role', login: 'admin', route: getMemberRoute('jun'), buttons: [/^Role/] },
   { name: 'member-errors', login: 'admin', route: 'admin/members/new', buttons: ['Add'] },
   { name: 'member-new', login: 'admin', route: 'admin/members/new', states: [] },
@@ -97,15 +118,35 @@ defineScreens('admin', [
       await page.getByRole('heading', { name: 'Import complete' }).waitFor();
     },
   },
-  { name: 'company', login: 'admin', route: 'admin/company', states: [] },
+  { name: 'company', login: 'admin', route: 'admin/company', states: ['offline'], submit: 'Save' },
+  { name: 'time-zone-picker', login: 'admin', route: 'admin/company', buttons: [/^Time zone/] },
   { name: 'country-picker', login: 'admin', route: 'admin/company', buttons: [/^Phone region/] },
   { name: 'audit-log', login: 'admin', route: 'admin/audit-log', states: ['offline', 'loading', 'error'] },
-  { name: 'devices', login: 'admin', route: 'admin/devices', states: ['offline', 'loading', 'error'] },
+  {
+    name: 'devices',
+    login: 'admin',
+    route: 'admin/devices',
+    states: ['offline', 'loading', 'error'],
+    submit: 'Approve',
+  },
   {
     name: 'revoke-device',
     login: 'admin',
     route: 'admin/devices',
     buttons: [/^Options for/, /^Revoke access/],
+  },
+  {
+    name: 'revoke-current-device',
+    login: 'admin',
+    route: 'admin/devices',
+    prepare: (page) => enterSearch(page, 'Mina'),
+    buttons: [/^Options for Mina/, /^Revoke access/],
+  },
+  {
+    name: 'devices-no-results',
+    login: 'admin',
+    route: 'admin/devices',
+    prepare: (page) => enterSearch(page, 'zeppelin'),
   },
   { name: 'device-menu', login: 'admin', route: 'admin/devices', buttons: [/^Options for/] },
   { name: 'decline-device', login: 'admin', route: 'admin/devices', buttons: ['Decline'] },
@@ -120,6 +161,7 @@ defineScreens('admin', [
       await page.getByRole('radio', { name: /^Member/ }).click();
     },
   },
+  { name: 'department-add-top-level', login: 'admin', route: 'admin/departments', buttons: ['Add department'] },
   { name: 'department-add', login: 'admin', route: 'admin/departments', buttons: [/Logistics/, 'Add subdepartment'] },
   { name: 'department-rename', login: 'admin', route: 'admin/departments', buttons: [/Logistics/, 'Rename'] },
   { name: 'department-move', login: 'admin', route: 'admin/departments', buttons: [/Logistics/, 'Move to…'] },

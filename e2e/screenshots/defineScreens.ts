@@ -23,14 +23,26 @@ type ScreenDefinition = {
   prepare?: (page: Page, app: AppDriver) => Promise<unknown>;
   /** The English names of the buttons that open a sheet or show a form's errors. They are pressed again in Korean. */
   buttons?: ButtonName[];
-  /** The states to capture besides `loaded`. */
+  /** The English name of the button that saves. It is pressed last, in the `saving` and `save-error` states only. */
+  submit?: ButtonName;
+  /** The states to capture besides `loaded` and those of `submit`. */
   states?: State[];
 };
 
-const READ_HANDLERS: Partial<Record<State, (route: Route) => unknown>> = {
-  // A request that is never answered keeps the screen loading.
-  loading: () => undefined,
-  error: (route) => route.fulfill({ status: 502, contentType: 'text/html', body: 'Bad Gateway' }),
+type RequestHandler = (route: Route) => unknown;
+
+const leaveUnanswered: RequestHandler = () => undefined;
+const respondWithBadGateway: RequestHandler = (route) =>
+  route.fulfill({ status: 502, contentType: 'text/html', body: 'Bad Gateway' });
+
+const WRITE_HANDLERS: Partial<Record<State, RequestHandler>> = {
+  saving: leaveUnanswered,
+  'save-error': respondWithBadGateway,
+};
+
+const READ_HANDLERS: Partial<Record<State, RequestHandler>> = {
+  loading: leaveUnanswered,
+  error: respondWithBadGateway,
   missing: (route) => route.fulfill({ status: 404, json: { code: 'not_found', message: 'Not found' } }),
 };
 
@@ -41,8 +53,18 @@ function getDefaultStates({ login, route, prepare, buttons }: ScreenDefinition):
   return ['offline', 'loading', 'error', typeof route === 'function' ? 'missing' : 'empty'];
 }
 
+/** `prepare` and `submit` can leave drafts, dialogs and permissions behind. */
+function changesAppState({ prepare }: ScreenDefinition, state: State): boolean {
+  return prepare !== undefined || state in WRITE_HANDLERS;
+}
+
+function hasState(screen: ScreenDefinition, state: State): boolean {
+  if (state in WRITE_HANDLERS) return screen.submit !== undefined;
+  return state === 'loaded' || (screen.states ?? getDefaultStates(screen)).includes(state);
+}
+
 /** Empties the query cache and sends the next reads to `handleRead`, or to the server when it is undefined. */
-async function setReadHandler(page: Page, handleRead: ((route: Route) => unknown) | undefined): Promise<void> {
+async function setReadHandler(page: Page, handleRead: RequestHandler | undefined): Promise<void> {
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   if (handleRead) {
     await page.waitForFunction(() => !automation.isFetching());
@@ -55,21 +77,41 @@ async function setReadHandler(page: Page, handleRead: ((route: Route) => unknown
 
 async function showScreen(
   app: AppDriver,
-  { route = '/', prepare }: ScreenDefinition,
+  { route = '/', prepare, buttons = [], submit }: ScreenDefinition,
   login: LoginName | null,
   state: State,
 ): Promise<void> {
   if (state in READ_HANDLERS) await setReadHandler(app.page, READ_HANDLERS[state]);
   if (login) await app.navigate(typeof route === 'function' ? await route(await getDemoClient(login)) : route);
   await prepare?.(app.page, app);
+  const handleWrite = WRITE_HANDLERS[state];
+  if (handleWrite && submit) await submitForm(app.page, [...buttons, submit], handleWrite);
   if (state === 'offline') {
     await waitUntilSettled(app.page, state);
     await app.goOffline();
   }
 }
 
+/** Presses `buttons` and sends the writes that they cause to `handleWrite`. */
+async function submitForm(page: Page, buttons: ButtonName[], handleWrite: RequestHandler): Promise<void> {
+  // Closing the app removes the page's routes first, which would send an unanswered write to the server.
+  const context = page.context();
+  await context.route(`${getServiceUrl('api')}/**`, (route) =>
+    route.request().method() === 'GET' ? route.continue() : handleWrite(route),
+  );
+  await page.evaluate(() => automation.keepToastsVisible());
+  await pressButtonsByName(page, buttons);
+}
+
 /** Returns the violations of all variants. */
-async function captureVariants(page: Page, screenPath: string, state: State, buttons: ButtonName[]): Promise<string[]> {
+async function captureVariants(
+  page: Page,
+  screenPath: string,
+  state: State,
+  screen: ScreenDefinition,
+): Promise<string[]> {
+  const buttons = state in WRITE_HANDLERS ? [] : (screen.buttons ?? []);
+  const hasStaleText = changesAppState(screen, state);
   const violations: string[] = [];
   const buttonIndexes = await pressButtonsByName(page, buttons);
   for (const variant of selection.variants) {
@@ -80,6 +122,10 @@ async function captureVariants(page: Page, screenPath: string, state: State, but
       await pressButtonsByIndex(page, buttonIndexes);
     }
     await applyVariant(page, variant);
+    if (variant === 'korean' && hasStaleText) {
+      await waitUntilSettled(page, state);
+      await page.evaluate(() => automation.retranslatePage());
+    }
     violations.push(...(await captureScreen(page, screenPath, state, variant)));
   }
   return violations;
@@ -100,21 +146,20 @@ export function defineScreens(feature: string, screens: ScreenDefinition[]): voi
   test.afterAll(() => expect(violations, 'accessibility and text layout violations').toEqual([]));
 
   for (const screen of screens.filter(({ name }) => selection.screenNames?.includes(name) ?? true)) {
-    const { name, login: screenLogin = 'member', buttons = [], states = getDefaultStates(screen) } = screen;
-    for (const state of selection.states.filter((candidate) => candidate === 'loaded' || states.includes(candidate))) {
+    const { name, login: screenLogin = 'member' } = screen;
+    for (const state of selection.states.filter((candidate) => hasState(screen, candidate))) {
       test(`${feature}/${name} ${state}`, async ({ browser }) => {
         const login = state === 'empty' ? 'emptyCompany' : screenLogin;
         const app = await appPool.acquireApp(browser, login);
         await showScreen(app, screen, login, state);
-        violations.push(...(await captureVariants(app.page, `${feature}/${name}`, state, buttons)));
+        violations.push(...(await captureVariants(app.page, `${feature}/${name}`, state, screen)));
         await annotateRoutes(app.page);
         expect(
           app.uncaughtErrors.map((error) => error.stack),
           'uncaught errors in the app',
         ).toEqual([]);
 
-        // `prepare` can leave drafts, dialogs and permissions behind.
-        if (screen.prepare || !login) return app.close();
+        if (changesAppState(screen, state) || !login) return app.close();
         await appPool.releaseApp(login, app);
         if (state in READ_HANDLERS) await setReadHandler(app.page, undefined);
       });

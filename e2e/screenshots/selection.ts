@@ -1,4 +1,4 @@
-export const STATES = ['loaded', 'offline', 'loading', 'error', 'missing', 'empty'] as const;
+export const STATES = ['loaded', 'offline', 'loading', 'error', 'missing', 'empty', 'saving', 'save-error'] as const;
 export const VARIANTS = ['light', 'dark', 'wide', 'large-text', 'korean'] as const;
 
 export type State = (typeof STATES)[number];
