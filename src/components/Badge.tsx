@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'gray', icon, className = '' }: Props): Re
   const colors = useColors();
   return (
     <View
-      className={`flex-row items-center gap-1 rounded-full px-[9px] py-[3px] ${className}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-full px-[9px] py-[3px] ${className}`}
       style={{ backgroundColor: colors[`${tone}-tint`] }}
     >
       {icon && <Icon icon={icon} size={12} color={tone} />}

@@ -12,6 +12,7 @@ import { CountLabel } from './CountLabel';
 import { ThumbnailRow } from './media/ThumbnailRow';
 import { Text } from './Text';
 import { UnreadDot } from './UnreadDot';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = {
   item: { author: MemberSummary; title: string; preview: string; thumbnails: AttachmentView[] };
@@ -27,33 +28,35 @@ type Props = {
 /** A report or a post in a feed. */
 export function FeedCard({ item, details, isUnread, mediaCount, fileCount, commentCount, onPress }: Props): ReactNode {
   const { t } = useTranslation();
+  const bylineLineLimit = useLineLimit(1);
+  const textLineLimit = useLineLimit(2);
   return (
     <Card padding="row" className="gap-2" onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <Avatar member={item.author} size={36} />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
+          <Text weight="semibold" numberOfLines={bylineLineLimit}>
             {item.author.name}
           </Text>
-          <Text variant="secondary" color="foreground-muted" numberOfLines={1}>
+          <Text variant="secondary" color="foreground-muted" numberOfLines={bylineLineLimit}>
             {details}
           </Text>
         </View>
         {isUnread && <UnreadDot />}
       </View>
       <View>
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={textLineLimit}>
           {item.title}
         </Text>
         {item.preview ? (
-          <Text variant="secondary" color="foreground-secondary" numberOfLines={2}>
+          <Text variant="secondary" color="foreground-secondary" numberOfLines={textLineLimit}>
             {item.preview}
           </Text>
         ) : null}
       </View>
       <ThumbnailRow attachments={item.thumbnails} mediaCount={mediaCount} />
       {(fileCount > 0 || commentCount > 0) && (
-        <View className="flex-row gap-3">
+        <View className="flex-row flex-wrap gap-x-3">
           {fileCount > 0 && <CountLabel icon={Paperclip} label={t('counts.files', { count: fileCount })} />}
           {commentCount > 0 && (
             <CountLabel icon={MessageSquare} label={t('counts.comments', { count: commentCount })} />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Text } from './Text';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 export type SectionAction = { label: string; onPress: () => void };
 
@@ -14,9 +15,12 @@ type Props = {
 
 /** Includes the space above and below it, so it needs no margin or gap. */
 export function SectionHeader({ title, action, isAtTop = false }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View className={`flex-row items-end gap-3 px-0.5 ${isAtTop ? '' : 'min-h-11'}`}>
-      <Text role="heading" variant="label" color="foreground-muted" className="flex-1 py-2">
+    <View
+      className={`flex-row items-end gap-x-3 px-0.5 ${isLargeText ? 'flex-wrap' : ''} ${isAtTop ? '' : 'min-h-11'}`}
+    >
+      <Text role="heading" variant="label" color="foreground-muted" className="shrink grow py-2">
         {title}
       </Text>
       {action && (

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 
 import { CountBadge } from './CountBadge';
 import { Text } from './Text';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props<Value extends string> = {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -11,8 +12,9 @@ type Props<Value extends string> = {
 };
 
 export function SegmentedControl<Value extends string>({ options, value, onChange }: Props<Value>): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" className="flex-row rounded-control bg-fill">
+    <View role="tablist" className={`flex-row rounded-control bg-fill ${isLargeText ? 'flex-wrap' : ''}`}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const stateClassName = isSelected ? 'border-border bg-surface' : 'border-transparent';
@@ -22,7 +24,7 @@ export function SegmentedControl<Value extends string>({ options, value, onChang
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-[3px] active:opacity-70"
+            className={`min-h-11 p-[3px] active:opacity-70 ${isLargeText ? 'max-w-full grow' : 'flex-1'}`}
           >
             <View
               className={`grow flex-row items-center justify-center gap-1.5 rounded-[10px] border p-1 ${stateClassName}`}

@@ -8,6 +8,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 export type SelectFieldProps = FieldProps & {
   /** The current choice as display text. */
@@ -31,6 +32,7 @@ export function SelectField({
   ...fieldProps
 }: SelectFieldProps): ReactNode {
   const { t } = useTranslation();
+  const lineLimit = useLineLimit(2);
   const { label, error } = fieldProps;
   const text = value || (placeholder ?? t('actions.select'));
   const canClear = onClear !== undefined && Boolean(value) && !isDisabled;
@@ -49,7 +51,7 @@ export function SelectField({
           <Text
             variant="reading"
             color={value ? 'foreground' : 'foreground-muted'}
-            numberOfLines={2}
+            numberOfLines={lineLimit}
             className="flex-1"
           >
             {text}

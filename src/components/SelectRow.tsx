@@ -28,15 +28,14 @@ export function SelectRow({ label, description, icon, tone, value, badgeCount = 
       subtitle={description}
       subtitleLines={3}
       leading={icon && <IconTile icon={icon} tone={tone} size={32} />}
-      trailing={
+      badge={
         value ? (
-          <Text variant="secondary" color="foreground-muted" numberOfLines={1} className="max-w-[45%]">
+          <Text variant="secondary" color="foreground-muted" numberOfLines={1}>
             {value}
           </Text>
-        ) : (
-          <CountBadge count={badgeCount} />
-        )
+        ) : null
       }
+      trailing={<CountBadge count={badgeCount} />}
       hasChevron
       onPress={onPress}
     />

@@ -14,6 +14,7 @@ import { ThemeRoot } from '@/theme/ThemeRoot';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
@@ -23,6 +24,7 @@ const BOTTOM_OFFSET = 84;
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const isSheetOpen = useSheetStore((state) => state.openCount > 0);
+  const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
 
@@ -50,11 +52,11 @@ export function ToastHost(): ReactNode {
         <ThemeRoot scheme="dark" className="w-full max-w-[420px] self-center">
           <View
             role={isError ? 'alert' : 'status'}
-            className="flex-row items-center gap-2.5 rounded-card border border-border bg-fill px-4"
+            className={`flex-row items-center justify-end gap-x-2.5 rounded-card border border-border bg-fill px-4 ${isLargeText ? 'flex-wrap' : ''}`}
             style={{ boxShadow: SHADOWS.overlay }}
           >
             <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color={isError ? 'red' : 'green'} />
-            <Text variant="secondary" weight="medium" className="flex-1 py-3.5">
+            <Text variant="secondary" weight="medium" className={`py-3.5 ${isLargeText ? 'w-5/6 grow' : 'flex-1'}`}>
               {message}
             </Text>
             {action && (

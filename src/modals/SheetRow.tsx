@@ -5,6 +5,7 @@ import { Pressable, View } from 'react-native';
 import { CheckMark } from '@/components/Checkbox';
 import { Icon, type IconComponent } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = {
   label: string;
@@ -31,6 +32,7 @@ export function SheetRow({
   isDisabled = false,
   onPress,
 }: Props): ReactNode {
+  const lineLimit = useLineLimit(2);
   return (
     <Pressable
       role={role}
@@ -41,7 +43,7 @@ export function SheetRow({
     >
       {leading ?? (icon && <Icon icon={icon} size={22} color={isDestructive ? 'red' : 'foreground-secondary'} />)}
       <View className="flex-1">
-        <Text variant="reading" color={isDestructive ? 'red' : 'foreground'} numberOfLines={2}>
+        <Text variant="reading" color={isDestructive ? 'red' : 'foreground'} numberOfLines={lineLimit}>
           {label}
         </Text>
         {description ? (

@@ -11,6 +11,7 @@ import { combineDateAndTime, toClockTime, type ClockTime } from '@/lib/clockTime
 import { formatClockTime, formatMediumDate } from '@/lib/formatDate';
 
 import { useDateTimePickers, type DateRange } from './useDateTimePickers';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type PickerFieldProps<Value> = Omit<SelectFieldProps, 'value' | 'onPress'> & {
   value: Value | null;
@@ -46,13 +47,14 @@ type DateTimeFieldProps = FieldProps & DateRange & { value: Date; onChange: (val
 /** An instant, picked as a local date and a local time side by side. */
 export function DateTimeField({ value, onChange, minDate, maxDate, ...fieldProps }: DateTimeFieldProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { label } = fieldProps;
   const date = toCalendarDate(value);
   const time = toClockTime(value);
   return (
     <Field {...fieldProps}>
-      <View className="flex-row gap-2">
-        <View className="flex-1">
+      <View className={`gap-2 ${isLargeText ? '' : 'flex-row'}`}>
+        <View className={isLargeText ? '' : 'flex-1'}>
           <CalendarDateField
             label={t('time.dateOf', { label })}
             isLabelHidden
@@ -63,7 +65,7 @@ export function DateTimeField({ value, onChange, minDate, maxDate, ...fieldProps
             onChange={(newDate) => onChange(combineDateAndTime(newDate, time))}
           />
         </View>
-        <View className="w-[136px]">
+        <View className={isLargeText ? '' : 'w-[136px]'}>
           <ClockTimeField
             label={t('time.timeOf', { label })}
             isLabelHidden

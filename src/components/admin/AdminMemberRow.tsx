@@ -20,7 +20,7 @@ export const AdminMemberRow = memo(function AdminMemberRow({ member, departmentN
       leading={<Avatar member={member} />}
       title={member.name}
       subtitle={joinDetails(member.loginId, departmentName)}
-      trailing={member.status === 'disabled' ? <StatusBadge status="disabled" /> : roleBadge}
+      badge={member.status === 'disabled' ? <StatusBadge status="disabled" /> : roleBadge}
       hasChevron
       onPress={() => navigation.navigate('AdminMember', { memberId: member.id })}
     />

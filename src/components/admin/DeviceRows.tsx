@@ -47,9 +47,9 @@ export const PendingDeviceCard = memo(function PendingDeviceCard({ device }: Pro
         title={device.member.name}
         subtitle={joinDetails(device.deviceName, formatRelativeTime(device.lastSeen))}
         subtitleLines={2}
-        trailing={<StatusBadge status="pending" />}
+        badge={<StatusBadge status="pending" />}
       />
-      <View className="flex-row gap-2 px-3.5 pb-3.5">
+      <View className="flex-row flex-wrap gap-2 px-3.5 pb-3.5">
         <Button
           variant="secondary"
           label={t('devices.decline')}

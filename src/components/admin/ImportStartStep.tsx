@@ -91,7 +91,7 @@ export function ImportStartStep({ chooseFile, isChecking, fileError }: Props): R
                 title={t(`organization:fields.${column}`)}
                 subtitle={t(`import.examples.${column}`)}
                 subtitleLines={2}
-                trailing={REQUIRED_COLUMNS.includes(column) && <Badge tone="blue" label={t('import.required')} />}
+                badge={REQUIRED_COLUMNS.includes(column) && <Badge tone="blue" label={t('import.required')} />}
               />
             ))}
           </RowGroup>

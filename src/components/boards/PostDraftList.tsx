@@ -20,7 +20,7 @@ export function PostDraftList({ boardId, drafts }: Props): ReactNode {
         <ListRow
           key={id}
           title={title || t('untitled')}
-          trailing={<LocalDraftBadge status={status} />}
+          badge={<LocalDraftBadge status={status} />}
           onPress={() => navigation.navigate('PostEditor', { boardId, postId: id })}
         />
       ))}

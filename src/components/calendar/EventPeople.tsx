@@ -25,7 +25,7 @@ function PersonRow({ member, subtitle, response }: RowProps): ReactNode {
       leading={<Avatar member={member} />}
       title={isCurrentMember ? t('you') : member.name}
       subtitle={subtitle}
-      trailing={response && <ResponseBadge response={response} />}
+      badge={response && <ResponseBadge response={response} />}
       onPress={() => openMemberCard(member.id)}
     />
   );

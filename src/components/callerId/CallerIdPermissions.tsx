@@ -51,7 +51,7 @@ function AccessRow({ name, isGranted, onRequest }: RowProps): ReactNode {
       titleLines={2}
       subtitle={t(`permissions.${name}.description`)}
       subtitleLines={12}
-      trailing={isGranted !== undefined && status}
+      badge={isGranted !== undefined && status}
     />
   );
 }

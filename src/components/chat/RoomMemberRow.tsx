@@ -18,7 +18,7 @@ export function RoomMemberRow({ member, onPress }: Props): ReactNode {
       title={member.name}
       subtitle={member.isActive ? member.title : t('details.inactive')}
       leading={<Avatar member={member} />}
-      trailing={isCurrentMember && <Badge tone="gray" label={t('common:you')} />}
+      badge={isCurrentMember && <Badge tone="gray" label={t('common:you')} />}
       onPress={onPress}
     />
   );

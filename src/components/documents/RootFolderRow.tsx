@@ -19,7 +19,7 @@ export const RootFolderRow = memo(function RootFolderRow({ root }: Props): React
       title={getRootName(root.scope, root.name)}
       subtitle={describeContents(root)}
       leading={<FolderTile rootScope={root.scope} />}
-      trailing={root.isReadOnly && <Badge label={t('status.closed')} />}
+      badge={root.isReadOnly && <Badge label={t('status.closed')} />}
       hasChevron
       onPress={() => openFolder(root.id)}
     />

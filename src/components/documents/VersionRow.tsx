@@ -51,7 +51,7 @@ export const VersionRow = memo(function VersionRow({ documentId, version, isLate
       title={title}
       subtitle={joinDetails(uploader.name, formatFileSize(file.size))}
       leading={<Avatar member={uploader} />}
-      trailing={isLatest && <Badge label={t('versions.latest')} tone="blue" />}
+      badge={isLatest && <Badge label={t('versions.latest')} tone="blue" />}
       action={<RowMenuButton name={title} fileActions={fileActions} onPress={showMenu} />}
       onPress={fileActions.openFile}
       onLongPress={showMenu}

@@ -37,7 +37,7 @@ export const OwnDeviceRow = memo(function OwnDeviceRow({ device }: Props): React
         device.isCurrent ? t('devices.activeNow') : t('devices.lastSeen', { time: formatRelativeTime(device.lastSeen) })
       }
       subtitleLines={2}
-      trailing={device.isCurrent && <Badge tone="blue" label={t('devices.current')} />}
+      badge={device.isCurrent && <Badge tone="blue" label={t('devices.current')} />}
       action={
         canRevoke && (
           <Button

@@ -25,7 +25,7 @@ export const ColleagueRow = memo(function ColleagueRow({ member, departmentName 
       leading={<Avatar member={member} />}
       title={member.name}
       subtitle={joinDetails(member.title, departmentName)}
-      trailing={isCurrentMember && <Badge label={t('common:you')} />}
+      badge={isCurrentMember && <Badge label={t('common:you')} />}
       action={
         canCall && (
           <IconButton

@@ -57,7 +57,7 @@ export function ProjectMemberRow({ project, member, canManage }: Props): ReactNo
   return (
     <ListRow
       {...identity}
-      trailing={isOwner && <Badge label={t('project.owner')} tone="blue" />}
+      badge={isOwner && <Badge label={t('project.owner')} tone="blue" />}
       action={
         canManage &&
         !isOwner && (

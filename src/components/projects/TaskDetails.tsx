@@ -94,7 +94,7 @@ export function TaskDetails({ task, memberIds }: Props): ReactNode {
           title={task.due ? formatFullDate(task.due) : t('due.none')}
           titleLines={2}
           subtitle={t('due.label')}
-          trailing={task.due && task.due <= today && task.status !== 'done' ? <DueBadge due={task.due} /> : null}
+          badge={task.due && task.due <= today && task.status !== 'done' ? <DueBadge due={task.due} /> : null}
           hasChevron={isEditable}
           onPress={isEditable ? changeDueDate : undefined}
         />

@@ -41,7 +41,7 @@ export const TaskRow = memo(function TaskRow({ task, detail }: Props): ReactNode
         task.commentCount > 0 && t('task.commentCount', { count: task.commentCount }),
         task.completedAt && formatRelativeTime(task.completedAt),
       )}
-      trailing={task.due && task.status !== 'done' ? <DueBadge due={task.due} /> : null}
+      badge={task.due && task.status !== 'done' ? <DueBadge due={task.due} /> : null}
       leadingAction={
         <IconButton
           {...TASK_STATUS_ICONS[task.status]}

@@ -31,7 +31,7 @@ export const TodoRow = memo(function TodoRow({ todo, subtitle }: Props): ReactNo
       title={todo.done ? finishedText : todo.text}
       titleLines={3}
       subtitle={subtitle}
-      trailing={todo.due && !todo.done ? <DueBadge due={todo.due} /> : null}
+      badge={todo.due && !todo.done ? <DueBadge due={todo.due} /> : null}
       leadingAction={
         <Checkbox label={todo.text} isChecked={todo.done} onChange={(isDone) => setTodoDone(todo, isDone)} />
       }

@@ -25,7 +25,7 @@ function ReaderRow({ member, readAt }: ReportRecipient): ReactNode {
         leading={<Avatar member={member} />}
         title={member.name}
         subtitle={readAt && formatDateTime(readAt)}
-        trailing={readAt ? <Badge label={t('readers.read')} tone="green" /> : <Badge label={t('mine.notRead')} />}
+        badge={readAt ? <Badge label={t('readers.read')} tone="green" /> : <Badge label={t('mine.notRead')} />}
       />
     </View>
   );

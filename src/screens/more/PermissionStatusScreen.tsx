@@ -40,7 +40,7 @@ function PermissionStatusRow({ name, onOpenSettings }: RowProps): ReactNode {
       title={t(`permissions.${name}.name`)}
       subtitle={t(`permissions.${name}.purpose`)}
       subtitleLines={3}
-      trailing={state && <Badge tone={STATE_TONES[state]} label={t(`permissions.states.${state}`)} />}
+      badge={state && <Badge tone={STATE_TONES[state]} label={t(`permissions.states.${state}`)} />}
       // iOS lists a permission in Settings only after the app has asked for it.
       onPress={state === 'undetermined' ? () => requestAccess().catch(crashReporter.recordError) : onOpenSettings}
     />

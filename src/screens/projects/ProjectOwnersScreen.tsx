@@ -31,7 +31,7 @@ export function ProjectOwnersScreen(): ReactNode {
           leading={<Avatar member={project.owner} />}
           title={project.name}
           subtitle={joinDetails(project.owner.name, project.status === 'closed' && t('common:status.closed'))}
-          trailing={project.owner.status === 'disabled' && <Badge tone="red" label={t('owners.ownerLeft')} />}
+          badge={project.owner.status === 'disabled' && <Badge tone="red" label={t('owners.ownerLeft')} />}
           hasChevron
           onPress={() => pickNewOwner(project)}
         />

@@ -37,7 +37,7 @@ export function ReportTeamScreen({ route }: ScreenProps<'ReportTeam'>): ReactNod
         leading={<Avatar member={member} />}
         title={member.name}
         subtitle={joinDetails(directory?.membersById.get(member.id)?.title, findDepartmentName(directory, member.id))}
-        trailing={
+        badge={
           submittedAt !== null && (
             <Text variant="caption" color="foreground-muted">
               {toCalendarDate(submittedAt) === date ? formatTime(submittedAt) : formatShortDate(submittedAt)}
