@@ -9,6 +9,7 @@ from crewday.boards.schemas import (
     AcceptedAnswer,
     BoardCreate,
     BoardOrder,
+    BoardRead,
     BoardUpdate,
     BoardView,
     PostCreate,
@@ -22,7 +23,6 @@ from crewday.boards.schemas import (
 from crewday.core.dependencies import SessionDep
 from crewday.core.frames import Resource
 from crewday.core.pagination import Page, PageDep
-from crewday.core.schemas import Instant
 
 router = APIRouter(tags=[Resource.BOARDS])
 
@@ -64,13 +64,8 @@ async def restore_board(session: SessionDep, admin: AdminDep, id: UUID) -> Board
 
 
 @router.post("/boards/{id}/read", status_code=204)
-async def mark_board_read(
-    session: SessionDep,
-    member: MemberDep,
-    id: UUID,
-    published_until: Annotated[Instant | None, Query(alias="publishedUntil")] = None,
-) -> None:
-    """Posts published after `publishedUntil` stay new, so that a queued request does not mark them unseen."""
+async def mark_board_read(session: SessionDep, member: MemberDep, id: UUID, body: BoardRead | None = None) -> None:
+    published_until = body.published_until if body else None
     await reading.mark_board_read(session, member=member, board_id=id, published_until=published_until)
 
 

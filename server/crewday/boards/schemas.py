@@ -8,7 +8,7 @@ from crewday.boards.models import BoardType, WriterRole
 from crewday.comments.schemas import CommentView
 from crewday.core.replay import RevisionInput
 from crewday.core.rich_text import RichText
-from crewday.core.schemas import ApiModel, Line, RequiredLine
+from crewday.core.schemas import ApiModel, Instant, Line, RequiredLine
 from crewday.files.schemas import AttachmentsInput, AttachmentsView, AttachmentView
 from crewday.organization.schemas import MemberSummary
 
@@ -25,6 +25,12 @@ class BoardCreate(BoardUpdate):
     id: UUID = Field(default_factory=uuid4)
     type: BoardType
     writer_role: WriterRole = WriterRole.ALL
+
+
+class BoardRead(ApiModel):
+    """Posts published after `publishedUntil` stay new, so that a queued request does not mark them unseen."""
+
+    published_until: Instant | None = None
 
 
 class BoardOrder(ApiModel):

@@ -195,7 +195,7 @@ async def test_comment_change_that_races_the_deletion_of_its_post_returns_404(co
 async def test_marking_a_board_read_keeps_later_posts_new(member_client, colleague_client, board, post):
     await create_post(member_client, board, title="Later post")
 
-    await colleague_client.post(f"/boards/{board['id']}/read", params={"publishedUntil": post["publishedAt"]})
+    await colleague_client.post_json(f"/boards/{board['id']}/read", {"publishedUntil": post["publishedAt"]})
 
     posts = await colleague_client.get_items(f"/boards/{board['id']}/posts")
     assert [item["title"] for item in posts if item["isNew"]] == ["Later post"]
