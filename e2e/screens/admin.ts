@@ -45,9 +45,9 @@ defineScreens('admin', [
   { name: 'members', login: 'admin', route: 'admin/members', states: ['offline', 'empty'] },
   { name: 'member', login: 'admin', route: getMemberRoute('jun'), states: [] },
   { name: 'member-disabled', login: 'admin', route: getMemberRoute('bruno.costa'), states: [] },
-  { name: 'member-edit', login: 'admin', route: getMemberRoute('jun', '/edit'), states: [] },
+  { name: 'member-edit-missing', login: 'admin', route: 'admin/members/unknown/edit', states: [] },
   {
-    name: 'member-save',
+    name: 'member-edit',
     login: 'admin',
     route: getMemberRoute('jun', '/edit'),
     prepare: (page) => page.getByRole('textbox', { name: 'Job title' }).fill('Shift lead'),

@@ -33,6 +33,14 @@ defineScreens('auth', [
       await page.getByText(json.message).waitFor();
     },
   },
+  {
+    name: 'signing-in',
+    login: null,
+    async prepare(page) {
+      await page.context().route('**/auth/sign-in', () => undefined);
+      await submitSignInForm(page, login);
+    },
+  },
   { name: 'missing-fields', login: null, buttons: ['Sign in'] },
   {
     name: 'wrong-password',
@@ -88,4 +96,16 @@ defineScreens('auth', [
     },
   },
   { name: 'sign-out', route: 'more', buttons: ['Sign out'] },
+  {
+    name: 'sign-out-unsent',
+    route: 'settings/notifications',
+    async prepare(page, app) {
+      const quietHours = page.getByRole('switch', { name: 'Quiet hours' });
+      await quietHours.waitFor();
+      await app.goOffline();
+      await quietHours.click();
+      await app.navigate('more');
+    },
+    buttons: ['Sign out'],
+  },
 ]);

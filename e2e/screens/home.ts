@@ -1,7 +1,24 @@
+import type { Page } from '@playwright/test';
+
 import { defineScreens } from '../screenshots/defineScreens';
+import { pressButton } from '../support/buttons';
+
+async function filterByAccount(page: Page): Promise<void> {
+  await pressButton(page, 'Type');
+  await page.getByRole('radio', { name: 'Account' }).click();
+}
+
+async function enableQuietHours(page: Page): Promise<void> {
+  const quietHours = page.getByRole('switch', { name: 'Quiet hours' });
+  if (!(await quietHours.isChecked())) await quietHours.click();
+}
+
+const route = 'settings/notifications';
 
 defineScreens('home', [
   { name: 'home' },
   { name: 'type-filter', buttons: ['Type'] },
-  { name: 'settings', route: 'settings/notifications', states: ['loading', 'error'] },
+  { name: 'type-empty', prepare: filterByAccount },
+  { name: 'settings', route, states: ['offline', 'loading', 'error'] },
+  { name: 'quiet-hours', route, prepare: enableQuietHours, buttons: [/^From/] },
 ]);

@@ -16,6 +16,12 @@ async function addSecondDevice(page: Page): Promise<void> {
   await page.evaluate(() => automation.resetQueries());
 }
 
+async function fillPasswords(page: Page): Promise<void> {
+  await page.getByLabel('Current password').fill('old harbor lights');
+  await page.getByLabel('New password', { exact: true }).fill('new harbor lights');
+  await page.getByLabel('Repeat new password').fill('new harbor lights');
+}
+
 defineScreens('more', [
   { name: 'more', login: 'admin', route: 'more', states: [] },
   {
@@ -27,8 +33,9 @@ defineScreens('more', [
   { name: 'more-member', route: 'more', states: [] },
   { name: 'profile', route: 'profile', states: [] },
   { name: 'photo-menu', login: 'approver', route: 'profile', buttons: ['Change profile photo'] },
-  { name: 'phones', route: 'profile/phones', states: [] },
-  { name: 'password', route: 'profile/password', states: [] },
+  { name: 'phones', route: 'profile/phones', states: ['offline'], submit: 'Save' },
+  { name: 'password', route: 'profile/password', prepare: fillPasswords, submit: 'Change password' },
+  { name: 'password-errors', route: 'profile/password', buttons: ['Change password'] },
   { name: 'own-devices', route: 'profile/devices', states: ['offline', 'loading', 'error'] },
   { name: 'permissions', route: 'permissions', states: [] },
   { name: 'clear-cache', route: 'more', buttons: [/^Clear cache/] },

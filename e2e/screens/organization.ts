@@ -8,7 +8,7 @@ const getCardRoute = (loginId: string) => async (client: Client) => `members/${a
 
 // The directory is stored on the phone at sign-in, so these screens have no loading or error state to capture.
 defineScreens('organization', [
-  { name: 'chart', route: 'organization', states: ['offline'] },
+  { name: 'chart', route: 'organization', states: ['offline', 'loading', 'error'] },
   { name: 'new-company', login: 'emptyCompany', route: 'organization', states: [] },
   {
     name: 'search',
@@ -26,6 +26,9 @@ defineScreens('organization', [
       return `members?departmentId=${departments.find(({ name }) => name === 'Operations')?.id}`;
     },
   },
+  { name: 'no-results', route: 'organization', prepare: (page) => page.getByRole('searchbox').fill('zeppelin') },
+  { name: 'department-missing', route: 'members?departmentId=unknown', states: [] },
+  { name: 'card-own', route: getCardRoute('jun'), states: [] },
   { name: 'card', route: getCardRoute('mina'), states: ['offline'] },
   { name: 'card-photo', route: getCardRoute('omar'), states: [] },
   { name: 'card-missing', route: 'members/unknown', states: [] },

@@ -19,7 +19,7 @@ type Props = {
   meta?: string;
   /** A badge or dot at the end of the subtitle line. */
   status?: ReactNode;
-  /** A badge or value at the end, centered vertically. With large text it moves under the subtitle. */
+  /** A badge, a value or, in a row without `onPress`, a small button. With large text it moves under the subtitle. */
   badge?: ReactNode;
   /** An icon or switch at the end, centered vertically. */
   trailing?: ReactNode;

@@ -8,14 +8,14 @@ import { ChipRow } from '@/components/ChipRow';
 import { pickOption } from '@/modals/pickOption';
 import type { NotificationFilter } from '@/services/notifications';
 
-import { NOTIFICATION_KINDS, useSelectableTypes } from './notificationKinds';
+import { NOTIFICATION_KINDS, useNotificationTypes } from './notificationKinds';
 
 type Props = { filter: NotificationFilter; onChange: (filter: NotificationFilter) => void };
 
 export function NotificationFilters({ filter, onChange }: Props): ReactNode {
   const { t } = useTranslation(['home', 'common']);
   // Mentions have a chip of their own.
-  const types = useSelectableTypes().filter((type) => type !== 'mention');
+  const types = useNotificationTypes().filter((type) => type !== 'mention');
   const selectedType = types.find((type) => type === filter);
 
   async function pickType(): Promise<void> {

@@ -8,6 +8,7 @@ import { SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TileCell } from '@/components/TileGrid';
 import type { Tone } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = {
   icon: IconComponent;
@@ -19,6 +20,8 @@ type Props = {
 };
 
 export function SummaryCard({ icon, tone, label, value, onPress }: Props): ReactNode {
+  // One line for each card leaves room for the notifications under a single column.
+  const layoutClassName = useIsLargeText() ? 'flex-row flex-wrap items-baseline gap-x-2.5' : '';
   return (
     <TileCell>
       <Card
@@ -28,7 +31,7 @@ export function SummaryCard({ icon, tone, label, value, onPress }: Props): React
         className="grow flex-row items-center gap-2.5"
       >
         <IconTile icon={icon} tone={tone} />
-        <View className="-me-1.5 flex-1">
+        <View className={`-me-1.5 flex-1 ${layoutClassName}`}>
           {value === undefined ? (
             <SkeletonBlock className="my-[5px] h-3 w-10 rounded-full" />
           ) : (

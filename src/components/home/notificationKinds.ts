@@ -29,9 +29,9 @@ export const NOTIFICATION_KINDS: Record<NotificationType, TileAppearance> = {
   account: { icon: KeyRound, tone: 'red' },
 };
 
-/** Returns the types that the member can filter by and mute. Account notices are rare and must always get through. */
-export function useSelectableTypes(): NotificationType[] {
+/** Returns the types that the member can receive. */
+export function useNotificationTypes(): NotificationType[] {
   const isAdmin = useIsAdmin();
   const types = Object.keys(NOTIFICATION_KINDS) as NotificationType[];
-  return types.filter((type) => type !== 'account' && (isAdmin || type !== 'device'));
+  return types.filter((type) => isAdmin || type !== 'device');
 }

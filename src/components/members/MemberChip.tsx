@@ -6,13 +6,15 @@ import { Pressable, View } from 'react-native';
 import { Avatar, type AvatarMember } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = { member: AvatarMember; onRemove?: () => void };
 
 export function MemberChip({ member, onRemove }: Props): ReactNode {
   const { t } = useTranslation('editor');
+  const widthClassName = useIsLargeText() ? 'max-w-[280px]' : 'max-w-[200px]';
   const chip = (
-    <View className="max-w-[200px] flex-row items-center gap-1.5 rounded-full bg-fill py-[3px] pe-2.5 ps-[3px]">
+    <View className={`flex-row items-center gap-1.5 rounded-full bg-fill py-[3px] pe-2.5 ps-[3px] ${widthClassName}`}>
       <Avatar member={member} size={24} />
       <Text variant="secondary" weight="medium" numberOfLines={1} className="shrink">
         {member.name}

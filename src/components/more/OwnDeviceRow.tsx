@@ -17,7 +17,6 @@ type Props = { device: DeviceView };
 export const OwnDeviceRow = memo(function OwnDeviceRow({ device }: Props): ReactNode {
   const { t } = useTranslation(['more', 'admin']);
   const revocation = useDeviceWrite('revokeOwn', device.id, () => showToast(t('admin:devices.revoked')));
-  const canRevoke = !device.isCurrent && device.state !== 'revoked';
 
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -37,18 +36,20 @@ export const OwnDeviceRow = memo(function OwnDeviceRow({ device }: Props): React
         device.isCurrent ? t('devices.activeNow') : t('devices.lastSeen', { time: formatRelativeTime(device.lastSeen) })
       }
       subtitleLines={2}
-      badge={device.isCurrent && <Badge tone="blue" label={t('devices.current')} />}
-      action={
-        canRevoke && (
-          <Button
-            variant="destructive"
-            size="small"
-            label={t('admin:devices.revoke')}
-            aria-label={t('devices.revoke', { device: device.deviceName })}
-            isLoading={revocation.isPending}
-            onPress={confirmRevocation}
-            className="mx-2.5"
-          />
+      badge={
+        device.isCurrent ? (
+          <Badge tone="blue" label={t('devices.current')} />
+        ) : (
+          device.state !== 'revoked' && (
+            <Button
+              variant="destructive"
+              size="small"
+              label={t('admin:devices.revoke')}
+              aria-label={t('devices.revoke', { device: device.deviceName })}
+              isLoading={revocation.isPending}
+              onPress={confirmRevocation}
+            />
+          )
         )
       }
     />

@@ -30,14 +30,13 @@ export function StorageRow(): ReactNode {
       leading={<IconTile icon={HardDrive} tone="gray" size={32} />}
       title={t('storage.title')}
       subtitle={usedBytes === undefined ? t('common:loading') : t('storage.used', { size: formatFileSize(usedBytes) })}
-      action={
+      badge={
         <Button
           variant="tinted"
           size="small"
           label={t('storage.clear')}
           isLoading={clearing.isPending}
           onPress={confirmClearing}
-          className="me-2.5"
         />
       }
     />

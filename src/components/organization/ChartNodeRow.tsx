@@ -12,6 +12,7 @@ import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 
 import { getTreeIndent } from './treeIndent';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = {
   /** Undefined for the company itself. */
@@ -28,6 +29,7 @@ type Props = {
 export function ChartNodeRow({ departmentId, name, memberCount, depth, isExpanded, onToggle }: Props): ReactNode {
   const { t } = useTranslation('organization');
   const navigation = useNavigation();
+  const lineLimit = useLineLimit(2);
   return (
     <View className="flex-row items-center" style={{ paddingStart: getTreeIndent(depth ?? 0) }}>
       {onToggle && (
@@ -47,7 +49,7 @@ export function ChartNodeRow({ departmentId, name, memberCount, depth, isExpande
       >
         {!onToggle && <View className={depth === undefined ? 'w-3.5' : 'w-11'} />}
         <IconTile icon={departmentId ? Users : Building} tone={departmentId ? 'gray' : 'blue'} size={32} />
-        <Text weight="semibold" numberOfLines={2} className="flex-1 px-2.5">
+        <Text weight="semibold" numberOfLines={lineLimit} className="flex-1 px-2.5">
           {name}
         </Text>
         <Text variant="secondary" color="foreground-muted">

@@ -10,6 +10,7 @@ import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { Span, Text } from '@/components/Text';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 function renderSegments(segments: TextSegment[]): ReactNode {
   return segments.map(({ text, isMatch }, index) =>
@@ -27,6 +28,7 @@ type Props = { result: SearchResult; onOpen: (result: SearchResult) => void };
 
 export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }: Props): ReactNode {
   const { t } = useTranslation('search');
+  const lineLimit = useLineLimit(1);
   // The title of a chat result is already the name of its room.
   const origin = (result.scope !== 'chat' && result.containerName) || result.author.name;
   return (
@@ -46,7 +48,7 @@ export const SearchResultRow = memo(function SearchResultRow({ result, onOpen }:
       subtitleLines={2}
       onPress={() => onOpen(result)}
     >
-      <Text variant="caption" color="foreground-muted" numberOfLines={1} className="pt-1">
+      <Text variant="caption" color="foreground-muted" numberOfLines={lineLimit} className="pt-1">
         {joinDetails(t(`scopes.${result.scope}`), origin, formatListTime(result.occurredAt))}
       </Text>
     </ListRow>

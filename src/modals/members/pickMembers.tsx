@@ -13,6 +13,7 @@ import { useMembers } from '@/services/directory';
 import { showErrorToast } from '@/stores/toast';
 
 import { MemberBrowser } from './MemberBrowser';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const MAX_RECIPIENT_COUNT = 500;
 
@@ -56,6 +57,7 @@ function MembersSheet({
       action={
         <Button
           size="small"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           label={selectedIds.length > 0 ? `${buttonLabel} (${selectedIds.length})` : buttonLabel}
           onPress={() => onConfirm(selectedIds)}
         />

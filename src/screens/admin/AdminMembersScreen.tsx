@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AdminMemberRow } from '@/components/admin/AdminMemberRow';
 import { useFirstMembersPrompt } from '@/components/admin/useFirstMembersPrompt';
 import { StateView } from '@/components/StateView';
-import { Button } from '@/components/Button';
+import { HeaderButton } from '@/layout/HeaderButton';
 import { ChipRow } from '@/components/ChipRow';
 import { getNoResultsState } from '@/components/noResultsState';
 import { RowsSkeleton } from '@/components/Skeleton';
@@ -38,13 +38,11 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
           placeholder={t('members.search')}
           onSearch={setSearchText}
           actions={
-            <Button
+            <HeaderButton
               variant="tinted"
-              size="small"
               icon={FileUp}
               label={t('import.action')}
               onPress={() => navigation.navigate('MemberImport')}
-              className="me-2.5 ms-1"
             />
           }
         />

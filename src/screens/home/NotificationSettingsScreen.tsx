@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { NotificationSettingsView } from '@/api/generated';
 import { Banner } from '@/components/Banner';
-import { NOTIFICATION_KINDS, useSelectableTypes } from '@/components/home/notificationKinds';
+import { NOTIFICATION_KINDS, useNotificationTypes } from '@/components/home/notificationKinds';
 import { QuietHoursSection } from '@/components/home/QuietHoursSection';
 import { RowGroup } from '@/components/RowGroup';
 import { RowsSkeleton } from '@/components/Skeleton';
@@ -54,7 +54,8 @@ function EmailSection({ settings, onChange }: SectionProps): ReactNode {
 
 function TypeSection({ settings: { mutedTypes }, onChange }: SectionProps): ReactNode {
   const { t } = useTranslation('home');
-  const types = useSelectableTypes();
+  // Account notices are rare and must always get through.
+  const types = useNotificationTypes().filter((type) => type !== 'account');
   return (
     <TitledSection title={t('settings.typeSection')} footnote={t('settings.typeFootnote')}>
       <RowGroup>
