@@ -4,6 +4,7 @@ import { type AppDriver, expect, test, type TestOrganization } from './fixtures'
 import { createTestBoard, publishPost } from './support/boards';
 import { createTestGroup, postText } from './support/chat';
 import { recordReads, stallReads, waitUntilLoaded } from './support/reads';
+import { createReportingTeam, storeReport } from './support/reports';
 import { createReportDraft } from './support/uploads';
 
 /** Socket events cause these requests at any time. */
@@ -69,9 +70,8 @@ test('after a restart, screens show their content before any request finishes', 
   for (const screen of screens) await openScreen(app, screen);
 });
 
-test('with an empty cache, screens send all their requests before any response', async ({ organization, openApp }) => {
-  const { jun, screens } = await createScreens(organization);
-  const app = await openApp(jun);
+/** Opens `screens` twice, and expects an empty cache and no responses to cause the same requests as answered ones. */
+async function expectOneRoundTrip(app: AppDriver, screens: Screen[]) {
   await waitUntilLoaded(app.page);
   const answeredUrls = recordReads(app.page);
   for (const screen of screens) {
@@ -89,6 +89,27 @@ test('with an empty cache, screens send all their requests before any response',
   }
 
   await expect.poll(() => expectedUrls.filter((url) => !stalledUrls.includes(url))).toEqual([]);
+}
+
+test('with an empty cache, screens send all their requests before any response', async ({ organization, openApp }) => {
+  const { jun, screens } = await createScreens(organization);
+
+  await expectOneRoundTrip(await openApp(jun), screens);
+});
+
+test('a task opened without its project loads in one round trip', async ({ organization: { admin }, openApp }) => {
+  const { client } = admin;
+  const { data: project } = await createProject({ client, body: { name: 'Warehouse move' } });
+  const { data: task } = await createTask({ client, body: { projectId: project.id, title: 'Order labels' } });
+
+  await expectOneRoundTrip(await openApp(admin), [{ route: `tasks/${task.id}`, expectedText: 'Order labels' }]);
+});
+
+test('received reports, their bodies and the team card load in one round trip', async ({ organization, openApp }) => {
+  const team = await createReportingTeam(organization);
+  const { title } = await storeReport(team);
+
+  await expectOneRoundTrip(await openApp(team.manager), [{ route: 'reports?box=received', expectedText: title }]);
 });
 
 test('a launch reads only the stored queries of Home and the tab badges', async ({ organization, openApp }) => {

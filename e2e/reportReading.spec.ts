@@ -15,6 +15,8 @@ test('ten unread reports are read with ten taps, without a connection', async ({
   await expect(page.getByRole('tab', { name: 'Received 10' })).toBeVisible();
   await page.waitForFunction(() => !automation.isFetching());
   await app.goOffline();
+  await app.restart();
+  await app.navigate('reports?box=received');
 
   await pressButton(page, /Incident 10/);
   for (let number = 9; number >= 1; number--) {

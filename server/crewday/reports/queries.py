@@ -89,13 +89,11 @@ def build_list_query(box: ReportBox, filter_names: tuple[str, ...]) -> PagedQuer
     return PagedQuery(ReportSummary, statement, sort_keys=SORT_KEYS[box])
 
 
-@cache
-def build_detail_statement() -> AnySelect:
+def select_detail_columns(reports: Select[Report]) -> AnySelect:
     recipient = build_json_object(member=select_member_summary(AnyDelivery.recipient_id), read_at=AnyDelivery.read_at)
     position = func.array_position(Report.recipient_ids, AnyDelivery.recipient_id)
     recipients = select(build_json_array(recipient, position)).where(AnyDelivery.report_id == Report.id)
-    report = select_visible_reports(BOUND_MEMBER).where(Report.id == bindparam("report_id"))
-    return select_header_columns(report).add_columns(
+    return select_header_columns(reports).add_columns(
         Report.body,
         Report.recipient_ids,
         select_department_name(Report.author_id).label("department_name"),
@@ -104,12 +102,27 @@ def build_detail_statement() -> AnySelect:
     )
 
 
+@cache
+def build_detail_statement() -> AnySelect:
+    return select_detail_columns(select_visible_reports(BOUND_MEMBER).where(Report.id == bindparam("report_id")))
+
+
+@cache
+def build_unread_query() -> PagedQuery[ReportView]:
+    statement = select_detail_columns(select_filtered_reports(ReportBox.RECEIVED, ("unread",)))
+    return PagedQuery(ReportView, statement, sort_keys=SORT_KEYS[ReportBox.RECEIVED])
+
+
 async def list_reports(
     session: ServiceSession, *, member: CurrentMember, report_filter: ReportFilter, page: PageRequest
 ) -> Page[ReportSummary]:
     filter_values = get_filter_values(report_filter)
     query = build_list_query(report_filter.box, tuple(filter_values))
     return await query.fetch_page(session, page, member.bind_values | filter_values)
+
+
+async def list_unread_reports(session: ServiceSession, *, member: CurrentMember, page: PageRequest) -> Page[ReportView]:
+    return await build_unread_query().fetch_page(session, page, member.bind_values)
 
 
 async def get_report(session: ServiceSession, *, member: CurrentMember, report_id: UUID) -> ReportView:

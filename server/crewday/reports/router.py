@@ -47,6 +47,12 @@ async def list_reports(
     return await queries.list_reports(session, member=member, report_filter=report_filter, page=page)
 
 
+@router.get("/reports/unread")
+async def list_unread_reports(session: SessionDep, member: MemberDep, page: PageDep) -> Page[ReportView]:
+    """List the caller's unread reports with their whole content, newest first, for reading offline."""
+    return await queries.list_unread_reports(session, member=member, page=page)
+
+
 @router.get("/reports/export", responses={200: {"content": {WORKBOOK_MEDIA_TYPE: {}}}}, response_class=Response)
 async def export_reports(
     session: SessionDep, member: MemberDep, report_filter: ReportFilterDep, language: LanguageDep

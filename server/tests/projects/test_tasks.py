@@ -22,6 +22,12 @@ async def test_self_assignment_sends_no_notification(project, member_client):
     assert await get_notification_titles(member_client, task) == []
 
 
+async def test_task_names_the_members_of_its_project(task, member_client, colleague_client):
+    detail = await member_client.get_json(f"/tasks/{task['id']}")
+
+    assert set(detail["projectMemberIds"]) == {member_client.member_id, colleague_client.member_id}
+
+
 async def test_assignee_outside_project_is_refused(task, member_client, unrelated_client):
     response = await member_client.patch(f"/tasks/{task['id']}", json={"assigneeId": unrelated_client.member_id})
 

@@ -34,6 +34,15 @@ async def test_prefetching_a_report_does_not_mark_it_read(member_client, colleag
     assert (await colleague_client.get_json("/reporting/overview"))["unreadIds"] == [report["id"]]
 
 
+async def test_unread_list_has_the_detail_of_each_unread_report(member_client, colleague_client):
+    unread_report = await create_report(member_client, colleague_client)
+    await read_report(colleague_client, await create_report(member_client, colleague_client))
+
+    reports = await colleague_client.get_items("/reports/unread")
+
+    assert reports == [await colleague_client.get_json(f"/reports/{unread_report['id']}")]
+
+
 async def test_reading_marks_the_notification_read(member_client, colleague_client):
     report = await create_report(member_client, colleague_client)
 

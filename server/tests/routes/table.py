@@ -116,6 +116,7 @@ REPORT_ROUTES = [
         references=REPORT_FILTERS,
         lists="report",
     ),
+    Route("GET /reports/unread", actor="colleague", access=OWN_DATA, lists="report"),
     Route("GET /reports/export", access=OWN_DATA, references=REPORT_FILTERS),
     Route("POST /reports", REPORT, access=FILE_REFERENCE, references={"id": "{report}"}),
     Route("GET /reports/{report}"),

@@ -11,7 +11,6 @@ import { pickChangedFields } from '@/lib/pickChangedFields';
 import { taskFormSchema, type TaskFormValues } from '@/lib/projects/formSchemas';
 import { MemberField } from '@/modals/members/memberFields';
 import { useDirectory } from '@/services/directory';
-import { useProjectMemberIds } from '@/services/projects/projects';
 import type { TaskFields } from '@/services/projects/taskWrites';
 
 import { DueDateField } from './DueDateField';
@@ -20,18 +19,18 @@ import { TaskStatusControl } from './TaskStatusControl';
 type Props = {
   title: string;
   submitLabel?: string;
-  projectId: string;
+  /** The members who can be assigned. */
+  memberIds: string[];
   /** Read once: a later change to the task does not replace what the member has typed. */
   defaultValues: TaskFormValues;
   /** Resolves with whether the phone stored the write. */
   onSave: (fields: TaskFields, changedFields: Partial<TaskFields>) => Promise<boolean>;
 };
 
-export function TaskForm({ title, submitLabel, projectId, defaultValues, onSave }: Props): ReactNode {
+export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave }: Props): ReactNode {
   const { t } = useTranslation('projects');
   const { closeForm } = useFormExit();
   const directory = useDirectory().data;
-  const memberIds = useProjectMemberIds(projectId);
   const [initialValues] = useState(defaultValues);
   const [isSaved, setIsSaved] = useState(false);
   const { control, formState, handleSubmit } = useForm({ defaultValues, resolver: createFormResolver(taskFormSchema) });

@@ -17,7 +17,7 @@ import {
   usePrefetchUnreadReports,
   useReceivedReports,
 } from '@/services/reports/reading';
-import { useReportOverview } from '@/services/reports/reportDays';
+import { useHasTeam } from '@/services/reports/team';
 
 import { ReceivedReportCard } from './ReceivedReportCard';
 import { ReportFilterChips } from './ReportFilterChips';
@@ -30,8 +30,8 @@ export function ReceivedReportList({ filter, onFilterChange }: Props): ReactNode
   const navigation = useNavigation();
   const { query, reports } = useReceivedReports(filter);
   const refetch = useRefreshReports();
-  const hasTeam = useReportOverview().data?.hasTeam ?? false;
   const [teamDate, setTeamDate] = useState(getToday);
+  const hasTeam = useHasTeam(teamDate);
   const isFiltered = isFilterActive(filter);
   usePrefetchUnreadReports();
 

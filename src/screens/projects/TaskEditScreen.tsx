@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { TaskForm } from '@/components/projects/TaskForm';
 import { FormFallback } from '@/layout/FormFallback';
 import type { ScreenProps } from '@/navigation/types';
+import { useProjectMemberIds } from '@/services/projects/projects';
 import { useTask } from '@/services/projects/tasks';
 import { useTaskWrites } from '@/services/projects/taskWrites';
 
 export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
   const { t } = useTranslation('projects');
   const query = useTask(route.params.taskId);
+  const memberIds = useProjectMemberIds(query);
   const { editTask } = useTaskWrites();
   const task = query.data;
 
@@ -18,7 +20,7 @@ export function TaskEditScreen({ route }: ScreenProps<'TaskEdit'>): ReactNode {
   return (
     <TaskForm
       title={t('task.edit')}
-      projectId={task.projectId}
+      memberIds={memberIds}
       defaultValues={{ title, description, assigneeId, due, status }}
       onSave={(_fields, changedFields) => editTask(task, changedFields)}
     />

@@ -23,7 +23,7 @@ export function TaskNewScreen({ route }: ScreenProps<'TaskNew'>): ReactNode {
     <TaskForm
       title={t('task.new')}
       submitLabel={t('common:actions.create')}
-      projectId={project.id}
+      memberIds={project.memberIds}
       defaultValues={{ title: '', description: '', assigneeId: memberId, due: null, status: 'todo' }}
       onSave={(fields) => addTask(project, { ...fields, id: taskId })}
     />

@@ -24,7 +24,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'TaskDetail'>): Re
   const query = useTask(taskId);
   const target = { targetType: 'task', targetId: taskId } as const;
   const thread = useComments(target);
-  const memberIds = useProjectMemberIds(query.data?.projectId);
+  const memberIds = useProjectMemberIds(query);
   const showMenu = useTaskMenu(() => navigation.goBack());
   const isEditable = query.data?.project.status === 'active';
 

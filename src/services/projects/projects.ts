@@ -26,7 +26,7 @@ import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 import { useCurrentMember } from '@/stores/session';
 
 import { findListedRecord, type RecordList, type RecordQuery, useQueuedChanges } from './recordChanges';
-import { TASK_OPERATIONS } from './tasks';
+import { TASK_OPERATIONS, type TaskQuery } from './tasks';
 
 function applyTaskChanges(project: ProjectView, changes: RecordChange<TaskView>[]): ProjectView {
   if (changes.length === 0) return project;
@@ -61,10 +61,11 @@ export function useProject(projectId: string, enabled = true): RecordQuery<Proje
   return { data: data && applyTaskChanges(data, changes), error, fetchStatus, refetch };
 }
 
-/** Until the project has loaded, the only member known to belong to it is the current one. */
-export function useProjectMemberIds(projectId: string | undefined): string[] {
+/** Returns the members of a task's project. Until they have loaded, the only one known is the current member. */
+export function useProjectMemberIds({ data: task, projectMemberIds }: TaskQuery): string[] {
   const memberId = useCurrentMember().id;
-  return useProject(projectId ?? '', projectId !== undefined).data?.memberIds ?? [memberId];
+  const project = useProject(task?.projectId ?? '', task !== undefined && projectMemberIds === undefined).data;
+  return projectMemberIds ?? project?.memberIds ?? [memberId];
 }
 
 export function useProjectOwnerships(): UseInfiniteQueryResult<ProjectOwnership[]> {

@@ -7,7 +7,7 @@ import {
   listFinishedTasksInfiniteOptions,
   listProjectTasksInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
-import type { TaskView } from '@/api/generated/types.gen';
+import type { TaskDetail, TaskView } from '@/api/generated/types.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import { addCalendarDays, type CalendarDate, toCalendarDate, toLocalDate } from '@/lib/calendarDate';
 import { compareByDate, countDueThisWeek } from '@/lib/projects/dueDates';
@@ -91,15 +91,21 @@ export function useFinishedTasks(date: CalendarDate): TaskView[] {
     .reverse();
 }
 
-/** `isUnsent` is true while the task exists only on this phone. */
-export function useTask(taskId: string): RecordQuery<TaskView> & { isUnsent: boolean } {
+export type TaskQuery = RecordQuery<TaskView> & {
+  /** True while the task exists only on this phone. */
+  isUnsent: boolean;
+  /** Undefined while the task comes from a list or from the write queue. */
+  projectMemberIds: string[] | undefined;
+};
+
+export function useTask(taskId: string): TaskQuery {
   const queryClient = useQueryClient();
   const isUnsent = useQueuedWrites(['createTask'], 0).some(
     (write) => write.recordId === taskId && isPendingWrite(write),
   );
   const query = useQuery({
     ...getTaskOptions({ path: { id: taskId } }),
-    ...findListedRecord<TaskView>(queryClient, ['listProjectTasks', 'listAssignedTasks'], taskId),
+    ...findListedRecord<TaskDetail>(queryClient, ['listProjectTasks', 'listAssignedTasks'], taskId),
     refetchOnMount: 'always',
     enabled: !isUnsent,
   });
@@ -107,5 +113,13 @@ export function useTask(taskId: string): RecordQuery<TaskView> & { isUnsent: boo
     .filter((change) => change.id === taskId)
     .at(-1)?.after;
   const { data, error, fetchStatus, refetch } = query;
-  return { data: changedTask ?? data, error: isUnsent ? null : error, fetchStatus, refetch, isUnsent };
+  const projectMemberIds = data?.projectMemberIds;
+  return {
+    data: changedTask ?? data,
+    error: isUnsent ? null : error,
+    fetchStatus,
+    refetch,
+    isUnsent,
+    projectMemberIds,
+  };
 }

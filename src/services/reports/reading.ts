@@ -1,8 +1,8 @@
 import {
+  type QueryClient,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -11,10 +11,13 @@ import {
   getReportOptions,
   listReportsInfiniteOptions,
   listReportVersionsInfiniteOptions,
+  listUnreadReportsQueryKey,
 } from '@/api/generated/@tanstack/react-query.gen';
+import { listUnreadReports } from '@/api/generated/sdk.gen';
 import type { ListReportsData, ReportSummary, ReportVersionView, ReportView } from '@/api/generated/types.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
 import { useEnqueueWrite, useQueuedWrites } from '@/services/writes';
+import { MEMORY_ONLY } from '@/sync/queryCache';
 
 import { useReportOverview } from './reportDays';
 
@@ -55,17 +58,27 @@ export function useUnreadReports(): { ids: string[]; count: number } {
   }, [overview, readMarks]);
 }
 
-/** Loads the next unread reports, so that they open at once and without a connection. */
+async function cacheReport(queryClient: QueryClient, report: ReportView): Promise<void> {
+  const options = getReportOptions({ path: { id: report.id } });
+  // Creates the query with its options, without which `setQueryData` is not persisted.
+  await queryClient.ensureQueryData({ ...options, initialData: report });
+  queryClient.setQueryData(options.queryKey, report);
+}
+
+/** Loads the next unread reports with one request, so that they open at once and without a connection. */
 export function usePrefetchUnreadReports(): void {
-  const queryClient = useQueryClient();
-  const { ids } = useUnreadReports();
-  useEffect(() => {
-    for (const id of ids.slice(0, PREFETCH_COUNT)) {
-      const options = getReportOptions({ path: { id } });
-      // A cached copy that is read predates the edit that made the report unread again.
-      if (!queryClient.getQueryData(options.queryKey)?.isUnread) void queryClient.prefetchQuery(options);
-    }
-  }, [queryClient, ids]);
+  const request = { query: { limit: PREFETCH_COUNT } };
+  useQuery({
+    queryKey: listUnreadReportsQueryKey(request),
+    async queryFn({ client, signal }) {
+      const { items } = (await listUnreadReports({ ...request, signal })).data;
+      await Promise.all(items.map((report) => cacheReport(client, report)));
+      return null;
+    },
+    enabled: useReportOverview().data?.unreadCount !== 0,
+    meta: MEMORY_ONLY,
+    notifyOnChangeProps: [],
+  });
 }
 
 export function useReport(id: string): UseQueryResult<ReportView> {

@@ -7,8 +7,17 @@ import type { CalendarDate } from '@/lib/calendarDate';
 import { useOnlineMutation } from '@/services/useOnlineMutation';
 import { showToast } from '@/stores/toast';
 
+import { useReportOverview } from './reportDays';
+
 export function useTeamDay(date: CalendarDate): UseQueryResult<TeamDay> {
   return useQuery(getTeamDayOptions({ path: { date } }));
+}
+
+/** Until the overview has answered, it requests `date`'s team status too, so that the two load in parallel. */
+export function useHasTeam(date: CalendarDate): boolean {
+  const hasTeam = useReportOverview().data?.hasTeam;
+  useQuery({ ...getTeamDayOptions({ path: { date } }), enabled: hasTeam === undefined, notifyOnChangeProps: [] });
+  return hasTeam ?? false;
 }
 
 export function useRemindTeam(): { remindTeam: (teamDay: TeamDay) => void; isReminding: boolean } {

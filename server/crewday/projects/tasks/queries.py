@@ -2,7 +2,7 @@ from datetime import date, datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Uuid, bindparam
+from sqlalchemy import Uuid, bindparam, func
 
 from crewday.comments.queries import select_comment_count
 from crewday.core.members import BOUND_MEMBER, CurrentMember
@@ -11,9 +11,9 @@ from crewday.core.queries import AnySelect, build_json_object, fetch_model_or_40
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType
 from crewday.organization.queries import select_member_summary
-from crewday.projects.access import select_visible_projects, select_visible_tasks
+from crewday.projects.access import select_project_member_ids, select_visible_projects, select_visible_tasks
 from crewday.projects.models import Project, ProjectStatus, Task, TaskStatus
-from crewday.projects.tasks.schemas import TaskView
+from crewday.projects.tasks.schemas import TaskDetail, TaskView
 
 DATE_ORDER = (Task.date_rank, Task.created_at, Task.id)
 
@@ -31,7 +31,8 @@ def select_task_views() -> AnySelect:
 
 @cache
 def build_detail_statement() -> AnySelect:
-    return select_task_views().where(Task.id == bindparam("task_id"))
+    member_ids = func.array(select_project_member_ids(Task.project_id).scalar_subquery()).label("project_member_ids")
+    return select_task_views().add_columns(member_ids).where(Task.id == bindparam("task_id"))
 
 
 @cache
@@ -64,9 +65,9 @@ def build_finished_query() -> PagedQuery[TaskView]:
     return PagedQuery(TaskView, statement, sort_keys=DATE_ORDER, is_descending=False)
 
 
-async def get_task(session: ServiceSession, *, member: CurrentMember, task_id: UUID) -> TaskView:
+async def get_task(session: ServiceSession, *, member: CurrentMember, task_id: UUID) -> TaskDetail:
     parameters = {**member.bind_values, "task_id": task_id}
-    return await fetch_model_or_404(session, TaskView, build_detail_statement(), parameters)
+    return await fetch_model_or_404(session, TaskDetail, build_detail_statement(), parameters)
 
 
 async def list_project_tasks(

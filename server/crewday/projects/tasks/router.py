@@ -9,7 +9,7 @@ from crewday.core.frames import Resource
 from crewday.core.pagination import Page, PageDep
 from crewday.core.schemas import CalendarDate, Instant
 from crewday.projects.tasks import queries, service
-from crewday.projects.tasks.schemas import TaskCreate, TaskUpdate, TaskView
+from crewday.projects.tasks.schemas import TaskCreate, TaskDetail, TaskUpdate, TaskView
 
 router = APIRouter(tags=[Resource.PROJECTS])
 
@@ -49,7 +49,7 @@ async def create_task(session: SessionDep, member: MemberDep, body: TaskCreate) 
 
 
 @router.get("/tasks/{id}")
-async def get_task(session: SessionDep, member: MemberDep, id: UUID) -> TaskView:
+async def get_task(session: SessionDep, member: MemberDep, id: UUID) -> TaskDetail:
     return await queries.get_task(session, member=member, task_id=id)
 
 

@@ -50,3 +50,8 @@ class TaskView(ApiModel):
     comment_count: int
     created_at: datetime
     completed_at: datetime | None
+
+
+class TaskDetail(TaskView):
+    # Who can be assigned or mentioned.
+    project_member_ids: list[UUID]
