@@ -18,6 +18,7 @@ export function buildEventSummary(fields: Partial<EventSummary> = {}): EventSumm
     location: '',
     reminderMinutes: null,
     repeat: null,
+    seriesId: null,
     response: null,
     ...fields,
   };

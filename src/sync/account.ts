@@ -90,7 +90,7 @@ export function createAccount(platform: PlatformAdapters, session: Session, list
     drafts,
     directoryFile,
     createReportReminders(context, { drafts, writeQueue, values }),
-    createEventReminders(context),
+    createEventReminders(context, writeQueue),
     chat,
     platform.callerId ? createCallerDirectorySync(context, { callerId: platform.callerId, values }) : {},
     createQueryInvalidation(queryClient, socket),

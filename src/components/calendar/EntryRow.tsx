@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Span } from '@/components/Text';
+import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { describeEntry, formatEntryTime } from '@/lib/calendar/calendarText';
 import type { CalendarEntry } from '@/lib/calendar/entries';
 import type { CalendarDate } from '@/lib/calendarDate';
@@ -22,6 +23,7 @@ export const EntryRow = memo(function EntryRow({ entry, date }: DatedEntry): Rea
   const colors = useColors();
   const memberId = useCurrentMember().id;
   const response = entry.kind === 'event' ? entry.event.response : null;
+  const isUnsent = entry.kind === 'event' && entry.event.isUnsent;
   return (
     <ListRow
       leading={<View className="h-9 w-1 rounded-full" style={{ backgroundColor: colors[entry.style.color] }} />}
@@ -37,7 +39,7 @@ export const EntryRow = memo(function EntryRow({ entry, date }: DatedEntry): Rea
       titleLines={2}
       meta={formatEntryTime(entry, date)}
       subtitle={describeEntry(entry, memberId)}
-      status={response && response !== 'accepted' && <ResponseBadge response={response} />}
+      status={isUnsent ? <UnsentBadge /> : response && response !== 'accepted' && <ResponseBadge response={response} />}
       onPress={useOpenEntry(entry)}
     />
   );

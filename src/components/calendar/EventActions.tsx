@@ -7,18 +7,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EventView } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
+import type { ShownEvent } from '@/lib/calendar/eventPatches';
 import { formatFullDate } from '@/lib/formatDate';
 import { useShareToChat } from '@/modals/chat/useShareToChat';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
-import { type EventReference, useDeleteEvent } from '@/services/calendar/events';
-import { showToast } from '@/stores/toast';
+import type { EventReference } from '@/services/calendar/events';
+import { useDeleteEvent } from '@/services/calendar/eventWrites';
 
 /** `reference` is what `event` was loaded with, so the form starts from the same cached copy. */
-type Props = { event: EventView; reference: EventReference };
+type Props = { event: ShownEvent; reference: EventReference };
 
 /** The header buttons of an event. */
 export function EventActions({ event, reference }: Props): ReactNode {
@@ -26,7 +26,7 @@ export function EventActions({ event, reference }: Props): ReactNode {
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const shareToChat = useShareToChat();
-  const deletion = useDeleteEvent();
+  const deletion = useDeleteEvent(event);
   const { id, seriesId, title, start } = event;
   const isInSeries = event.repeat !== null || seriesId !== null;
 
@@ -47,16 +47,11 @@ export function EventActions({ event, reference }: Props): ReactNode {
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    deletion.mutate(isWholeSeries ? { eventId: seriesId ?? id } : { eventId: id, occurrence: start }, {
-      onSuccess() {
-        showToast(t('event.deleted'));
-        closeScreen();
-      },
-    });
+    if (isConfirmed) deletion.mutate({ isWholeSeries }, { onSuccess: closeScreen });
   }
 
   function chooseScope(sheetTitle: string, onChoose: (isWholeSeries: boolean) => void): void {
+    if (event.hasUnsentSchedule) return onChoose(true);
     if (!isInSeries) return onChoose(false);
     showActionSheet({
       title: sheetTitle,

@@ -11,7 +11,9 @@ import { eventFormSchema, type EventFormValues } from '@/lib/calendar/eventForm'
 import { createFormResolver } from '@/lib/formResolver';
 import { playHaptic } from '@/lib/haptics';
 import { MembersField } from '@/modals/members/memberFields';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
+import { useQueuedMutation } from '@/services/useQueuedMutation';
+import { showToast } from '@/stores/toast';
+import type { WriteRequest } from '@/sync/writes/write';
 
 import { LayerFields } from './form/LayerFields';
 import { ReminderField } from './form/ReminderField';
@@ -24,26 +26,36 @@ type Props = {
   defaultValues: EventFormValues;
   /** What is edited of a repeating event. One occurrence keeps the layer and the repeat of its series. */
   scope?: 'occurrence' | 'series';
-  saveValues: (values: EventFormValues, initialValues: EventFormValues) => Promise<unknown>;
-  onSaved: (values: EventFormValues, initialValues: EventFormValues) => void;
+  buildWrite: (values: EventFormValues, initialValues: EventFormValues) => WriteRequest;
+  /** Shown when the server acknowledges the write at once. */
+  savedMessage: string;
+  onSaved: (values: EventFormValues, details: { initialValues: EventFormValues; isQueued: boolean }) => void;
 };
 
-export function EventForm({ title, submitLabel, defaultValues, scope, saveValues, onSaved }: Props): ReactNode {
-  const { t } = useTranslation('calendar');
+export function EventForm({
+  title,
+  submitLabel,
+  defaultValues,
+  scope,
+  buildWrite,
+  savedMessage,
+  onSaved,
+}: Props): ReactNode {
+  const { t } = useTranslation(['calendar', 'common']);
   const [initialValues] = useState(defaultValues);
   const form = useForm<EventFormValues>({ defaultValues, resolver: createFormResolver(eventFormSchema) });
   const { control } = form;
-  const save = useOnlineMutation({
-    mutationFn: (values: EventFormValues) => saveValues(values, initialValues),
-    invalidates: ['calendar'],
+  const save = useQueuedMutation({
+    buildWrite: (values: EventFormValues) => buildWrite(values, initialValues),
+    onAcknowledged: () => showToast(savedMessage),
     form,
   });
 
   function submitValues(values: EventFormValues): void {
     save.mutate(values, {
-      onSuccess() {
+      onSuccess(outcome) {
         playHaptic('success');
-        onSaved(values, initialValues);
+        onSaved(values, { initialValues, isQueued: outcome.type === 'queued' });
       },
     });
   }
@@ -52,6 +64,7 @@ export function EventForm({ title, submitLabel, defaultValues, scope, saveValues
     <FormScaffold
       title={title}
       submitLabel={submitLabel}
+      offlineMessage={t('common:states.offlineChanges')}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending || save.isSuccess}
       onSubmit={form.handleSubmit(submitValues, () => playHaptic('error'))}

@@ -1,25 +1,26 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AttendeeResponse, InvitationReply } from '@/api/generated';
+import type { AttendeeResponse, EventSummary, InvitationReply } from '@/api/generated';
 import { Button, type ButtonProps } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { FooterBar } from '@/layout/FooterBar';
+import type { ShownEvent } from '@/lib/calendar/eventPatches';
 import { playHaptic } from '@/lib/haptics';
-import { useRespondToEvent } from '@/services/calendar/events';
+import { useRespondToEvent } from '@/services/calendar/eventWrites';
 
-type Props = { eventId: string; response: AttendeeResponse };
+type Props = { event: ShownEvent<EventSummary>; response: AttendeeResponse };
 
-export function InvitationBar({ eventId, response: currentResponse }: Props): ReactNode {
+export function InvitationBar({ event, response: currentResponse }: Props): ReactNode {
   const { t } = useTranslation('calendar');
-  const reply = useRespondToEvent(eventId);
+  const reply = useRespondToEvent(event);
 
   function getButtonProps(response: InvitationReply['response']): ButtonProps {
     return {
       label: t(response === 'accepted' ? 'invitation.accept' : 'invitation.decline'),
-      isLoading: reply.isPending && reply.variables.response === response,
-      isDisabled: reply.isPending && reply.variables.response !== response,
-      onPress: () => reply.mutate({ response }, { onSuccess: () => playHaptic('success') }),
+      isLoading: reply.isPending && reply.variables === response,
+      isDisabled: reply.isPending && reply.variables !== response,
+      onPress: () => reply.mutate(response, { onSuccess: () => playHaptic('success') }),
     };
   }
 

@@ -1,6 +1,7 @@
 import type { CompanyHolidayView, DueTask, EventSummary } from '@/api/generated/types.gen';
 import { addCalendarDays, type CalendarDate, toLocalDate } from '@/lib/calendarDate';
 
+import type { ShownEvent } from './eventPatches';
 import { type CalendarLayer, HOLIDAY_STYLE, LAYER_STYLES, type LayerStyle, SHARED_STYLE } from './layers';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -20,7 +21,7 @@ export type CalendarEntry = TimeSpan & {
   isInactive: boolean;
   /** The colleague whose shared layer is the only reason that the entry is visible. */
   sharedById?: string;
-} & ({ kind: 'event'; event: EventSummary } | { kind: 'task'; task: DueTask } | { kind: 'holiday' });
+} & ({ kind: 'event'; event: ShownEvent<EventSummary> } | { kind: 'task'; task: DueTask } | { kind: 'holiday' });
 
 export type EventEntry = Extract<CalendarEntry, { kind: 'event' }>;
 
@@ -28,7 +29,7 @@ export function getDateSpan(firstDate: CalendarDate, lastDate = firstDate): Time
   return { startTime: toLocalDate(firstDate).getTime(), endTime: toLocalDate(addCalendarDays(lastDate, 1)).getTime() };
 }
 
-export function toEventEntry(event: EventSummary, memberId: string): EventEntry {
+export function toEventEntry(event: ShownEvent<EventSummary>, memberId: string): EventEntry {
   const { id, title, layer, start, end, allDay, ownerRef, response } = event;
   const isShared = layer === 'personal' && ownerRef !== memberId && response === null;
   return {
@@ -109,6 +110,6 @@ export function findNextEntry(entries: readonly EventEntry[], now: number): Even
 }
 
 /** Returns the params that open the occurrence `event`. */
-export function getEventParams({ id, repeat, start }: EventSummary): { eventId: string; occurrence?: string } {
-  return repeat ? { eventId: id, occurrence: start } : { eventId: id };
+export function getEventParams({ id, occurrence }: ShownEvent<EventSummary>): { eventId: string; occurrence?: string } {
+  return occurrence ? { eventId: id, occurrence } : { eventId: id };
 }

@@ -83,8 +83,10 @@ export function buildNewEventValues(date: CalendarDate = getToday(), time?: Cloc
 }
 
 export function toEventFormValues(event: EventView, isOneOccurrence: boolean): EventFormValues {
-  const { title, allDay, layer, ownerRef, attendeeIds, location, reminderMinutes, description } = event;
+  const { title, layer, ownerRef, attendeeIds, location, reminderMinutes, description } = event;
   const [start, end] = isOneOccurrence ? [event.start, event.end] : [event.firstStart, event.firstEnd];
+  // After a queued change, `event.allDay` can describe the occurrence but not its series.
+  const allDay = !start.includes('T');
   return {
     title,
     allDay,

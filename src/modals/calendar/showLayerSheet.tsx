@@ -7,9 +7,9 @@ import { Divider } from '@/components/Divider';
 import { SectionHeader } from '@/components/SectionHeader';
 import { CALENDAR_LAYERS, LAYER_STYLES, SHARED_STYLE } from '@/lib/calendar/layers';
 import { formatNames } from '@/lib/directory/formatNames';
+import { joinDetails } from '@/lib/formatText';
 import { useCalendarSharing, useHiddenLayers, useUpdateCalendarSharing } from '@/services/calendar/layers';
 import { useCurrentMember } from '@/stores/session';
-import { showToast } from '@/stores/toast';
 import type { ColorName } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
 
@@ -35,7 +35,7 @@ function LayerRow({ id, color, ...rowProps }: RowProps): ReactNode {
 }
 
 function LayerSheet(controls: SheetControls): ReactNode {
-  const { t } = useTranslation(['calendar', 'common']);
+  const { t } = useTranslation(['calendar', 'common', 'sync']);
   const memberId = useCurrentMember().id;
   const { data: sharing, isFetching } = useCalendarSharing();
   const sharingUpdate = useUpdateCalendarSharing();
@@ -44,7 +44,7 @@ function LayerSheet(controls: SheetControls): ReactNode {
   async function chooseViewers(): Promise<void> {
     const selectedIds = sharing?.viewers.map(({ id }) => id);
     const viewerIds = await pickMembers({ title: t('sharing.pickerTitle'), selectedIds, excludedIds: [memberId] });
-    if (viewerIds) sharingUpdate.mutate(viewerIds, { onSuccess: () => showToast(t('sharing.saved')) });
+    if (viewerIds) sharingUpdate.mutate(viewerIds);
   }
 
   function describeSharing(): string {
@@ -70,7 +70,7 @@ function LayerSheet(controls: SheetControls): ReactNode {
       <SheetRow
         icon={UserPlus}
         label={t('sharing.label')}
-        description={describeSharing()}
+        description={joinDetails(describeSharing(), sharing?.isUnsent && t('sync:unsent.badge'))}
         isDisabled={!sharing || sharingUpdate.isPending}
         onPress={chooseViewers}
       />

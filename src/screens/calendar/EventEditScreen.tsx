@@ -1,37 +1,40 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { EventView } from '@/api/generated';
 import { EventForm } from '@/components/calendar/EventForm';
 import { useFormExit } from '@/layout/formExit';
 import { FormFallback } from '@/layout/FormFallback';
 import { type EventFormValues, toEventFormValues, toEventUpdate } from '@/lib/calendar/eventForm';
+import type { ShownEvent } from '@/lib/calendar/eventPatches';
 import { toCalendarDate } from '@/lib/calendarDate';
 import type { ScreenProps } from '@/navigation/types';
-import { saveEventUpdate, useEvent } from '@/services/calendar/events';
-import { showToast } from '@/stores/toast';
+import { useEvent } from '@/services/calendar/events';
+import { useEventWriteBuilders } from '@/services/calendar/eventWrites';
 
 export function EventEditScreen({ route: { params }, navigation }: ScreenProps<'EventEdit'>): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const { closeForm, markFormSaved } = useFormExit();
   const query = useEvent(params);
+  const { buildUpdate } = useEventWriteBuilders();
   // Kept as first loaded: a refetch of a series can return a later occurrence than the one that the form shows.
-  const [event, setEvent] = useState<EventView>();
+  const [event, setEvent] = useState<ShownEvent>();
   if (!event && query.data) setEvent(query.data);
 
   if (!event) return <FormFallback title={t('event.edit')} query={query} />;
   const eventId = event.id;
   const scope = params.scope ?? (event.repeat ? 'series' : undefined);
-  const reference = { eventId, occurrence: scope === 'occurrence' ? event.start : undefined };
+  const occurrence = scope === 'occurrence' ? event.occurrence : undefined;
 
-  function leaveForm(values: EventFormValues, initialValues: EventFormValues): void {
-    showToast(t('common:saved'));
+  function leaveForm(
+    values: EventFormValues,
+    { initialValues, isQueued }: { initialValues: EventFormValues; isQueued: boolean },
+  ): void {
     const keepsDates =
       values.repeat === initialValues.repeat &&
       values.repeatUntil === initialValues.repeatUntil &&
       values.allDay === initialValues.allDay &&
       toCalendarDate(values.start) === toCalendarDate(initialValues.start);
-    if (scope !== 'series' || keepsDates) return closeForm();
+    if (scope !== 'series' || keepsDates || isQueued) return closeForm();
     // The occurrence that the previous screen shows may no longer exist.
     markFormSaved();
     navigation.popTo('EventDetail', { eventId });
@@ -42,7 +45,10 @@ export function EventEditScreen({ route: { params }, navigation }: ScreenProps<'
       title={t('event.edit')}
       scope={scope}
       defaultValues={toEventFormValues(event, scope === 'occurrence')}
-      saveValues={(values, initialValues) => saveEventUpdate(reference, toEventUpdate(initialValues, values))}
+      buildWrite={(values, initialValues) =>
+        buildUpdate(event, { occurrence, body: toEventUpdate(initialValues, values) })
+      }
+      savedMessage={t('common:saved')}
       onSaved={leaveForm}
     />
   );

@@ -7,20 +7,19 @@ import { useFormExit } from '@/layout/formExit';
 import { buildNewEventValues, type EventFormValues } from '@/lib/calendar/eventForm';
 import { toCalendarDate } from '@/lib/calendarDate';
 import type { ScreenProps } from '@/navigation/types';
-import { saveNewEvent } from '@/services/calendar/events';
+import { useEventWriteBuilders } from '@/services/calendar/eventWrites';
 import { useHiddenLayers } from '@/services/calendar/layers';
-import { showToast } from '@/stores/toast';
 
 export function EventNewScreen({ route: { params }, navigation }: ScreenProps<'EventNew'>): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const { markFormSaved } = useFormExit();
   const { hiddenIds, toggleLayer } = useHiddenLayers();
+  const { buildCreate } = useEventWriteBuilders();
   // One id for every attempt makes a retry after a lost response a replay.
   const [eventId] = useState(randomUUID);
 
   function showSavedEvent({ start, layer }: EventFormValues): void {
     if (hiddenIds.includes(layer)) toggleLayer(layer);
-    showToast(t('event.created'));
     markFormSaved();
     navigation.popTo('Calendar', { date: toCalendarDate(start) });
   }
@@ -30,7 +29,8 @@ export function EventNewScreen({ route: { params }, navigation }: ScreenProps<'E
       title={t('event.new')}
       submitLabel={t('common:actions.create')}
       defaultValues={buildNewEventValues(params?.date, params?.time)}
-      saveValues={(values) => saveNewEvent(eventId, values)}
+      buildWrite={(values) => buildCreate(eventId, values)}
+      savedMessage={t('event.created')}
       onSaved={showSavedEvent}
     />
   );

@@ -6,12 +6,13 @@ import { EventDetails } from '@/components/calendar/EventDetails';
 import { EventPeople } from '@/components/calendar/EventPeople';
 import { InvitationBar } from '@/components/calendar/InvitationBar';
 import { RowsSkeleton } from '@/components/Skeleton';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import type { ScreenProps } from '@/navigation/types';
 import { useEvent, useListedEvent } from '@/services/calendar/events';
 
 export function EventScreen({ route: { params } }: ScreenProps<'EventDetail'>): ReactNode {
-  const { t } = useTranslation('calendar');
+  const { t } = useTranslation(['calendar', 'sync']);
   const { data: loadedEvent, error, fetchStatus, refetch } = useEvent(params);
   const listedEvent = useListedEvent(params);
   return (
@@ -21,10 +22,13 @@ export function EventScreen({ route: { params } }: ScreenProps<'EventDetail'>): 
       errorTitle={t('event.loadError')}
       unavailableTitle={t('event.unavailable')}
       renderActions={() => loadedEvent && <EventActions event={loadedEvent} reference={params} />}
-      renderFooter={({ id, response }) => response && <InvitationBar eventId={id} response={response} />}
+      renderFooter={(event) => event.response && <InvitationBar event={event} response={event.response} />}
     >
       {(event) => (
         <>
+          {event.isUnsent && (
+            <UnsentChangeBanner message={event.hasUnsentSchedule ? t('sync:unsent.schedule') : undefined} />
+          )}
           <EventDetails event={event} />
           {loadedEvent && <EventPeople event={loadedEvent} />}
           {!loadedEvent && fetchStatus === 'fetching' && <RowsSkeleton leading="avatar" rowCount={2} />}

@@ -18,6 +18,7 @@ import {
   toHolidayEntry,
   toTaskEntry,
 } from '@/lib/calendar/entries';
+import { patchEvents } from '@/lib/calendar/eventPatches';
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -28,6 +29,7 @@ import {
 } from '@/lib/calendarDate';
 import { applyRecordChanges, type RecordChange } from '@/lib/projects/recordChanges';
 import { useCurrentMinute } from '@/services/clock';
+import { useQueuedPatches } from '@/services/patchedQueries';
 import { useQueuedChanges } from '@/services/projects/recordChanges';
 import { TASK_OPERATIONS } from '@/services/projects/tasks';
 import { useCurrentMember } from '@/stores/session';
@@ -65,6 +67,7 @@ export function useMonthEntries(date: CalendarDate): EntryQuery {
   const eventQuery = useQuery(listEventsOptions({ query: instants }));
   const taskQuery = useQuery(listDueTasksOptions({ query: { start, end } }));
   const holidayQuery = useCompanyHolidays();
+  const eventPatches = useQueuedPatches('event', eventQuery.dataUpdatedAt);
   const taskChanges = useQueuedChanges<TaskView>(TASK_OPERATIONS, taskQuery.dataUpdatedAt);
   const [events, tasks, holidays] = [eventQuery.data?.items, taskQuery.data?.items, holidayQuery.data?.items];
 
@@ -72,13 +75,13 @@ export function useMonthEntries(date: CalendarDate): EntryQuery {
     if (!events || !isLoaded) return undefined;
     const dueTaskChanges = taskChanges.map((change) => toDueTaskChange(change, memberId));
     return [
-      ...events.map((event) => toEventEntry(event, memberId)),
+      ...patchEvents(events, eventPatches).map((event) => toEventEntry(event, memberId)),
       ...applyRecordChanges(tasks ?? [], dueTaskChanges).map(toTaskEntry),
       ...(holidays ?? []).map(toHolidayEntry),
     ]
       .filter((entry) => isEntryVisible(entry, hiddenIds))
       .sort(compareEntries);
-  }, [events, tasks, holidays, taskChanges, hiddenIds, isLoaded, memberId]);
+  }, [events, tasks, holidays, eventPatches, taskChanges, hiddenIds, isLoaded, memberId]);
 
   return combineQueries([eventQuery, taskQuery, holidayQuery], entries);
 }
@@ -101,6 +104,8 @@ export function useNextEvent(): NextEvent {
   const memberId = useCurrentMember().id;
   const now = useCurrentMinute();
   const query = useQuery(listUpcomingEventsOptions());
-  const entries = query.data?.items.map((event) => toEventEntry(event, memberId)) ?? [];
+  const entries = patchEvents(query.data?.items ?? [], useQueuedPatches('event', query.dataUpdatedAt))
+    .map((event) => toEventEntry(event, memberId))
+    .filter((entry) => !entry.isInactive);
   return { entry: findNextEntry(entries, now), now, query };
 }

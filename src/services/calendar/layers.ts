@@ -1,11 +1,16 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { type CalendarSharing, updateCalendarSharing } from '@/api/generated';
+import type { CalendarSharing } from '@/api/generated';
 import { getCalendarSharingOptions } from '@/api/generated/@tanstack/react-query.gen';
+import { i18n } from '@/i18n';
 import { toggleIds } from '@/lib/idLists';
+import type { Patched } from '@/lib/recordPatches';
+import { showToast } from '@/stores/toast';
 
+import { useFindMemberSummaries } from '../directory';
+import { usePatchedRecord } from '../patchedQueries';
 import { useMemberValue } from '../useMemberValue';
-import { type Mutation, useOnlineMutation } from '../useOnlineMutation';
+import { type QueuedMutation, useQueuedMutation } from '../useQueuedMutation';
 
 const NO_HIDDEN_IDS: string[] = [];
 
@@ -21,13 +26,21 @@ export function useHiddenLayers(): HiddenLayers {
   return { hiddenIds, isLoaded, toggleLayer: (id) => setHiddenIds(toggleIds(hiddenIds, [id])) };
 }
 
-export function useCalendarSharing(): UseQueryResult<CalendarSharing> {
-  return useQuery(getCalendarSharingOptions());
+export function useCalendarSharing(): UseQueryResult<Patched<CalendarSharing>> {
+  return usePatchedRecord('calendarSharing', useQuery(getCalendarSharingOptions()));
 }
 
-export function useUpdateCalendarSharing(): Mutation<string[]> {
-  return useOnlineMutation({
-    mutationFn: (viewerIds: string[]) => updateCalendarSharing({ body: { viewerIds } }),
-    invalidates: ['calendar'],
+export function useUpdateCalendarSharing(): QueuedMutation<string[]> {
+  const findMembers = useFindMemberSummaries();
+  return useQueuedMutation({
+    buildWrite: (viewerIds) => ({
+      operation: 'updateCalendarSharing',
+      input: { body: { viewerIds } },
+      recordId: 'calendarSharing',
+      tags: ['calendar'],
+      label: i18n.t('sync:labels.shareCalendar'),
+      patches: { calendarSharing: [{ type: 'update', match: {}, fields: { viewers: findMembers(viewerIds) } }] },
+    }),
+    onAcknowledged: () => showToast(i18n.t('calendar:sharing.saved')),
   });
 }

@@ -1,11 +1,15 @@
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { describeEntry, formatEntryTime } from '@/lib/calendar/calendarText';
 import type { CalendarEntry } from '@/lib/calendar/entries';
 import type { CalendarDate } from '@/lib/calendarDate';
 import { formatFullDate } from '@/lib/formatDate';
+import { joinDetails } from '@/lib/formatText';
 import { useCurrentMember } from '@/stores/session';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
@@ -23,10 +27,12 @@ type Props = {
 };
 
 export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
+  const { t } = useTranslation('sync');
   const colors = useColors();
   const openEntry = useOpenEntry(entry);
   const time = formatEntryTime(entry, date);
-  const details = describeEntry(entry, useCurrentMember().id);
+  const isUnsent = entry.kind === 'event' && entry.event.isUnsent;
+  const details = joinDetails(describeEntry(entry, useCurrentMember().id), isUnsent && t('unsent.badge'));
   const { tone } = entry.style;
   const isUnanswered = entry.kind === 'event' && entry.event.response === 'pending';
   // One Text per word clips a word that is wider than the column, where a single Text would break it in the middle.
@@ -48,7 +54,8 @@ export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
           borderColor: colors[isUnanswered ? tone : (`${tone}-tint` as const)],
         }}
       >
-        <View className="flex-row flex-wrap gap-x-[3px]">
+        <View className="flex-row flex-wrap items-center gap-x-[3px]">
+          {isUnsent && variant !== 'bar' && <Icon icon={CloudUpload} size={12} color={tone} />}
           {titleParts.map((part, index) => (
             <Text
               key={index}
