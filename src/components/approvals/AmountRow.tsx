@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ComposeError } from '@/components/editor/ComposeError';
 import { Input } from '@/components/Input';
-import { Text } from '@/components/Text';
 import type { ApprovalContent } from '@/lib/approvals/approvalContent';
 import { pickCurrency } from '@/modals/approvals/pickCurrency';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+import { ComposeLabel } from '@/components/editor/ComposeLabel';
 
 type Value = Pick<ApprovalContent, 'amount' | 'currency'>;
 
@@ -16,6 +17,7 @@ type Props = { value: Value; error: string | undefined; onChange: (changes: Part
 
 export function AmountRow({ value: { amount, currency }, error, onChange }: Props): ReactNode {
   const { t } = useTranslation('approvals');
+  const isLargeText = useIsLargeText();
 
   async function changeCurrency(): Promise<void> {
     const newCurrency = await pickCurrency(currency);
@@ -24,10 +26,8 @@ export function AmountRow({ value: { amount, currency }, error, onChange }: Prop
 
   return (
     <View className={`border-b ${error ? 'border-red' : 'border-border'}`}>
-      <View className="flex-row items-center gap-3 py-0.5">
-        <Text variant="secondary" color="foreground-muted">
-          {t('amount.label')}
-        </Text>
+      <View className={`flex-row items-center gap-x-3 py-0.5 ${isLargeText ? 'flex-wrap' : ''}`}>
+        <ComposeLabel label={t('amount.label')} className={isLargeText ? 'w-full' : ''} />
         <Input
           aria-label={t('amount.label')}
           keyboardType="decimal-pad"

@@ -1,4 +1,3 @@
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Copy from 'lucide-react-native/icons/copy';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import X from 'lucide-react-native/icons/x';
@@ -14,6 +13,7 @@ import { getAllowedActions } from '@/lib/approvals/approvalLine';
 import { useCurrentMember } from '@/stores/session';
 
 import type { ApprovalActions } from './useApprovalActions';
+import { NextButton } from '@/components/comments/NextButton';
 
 const DECISIONS = [
   { action: 'reject', variant: 'destructive' },
@@ -41,13 +41,7 @@ export function ApprovalFooter({ approval, actions, onShowNext, onCommentSent }:
       <IconButton icon={X} variant="filled" label={t('common:actions.close')} onPress={() => setIsCommenting(false)} />
     );
     const nextButton = onShowNext && approval.drafterId !== currentMemberId && (
-      <Button
-        label={t('common:actions.next')}
-        trailingIcon={ArrowRight}
-        isPill
-        onPress={onShowNext}
-        className="-my-0.5"
-      />
+      <NextButton label={t('common:actions.next')} onPress={onShowNext} />
     );
     return (
       <CommentComposer

@@ -16,6 +16,9 @@ import { moveId } from '@/lib/idLists';
 import { pickMembers } from '@/modals/members/pickMembers';
 import { useMembers } from '@/services/directory';
 import { useCurrentMember } from '@/stores/session';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useLineLimit } from '@/theme/useLineLimit';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const MAX_SUGGESTED_NAME_COUNT = 3;
 
@@ -24,23 +27,27 @@ type LineProps = { approverIds: string[]; onChange: (approverIds: string[]) => v
 function ApproverRow({ approverId, approverIds, onChange }: LineProps & { approverId: string }): ReactNode {
   const { t } = useTranslation('approvals');
   const [member] = useMembers([approverId]);
+  const isLargeText = useIsLargeText();
+  const lineLimit = useLineLimit(1);
   const index = approverIds.indexOf(approverId);
   const name = member?.name ?? t('line.approver');
   const isDisabled = member?.status === 'disabled';
   const subtitle = isDisabled ? t('line.disabled') : member?.title;
   return (
-    <View className="flex-row items-center rounded-control bg-background py-1 ps-3">
+    <View
+      className={`flex-row items-center justify-end rounded-control bg-background py-1 ps-3 ${isLargeText ? 'flex-wrap' : ''}`}
+    >
       <View className="min-h-6 min-w-6 items-center justify-center rounded-full bg-blue-tint">
-        <Text variant="caption" weight="semibold" color="blue">
+        <Text variant="caption" weight="semibold" color="blue" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {index + 1}
         </Text>
       </View>
-      <View className="flex-1 ps-2.5">
-        <Text variant="secondary" weight="semibold" numberOfLines={1}>
+      <View className={`ps-2.5 ${isLargeText ? 'w-5/6 grow' : 'flex-1'}`}>
+        <Text variant="secondary" weight="semibold" numberOfLines={lineLimit}>
           {name}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color={isDisabled ? 'red' : 'foreground-muted'} numberOfLines={1}>
+          <Text variant="caption" color={isDisabled ? 'red' : 'foreground-muted'} numberOfLines={lineLimit}>
             {subtitle}
           </Text>
         ) : null}

@@ -16,6 +16,7 @@ import type { ApprovalListItem } from '@/services/approvals/boxes';
 import { useCurrentMember } from '@/stores/session';
 
 import { FORM_TYPE_TILES } from './formTypeTiles';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = { approval: ApprovalListItem };
 
@@ -26,6 +27,7 @@ function getSegmentClassName(order: number, currentStep: number): string {
 
 function StepProgress({ approval: { approverIds, currentStep, currentApprover } }: Props): ReactNode {
   const { t } = useTranslation('approvals');
+  const lineLimit = useLineLimit(1);
   const isOwnTurn = useCurrentMember().id === currentApprover?.id;
   return (
     <View className="flex-row items-center gap-2 pt-1">
@@ -34,7 +36,12 @@ function StepProgress({ approval: { approverIds, currentStep, currentApprover } 
           <View key={id} className={`h-1 flex-1 rounded-full ${getSegmentClassName(index + 1, currentStep)}`} />
         ))}
       </View>
-      <Text variant="caption" color={isOwnTurn ? 'link' : 'foreground-muted'} numberOfLines={1} className="flex-1">
+      <Text
+        variant="caption"
+        color={isOwnTurn ? 'link' : 'foreground-muted'}
+        numberOfLines={lineLimit}
+        className="flex-1"
+      >
         {joinDetails(
           t('list.progress', { order: currentStep, stepCount: approverIds.length }),
           isOwnTurn ? t('list.ownTurn') : currentApprover?.name,

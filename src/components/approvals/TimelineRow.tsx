@@ -24,8 +24,10 @@ export function TimelineRow({ member, title, subtitle, trailing, comment, isLast
         {!isLast && <View className="mb-0.5 mt-1 w-0.5 grow rounded-full bg-border" />}
       </View>
       <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>
-        <View className={`flex-row items-center gap-2 ${subtitle ? '' : 'min-h-10'}`}>
-          <Text weight="semibold" className="flex-1">
+        <View
+          className={`flex-row flex-wrap content-center items-center justify-between gap-x-2 ${subtitle ? '' : 'min-h-10'}`}
+        >
+          <Text weight="semibold" className="shrink">
             {title}
           </Text>
           {trailing}

@@ -25,12 +25,14 @@ export function AnswerCard({ answer, isAccepted, onShowMenu, children }: Props):
       {isAccepted && <Badge label={t('answers.accepted')} tone="green" icon={Check} className="self-start" />}
       <View className="flex-row items-center gap-2.5">
         <Avatar member={author} size={32} />
-        <Text weight="semibold" numberOfLines={1} className="flex-1">
-          {author.name}
-        </Text>
-        <Text variant="caption" color="foreground-muted">
-          {formatCommentStatus(answer)}
-        </Text>
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
+          <Text weight="semibold" className="shrink">
+            {author.name}
+          </Text>
+          <Text variant="caption" color="foreground-muted" className="shrink">
+            {formatCommentStatus(answer)}
+          </Text>
+        </View>
         <IconButton
           icon={Ellipsis}
           iconSize={18}

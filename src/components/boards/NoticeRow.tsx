@@ -33,7 +33,7 @@ export const NoticeRow = memo(function NoticeRow({ post }: Props): ReactNode {
       trailing={post.isNew && <UnreadDot />}
       onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
     >
-      <Text variant="caption" color="foreground-muted" numberOfLines={2} className="pt-1">
+      <Text variant="caption" color="foreground-muted" className="pt-1">
         {joinDetails(
           post.author.name,
           formatListTime(post.publishedAt ?? post.createdAt),

@@ -25,7 +25,7 @@ export function PostArticle({ post }: Props): ReactNode {
   return (
     <Card className="gap-2">
       {(isQuestion || post.pinned) && (
-        <View className="flex-row gap-1.5">
+        <View className="flex-row flex-wrap gap-1.5">
           {isQuestion && <QuestionBadge isAnswered={post.acceptedCommentId !== null} />}
           {post.pinned && <Badge label={t('post.pinned')} tone="amber" icon={Pin} />}
         </View>
@@ -40,7 +40,7 @@ export function PostArticle({ post }: Props): ReactNode {
       >
         <Avatar member={post.author} size={36} />
         <View className="flex-1">
-          <Text variant="secondary" weight="semibold" numberOfLines={1}>
+          <Text variant="secondary" weight="semibold">
             {post.author.name}
           </Text>
           <Text variant="caption" color="foreground-muted">

@@ -14,12 +14,17 @@ import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 
 import { QuestionBadge } from './QuestionBadge';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = { post: PostSummary };
 
 export const QuestionCard = memo(function QuestionCard({ post }: Props): ReactNode {
   const { t } = useTranslation('boards');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const titleLineLimit = useLineLimit(3);
+  const lineLimit = useLineLimit(1);
   return (
     <Card padding="row" className="gap-2" onPress={() => navigation.navigate('PostDetail', { postId: post.id })}>
       <View className="flex-row items-center justify-between">
@@ -27,18 +32,23 @@ export const QuestionCard = memo(function QuestionCard({ post }: Props): ReactNo
         {post.isNew && <UnreadDot />}
       </View>
       <View>
-        <Text variant="reading" weight="semibold" numberOfLines={3}>
+        <Text variant="reading" weight="semibold" numberOfLines={titleLineLimit}>
           {post.title}
         </Text>
         {post.preview ? (
-          <Text variant="secondary" color="foreground-secondary" numberOfLines={1}>
+          <Text variant="secondary" color="foreground-secondary" numberOfLines={lineLimit}>
             {post.preview}
           </Text>
         ) : null}
       </View>
-      <View className="flex-row items-center gap-2">
+      <View className={`flex-row items-center gap-2 ${isLargeText ? 'flex-wrap' : ''}`}>
         <Avatar member={post.author} size={24} />
-        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="flex-1">
+        <Text
+          variant="caption"
+          color="foreground-muted"
+          numberOfLines={lineLimit}
+          className={isLargeText ? 'w-3/4 grow' : 'flex-1'}
+        >
           {joinDetails(post.author.name, formatListTime(post.publishedAt ?? post.createdAt))}
         </Text>
         <CountLabel icon={MessageSquare} label={t('counts.answers', { count: post.commentCount })} />

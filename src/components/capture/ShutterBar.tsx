@@ -8,6 +8,7 @@ import { isCapturing, type CameraState, type CaptureMode } from '@/lib/media/cam
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const CAPTURE_MODES: CaptureMode[] = ['photo', 'video'];
 
@@ -60,6 +61,7 @@ export function ShutterBar({
                 <Text
                   variant="secondary"
                   weight="semibold"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                   color={mode === state.mode ? 'black' : 'foreground-secondary'}
                 >
                   {t(`kinds.${mode}`)}
@@ -93,6 +95,7 @@ export function ShutterBar({
             <Button
               label={t('camera.next', { count: itemCount })}
               isPill
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               isDisabled={isBusy}
               onPress={onNext}
               className="max-w-full"

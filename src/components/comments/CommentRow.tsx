@@ -21,20 +21,22 @@ export function CommentRow({ comment, onShowMenu }: Props): ReactNode {
         <Avatar member={author} size={32} />
       </View>
       <View className="flex-1">
-        <View className="-mb-2.5 flex-row items-center gap-1.5">
-          <Text variant="secondary" weight="semibold" numberOfLines={1} className="shrink">
-            {author.name}
-          </Text>
-          <Text variant="caption" color="foreground-muted" className="grow">
-            {formatCommentStatus(comment)}
-          </Text>
+        <View className="flex-row items-start">
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 pb-0.5 pt-3">
+            <Text variant="secondary" weight="semibold" className="shrink">
+              {author.name}
+            </Text>
+            <Text variant="caption" color="foreground-muted" className="shrink">
+              {formatCommentStatus(comment)}
+            </Text>
+          </View>
           <IconButton
             icon={Ellipsis}
             iconSize={18}
             color="foreground-muted"
             label={t('menu', { name: author.name })}
             onPress={onShowMenu}
-            className="-me-3"
+            className="-mb-2.5 -me-3"
           />
         </View>
         <MentionText text={text} mentionLabels={mentionLabels} />

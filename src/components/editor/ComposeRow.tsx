@@ -6,6 +6,7 @@ import { Text } from '@/components/Text';
 import type { ColorName } from '@/theme/colors';
 
 import { ComposeError } from './ComposeError';
+import { ComposeLabel } from './ComposeLabel';
 
 type Props = {
   label: string;
@@ -38,9 +39,7 @@ export function ComposeRow({
         onPress={() => onPress()}
         className="min-h-12 flex-row items-center gap-2 py-2.5 active:opacity-60"
       >
-        <Text variant="secondary" color="foreground-muted" className="min-w-[38px]">
-          {label}
-        </Text>
+        <ComposeLabel label={label} />
         <View className="flex-1 flex-row flex-wrap items-center gap-1.5">
           {children || <Text color={value ? 'foreground' : 'foreground-muted'}>{value || placeholder}</Text>}
         </View>

@@ -2,7 +2,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Span, Text } from '@/components/Text';
@@ -26,16 +26,30 @@ function FormattedRun({ run }: { run: TextRun }): ReactNode {
 
 function ListMarker({ item: { number, isChecked } }: { item: ListItem }): ReactNode {
   const { t } = useTranslation('editor');
+  const { fontScale } = useWindowDimensions();
   if (isChecked === undefined) {
     return (
-      <Text variant="reading" className="min-w-6 text-center" style={{ fontVariant: ['tabular-nums'] }}>
+      <Text
+        variant="reading"
+        className="text-center"
+        style={{ minWidth: 24 * fontScale, fontVariant: ['tabular-nums'] }}
+      >
         {number === undefined ? '•' : `${number}.`}
       </Text>
     );
   }
   return (
-    <View accessible role="img" aria-label={t(isChecked ? 'reader.checked' : 'reader.unchecked')} className="p-[3px]">
-      <Icon icon={isChecked ? SquareCheck : Square} size={18} color={isChecked ? 'link' : 'foreground-muted'} />
+    <View
+      accessible
+      role="img"
+      aria-label={t(isChecked ? 'reader.checked' : 'reader.unchecked')}
+      style={{ padding: 3 * fontScale }}
+    >
+      <Icon
+        icon={isChecked ? SquareCheck : Square}
+        size={18 * fontScale}
+        color={isChecked ? 'link' : 'foreground-muted'}
+      />
     </View>
   );
 }

@@ -7,7 +7,6 @@ import { Chip } from '@/components/Chip';
 import { ComposeError } from '@/components/editor/ComposeError';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
-import { Text } from '@/components/Text';
 import { findMemberByAddress, hasOnlyAddresses, isEntryFinished, parseAddresses } from '@/lib/mail/addresses';
 import { type AddressEntry, buildAddressEntry } from '@/lib/mail/mailContent';
 import { useAddressPicker } from '@/modals/mail/useAddressPicker';
@@ -15,6 +14,7 @@ import { useDirectory } from '@/services/directory';
 
 import { AddressChip } from './AddressChip';
 import { AddressSuggestions } from './AddressSuggestions';
+import { ComposeLabel } from '@/components/editor/ComposeLabel';
 
 const COLLAPSED_CHIP_COUNT = 6;
 
@@ -65,9 +65,9 @@ export function AddressField({ label, placeholder, value, onChange, isRefused, e
   return (
     <View className={`border-b ${error ? 'border-red' : 'border-border'}`}>
       <View className="-me-2.5 flex-row items-start gap-2 py-0.5">
-        <Text variant="secondary" color="foreground-muted" className="min-w-[38px] py-3">
-          {label}
-        </Text>
+        <View className="min-h-11 justify-center">
+          <ComposeLabel label={label} />
+        </View>
         <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
           {hiddenCount > 0 && (
             <Chip label={t('compose.moreAddresses', { count: hiddenCount })} onPress={() => setIsExpanded(true)} />

@@ -11,12 +11,14 @@ import { formatNames } from '@/lib/directory/formatNames';
 import { formatDateTime } from '@/lib/formatDate';
 import { showRecipients } from '@/modals/mail/showRecipients';
 import { useCurrentMember } from '@/stores/session';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = { mail: MailView };
 
 export function MailByline({ mail }: Props): ReactNode {
   const { t } = useTranslation('mail');
   const memberId = useCurrentMember().id;
+  const lineLimit = useLineLimit(2);
   const recipients = mail.recipients.map(({ member, address }) => ({
     name: member?.id === memberId ? t('details.you') : (member?.name ?? address),
   }));
@@ -30,7 +32,7 @@ export function MailByline({ mail }: Props): ReactNode {
       <Avatar member={mail.sender} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="semibold" numberOfLines={1} className="shrink">
+          <Text weight="semibold" className="shrink">
             {mail.sender.name}
           </Text>
           <Text variant="caption" color="foreground-muted">
@@ -38,7 +40,7 @@ export function MailByline({ mail }: Props): ReactNode {
           </Text>
         </View>
         <View className="flex-row items-center gap-1">
-          <Text variant="secondary" color="foreground-muted" numberOfLines={2} className="shrink">
+          <Text variant="secondary" color="foreground-muted" numberOfLines={lineLimit} className="shrink">
             {recipients.length > 0 ? t('toNames', { names: formatNames(recipients) }) : t('list.noRecipients')}
           </Text>
           <Icon icon={ChevronDown} size={14} />

@@ -22,12 +22,14 @@ import { showActionSheet } from '@/modals/showActionSheet';
 import { useDeleteMail, useMarkMailRead } from '@/services/mail/actions';
 
 import { RecipientAvatar } from './RecipientAvatar';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
   const { t } = useTranslation(['mail', 'common']);
   const navigation = useNavigation();
   const markRead = useMarkMailRead();
   const deleteMail = useDeleteMail();
+  const isLargeText = useIsLargeText();
   const { id, state, isUnread, problem, attachmentCount, opensInEditor } = item;
   const subject = item.subject || t('list.noSubject');
   const isScheduled = state === 'scheduled';
@@ -66,12 +68,17 @@ export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
       onPress={() => navigation.navigate(opensInEditor ? 'MailCompose' : 'MailDetail', { mailId: id })}
       onLongPress={state === 'sent' && !opensInEditor ? showMenu : undefined}
     >
-      <View className="mt-px flex-row items-center gap-1.5">
+      <View className={`mt-px flex-row items-center gap-1.5 ${isLargeText ? 'flex-wrap' : ''}`}>
         {problem && <StatusBadge status={problem} />}
         {state === 'rejected' && <StatusBadge status="rejected" />}
         {isScheduled && <Badge tone="violet" icon={Clock} label={formatMailTime(item.time)} className="shrink" />}
         {item.secure && <Badge tone="teal" icon={ShieldCheck} label={t('options.secure')} />}
-        <Text variant="secondary" color="foreground-muted" numberOfLines={1} className="flex-1">
+        <Text
+          variant="secondary"
+          color="foreground-muted"
+          numberOfLines={1}
+          className={isLargeText ? 'w-3/4 grow' : 'flex-1'}
+        >
           {!isScheduled && item.preview}
         </Text>
         {attachmentCount > 0 && (

@@ -10,8 +10,8 @@ type Props = { text: string };
 /** A duration or a caption in the bottom corner of a picture. */
 export function MediaLabel({ text }: Props): ReactNode {
   return (
-    <View className="absolute bottom-1.5 end-1.5 start-1.5 flex-row">
-      <View className="shrink rounded-md bg-black/70 px-1.5 py-px">
+    <View className="absolute bottom-1 end-0.5 start-1 flex-row">
+      <View className="shrink rounded-lg bg-black/70 px-[5px] py-px">
         <Text
           variant="caption"
           weight="semibold"

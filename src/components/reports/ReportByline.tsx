@@ -12,26 +12,26 @@ import { toCalendarDate } from '@/lib/calendarDate';
 import { formatDateTime, formatMediumDate } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import { openMemberCard } from '@/navigation/openItem';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = { report: ReportView };
 
 export function ReportByline({ report }: Props): ReactNode {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const submittedAt = report.submittedAt ?? report.createdAt;
   const isForAnotherDay = toCalendarDate(submittedAt) !== report.date;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={isLargeText ? '' : 'flex-row items-center gap-2'}>
       <Pressable
         role="button"
         onPress={() => openMemberCard(report.authorId)}
-        className="min-h-11 flex-1 flex-row items-center gap-3 active:opacity-60"
+        className={`min-h-11 flex-row items-center gap-3 active:opacity-60 ${isLargeText ? '' : 'flex-1'}`}
       >
         <Avatar member={report.author} />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
-            {report.author.name}
-          </Text>
+          <Text weight="semibold">{report.author.name}</Text>
           <Text variant="secondary" color="foreground-muted">
             {joinDetails(
               report.departmentName,
@@ -46,7 +46,7 @@ export function ReportByline({ report }: Props): ReactNode {
           role="button"
           aria-label={`${t('edited')}, ${t('versions.title')}`}
           onPress={() => navigation.navigate('ReportVersions', { reportId: report.id })}
-          className="min-h-11 justify-center active:opacity-60"
+          className="min-h-11 items-start justify-center active:opacity-60"
         >
           <Badge label={t('edited')} icon={History} />
         </Pressable>

@@ -15,6 +15,7 @@ import { useCurrentReportDay, useReportOverview } from '@/services/reports/repor
 
 import { useOpenReportDay } from './useOpenReportDay';
 import { useStartReport } from './useStartReport';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 export function ReportsWorkCard(): ReactNode {
   const { t } = useTranslation('reports');
@@ -24,16 +25,17 @@ export function ReportsWorkCard(): ReactNode {
   const day = useCurrentReportDay();
   const openDay = useOpenReportDay();
   const startReport = useStartReport();
+  const isLargeText = useIsLargeText();
   const summary = joinDetails(
     unreadCount > 0 && t('work.unread', { count: unreadCount }),
     draftCount > 0 && t('work.drafts', { count: draftCount }),
   );
   return (
-    <Card padding="none" className="flex-row items-center pe-3.5">
+    <Card padding="none" className={isLargeText ? '' : 'flex-row items-center'}>
       <Pressable
         role="button"
         onPress={() => navigation.navigate('Reports', { box: unreadCount > 0 ? 'received' : 'mine' })}
-        className="flex-1 flex-row items-center gap-3 p-3.5 pe-2 active:opacity-60"
+        className={`flex-row items-center gap-3 p-3.5 pe-2 active:opacity-60 ${isLargeText ? '' : 'flex-1'}`}
       >
         <IconTile icon={FileText} size={48} />
         <View className="flex-1">
@@ -48,6 +50,7 @@ export function ReportsWorkCard(): ReactNode {
         icon={Pencil}
         size="small"
         onPress={day?.status === 'draft' ? () => openDay(day) : startReport}
+        className={isLargeText ? 'mx-3.5 mb-3.5' : 'me-3.5'}
       />
     </Card>
   );

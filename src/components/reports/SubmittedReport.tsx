@@ -1,5 +1,4 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import { type ReactNode, useEffect, useRef } from 'react';
@@ -8,7 +7,6 @@ import { type ScrollView, View } from 'react-native';
 
 import type { ReportView } from '@/api/generated/types.gen';
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentThread } from '@/components/comments/CommentThread';
 import { IconButton } from '@/components/IconButton';
@@ -26,6 +24,7 @@ import { useCurrentMember } from '@/stores/session';
 import { ReportArticle } from './ReportArticle';
 import { ReportByline } from './ReportByline';
 import { ReportReaders } from './ReportReaders';
+import { NextButton } from '@/components/comments/NextButton';
 
 function getReaderIds({ authorId, recipientIds }: ReportView): string[] {
   return [authorId, ...recipientIds];
@@ -85,13 +84,7 @@ export function SubmittedReport({ reportId, unsavedEdit, onShowReport }: Props):
           idleAction={
             nextUnreadId !== undefined &&
             report.authorId !== currentMemberId && (
-              <Button
-                label={t('detail.nextUnread')}
-                trailingIcon={ArrowRight}
-                isPill
-                onPress={() => onShowReport(nextUnreadId)}
-                className="-my-0.5 max-w-[55%]"
-              />
+              <NextButton label={t('detail.nextUnread')} onPress={() => onShowReport(nextUnreadId)} />
             )
           }
         />

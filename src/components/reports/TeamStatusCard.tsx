@@ -22,16 +22,19 @@ import { formatDayLabel, formatShortDate } from '@/lib/formatDate';
 import { useDateTimePickers } from '@/modals/useDateTimePickers';
 import { useRemindTeam, useTeamDay } from '@/services/reports/team';
 import { useCurrentMember } from '@/stores/session';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 type DateProps = { date: CalendarDate; onDateChange: (date: CalendarDate) => void };
 
 function DateStepper({ date, onDateChange }: DateProps): ReactNode {
   const { t } = useTranslation('reports');
   const { pickDate } = useDateTimePickers();
+  const isLargeText = useIsLargeText();
   const today = getToday();
   const buttonProps = { iconSize: 18, color: 'foreground-secondary' } as const;
   return (
-    <View className="-me-3.5 flex-row items-center">
+    <View className={`-me-3.5 flex-row items-center justify-between ${isLargeText ? '-ms-3.5' : ''}`}>
       <IconButton
         {...buttonProps}
         icon={ChevronLeft}
@@ -65,23 +68,25 @@ type MissingProps = { teamDay: TeamDay; onShowMembers?: () => void };
 function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
   const { t } = useTranslation('reports');
   const currentMemberId = useCurrentMember().id;
+  const isLargeText = useIsLargeText();
+  const lineLimit = useLineLimit(2);
   const { remindTeam, isReminding } = useRemindTeam();
   const missingMembers = teamDay.members.filter(({ status }) => status === 'missing').map(({ member }) => member);
   const isComplete = missingMembers.length === 0;
   const canRemind = teamDay.members.some((memberDay) => memberDay.canRemind);
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={`gap-2 ${isLargeText ? 'pb-1.5' : 'flex-row items-center'}`}>
       <Pressable
         role={onShowMembers && 'button'}
         disabled={!onShowMembers}
         onPress={onShowMembers}
-        className="min-h-11 flex-1 flex-row items-center gap-2 active:opacity-60"
+        className={`min-h-11 flex-row items-center gap-2 active:opacity-60 ${isLargeText ? '' : 'flex-1'}`}
       >
         <AvatarStack
           members={isComplete ? teamDay.members.map(({ member }) => member) : missingMembers}
           maxVisible={isComplete ? 4 : 2}
         />
-        <Text variant="secondary" color="foreground-muted" numberOfLines={2} className="flex-1">
+        <Text variant="secondary" color="foreground-muted" numberOfLines={lineLimit} className="flex-1">
           {isComplete ? t('team.complete') : t('team.waitingFor', { names: formatShortNames(missingMembers, 3) })}
         </Text>
       </Pressable>
@@ -96,7 +101,7 @@ function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
         />
       )}
       {!canRemind && missingMembers.some(({ id }) => id !== currentMemberId) && (
-        <Badge label={t('team.reminded')} icon={Check} />
+        <Badge label={t('team.reminded')} icon={Check} className={isLargeText ? 'self-start' : ''} />
       )}
     </View>
   );
@@ -107,6 +112,7 @@ type Props = DateProps & Pick<MissingProps, 'onShowMembers'>;
 /** Who has reported on `date`. Its height is the same in every state, so stepping through days moves nothing. */
 export function TeamStatusCard({ date, onDateChange, onShowMembers }: Props): ReactNode {
   const { t } = useTranslation('reports');
+  const isLargeText = useIsLargeText();
   const query = useTeamDay(date);
   const state = useQueryState(query);
   const members = query.data?.members ?? [];
@@ -132,8 +138,8 @@ export function TeamStatusCard({ date, onDateChange, onShowMembers }: Props): Re
 
   return (
     <Card padding="none" className="px-4 pb-2.5 pt-1.5">
-      <View className="flex-row items-center">
-        <Text role="heading" variant="header" className="flex-1">
+      <View className={isLargeText ? 'pt-2' : 'flex-row items-center justify-between'}>
+        <Text role="heading" variant="header" className="shrink">
           {title}
         </Text>
         <DateStepper date={date} onDateChange={onDateChange} />

@@ -69,8 +69,8 @@ export function TodayCard(): ReactNode {
   return (
     <Card className="gap-3">
       <View>
-        <View className="flex-row items-center gap-2">
-          <Text role="heading" variant="header" className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text role="heading" variant="header" className="shrink">
             {t(day.date === sources.today ? 'today.title' : 'today.yesterdayTitle')}
           </Text>
           {statusLabel !== null && <Badge label={statusLabel} {...DAY_STYLES[day.status]} />}

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { AttachmentView } from '@/api/generated';
 import { Banner } from '@/components/Banner';
@@ -24,6 +24,7 @@ import { usePlatform } from '@/platform/PlatformContext';
 import { useDownload } from '@/services/downloads';
 import { useIsOnline } from '@/services/network';
 import { useVideoSource } from '@/services/videoSource';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 function DownloadActions({ attachment }: { attachment: AttachmentView }): ReactNode {
   const { t } = useTranslation(['media', 'common']);
@@ -114,12 +115,17 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
         >
           <IconButton icon={X} label={t('common:actions.close')} onPress={navigation.goBack} />
           <View className="flex-1">
-            <Text role="heading" weight="semibold" numberOfLines={1}>
+            <Text role="heading" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {attachments.length > 1
                 ? t('position', { position: index + 1, count: attachments.length })
                 : t(kind === 'video' ? 'kinds.video' : 'kinds.photo')}
             </Text>
-            <Text variant="caption" color="foreground-secondary" numberOfLines={1}>
+            <Text
+              variant="caption"
+              color="foreground-secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {capturedAt ? t('viewer.capturedAt', { time: formatDateTime(capturedAt) }) : name}
             </Text>
           </View>
@@ -127,7 +133,11 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
         </View>
         {caption || kind === 'video' ? (
           <View className="absolute bottom-0 w-full gap-3 bg-black/60 p-4" style={barStyle}>
-            {caption ? <Text variant="reading">{caption}</Text> : null}
+            {caption ? (
+              <ScrollView className="max-h-44 grow-0">
+                <Text variant="reading">{caption}</Text>
+              </ScrollView>
+            ) : null}
             {kind === 'video' && renderVideoControls()}
           </View>
         ) : null}
