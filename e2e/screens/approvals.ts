@@ -19,7 +19,10 @@ function buildRouteFinder(
 
 const findPendingRoute = buildRouteFinder('toApprove', 'Forklift battery replacement');
 const findPassedRoute = buildRouteFinder('inProgress', 'Forklift license renewals');
+const findOwnRoute = buildRouteFinder('inProgress', 'Weekend access to Pier Road');
 const findDraftRoute = buildRouteFinder('drafted', 'Floor marking tape', 'approvals/new?approvalId=');
+
+const selectFormType = (name: string) => (page: Page) => page.getByRole('tab', { name }).click();
 
 async function pickNewApprover(page: Page): Promise<void> {
   await page.getByRole('dialog').getByRole('searchbox').fill('Helen');
@@ -35,22 +38,15 @@ defineScreens('approvals', [
   { name: 'detail-leave', route: buildRouteFinder('toApprove', 'Family visit'), states: [] },
   { name: 'detail-passed', route: findPassedRoute, states: [] },
   { name: 'detail-rejected', route: buildRouteFinder('rejected', 'Pallet wrapping machine'), states: [] },
-  { name: 'approve-sheet', route: findPendingRoute, buttons: ['Approve'] },
+  { name: 'approve-sheet', route: findPendingRoute, buttons: ['Approve'], submit: 'Approve' },
   { name: 'reject-sheet', route: findPendingRoute, buttons: ['Reject'] },
   { name: 'history-sheet', route: findPassedRoute, buttons: ['History'] },
-  { name: 'editor', route: findDraftRoute, states: [] },
+  { name: 'editor', route: findDraftRoute },
   { name: 'currency-sheet', route: findDraftRoute, buttons: [/^Currency/] },
-  {
-    name: 'editor-leave',
-    route: 'approvals/new',
-    prepare: (page) => page.getByRole('tab', { name: 'Leave' }).click(),
-  },
-  {
-    name: 'editor-errors',
-    route: 'approvals/new',
-    prepare: (page) => page.getByRole('tab', { name: 'Expense' }).click(),
-    buttons: ['Submit'],
-  },
+  { name: 'line-picker', route: findDraftRoute, buttons: [/^Approval line/] },
+  { name: 'editor-leave', route: 'approvals/new', prepare: selectFormType('Leave') },
+  { name: 'leave-date', route: 'approvals/new', prepare: selectFormType('Leave'), buttons: [/^From/] },
+  { name: 'editor-errors', route: 'approvals/new', prepare: selectFormType('Expense'), buttons: ['Submit'] },
   { name: 'reassignment', route: 'admin/approvers', login: 'admin' },
   { name: 'approver-menu', route: findPendingRoute, buttons: ['More options'] },
   { name: 'pass-picker', route: findPendingRoute, buttons: ['More options', 'Pass to a colleague'] },
@@ -63,11 +59,9 @@ defineScreens('approvals', [
       await pickNewApprover(page);
     },
   },
-  {
-    name: 'withdraw-sheet',
-    route: buildRouteFinder('inProgress', 'Weekend access to Pier Road'),
-    buttons: ['More options', 'Withdraw'],
-  },
+  { name: 'drafter-menu', route: findOwnRoute, buttons: ['More options'] },
+  { name: 'withdraw-sheet', route: findOwnRoute, buttons: ['More options', 'Withdraw'] },
+  { name: 'reassignment-picker', route: 'admin/approvers', login: 'admin', buttons: [/Jun Park/] },
   {
     name: 'reassignment-sheet',
     route: 'admin/approvers',

@@ -49,6 +49,16 @@ async function pickContactWithTwoAddresses(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'sales@northline.example' }).waitFor();
 }
 
+async function openMemberPicker(page: Page): Promise<void> {
+  await pressButton(page, 'Add recipients: To');
+  await page.getByRole('radio', { name: 'Organization chart' }).click();
+}
+
+async function openSendDatePicker(page: Page): Promise<void> {
+  await pressSwitch('Send later')(page);
+  await page.getByRole('radio', { name: 'Pick a date and time' }).click();
+}
+
 defineScreens('mail', [
   { name: 'inbox', route: 'mail' },
   { name: 'sent', route: 'mail?box=sent', states: ['empty'] },
@@ -61,7 +71,13 @@ defineScreens('mail', [
   { name: 'detail-menu', route: getDetailRoute('inbox', 'Shift rota'), buttons: ['More options'] },
   { name: 'recipients', route: getDetailRoute('inbox', 'Thank you'), buttons: [/Grace Whitfield/] },
   { name: 'detail-scheduled', route: getDetailRoute('scheduled', 'Stocktake'), states: [] },
-  { name: 'decision', login: 'admin', route: getDetailRoute('awaitingApproval', 'North'), states: [] },
+  {
+    name: 'decision',
+    login: 'admin',
+    route: getDetailRoute('awaitingApproval', 'North'),
+    states: [],
+    submit: 'Approve',
+  },
   {
     name: 'reject',
     login: 'admin',
@@ -72,9 +88,21 @@ defineScreens('mail', [
   { name: 'secure-photo', route: getPagesRoute(0), states: [] },
   { name: 'secure-pdf', route: getPagesRoute(1), states: ['error'] },
   { name: 'compose', route: 'mail/write', states: [] },
-  { name: 'compose-rejected', route: getDraftRoute('Overtime'), states: [] },
+  { name: 'compose-rejected', route: getDraftRoute('Overtime') },
   { name: 'compose-sources', route: 'mail/write', buttons: ['Add recipients: To'] },
   { name: 'compose-send-time', route: 'mail/write', prepare: pressSwitch('Send later') },
+  { name: 'compose-custom-date', route: 'mail/write', prepare: openSendDatePicker },
+  {
+    name: 'compose-custom-time',
+    route: 'mail/write',
+    async prepare(page) {
+      await openSendDatePicker(page);
+      await pressButton(page, 'Done');
+    },
+  },
+  { name: 'compose-members', route: 'mail/write', prepare: openMemberPicker },
+  { name: 'compose-approver', route: 'mail/write', prepare: pressSwitch('Requires approval') },
+  { name: 'reply', route: getDetailRoute('inbox', 'Shift rota'), prepare: (page) => pressButton(page, 'Reply') },
   { name: 'compose-suggestions', login: 'approver', route: 'mail/write', prepare: typeRecipients('kim') },
   {
     name: 'compose-addresses',

@@ -1,10 +1,21 @@
 import type { Page } from '@playwright/test';
 
+import { listReports } from '@/api/generated';
+import type { Client } from '@/api/generated/client';
+
 import { defineScreens } from '../screenshots/defineScreens';
-import { pressButton } from '../support/buttons';
+import type { AppDriver } from '../support/AppDriver';
+import { getButton, pressButton } from '../support/buttons';
 import { drawStroke, openCamera, startRecording } from '../support/capture';
+import { getServiceUrl } from '../support/serviceUrls';
 
 const route = 'reports/write?type=adhoc';
+const CAPTION = 'Crushed corner, bay C';
+
+async function getReportRoute(client: Client): Promise<string> {
+  const { data } = await listReports({ client });
+  return `reports/${data.items.find(({ videoCount }) => videoCount > 0)?.id}`;
+}
 
 async function takePhotos(page: Page): Promise<void> {
   await openCamera(page);
@@ -12,12 +23,25 @@ async function takePhotos(page: Page): Promise<void> {
   await pressButton(page, 'Take photo');
 }
 
-async function markUpPhoto(page: Page): Promise<void> {
+async function reviewVideo(page: Page): Promise<void> {
   await takePhotos(page);
   await startRecording(page);
   await pressButton(page, 'Stop recording');
-  await pressButton(page, 'Next (3)');
-  await page.getByRole('textbox', { name: 'Caption' }).fill('Crushed corner, bay C');
+  await pressButton(page, /^Item 3/);
+}
+
+async function reviewLibraryPhoto(page: Page): Promise<void> {
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose photos or videos');
+  const buffer = await page.screenshot({ type: 'jpeg' });
+  await (await chooser).setFiles({ name: 'Bay C.jpg', mimeType: 'image/jpeg', buffer });
+  await getButton(page, 'Attach 1 item').waitFor();
+}
+
+async function markUpPhoto(page: Page): Promise<void> {
+  await takePhotos(page);
+  await pressButton(page, 'Next (2)');
+  await page.getByRole('textbox', { name: 'Caption' }).fill(CAPTION);
   await pressButton(page, 'Mark up');
   await drawStroke(page, 'Arrow', [0.2, 0.2], [0.5, 0.45]);
   await drawStroke(page, 'Circle', [0.5, 0.42], [0.88, 0.72]);
@@ -28,10 +52,32 @@ async function reviewCaptures(page: Page): Promise<void> {
   await pressButton(page, 'Done');
 }
 
-async function openAttachmentActions(page: Page): Promise<void> {
+async function attachCaptures(page: Page): Promise<void> {
   await reviewCaptures(page);
-  await pressButton(page, 'Attach 3 items');
-  await pressButton(page, 'Crushed corner, bay C');
+  await pressButton(page, 'Attach 2 items');
+}
+
+async function uploadCaptures(page: Page): Promise<void> {
+  await attachCaptures(page);
+  await page.getByText('Attachments · 2', { exact: true }).waitFor();
+}
+
+/** The requests are never answered, so the second upload stays in progress. */
+async function cancelFirstUpload(page: Page): Promise<void> {
+  await page.route(`${getServiceUrl('api')}/**/uploads**`, () => undefined);
+  await attachCaptures(page);
+  await pressButton(page, /^Cancel upload of Crushed/);
+}
+
+async function restartWithCaptures(page: Page, app: AppDriver): Promise<void> {
+  await reviewCaptures(page);
+  await app.restart();
+  await getButton(page, 'Review').waitFor();
+}
+
+async function reopenEditorAfterRestart(page: Page, app: AppDriver): Promise<void> {
+  await restartWithCaptures(page, app);
+  await app.navigate(route);
 }
 
 async function grantOnly(page: Page, permissions: string[]): Promise<void> {
@@ -61,31 +107,34 @@ defineScreens('media', [
   },
   { name: 'markup', route, prepare: markUpPhoto },
   { name: 'review', route, prepare: reviewCaptures },
-  { name: 'attachment-actions', route, prepare: openAttachmentActions },
+  { name: 'review-video', route, prepare: reviewVideo },
+  { name: 'attachment-actions', route, prepare: uploadCaptures, buttons: [CAPTION] },
+  { name: 'caption-sheet', route, prepare: uploadCaptures, buttons: [CAPTION, 'Edit caption'] },
+  { name: 'failed-upload', route, prepare: cancelFirstUpload },
+  {
+    name: 'failed-upload-actions',
+    route,
+    async prepare(page) {
+      await cancelFirstUpload(page);
+      // The Retry button covers the center of the tile.
+      await getButton(page, CAPTION).click({ position: { x: 10, y: 10 } });
+    },
+  },
   {
     name: 'viewer',
     route,
     async prepare(page) {
-      await openAttachmentActions(page);
+      await uploadCaptures(page);
+      await pressButton(page, CAPTION);
       await pressButton(page, 'View');
     },
   },
-  {
-    name: 'caption-sheet',
-    route,
-    async prepare(page) {
-      await openAttachmentActions(page);
-      await pressButton(page, 'Edit caption');
-    },
-  },
-  {
-    name: 'remove-photo',
-    route,
-    async prepare(page) {
-      await takePhotos(page);
-      await pressButton(page, 'Next (2)');
-    },
-    buttons: ['Delete'],
-  },
+  { name: 'viewer-video', route: getReportRoute, prepare: (page) => pressButton(page, /^Video,/) },
+  { name: 'recovered-banner', route, prepare: reopenEditorAfterRestart },
+  { name: 'recovered-menu', route, prepare: restartWithCaptures, buttons: ['Review'] },
+  { name: 'discard-recovered', route, prepare: restartWithCaptures, buttons: ['Review', 'Discard'] },
+  { name: 'remove-photo', route, prepare: reviewCaptures, buttons: ['Delete'] },
+  { name: 'remove-video', route, prepare: reviewVideo, buttons: ['Delete'] },
+  { name: 'discard-selection', route, prepare: reviewLibraryPhoto, buttons: ['Back'] },
   { name: 'discard-captures', route, prepare: takePhotos, buttons: ['Close'] },
 ]);

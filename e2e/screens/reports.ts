@@ -31,6 +31,11 @@ const getCommentedRoute = async (): Promise<string> => getDetailRoute(await getD
 const getRuleRoute = async (client: Client): Promise<string> =>
   `admin/reporting-rules/${(await listReportingRules({ client })).data.items[0]?.deptId}`;
 
+async function getDuplicateRoute(client: Client): Promise<string> {
+  const { data } = await listReports({ client });
+  return `reports/write?date=${data.items.find(({ type }) => type === 'daily')?.date}`;
+}
+
 async function getReceivedRoute(client: Client): Promise<string> {
   const { data } = await listReports({ client, query: { box: 'received' } });
   return `reports/${data.items.find(({ title }) => title === 'High-bay put-away')?.id}`;
@@ -67,25 +72,44 @@ async function submitOffline(page: Page, app: AppDriver): Promise<void> {
   await app.navigate({ name: 'ReportDetail', params: { reportId } });
 }
 
+function pressFirstWednesday(page: Page): Promise<void> {
+  return page
+    .getByRole('radio', { name: /^Wednesday/, disabled: false })
+    .first()
+    .click();
+}
+
+async function editTitle(page: Page): Promise<void> {
+  await pressButton(page, 'Edit');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Dock 3 leveler repair and the claim against Northline');
+}
+
+async function openLinkBar(page: Page): Promise<void> {
+  await getEditorBody(page).locator('li').last().click();
+  await page.keyboard.press('Shift+Home');
+  await expect(page.getByRole('switch', { name: 'Bulleted list' })).toBeChecked();
+  await page.getByRole('switch', { name: 'Link' }).click();
+}
+
 defineScreens('reports', [
   { name: 'mine', route: 'reports' },
   { name: 'received', route: 'reports?box=received' },
   { name: 'filter', route: 'reports?box=received', buttons: ['Filter and export'] },
   { name: 'team', route: 'reports/team', states: ['offline', 'loading', 'error'] },
   { name: 'month', route: 'reports/month' },
-  { name: 'editor', route: getDraftRoute },
+  { name: 'editor', route: getDraftRoute, submit: 'Submit' },
   { name: 'editor-writing', route: getDraftRoute, prepare: (page) => getEditorBody(page).locator('li').last().click() },
   { name: 'editor-new', login: 'admin', route: 'reports/write', states: [] },
   { name: 'editor-errors', login: 'admin', route: 'reports/write?type=adhoc', buttons: ['Submit'] },
   { name: 'recipients', route: getDraftRoute, buttons: [/^To,/] },
   {
     name: 'duplicate',
-    route: 'reports/write',
+    route: getDuplicateRoute,
     async prepare(page) {
       await expect(getEditorBody(page)).toBeFocused();
       await page.keyboard.type('Checked the fire doors');
-      await page.getByRole('button', { name: 'Options', exact: true }).click();
     },
+    buttons: ['Options'],
   },
   { name: 'detail', route: getDetailRoute },
   { name: 'detail-received', login: 'admin', route: getReceivedRoute, states: [] },
@@ -98,7 +122,7 @@ defineScreens('reports', [
   { name: 'versions', route: async (client) => `${await getDetailRoute(client)}/versions` },
   { name: 'comment-edit', login: 'admin', route: getCommentedRoute, buttons: [/^Options for Mina/, 'Edit'] },
   { name: 'rules', login: 'admin', route: 'admin/reporting-rules' },
-  { name: 'rule', login: 'admin', route: getRuleRoute, states: [] },
+  { name: 'rule', login: 'admin', route: getRuleRoute, states: ['loading', 'error'], submit: 'Save' },
   { name: 'rule-due-time', login: 'admin', route: getRuleRoute, buttons: [/^Due time/] },
   { name: 'rule-time-zone', login: 'admin', route: getRuleRoute, buttons: [/^Time zone/] },
   { name: 'rule-template', login: 'admin', route: getRuleRoute, prepare: (page) => pressButton(page, /Edit template/) },
@@ -113,27 +137,32 @@ defineScreens('reports', [
     route: 'reports/month',
     async prepare(page) {
       await pressButton(page, 'Next month');
-      await page
-        .getByRole('radio', { name: /^Wednesday/, disabled: false })
-        .first()
-        .click();
+      await pressFirstWednesday(page);
     },
   },
   {
-    name: 'filter-department',
-    route: 'reports?box=received',
+    name: 'day-off-menu',
+    route: 'reports/month',
     async prepare(page) {
-      await pressButton(page, 'Filter and export');
-      await pressButton(page, /^Department/);
+      await pressButton(page, 'Next month');
+      await pressFirstWednesday(page);
+      await pressButton(page, 'Mark as day off');
+      await page.getByRole('radio', { name: /^Wednesday.*Day off/ }).click();
     },
   },
+  { name: 'filter-author', route: 'reports?box=received', buttons: ['Filter and export', /^Author/] },
+  { name: 'filter-department', route: 'reports?box=received', buttons: ['Filter and export', /^Department/] },
+  { name: 'filter-date', route: 'reports?box=received', buttons: ['Filter and export', /^From/] },
+  { name: 'team-date', route: 'reports/team', buttons: ['Today'] },
+  { name: 'editor-date', route: getDraftRoute, buttons: [/^Date,/] },
+  { name: 'editor-link', route: getDraftRoute, prepare: openLinkBar },
+  { name: 'edit', route: getDetailRoute, prepare: editTitle },
+  { name: 'edit-menu', route: getDetailRoute, prepare: editTitle, buttons: ['More options'] },
+  { name: 'discard-edit', route: getDetailRoute, prepare: editTitle, buttons: ['More options', 'Discard changes'] },
+  { name: 'rule-members', login: 'admin', route: getRuleRoute, buttons: [/^Supervisors/] },
   {
-    name: 'edit-menu',
-    route: getDetailRoute,
-    async prepare(page) {
-      await pressButton(page, 'Edit');
-      await page.getByRole('textbox', { name: 'Title' }).fill('Dock 3 leveler repair');
-    },
-    buttons: ['More options'],
+    name: 'reminder-refused',
+    route: 'reports/month',
+    prepare: (page) => page.getByRole('switch', { name: 'Daily reminder' }).click(),
   },
 ]);

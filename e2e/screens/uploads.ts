@@ -9,6 +9,7 @@ import { getDemoClient } from '../screenshots/demoApps';
 import type { AppDriver } from '../support/AppDriver';
 import { createReportDraft, submitWithFiles } from '../support/uploads';
 
+const TODOS_ROUTE = 'my-work?scope=todos';
 const SLOW_NETWORK = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 100_000 };
 
 async function createEditorRoute(client: Client): Promise<Destination> {
@@ -39,6 +40,13 @@ async function queueItems(page: Page, app: AppDriver): Promise<void> {
   await page.getByText(/about .* left/).waitFor();
 }
 
+async function queueTodoChange(page: Page, app: AppDriver): Promise<void> {
+  await page.getByRole('checkbox').first().waitFor();
+  await app.goOffline();
+  await page.getByRole('checkbox').first().click();
+  await app.navigate('waiting-to-send');
+}
+
 defineScreens('uploads', [
   { name: 'waiting', route: createEditorRoute, prepare: queueItems },
   {
@@ -58,15 +66,7 @@ defineScreens('uploads', [
     },
   },
   { name: 'all-sent', route: 'waiting-to-send', states: [] },
-  {
-    name: 'discard-item',
-    route: 'my-work?scope=todos',
-    async prepare(page, app) {
-      await page.getByRole('checkbox').first().waitFor();
-      await app.goOffline();
-      await page.getByRole('checkbox').first().click();
-      await app.navigate('waiting-to-send');
-    },
-    buttons: [/^Call the label supplier/, 'Discard'],
-  },
+  { name: 'waiting-offline', route: TODOS_ROUTE, prepare: queueTodoChange },
+  { name: 'item-menu', route: TODOS_ROUTE, prepare: queueTodoChange, buttons: [/^Call the label/] },
+  { name: 'discard-item', route: TODOS_ROUTE, prepare: queueTodoChange, buttons: [/^Call the label/, 'Discard'] },
 ]);
