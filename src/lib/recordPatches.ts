@@ -40,7 +40,9 @@ function applyListPatch<Item extends { id: string }>(
     case 'add': {
       const { record, isUnsent } = patch;
       if (items.some(({ id }) => id === record.id)) return items;
-      return [{ ...record, isUnsent, isLocalOnly: isUnsent && patch.type === 'create' }, ...items];
+      // A record can be moved before the write that creates it is sent.
+      const isNew = patch.type === 'create' || (record as Patched<Item>).isLocalOnly === true;
+      return [{ ...record, isUnsent, isLocalOnly: isUnsent && isNew }, ...items];
     }
   }
 }

@@ -1,28 +1,13 @@
-import {
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-  useIsMutating,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import {
-  createFolder,
-  deleteFolderEntry,
-  type DocumentVersionView,
-  type DocumentView,
-  type FolderCreate,
-  type FolderEntryView,
-  type FolderLink,
-  type FolderSort,
-  type FolderView,
-  moveFolderEntry,
-  renameFolderEntry,
-  restoreDocumentVersion,
-  restoreFolderEntry,
-  type RootFolderView,
-  type TrashedEntryView,
-  trashFolderEntry,
+import type {
+  DocumentVersionView,
+  DocumentView,
+  FolderEntryView,
+  FolderSort,
+  FolderView,
+  RootFolderView,
+  TrashedEntryView,
 } from '@/api/generated';
 import {
   getDocumentOptions,
@@ -34,42 +19,43 @@ import {
   listTrashedEntriesInfiniteOptions,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
-import type { ApiTag } from '@/api/tags';
-import { i18n } from '@/i18n';
-import { getFolderName } from '@/lib/documents/documentText';
-import { playHaptic } from '@/lib/haptics';
-import { showToast, showUndoToast } from '@/stores/toast';
+import type { Patched } from '@/lib/recordPatches';
 
-import { type Mutation, useOnlineMutation } from './useOnlineMutation';
+import { usePatchedList, usePatchedRecord } from './patchedQueries';
 
 const RECENT_DOCUMENT_COUNT = 3;
-const WRITE_OPTIONS = { mutationKey: ['documents'], invalidates: ['documents', 'search'] satisfies ApiTag[] };
 
 export function useRootFolders(): UseInfiniteQueryResult<RootFolderView[]> {
   const options = listRootFoldersInfiniteOptions();
   return useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<RootFolderView> });
 }
 
-export function useRecentDocuments(): UseQueryResult<FolderEntryView[]> {
+export function useRecentDocuments(): UseQueryResult<Patched<FolderEntryView>[]> {
   const options = listRecentDocumentsOptions({ query: { limit: RECENT_DOCUMENT_COUNT } });
-  return useQuery({ ...options, select: (page) => page.items });
+  const query = useQuery({ ...options, select: (page) => page.items });
+  const isRecent = (entry: FolderEntryView): boolean => query.data?.some(({ id }) => id === entry.id) ?? false;
+  return usePatchedList('folderEntry', query, (entries: FolderEntryView[]) => entries.filter(isRecent));
 }
 
-export function useFolder(id: string): UseQueryResult<FolderView> {
-  return useQuery(getFolderOptions({ path: { id } }));
+export function useFolder(id: string): UseQueryResult<Patched<FolderView>> {
+  return usePatchedRecord('folderEntry', useQuery(getFolderOptions({ path: { id } })));
 }
 
 export function useFolderEntries(
   id: string,
   sort: FolderSort,
   enabled = true,
-): UseInfiniteQueryResult<FolderEntryView[]> {
+): UseInfiniteQueryResult<Patched<FolderEntryView>[]> {
   const options = listFolderEntriesInfiniteOptions({ path: { id }, query: { sort } });
-  return useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<FolderEntryView>, enabled });
+  const query = useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<FolderEntryView>, enabled });
+  return usePatchedList('folderEntry', query, (entries: FolderEntryView[]) => {
+    const children = entries.filter(({ parentId }) => parentId === id);
+    return [...children.filter(({ file }) => !file), ...children.filter(({ file }) => file)];
+  });
 }
 
-export function useDocument(id: string): UseQueryResult<DocumentView> {
-  return useQuery(getDocumentOptions({ path: { id } }));
+export function useDocument(id: string): UseQueryResult<Patched<DocumentView>> {
+  return usePatchedRecord('folderEntry', useQuery(getDocumentOptions({ path: { id } })));
 }
 
 export function useDocumentVersions(id: string): UseInfiniteQueryResult<DocumentVersionView[]> {
@@ -77,63 +63,8 @@ export function useDocumentVersions(id: string): UseInfiniteQueryResult<Document
   return useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<DocumentVersionView> });
 }
 
-export function useTrashedEntries(): UseInfiniteQueryResult<TrashedEntryView[]> {
+export function useTrashedEntries(): UseInfiniteQueryResult<Patched<TrashedEntryView>[]> {
   const options = listTrashedEntriesInfiniteOptions();
-  return useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<TrashedEntryView> });
-}
-
-export function useHasPendingWrite(): boolean {
-  return useIsMutating({ mutationKey: WRITE_OPTIONS.mutationKey }) > 0;
-}
-
-/** Shows no error toast: the name prompt opens again with the error. */
-function useNameMutation<Variables>(mutationFn: (variables: Variables) => Promise<unknown>): Mutation<Variables> {
-  return useOnlineMutation({ mutationFn, ...WRITE_OPTIONS, onError: () => playHaptic('error') });
-}
-
-export function useCreateFolder(): Mutation<FolderCreate> {
-  return useNameMutation((body) => createFolder({ body }));
-}
-
-export function useRenameEntry(): Mutation<{ id: string; name: string }> {
-  return useNameMutation(({ id, name }) => renameFolderEntry({ path: { id }, body: { name } }));
-}
-
-/** `mutationFn` shows its own confirmation, because the row that started it may be unmounted by the change. */
-function useEntryMutation<Variables>(mutationFn: (variables: Variables) => Promise<unknown>): Mutation<Variables> {
-  return useOnlineMutation({ mutationFn, ...WRITE_OPTIONS });
-}
-
-export function useMoveEntry(): Mutation<{ id: string; destination: FolderLink }> {
-  return useEntryMutation(async ({ id, destination }) => {
-    await moveFolderEntry({ path: { id }, body: { parentId: destination.id } });
-    showToast(i18n.t('documents:move.done', { name: destination.name }));
-  });
-}
-
-export function useRestoreEntry(): Mutation<string> {
-  return useEntryMutation(async (id) => {
-    const { data: folder } = await restoreFolderEntry({ path: { id } });
-    showToast(i18n.t('documents:trash.restored', { name: getFolderName(folder) }));
-  });
-}
-
-export function useTrashEntry(): Mutation<{ id: string; onTrashed?: () => void }> {
-  const restoreEntry = useRestoreEntry();
-  return useEntryMutation(async ({ id, onTrashed }) => {
-    await trashFolderEntry({ path: { id } });
-    onTrashed?.();
-    showUndoToast(i18n.t('documents:trash.moved'), () => restoreEntry.mutate(id));
-  });
-}
-
-export function useDeleteEntry(): Mutation<string> {
-  return useEntryMutation((id) => deleteFolderEntry({ path: { id } }));
-}
-
-export function useRestoreVersion(documentId: string): Mutation<DocumentVersionView> {
-  return useEntryMutation(async ({ id, version }) => {
-    await restoreDocumentVersion({ path: { id: documentId }, body: { sourceVersionId: id } });
-    showToast(i18n.t('documents:versions.restored', { version }));
-  });
+  const query = useInfiniteQuery({ ...options, ...CURSOR_PAGING, select: flattenPages<TrashedEntryView> });
+  return usePatchedList('trashedEntry', query);
 }

@@ -32,3 +32,8 @@ export function dismissToast(): void {
 export function showOfflineToast(): void {
   showErrorToast(i18n.t('sync:errors.offline'));
 }
+
+/** Explains why a record that exists only on this phone does not open. */
+export function showLocalOnlyToast(): void {
+  showErrorToast(i18n.t('sync:unsent.cannotOpen'));
+}

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RoomView } from '@/api/generated';
 import { confirmAction } from '@/modals/confirmAction';
-import { useRoomWrites } from '@/services/chat/rooms';
+import { useLeaveRoom } from '@/services/chat/roomWrites';
 
 import { Button } from '../Button';
 
@@ -14,7 +14,7 @@ type Props = { room: RoomView };
 export function LeaveRoomButton({ room }: Props): ReactNode {
   const { t } = useTranslation('chat');
   const navigation = useNavigation();
-  const { leaveRoom, isLeaving } = useRoomWrites(room);
+  const leaveRoom = useLeaveRoom(room);
 
   async function confirmLeaving(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -23,7 +23,7 @@ export function LeaveRoomButton({ room }: Props): ReactNode {
       confirmLabel: t('details.leave'),
       isDestructive: true,
     });
-    if (isConfirmed) leaveRoom(() => navigation.dispatch(StackActions.popToTop()));
+    if (isConfirmed) leaveRoom.mutate(undefined, { onSuccess: () => navigation.dispatch(StackActions.popToTop()) });
   }
 
   return (
@@ -31,7 +31,7 @@ export function LeaveRoomButton({ room }: Props): ReactNode {
       variant="destructive"
       icon={LogOut}
       label={t('details.leave')}
-      isLoading={isLeaving}
+      isLoading={leaveRoom.isPending}
       onPress={confirmLeaving}
     />
   );

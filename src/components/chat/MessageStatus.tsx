@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { ShownMessage } from '@/lib/chat/message';
+import { hasUnsentChange, type ShownMessage } from '@/lib/chat/message';
 import { formatTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { ColorName } from '@/theme/colors';
@@ -41,9 +41,10 @@ type Props = { message: ShownMessage; readCount: number; isDirect: boolean; acti
 
 /** The delivery state under one's own message. */
 export function MessageStatus({ message, readCount, isDirect, actions }: Props): ReactNode {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'uploads']);
   const time = formatTime(message.createdAt);
 
+  if (hasUnsentChange(message)) return <StatusLabel icon={Clock} label={t('uploads:title')} />;
   if (message.state === 'sending') return <StatusLabel icon={Clock} label={t('message.sending')} />;
   if (message.state === 'failed') {
     return (

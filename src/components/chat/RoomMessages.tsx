@@ -10,7 +10,7 @@ import { RetryBanner } from '@/layout/RetryBanner';
 import { buildMessageRows } from '@/lib/chat/messageRows';
 import type { Timeline } from '@/lib/chat/timeline';
 import { useAccount } from '@/services/account';
-import { useOutgoingMessages } from '@/services/chat/messages';
+import { useOutgoingMessages, usePatchedTimeline } from '@/services/chat/messages';
 import type { TimelineNavigation } from '@/services/chat/timeline';
 
 import { Button } from '../Button';
@@ -31,7 +31,7 @@ export function RoomMessages({ room, isRoomCurrent, navigation, actions }: Props
   const { memberId } = useAccount();
   const { query, location, jumpTo } = navigation;
   const { members } = room;
-  const timeline = query.data ?? EMPTY_TIMELINE;
+  const timeline = usePatchedTimeline(query.data ?? EMPTY_TIMELINE, query.dataUpdatedAt);
   const outgoingMessages = useOutgoingMessages(room.id);
   const { firstUnreadSequence, skippedUnreadCount, reportVisibleRange } = useReadTracking(room, isRoomCurrent);
   const rows = useMemo(

@@ -12,16 +12,19 @@ import { describeContent, describeLastMessage, describeRoom, getRoomTitle } from
 import { buildMessageContent, isDraftEmpty, toContentPreview } from '@/lib/chat/message';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
+import type { Patched } from '@/lib/recordPatches';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useAccount } from '@/services/account';
 import { useOutgoingMessages, useRoomDraft } from '@/services/chat/messages';
-import { useRoomWrites } from '@/services/chat/rooms';
+import { useRoomMute } from '@/services/chat/roomWrites';
+import { showLocalOnlyToast } from '@/stores/toast';
 import type { Tone } from '@/theme/colors';
 
 import { CountBadge } from '../CountBadge';
 import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Span } from '../Text';
+import { UnsentBadge } from '../uploads/UnsentBadge';
 import { RoomAvatar } from './RoomAvatar';
 
 type RoomPreview = { prefix?: { label: string; tone: Tone }; text: string };
@@ -44,13 +47,13 @@ function useRoomPreview(room: RoomView): RoomPreview {
   return { text: describeLastMessage(room, memberId) };
 }
 
-type Props = { room: RoomView };
+type Props = { room: Patched<RoomView> };
 
 export const RoomRow = memo(function RoomRow({ room }: Props): ReactNode {
-  const { t } = useTranslation('chat');
+  const { t } = useTranslation(['chat', 'sync']);
   const navigation = useNavigation();
   const { chat } = useAccount();
-  const { isMuted, setMuted } = useRoomWrites(room);
+  const { isMuted, setMuted } = useRoomMute(room);
   const { prefix, text } = useRoomPreview(room);
   const { id: roomId, unreadCount } = room;
   const title = getRoomTitle(room);
@@ -83,6 +86,7 @@ export const RoomRow = memo(function RoomRow({ room }: Props): ReactNode {
         title,
         unreadCount > 0 && t('list.unreadCount', { count: unreadCount }),
         isMuted && t('list.muted'),
+        room.isUnsent && t('sync:unsent.badge'),
         prefix?.label,
         text,
         time,
@@ -98,12 +102,13 @@ export const RoomRow = memo(function RoomRow({ room }: Props): ReactNode {
       meta={time}
       status={
         <View className="flex-row items-center gap-1.5">
+          {room.isUnsent && <UnsentBadge />}
           {isMuted && <Icon icon={BellOff} size={16} />}
           <CountBadge count={unreadCount} variant={isMuted ? 'muted' : 'primary'} />
         </View>
       }
-      onPress={() => navigation.navigate('Room', { roomId })}
-      onLongPress={showActions}
+      onPress={room.isLocalOnly ? showLocalOnlyToast : () => navigation.navigate('Room', { roomId })}
+      onLongPress={room.isLocalOnly ? undefined : showActions}
     />
   );
 });

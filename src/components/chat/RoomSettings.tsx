@@ -9,26 +9,30 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { RoomView, SharedFileFilter } from '@/api/generated';
+import type { RoomDetail, SharedFileFilter } from '@/api/generated';
 import { describeRoom, getRoomTitle, MAX_ROOM_NAME_LENGTH } from '@/lib/chat/chatText';
+import type { Patched } from '@/lib/recordPatches';
 import { pickMembers } from '@/modals/members/pickMembers';
 import { promptText } from '@/modals/promptText';
 import { openItem } from '@/navigation/openItem';
-import { useRoomWrites } from '@/services/chat/rooms';
+import { useAddRoomMembers, useRenameRoom, useRoomMute } from '@/services/chat/roomWrites';
 
 import { RowGroup } from '../RowGroup';
 import { SelectRow } from '../SelectRow';
 import { SwitchRow } from '../SwitchRow';
 import { Text } from '../Text';
+import { UnsentChangeBanner } from '../uploads/UnsentChangeBanner';
 import { RoomAvatar } from './RoomAvatar';
 
-type Props = { room: RoomView };
+type Props = { room: Patched<RoomDetail> };
 
 /** The part of a room's details above its members. */
 export function RoomSettings({ room }: Props): ReactNode {
   const { t } = useTranslation(['chat', 'common']);
   const navigation = useNavigation();
-  const { isMuted, setMuted, renameRoom, addMembers } = useRoomWrites(room);
+  const { isMuted, setMuted } = useRoomMute(room);
+  const renameRoom = useRenameRoom(room);
+  const addMembers = useAddRoomMembers(room);
   const isGroup = room.kind === 'group';
   const openFiles = (filter: SharedFileFilter): void => navigation.navigate('RoomFiles', { roomId: room.id, filter });
 
@@ -39,7 +43,7 @@ export function RoomSettings({ room }: Props): ReactNode {
       initialValue: room.name,
       maxLength: MAX_ROOM_NAME_LENGTH,
     });
-    if (name) renameRoom(name);
+    if (name) renameRoom.mutate(name);
   }
 
   async function pickNewMembers(): Promise<void> {
@@ -48,7 +52,7 @@ export function RoomSettings({ room }: Props): ReactNode {
       excludedIds: room.memberIds,
       confirmLabel: t('common:actions.add'),
     });
-    if (memberIds?.length) addMembers(memberIds);
+    if (memberIds?.length) addMembers.mutate(memberIds);
   }
 
   return (
@@ -62,6 +66,7 @@ export function RoomSettings({ room }: Props): ReactNode {
           {describeRoom(room)}
         </Text>
       </View>
+      {room.isUnsent && <UnsentChangeBanner />}
       <RowGroup>
         <SelectRow icon={Images} tone="teal" label={t('files.media')} onPress={() => openFiles('media')} />
         <SelectRow icon={Paperclip} tone="gray" label={t('files.documents')} onPress={() => openFiles('documents')} />

@@ -1,6 +1,6 @@
 import { openItem } from '@/navigation/openItem';
 import { useAccount } from '@/services/account';
-import { useRoomCreation } from '@/services/chat/rooms';
+import { useEnsureDirectRoom } from '@/services/chat/roomWrites';
 
 type DirectRoomOpener = { openDirectRoom: (memberId: string) => void; isOpening: boolean };
 
@@ -9,7 +9,7 @@ export const openRoom = ({ id }: { id: string }): void => openItem({ sourceType:
 /** Opens the one direct room with a member, and creates it on first use. A listed room opens offline too. */
 export function useOpenDirectRoom(): DirectRoomOpener {
   const { cache } = useAccount().chat;
-  const { createRoom, isPending } = useRoomCreation();
+  const { mutate, isPending } = useEnsureDirectRoom();
   return {
     isOpening: isPending,
     openDirectRoom(memberId) {
@@ -17,7 +17,7 @@ export function useOpenDirectRoom(): DirectRoomOpener {
         .getListedRooms()
         .find(({ kind, memberIds }) => kind === 'direct' && memberIds.includes(memberId));
       if (listedRoom) openRoom(listedRoom);
-      else createRoom({ kind: 'direct', memberIds: [memberId] }, openRoom);
+      else mutate(memberId, { onSuccess: openRoom });
     },
   };
 }

@@ -6,15 +6,22 @@ import { useTranslation } from 'react-i18next';
 import type { AttachmentView, FolderEntryView } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { AttachmentThumbnail } from '@/components/media/AttachmentThumbnail';
+import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { describeEntry, formatVersion } from '@/lib/documents/documentText';
 import { joinDetails } from '@/lib/formatText';
+import type { Patched } from '@/lib/recordPatches';
 import { showActionSheet } from '@/modals/showActionSheet';
 
 import { RowMenuButton } from './RowMenuButton';
 import { useEntryActions } from './useEntryActions';
 import { useFileActions } from './useFileActions';
 
-type Props = { entry: FolderEntryView; file: AttachmentView; neighborFiles?: AttachmentView[]; subtitle?: string };
+type Props = {
+  entry: Patched<FolderEntryView>;
+  file: AttachmentView;
+  neighborFiles?: AttachmentView[];
+  subtitle?: string;
+};
 
 export const DocumentRow = memo(function DocumentRow({ entry, file, neighborFiles, subtitle }: Props): ReactNode {
   const { t } = useTranslation('documents');
@@ -45,6 +52,7 @@ export const DocumentRow = memo(function DocumentRow({ entry, file, neighborFile
       title={entry.name}
       titleLines={2}
       subtitle={subtitle ?? describeEntry(entry)}
+      status={entry.isUnsent && <UnsentBadge />}
       leading={thumbnail}
       action={<RowMenuButton name={entry.name} fileActions={fileActions} onPress={showMenu} />}
       onPress={fileActions.openFile}

@@ -6,17 +6,19 @@ import { useTranslation } from 'react-i18next';
 import type { TrashedEntryView } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { FileTypeTile } from '@/components/media/FileTypeTile';
+import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { getRootName } from '@/lib/documents/documentText';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
+import type { Patched } from '@/lib/recordPatches';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
-import { useDeleteEntry, useRestoreEntry } from '@/services/documents';
+import { useDeleteEntry, useRestoreEntry } from '@/services/documentWrites';
 
 import { FolderTile } from './FolderTile';
 import { RowMenuButton } from './RowMenuButton';
 
-type Props = { entry: TrashedEntryView };
+type Props = { entry: Patched<TrashedEntryView> };
 
 export const TrashRow = memo(function TrashRow({ entry }: Props): ReactNode {
   const { t } = useTranslation('documents');
@@ -42,8 +44,8 @@ export const TrashRow = memo(function TrashRow({ entry }: Props): ReactNode {
       subtitle: t('trash.deletedBy', { name: entry.trashedBy.name }),
       leading: tile,
       actions: [
-        { label: t('trash.restore'), icon: RotateCcw, onPress: () => restoreEntry.mutate(id) },
-        { label: t('trash.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+        { label: t('trash.restore'), icon: RotateCcw, onPress: () => restoreEntry.mutate(entry) },
+        !entry.isUnsent && { label: t('trash.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
       ],
     });
   }
@@ -56,6 +58,7 @@ export const TrashRow = memo(function TrashRow({ entry }: Props): ReactNode {
         getRootName(entry.scope, entry.rootName),
         t('trash.deletedAt', { time: formatListTime(entry.trashedAt) }),
       )}
+      status={entry.isUnsent && <UnsentBadge />}
       leading={tile}
       action={<RowMenuButton name={name} onPress={showMenu} />}
       onPress={showMenu}

@@ -2,7 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { DocumentVersionView } from '@/api/generated';
+import type { DocumentVersionView, DocumentView } from '@/api/generated';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
@@ -13,20 +13,20 @@ import { formatDateTime } from '@/lib/formatDate';
 import { formatFileSize } from '@/lib/formatNumber';
 import { joinDetails } from '@/lib/formatText';
 import { showActionSheet } from '@/modals/showActionSheet';
-import { useRestoreVersion } from '@/services/documents';
+import { useRestoreVersion } from '@/services/documentWrites';
 
 import { RowMenuButton } from './RowMenuButton';
 import { useFileActions } from './useFileActions';
 
-type Props = { documentId: string; version: DocumentVersionView; isLatest: boolean; isReadOnly: boolean };
+type Props = { document: DocumentView | undefined; version: DocumentVersionView; isLatest: boolean };
 
-export const VersionRow = memo(function VersionRow({ documentId, version, isLatest, isReadOnly }: Props): ReactNode {
+export const VersionRow = memo(function VersionRow({ document, version, isLatest }: Props): ReactNode {
   const { t } = useTranslation('documents');
   const { file, uploader, restoredFromVersion } = version;
   const fileActions = useFileActions(file);
-  const restoreVersion = useRestoreVersion(documentId);
+  const restoreVersion = useRestoreVersion();
   const title = formatVersion(version.version);
-  const canRestore = !isLatest && !isReadOnly;
+  const canRestore = !isLatest && document !== undefined && !document.isReadOnly;
 
   function showMenu(): void {
     showActionSheet({
@@ -40,7 +40,7 @@ export const VersionRow = memo(function VersionRow({ documentId, version, isLate
           description: t('versions.restoreHint'),
           icon: RotateCcw,
           isDisabled: restoreVersion.isPending,
-          onPress: () => restoreVersion.mutate(version),
+          onPress: () => restoreVersion.mutate({ document, source: version }),
         },
       ],
     });

@@ -8,7 +8,7 @@ import { appendExtension, MAX_ENTRY_NAME_LENGTH, splitEntryName } from '@/lib/do
 import { pickDestinationFolder } from '@/modals/documents/pickDestinationFolder';
 import { promptEntryName } from '@/modals/documents/promptEntryName';
 import type { SheetAction } from '@/modals/showActionSheet';
-import { useMoveEntry, useRenameEntry, useTrashEntry } from '@/services/documents';
+import { useMoveEntry, useRenameEntry, useTrashEntry } from '@/services/documentWrites';
 
 /** Returns Rename, Move and Move to trash, or nothing if the member may not manage `entry`. */
 export function useEntryActions(entry: FolderEntryView | FolderView, onTrashed?: () => void): SheetAction[] {
@@ -30,13 +30,18 @@ export function useEntryActions(entry: FolderEntryView | FolderView, onTrashed?:
 
   async function pickDestination(): Promise<void> {
     const destination = await pickDestinationFolder(entry);
-    if (destination) moveEntry.mutate({ id, destination });
+    if (destination) moveEntry.mutate({ entry, destination });
   }
 
   if (!entry.canManage) return [];
   return [
     { label: t('common:actions.rename'), icon: Pencil, onPress: promptNewName },
     { label: t('move.action'), icon: FolderInput, onPress: pickDestination },
-    { label: t('trash.action'), icon: Trash, isDestructive: true, onPress: () => trashEntry.mutate({ id, onTrashed }) },
+    {
+      label: t('trash.action'),
+      icon: Trash,
+      isDestructive: true,
+      onPress: () => trashEntry.mutate({ entry, onTrashed }),
+    },
   ];
 }

@@ -7,7 +7,7 @@ import { getFolderName } from '@/lib/documents/documentText';
 import { MAX_ENTRY_NAME_LENGTH } from '@/lib/documents/entryNames';
 import { promptEntryName } from '@/modals/documents/promptEntryName';
 import { useAttachmentPicker } from '@/modals/useAttachmentPicker';
-import { useCreateFolder } from '@/services/documents';
+import { useCreateFolder } from '@/services/documentWrites';
 
 import type { IconAction } from './iconAction';
 
@@ -27,7 +27,7 @@ export function useFolderAdditions(folderId: string, folder: FolderView | undefi
       title: t('folder.new'),
       confirmLabel: t('common:actions.create'),
       maxLength: MAX_ENTRY_NAME_LENGTH,
-      saveName: (name) => createFolder.mutateAsync({ name, parentId: folderId, scope: folder.scope }),
+      saveName: (name) => createFolder.mutateAsync({ parent: folder, name }),
     });
 
   return {

@@ -1,6 +1,7 @@
 import type { AttachmentView, MessageCreate, MessagePreview, MessageView } from '@/api/generated/types.gen';
 
 import type { MentionDraft } from '../mentions/mentionDraft';
+import type { Patched } from '../recordPatches';
 
 const PREVIEW_LENGTH = 200;
 
@@ -19,7 +20,12 @@ export type OutgoingMessage = MessageContent &
     sequence?: number;
   };
 
-export type ShownMessage = MessageView | OutgoingMessage;
+export type ShownMessage = Patched<MessageView> | OutgoingMessage;
+
+/** Whether an edit or a deletion of `message` is still in the write queue. */
+export function hasUnsentChange(message: ShownMessage): boolean {
+  return message.state === 'sent' && message.isUnsent === true;
+}
 
 export type RoomDraft = MentionDraft & Pick<MessageView, 'attachments' | 'replyTo'>;
 

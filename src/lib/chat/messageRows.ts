@@ -1,7 +1,7 @@
 import type { RoomMemberView } from '@/api/generated/types.gen';
 
 import { toCalendarDate } from '../calendarDate';
-import type { OutgoingMessage, ShownMessage } from './message';
+import { hasUnsentChange, type OutgoingMessage, type ShownMessage } from './message';
 import { splitRecipients } from './roomUpdates';
 import { hasNewerMessages, hasOlderMessages, type Timeline } from './timeline';
 
@@ -65,7 +65,8 @@ export function buildMessageRows({
     const startsGroup = !previousRow || startsDay || startsUnread || !isSameGroup(previousRow.message, message);
     const readCount = isOwn && message.state === 'sent' ? splitRecipients(members, message).readers.length : 0;
     if (!startsGroup && previousRow.readCount === readCount && previousRow.message.state === message.state) {
-      previousRow.showsStatus = message.state === 'failed';
+      previousRow.showsStatus =
+        message.state === 'failed' || hasUnsentChange(previousRow.message) || hasUnsentChange(message);
     }
     rows.push({ message, isOwn, startsDay, startsUnread, startsGroup, showsStatus: isOwn, readCount });
   }

@@ -25,7 +25,7 @@ export function RoomPickerList({ filter, selectedId, onSelect }: Props): ReactNo
   const query = useRooms(filter);
   return (
     <SheetList
-      data={query.data?.filter((room) => !room.isReadOnly && isRoomListed(room, memberId))}
+      data={query.data?.filter((room) => !room.isReadOnly && !room.isLocalOnly && isRoomListed(room, memberId))}
       keyExtractor={({ id }) => id}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
       renderItem={({ item: room }) => (

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
@@ -6,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import type { RoomView } from '@/api/generated';
 import { openRoom, useOpenDirectRoom } from '@/components/chat/useOpenDirectRoom';
 import { MAX_ROOM_NAME_LENGTH } from '@/lib/chat/chatText';
-import { useRoomCreation } from '@/services/chat/rooms';
+import { useCreateGroup } from '@/services/chat/roomWrites';
 import { useCurrentMember } from '@/stores/session';
 
 import { pickMember, pickMembers } from '../members/pickMembers';
@@ -22,7 +23,7 @@ export function useNewChatMenu(): NewChatMenu {
   const { t } = useTranslation(['chat', 'common']);
   const excludedIds = [useCurrentMember().id];
   const { openDirectRoom, isOpening } = useOpenDirectRoom();
-  const { createRoom, isPending } = useRoomCreation();
+  const createGroup = useCreateGroup();
 
   async function startDirectChat(): Promise<void> {
     const memberId = await pickMember({ title: t('create.chooseColleague'), excludedIds });
@@ -43,7 +44,9 @@ export function useNewChatMenu(): NewChatMenu {
       isOptional: true,
       maxLength: MAX_ROOM_NAME_LENGTH,
     });
-    if (name !== undefined) createRoom({ kind: 'group', memberIds, name }, openRoom);
+    if (name === undefined) return;
+    const group = { id: randomUUID(), name, memberIds };
+    createGroup.mutate(group, { onSuccess: (outcome) => outcome.type === 'acknowledged' && openRoom(group) });
   }
 
   async function openProjectChat(): Promise<void> {
@@ -71,5 +74,5 @@ export function useNewChatMenu(): NewChatMenu {
     });
   }
 
-  return { showNewChatMenu, isCreating: isOpening || isPending };
+  return { showNewChatMenu, isCreating: isOpening || createGroup.isPending };
 }

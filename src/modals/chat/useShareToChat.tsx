@@ -9,7 +9,7 @@ import { openRoom } from '@/components/chat/useOpenDirectRoom';
 import { IconTile } from '@/components/IconTile';
 import { getRoomTitle } from '@/lib/chat/chatText';
 import { useSendMessage } from '@/services/chat/messages';
-import { useRoomCreation } from '@/services/chat/rooms';
+import { useEnsureDirectRoom } from '@/services/chat/roomWrites';
 import { useCurrentMember } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 
@@ -67,7 +67,7 @@ export function useShareToChat(): (content: SharedContent) => Promise<void> {
   const { t } = useTranslation('chat');
   const currentMemberId = useCurrentMember().id;
   const sendMessage = useSendMessage();
-  const { createRoom } = useRoomCreation();
+  const ensureDirectRoom = useEnsureDirectRoom();
 
   return async ({ attachments, link }) => {
     function sendToRoom(room: RoomView): void {
@@ -81,7 +81,7 @@ export function useShareToChat(): (content: SharedContent) => Promise<void> {
     ));
     if (destination === 'otherColleague') {
       const memberId = await pickMember({ title: t('share.title'), excludedIds: [currentMemberId] });
-      if (memberId) createRoom({ kind: 'direct', memberIds: [memberId] }, sendToRoom);
+      if (memberId) ensureDirectRoom.mutate(memberId, { onSuccess: sendToRoom });
     } else if (destination) {
       sendToRoom(destination);
     }

@@ -13,6 +13,7 @@ import { StateView } from '@/components/StateView';
 import { useHardwareBack } from '@/components/useHardwareBack';
 import { QueryFallback } from '@/layout/QueryFallback';
 import { describeContents, describeEntry, getRootName } from '@/lib/documents/documentText';
+import type { Patched } from '@/lib/recordPatches';
 import { useFolderEntries, useRootFolders } from '@/services/documents';
 
 import { SheetList } from '../SheetList';
@@ -76,13 +77,18 @@ function EntryList({
   isFolderDisabled,
   selection,
 }: Props & { folderId: string }): ReactNode {
-  function renderRow(entry: FolderEntryView): ReactElement {
+  function renderRow(entry: Patched<FolderEntryView>): ReactElement {
     const { file } = entry;
     const text = { label: entry.name, description: describeEntry(entry) };
     if (!file) {
       const openFolder = (): void => onPathChange([...path, entry]);
       return (
-        <SheetRow {...text} leading={<FolderTile />} isDisabled={isFolderDisabled?.(entry)} onPress={openFolder} />
+        <SheetRow
+          {...text}
+          leading={<FolderTile />}
+          isDisabled={entry.isLocalOnly || isFolderDisabled?.(entry)}
+          onPress={openFolder}
+        />
       );
     }
     const isAttached = selection?.attachedFiles.some(({ id }) => id === file.id);

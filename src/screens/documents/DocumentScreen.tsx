@@ -13,6 +13,7 @@ import { useOpenFolder } from '@/components/documents/useOpenFolder';
 import { useVersionUpload } from '@/components/documents/useVersionUpload';
 import { VersionRow } from '@/components/documents/VersionRow';
 import { CardsSkeleton } from '@/components/Skeleton';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { getAvailableData } from '@/layout/queryState';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -31,8 +32,9 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   const document = getAvailableData(documentQuery);
   const queuedFiles = useQueuedFiles('folder', document?.parentId).filter(({ name }) => name === document?.name);
 
+  // An upload finds its document by folder and name, which a queued write may be about to change.
   const uploadAction =
-    document && !document.isReadOnly
+    document && !document.isReadOnly && !document.isUnsent
       ? { label: t('versions.upload'), onPress: () => uploadVersion(document) }
       : undefined;
   const actions = document && (
@@ -48,6 +50,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
   );
   const listHeader = document && (
     <>
+      {document.isUnsent && <UnsentChangeBanner />}
       <DocumentSummary document={document} />
       {queuedFiles.length > 0 && <FolderUploads files={queuedFiles} />}
     </>
@@ -63,12 +66,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
       sections={[{ key: 'versions', title: t('versions.title'), action: uploadAction, items: versions.data ?? [] }]}
       getKey={({ id }) => id}
       renderItem={(version) => (
-        <VersionRow
-          documentId={documentId}
-          version={version}
-          isLatest={version === versions.data?.[0]}
-          isReadOnly={document?.isReadOnly ?? true}
-        />
+        <VersionRow document={document} version={version} isLatest={version === versions.data?.[0]} />
       )}
       empty={{ icon: History, tone: 'gray', title: t('file.unavailable') }}
       skeleton={<CardsSkeleton cardCount={2} />}

@@ -17,6 +17,7 @@ import { useOpenFolder } from '@/components/documents/useOpenFolder';
 import { IconButton } from '@/components/IconButton';
 import { SearchButton } from '@/components/search/SearchButton';
 import { Text } from '@/components/Text';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { getAvailableData } from '@/layout/queryState';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -52,6 +53,7 @@ export function FolderScreen({ route }: ScreenProps<'Folder'>): ReactNode {
       <View className="-my-2 min-h-11">
         {folder && <Breadcrumbs path={getFolderPath(folder)} currentId={folderId} onOpen={openFolder} />}
       </View>
+      {folder?.isUnsent && <UnsentChangeBanner />}
       {folder?.isReadOnly && <Banner tone="gray" icon={Lock} message={t('folder.readOnly')} />}
     </>
   );

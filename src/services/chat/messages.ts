@@ -1,21 +1,29 @@
-import { useCallback } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { MessageView } from '@/api/generated';
-import { deleteMessageMutation, updateMessageMutation } from '@/api/generated/@tanstack/react-query.gen';
+import type { OperationCall } from '@/api/operations';
+import { i18n } from '@/i18n';
+import { describeContent } from '@/lib/chat/chatText';
 import {
   buildMessageContent,
   EMPTY_ROOM_DRAFT,
   type MessageContent,
   type OutgoingMessage,
   type RoomDraft,
+  toContentPreview,
+  toMessagePreview,
 } from '@/lib/chat/message';
+import type { Timeline } from '@/lib/chat/timeline';
 import { getMentionedIds, type MentionDraft } from '@/lib/mentions/mentionDraft';
+import { patchList } from '@/lib/recordPatches';
+import type { WriteRequest } from '@/sync/writes/write';
 
 import { useAccount } from '../account';
+import { useQueuedPatches } from '../patchedQueries';
 import { useMemberValue } from '../useMemberValue';
-import { useOnlineMutation } from '../useOnlineMutation';
+import { useQueuedMutation } from '../useQueuedMutation';
 import { useStorageErrorHandler } from '../useStorageErrorHandler';
 
 export function useOutgoingMessages(roomId: string): OutgoingMessage[] {
@@ -48,6 +56,33 @@ export function useRoomDraft(roomId: string): RoomDraftControls {
   return { draft, getDraft, updateDraft: (changes) => setDraft({ ...getDraft(), ...changes }) };
 }
 
+/** Applies the queued edits and deletions that `timeline`, fetched at `dataUpdatedAt`, may lack. */
+export function usePatchedTimeline(timeline: Timeline, dataUpdatedAt: number): Timeline {
+  const patches = useQueuedPatches('message', dataUpdatedAt);
+  return useMemo(() => ({ ...timeline, messages: patchList(timeline.messages, patches) }), [timeline, patches]);
+}
+
+function buildMessageWrite(
+  call: OperationCall,
+  message: MessageView,
+  fields: Partial<MessageView>,
+  label: string,
+): WriteRequest {
+  const { id, roomId, sequence } = message;
+  const lastMessage = toMessagePreview({ ...message, ...fields });
+  return {
+    ...call,
+    // Leaving the room must not overtake the change.
+    recordId: roomId,
+    tags: ['chat'],
+    label,
+    patches: {
+      message: [{ type: 'update', match: { id }, fields }],
+      room: [{ type: 'update', match: { id: roomId, lastSequence: sequence }, fields: { lastMessage } }],
+    },
+  };
+}
+
 type MessageEditing = {
   editMessage: (message: MessageView, draft: MentionDraft, onSuccess: () => void) => void;
   isEditPending: boolean;
@@ -55,22 +90,37 @@ type MessageEditing = {
 
 export function useMessageEditing(): MessageEditing {
   const { applyMessage } = useAccount().chat.cache;
-  const { mutate, isPending } = useOnlineMutation({
-    ...updateMessageMutation(),
-    invalidates: [],
-    onSuccess: applyMessage,
+  const { mutate, isPending } = useQueuedMutation({
+    buildWrite({ message, draft }: { message: MessageView; draft: MentionDraft }) {
+      const text = draft.text.trim();
+      const path = { id: message.roomId, messageId: message.id };
+      return buildMessageWrite(
+        { operation: 'updateMessage', input: { path, body: { text, mentions: getMentionedIds(draft) } } },
+        message,
+        { text, mentionLabels: draft.mentions, editedAt: new Date().toISOString() },
+        i18n.t('sync:labels.updateMessage', { name: describeContent(toContentPreview({ ...message, text })) }),
+      );
+    },
+    onAcknowledged: applyMessage,
   });
   return {
-    editMessage({ id, roomId }, draft, onSuccess) {
-      const body = { text: draft.text.trim(), mentions: getMentionedIds(draft) };
-      mutate({ path: { id: roomId, messageId: id }, body }, { onSuccess });
-    },
+    editMessage: (message, draft, onSuccess) => mutate({ message, draft }, { onSuccess }),
     isEditPending: isPending,
   };
 }
 
 export function useDeleteMessage(): (message: MessageView) => void {
   const { applyMessage } = useAccount().chat.cache;
-  const { mutate } = useOnlineMutation({ ...deleteMessageMutation(), invalidates: [], onSuccess: applyMessage });
-  return useCallback(({ id, roomId }) => mutate({ path: { id: roomId, messageId: id } }), [mutate]);
+  const { mutate } = useQueuedMutation({
+    buildWrite: (message: MessageView) =>
+      buildMessageWrite(
+        { operation: 'deleteMessage', input: { path: { id: message.roomId, messageId: message.id } } },
+        message,
+        { deletedAt: new Date().toISOString() },
+        i18n.t('sync:labels.deleteMessage', { name: describeContent(toContentPreview(message)) }),
+      ),
+    // The response is null when the room is gone.
+    onAcknowledged: (message: MessageView | null) => message && applyMessage(message),
+  });
+  return mutate;
 }
