@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GroupedRow } from '@/components/GroupedRow';
+import { ListCellContainer } from '@/components/ListCellContainer';
 import { SectionHeader } from '@/components/SectionHeader';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
@@ -106,6 +107,7 @@ export function QueryList<Item>({
       ref={listRef}
       data={cells}
       renderItem={renderCell}
+      CellRendererComponent={ListCellContainer}
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       // Newest rows come first; holding the position would insert them out of sight.

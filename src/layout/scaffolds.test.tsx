@@ -4,6 +4,7 @@ import { setOnline, startSignedInEngine } from '@tests/engine';
 import { refuse } from '@tests/fakeServer';
 import { renderWithProviders } from '@tests/render';
 import Inbox from 'lucide-react-native/icons/inbox';
+import { View } from 'react-native';
 
 import { countDevicesOptions, listDevicesInfiniteOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { CURSOR_PAGING, flattenPages } from '@/api/paging';
@@ -87,6 +88,21 @@ describe('ListScaffold', () => {
 
     expect(screen.getByText('You’re offline. Showing what’s saved.')).toBeOnTheScreen();
     expect(screen.getByText('Pixel 9')).toBeOnTheScreen();
+  });
+
+  test('ignores a late layout event of a row that has been removed', async () => {
+    const app = await startSignedInEngine();
+    app.server.on('GET /devices', () => buildPage('Pixel 9'));
+    renderWithProviders(<DeviceList />, app);
+    await screen.findByText('Pixel 9');
+    const cell = screen.UNSAFE_getAllByType(View).find(({ props }) => props.onLayout && props.style?.top === 0);
+    const { onLayout } = cell!.props;
+
+    app.server.on('GET /devices', () => ({ items: [], nextCursor: null }));
+    await act(() => app.account.queryClient.invalidateQueries());
+    await screen.findByText('No devices');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 400, height: 100 } } })).not.toThrow();
   });
 
   test('explains that a list without a saved copy needs a connection', async () => {

@@ -11,6 +11,7 @@ import { type TimelineNavigation, type TimelinePaging, useTimelinePaging } from 
 import { useIsOnline } from '@/services/network';
 
 import { Button } from '../Button';
+import { ListCellContainer } from '../ListCellContainer';
 import { Spinner } from '../Spinner';
 import { MessageRow } from './MessageRow';
 import type { MessageActions } from './useMessageActions';
@@ -112,6 +113,7 @@ export function MessageList({ timeline, rows, navigation, isDirect, actions, onV
         testID="message-list"
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCellContainer}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         initialScrollIndex={initialScroll.index}

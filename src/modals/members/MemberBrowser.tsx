@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { memo, type ReactNode, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,10 +21,13 @@ import { QueryFallback } from '@/layout/QueryFallback';
 import { findDepartmentName, formatDepartmentPath } from '@/lib/directory/directoryIndex';
 import { buildPickerRows, type MemberScope, type PickerRow } from '@/lib/directory/pickerRows';
 import { joinDetails } from '@/lib/formatText';
+import { useDebouncedValue } from '@/lib/useDebouncedValue';
 import { SheetList } from '@/modals/SheetList';
 import { SheetRow } from '@/modals/SheetRow';
 import { useDirectory } from '@/services/directory';
 import { useCurrentMember } from '@/stores/session';
+
+const SEARCH_DELAY_MS = 100;
 
 type Props = MemberScope & {
   isMultiple: boolean;
@@ -70,7 +73,8 @@ export function MemberBrowser({
   const ownDepartmentId = useCurrentMember().deptId;
   const [searchText, setSearchText] = useState('');
   const [departmentId, setDepartmentId] = useState<string | null>(null);
-  const query = useDeferredValue(searchText.trim());
+  // Not `useDeferredValue`: FlashList changes its layouts while rendering, so its render must not be interrupted.
+  const query = useDebouncedValue(searchText.trim(), searchText ? SEARCH_DELAY_MS : 0);
   const department = directory?.departmentsById.get(departmentId ?? '');
   const rows = useMemo(
     () =>
@@ -82,7 +86,7 @@ export function MemberBrowser({
   const openParentDepartment = (): void => setDepartmentId(department?.parentId ?? null);
   useHardwareBack(department !== undefined, openParentDepartment);
 
-  // Memoized, so that a keystroke renders only the field and leaves the rows to the deferred render.
+  // Memoized, so that a keystroke renders only the field.
   const renderRow = useCallback(
     ({ item: row }: { item: PickerRow }) => {
       const isSelected = (memberId: string): boolean => selectedIdSet.has(memberId);
