@@ -1,4 +1,4 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, DownloadTask, File, Paths, UploadType } from 'expo-file-system';
 import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
@@ -20,6 +20,10 @@ function createNamedFile() {
   const file = new File(Paths.document, 'content.pdf');
   file.write('plan');
   return { uri: file.uri, name: 'Plan.pdf', mime: 'application/pdf' };
+}
+
+function mockDownload(download: () => Promise<null>) {
+  jest.spyOn(DownloadTask.prototype, 'downloadAsync').mockImplementation(download);
 }
 
 function mockUpload(status: number, body = '') {
@@ -57,19 +61,26 @@ test('sendFile resolves with an error response', async () => {
   expect(response).toEqual({ status: 502, body: '<html>' });
 });
 
-test.each(['response has status 404', 'response has status: 404'])(
-  'downloadFile reads the status from "%s"',
-  async (reason) => {
-    jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error(`Unable to download a file: ${reason}`));
+test.each(['HTTP 404', 'server returned HTTP 404'])('downloadFile reads the status from "%s"', async (reason) => {
+  mockDownload(() => Promise.reject(new Error(`Unable to download a file: ${reason}`)));
 
-    expect(await transfer.downloadFile({ ...request, destination: 'cache/downloads/1' })).toBe(404);
-  },
-);
+  expect(await transfer.downloadFile({ ...request, destination: 'cache/downloads/1' })).toBe(404);
+});
 
 test('downloadFile rejects when the connection fails', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Connection reset'));
+  mockDownload(() => Promise.reject(new Error('Connection reset')));
 
   await expect(transfer.downloadFile({ ...request, destination: 'cache/downloads/1' })).rejects.toThrow('reset');
+});
+
+test('downloadFile rejects on abort although the native task never settles', async () => {
+  mockDownload(() => new Promise(() => {}));
+  const controller = new AbortController();
+  const download = transfer.downloadFile({ ...request, destination: 'cache/downloads/1', signal: controller.signal });
+
+  controller.abort();
+
+  await expect(download).rejects.toThrow('aborted');
 });
 
 test('shareFile shares the file under its display name', async () => {

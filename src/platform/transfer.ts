@@ -25,7 +25,7 @@ export type UploadRequest = TransferRequest & {
 
 export type UploadResponse = { status: number; body: string };
 export type DownloadRequest = TransferRequest & { destination: LocalPath };
-export type MediaSource = { uri: string; headers?: Record<string, string> };
+export type MediaSource = { uri: string; headers?: Record<string, string>; useCaching?: boolean };
 
 /** A file on the phone, and the name under which other apps receive it. */
 export type NamedFile = { uri: string; name: string; mime: string };
@@ -70,6 +70,22 @@ async function shareFile({ uri, name, mime }: NamedFile): Promise<void> {
   await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
 }
 
+/** On Android a task has a read timeout of 60 seconds. `File.downloadFileAsync` has 10, which a large export exceeds. */
+function runDownloadTask({ url, destination, headers, signal, onProgress }: DownloadRequest): Promise<unknown> {
+  const task = File.createDownloadTask(url, prepareDestination(destination), {
+    headers,
+    signal,
+    // A background session on iOS waits for a connection instead of failing.
+    sessionType: 'foreground',
+    onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten, totalBytes),
+  });
+  return new Promise((resolve, reject) => {
+    // Android never settles a task that is cancelled between two reads.
+    signal.addEventListener('abort', () => reject(new Error(`The download of url=${url} was aborted`)));
+    task.downloadAsync().then(resolve, reject);
+  });
+}
+
 export function createTransferAdapter(): TransferAdapter {
   return {
     shareFile,
@@ -87,18 +103,13 @@ export function createTransferAdapter(): TransferAdapter {
       return { status, body };
     },
 
-    async downloadFile({ url, destination, headers, signal, onProgress }) {
+    async downloadFile(request) {
       try {
-        await File.downloadFileAsync(url, prepareDestination(destination), {
-          headers,
-          signal,
-          idempotent: true,
-          onProgress: ({ bytesWritten, totalBytes }) => onProgress(bytesWritten, totalBytes),
-        });
+        await runDownloadTask(request);
         return 200;
       } catch (error) {
         // expo-file-system reports an HTTP status only in its error message.
-        const statusMatch = error instanceof Error ? /response has status:? (\d{3})/.exec(error.message) : null;
+        const statusMatch = error instanceof Error ? /HTTP (\d{3})/.exec(error.message) : null;
         if (statusMatch) return Number(statusMatch[1]);
         throw error;
       }
