@@ -60,3 +60,11 @@ test('clearCache deletes downloads and cached images and keeps queued files', as
   expect(Image.clearDiskCache).toHaveBeenCalled();
   expect(await files.getSize('documents/uploads/2/content.jpg')).toBe(5);
 });
+
+test.each(['ExpoVideoCache', 'expo-video-cache'])('clearCache deletes the streamed videos in %s', async (directory) => {
+  await files.writeText(`cache/${directory}/1.mp4`, 'video');
+
+  await files.clearCache();
+
+  expect(await files.getSize(`cache/${directory}/1.mp4`)).toBeNull();
+});

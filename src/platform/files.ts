@@ -22,7 +22,7 @@ export interface FileAdapter {
   readText(path: LocalPath): Promise<string | null>;
   writeText(path: LocalPath, text: string): Promise<void>;
   getCacheSize(): Promise<number>;
-  /** Deletes downloads, cached images and the temporary files of the camera, the recorder and the pickers. */
+  /** Deletes downloads, cached images and videos, and the temporary files of the camera, recorder and pickers. */
   clearCache(): Promise<void>;
 }
 
@@ -35,6 +35,9 @@ const MEDIA_CACHE_DIRECTORIES: LocalPath[] = [
   'cache/Camera',
   'cache/DocumentPicker',
   'cache/ExpoAudio',
+  // expo-video's cache on Android and on iOS. Its `clearVideoCacheAsync` throws while a player exists.
+  'cache/ExpoVideoCache',
+  'cache/expo-video-cache',
   'cache/ImageManipulator',
   'cache/ImagePicker',
   'cache/Print',

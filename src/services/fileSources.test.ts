@@ -25,7 +25,7 @@ test('a stored video is streamed with the session token', async () => {
 
   await waitFor(() =>
     expect(result.current.source).toMatchObject({
-      uri: 'https://crewday.test/files/file-1',
+      uri: 'https://crewday.test/files/file-1/stream.mp4',
       headers: { Authorization: 'Bearer token-1' },
     }),
   );

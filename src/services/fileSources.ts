@@ -48,7 +48,7 @@ export function useImageSource(
   return localSource ?? remoteSource;
 }
 
-/** Resolves the expo-video or expo-audio source of `fileId`. Pass null until playback is needed. */
+/** Resolves the queued file or the stream of `fileId`. Pass null until playback is needed. */
 export function usePlaybackSource(fileId: string | null): PlaybackSource {
   const account = useAccount();
   const { files, transfer } = usePlatform();
@@ -57,8 +57,10 @@ export function usePlaybackSource(fileId: string | null): PlaybackSource {
 
   const resolveRemoteSource = (): Promise<MediaSource> =>
     transfer.resolvePlaybackSource({
-      uri: `${account.serverUrl}/files/${fileId}`,
+      // On iOS, expo-video reads its cache from the wrong file unless the URL has an extension.
+      uri: `${account.serverUrl}/files/${fileId}/stream.mp4`,
       headers: account.getRequestHeaders(),
+      useCaching: true,
     });
   const query = useQuery({
     queryKey: ['playbackSource', fileId],

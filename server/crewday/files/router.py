@@ -2,7 +2,7 @@ import asyncio
 import shutil
 from collections.abc import AsyncIterator
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Header, Request, Response
@@ -24,6 +24,7 @@ MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 BINARY_SCHEMA = {"type": "string", "format": "binary"}
 BINARY_CONTENT = {"content": {"application/octet-stream": {"schema": BINARY_SCHEMA}}}
+RANGE_RESPONSES: dict[int | str, dict[str, Any]] = {200: BINARY_CONTENT, 206: BINARY_CONTENT, 416: {}}
 JPEG_CONTENT = {"content": {"image/jpeg": {"schema": BINARY_SCHEMA}}}
 FORM_SCHEMA = {
     "type": "object",
@@ -75,7 +76,9 @@ async def create_file(request: Request, session: SessionDep, member: Sessionless
         return FileView.model_validate(await service.store_file(session, member=member, source=source, body=body))
 
 
-@router.get("/files/{id}", response_class=Response, responses={200: BINARY_CONTENT, 206: BINARY_CONTENT, 416: {}})
+# The second path is for players whose cache needs an extension. Content-Type gives the real format.
+@router.get("/files/{id}", response_class=Response, responses=RANGE_RESPONSES)
+@router.get("/files/{id}/stream.mp4", name="stream_file", response_class=Response, responses=RANGE_RESPONSES)
 async def download_file(
     session: SessionDep, member: MemberDep, id: UUID, range_header: Annotated[str | None, Header(alias="Range")] = None
 ) -> Response:

@@ -141,6 +141,7 @@ REPORT_ROUTES = [
 FILE_ROUTES = [
     Route("POST /files", {"folderId": "{folder}", **NAME}, file=b"Minutes", references={"id": "{file}"}),
     Route("GET /files/{file}"),
+    Route("GET /files/{file}/stream.mp4"),
     Route("GET /files/{file}/thumbnail"),
     Route("GET /files/{file}/display"),
     Route("POST /uploads", {"size": 7, **NAME}, access=OWN_DATA, references={"id": "{upload}", "folderId": "{folder}"}),

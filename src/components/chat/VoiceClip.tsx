@@ -42,7 +42,7 @@ export function VoiceClip({ clip, isOwn, onLongPress }: Props): ReactNode {
       <Pressable
         role="button"
         aria-label={isPlaying ? t('voice.pause') : t('voice.play', { duration: formatDuration(durationSec) })}
-        onPress={() => playback.togglePlayback(clip.id)}
+        onPress={() => playback.togglePlayback(clip)}
         onLongPress={onLongPress}
         className="h-11 w-11 items-center justify-center active:opacity-70"
       >
@@ -61,7 +61,7 @@ export function VoiceClip({ clip, isOwn, onLongPress }: Props): ReactNode {
           (pressedFractionRef.current = clampFraction(nativeEvent.locationX / WAVEFORM_WIDTH))
         }
         onPress={() =>
-          isActive ? playback.seekTo(pressedFractionRef.current * durationSec) : playback.togglePlayback(clip.id)
+          isActive ? playback.seekTo(pressedFractionRef.current * durationSec) : playback.togglePlayback(clip)
         }
         onLongPress={onLongPress}
         className="h-11 justify-center"

@@ -3,8 +3,8 @@ import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-au
 import { createContext, type ReactNode, useCallback, useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePlaybackSource } from '@/services/fileSources';
-import { useIsOnline } from '@/services/network';
+import type { AttachmentView } from '@/api/generated';
+import { useMediaSource } from '@/services/mediaSource';
 import { showErrorToast } from '@/stores/toast';
 
 const PROGRESS_INTERVAL_MS = 100;
@@ -15,7 +15,7 @@ type VoicePlayback = {
   isLoading: boolean;
   isPlaying: boolean;
   positionSec: number;
-  togglePlayback: (fileId: string) => void;
+  togglePlayback: (clip: AttachmentView) => void;
   seekTo: (positionSec: number) => void;
   stopPlayback: () => void;
 };
@@ -33,14 +33,14 @@ type Props = { children: ReactNode };
 /** One player for a room, so that only one message plays and it continues when its row scrolls away. */
 export function VoicePlaybackProvider({ children }: Props): ReactNode {
   const { t } = useTranslation('chat');
-  const [fileId, setFileId] = useState<string | null>(null);
-  const { source, error } = usePlaybackSource(fileId);
-  const isUnreachable = !useIsOnline() && fileId !== null && source === null;
+  const [clip, setClip] = useState<AttachmentView | null>(null);
+  const fileId = clip?.id ?? null;
+  const { source, hasFailed } = useMediaSource(clip);
   const player = useAudioPlayer(source, { updateInterval: PROGRESS_INTERVAL_MS });
   const latestStatus = useAudioPlayerStatus(player);
   // The hook keeps the previous player's status until the new one emits.
   const status = latestStatus.id === player.id ? latestStatus : undefined;
-  const stopPlayback = useCallback(() => setFileId(null), []);
+  const stopPlayback = useCallback(() => setClip(null), []);
 
   function reportFailure(): void {
     showErrorToast(t('voice.playError'));
@@ -51,7 +51,7 @@ export function VoicePlaybackProvider({ children }: Props): ReactNode {
   useEffect(() => {
     let isCurrent = true;
     async function startPlayback(): Promise<void> {
-      if (error || isUnreachable) throw error ?? new Error('The playback source needs a network connection');
+      if (hasFailed) throw new Error('The download of the clip failed');
       if (!source) return;
       await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
       if (isCurrent) player.play();
@@ -65,7 +65,7 @@ export function VoicePlaybackProvider({ children }: Props): ReactNode {
       isCurrent = false;
       subscription.remove();
     };
-  }, [player, source, error, isUnreachable, stopPlayback]);
+  }, [player, source, hasFailed, stopPlayback]);
 
   useFocusEffect(useCallback(() => stopPlayback, [stopPlayback]));
 
@@ -76,8 +76,8 @@ export function VoicePlaybackProvider({ children }: Props): ReactNode {
     positionSec: status?.currentTime ?? 0,
     stopPlayback,
     seekTo: (positionSec) => void player.seekTo(positionSec).catch(reportFailure),
-    togglePlayback(nextFileId) {
-      if (nextFileId !== fileId) setFileId(nextFileId);
+    togglePlayback(nextClip) {
+      if (nextClip.id !== fileId) setClip(nextClip);
       else if (player.playing) player.pause();
       else player.play();
     },

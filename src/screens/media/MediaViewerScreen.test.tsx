@@ -26,6 +26,7 @@ const player = {
   playing: false,
   currentTime: 0,
   play: jest.fn(),
+  replaceAsync: jest.fn(async () => {}),
   addListener: () => ({ remove() {} }),
 };
 (useVideoPlayer as jest.Mock).mockReturnValue(player);
@@ -87,17 +88,29 @@ describe('video', () => {
     expect(transfer.downloadFile).toHaveBeenCalledTimes(1);
   });
 
-  test('streams a long video with the session token', async () => {
+  test('streams a long video through the cache of the player', async () => {
     await renderGrid([LONG_VIDEO]);
 
     await pressButton('Video, 0:24');
 
     await waitFor(() =>
       expect(useVideoPlayer).toHaveBeenLastCalledWith({
-        uri: `${SERVER_URL}/files/long`,
+        uri: `${SERVER_URL}/files/long/stream.mp4`,
+        useCaching: true,
         headers: expect.objectContaining({ Authorization: 'Bearer token-1' }),
       }),
     );
+  });
+
+  test('retries a failed stream without the cache', async () => {
+    const status = jest.replaceProperty(player, 'status', 'error');
+    await renderGrid([LONG_VIDEO]);
+    await pressButton('Video, 0:24');
+
+    await pressButton('Retry');
+    status.restore();
+
+    expect(player.replaceAsync).toHaveBeenCalledWith(expect.objectContaining({ useCaching: false }));
   });
 
   test('retries a failed download', async () => {

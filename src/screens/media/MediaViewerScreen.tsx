@@ -22,8 +22,8 @@ import { getMediaSize } from '@/lib/media/captureItem';
 import type { ScreenProps } from '@/navigation/types';
 import { usePlatform } from '@/platform/PlatformContext';
 import { useDownload } from '@/services/downloads';
+import { useMediaSource } from '@/services/mediaSource';
 import { useIsOnline } from '@/services/network';
-import { useVideoSource } from '@/services/videoSource';
 import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 function DownloadActions({ attachment }: { attachment: AttachmentView }): ReactNode {
@@ -55,14 +55,15 @@ export function MediaViewerScreen({ navigation, route }: ScreenProps<'MediaViewe
   );
   const [areControlsVisible, setAreControlsVisible] = useState(true);
   const attachment = attachments[index];
-  const playback = useVideoSource(isFocused && attachment?.kind === 'video' ? attachment : null);
+  const playback = useMediaSource(isFocused && attachment?.kind === 'video' ? attachment : null);
   const player = useVideoPlayer(playback.source);
   if (!attachment) return null;
   const { kind, name, caption, capturedAt, durationSec } = attachment;
 
   function retryPlayback(): void {
-    if (playback.source) player.replaceAsync(playback.source).catch(crashReporter.recordError);
-    else playback.retry();
+    if (!playback.source) return playback.retry();
+    // On iOS, expo-video also caches the body of an error response as video data.
+    player.replaceAsync({ ...playback.source, useCaching: false }).catch(crashReporter.recordError);
   }
 
   function renderVideoControls(): ReactNode {

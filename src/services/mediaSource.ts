@@ -9,19 +9,19 @@ import { useAccount } from './account';
 import { usePlaybackSource } from './fileSources';
 import { useUpload } from './uploads';
 
-/** About a minute from the app's camera. A longer wait before the first frame is worse than streaming again. */
-const MAX_CACHED_VIDEO_SIZE_BYTES = 20 * 1024 * 1024;
+/** About a minute from the app's camera. It bounds the wait before the first frame. */
+const MAX_DOWNLOAD_SIZE_BYTES = 20 * 1024 * 1024;
 
 type DownloadState = { source: MediaSource | null; downloadProgress: number; hasFailed: boolean };
 
 const NOT_DOWNLOADED: DownloadState = { source: null, downloadProgress: 0, hasFailed: false };
 
-/** A short video is downloaded once and then plays offline. A long one is streamed. Pass null while none is shown. */
-export function useVideoSource(video: AttachmentView | null): DownloadState & { retry: () => void } {
-  const isLocal = useUpload(video?.id ?? '') !== undefined;
-  const shouldDownload = video !== null && !isLocal && video.size <= MAX_CACHED_VIDEO_SIZE_BYTES;
-  const download = useCachedCopy(shouldDownload ? video : null);
-  const { source, error, retry } = usePlaybackSource(video && !shouldDownload ? video.id : null);
+/** A small file is downloaded before it plays, and a large one is cached as it streams. Pass null while none plays. */
+export function useMediaSource(file: AttachmentView | null): DownloadState & { retry: () => void } {
+  const isLocal = useUpload(file?.id ?? '') !== undefined;
+  const shouldDownload = file !== null && !isLocal && file.size <= MAX_DOWNLOAD_SIZE_BYTES;
+  const download = useCachedCopy(shouldDownload ? file : null);
+  const { source, error, retry } = usePlaybackSource(file && !shouldDownload ? file.id : null);
   return shouldDownload ? download : { source, downloadProgress: 0, hasFailed: error !== null, retry };
 }
 
