@@ -91,6 +91,16 @@ async def load_project_rooms(demo: Demo) -> None:
     await audit.send_message("leo", 1, "16:15", kind="image", files={"Aisle 7.jpg": build_photo("damage")})
     await audit.mark_read("jun", "helen", "daniel")
 
+    launch = await find_project_room(demo, "North route launch")
+    request_id = await launch.send_message(
+        "maria", 4, "10:05", "Two accounts can only unload before 9. Can we do that?"
+    )
+    await launch.send_message("priya", 4, "10:20", "Yes, if the truck leaves by 5:30.", reply_to_id=request_id)
+    windows = build_spreadsheet(["Account", "From", "To"], [["Northgate Builders", "7:00", "9:00"]])
+    files = {"Delivery windows of the northern key accounts.xlsx": windows}
+    await launch.send_message("maria", 4, "10:32", kind="file", files=files)
+    await launch.mark_read("jun", "priya")
+
 
 async def load_group(demo: Demo) -> None:
     group = await open_room(demo, "mina", "jun", "leo", "imani", "tomas", name="Shift leads")

@@ -40,6 +40,8 @@ async def load_company_files(demo: Demo) -> None:
     handbooks_id = await add_folder(demo, "grace", "Handbooks", FolderScope.COMPANY)
     await add_pdf(demo, "omar", 25, finance_id, "Travel policy", "Book rail for trips under four hours. Keep receipts.")
     await add_pdf(demo, "omar", 12, contracts_id, "Carrier agreement", "Rates are fixed for twelve months.")
+    lease_title = "Lease agreement for the Pier Road warehouse (signed)"
+    await add_pdf(demo, "omar", 8, contracts_id, lease_title, "Five years, with a break option after three.")
     await add_pdf(demo, "omar", 18, finance_id, "Expense claim form", "Submit claims by the fifth of each month.")
     await add_pdf(demo, "grace", 20, handbooks_id, "Staff handbook", "Shifts start at 7:00 and 15:00.")
     for line_count, (login_id, days_ago) in enumerate([("jun", 16), ("omar", 9), ("priya", 3)], start=2):
@@ -66,9 +68,11 @@ async def load_personal_files(demo: Demo) -> None:
     root_id = demo.members["jun"].id
     await add_file(demo, "jun", 6, root_id, "Handover notes.txt", b"The spare dock key is in the blue cabinet.\n")
     file_id = await add_file(demo, "jun", 14, root_id, "Old bin counts.csv", b"Bin,Count\nA-01,48\nA-02,36\n")
+    folder_id = await add_folder(demo, "jun", "Last year’s rotas", FolderScope.PERSONAL)
     async with demo.act_as("jun", at=demo.get_past_time(2, "17:05")) as (session, jun):
         entry_id = (await session.scalars(select(FolderEntry.id).filter_by(file_id=file_id))).one()
         await trash_entry(session, member=jun, entry_id=entry_id)
+        await trash_entry(session, member=jun, entry_id=folder_id)
 
 
 async def load_demo(demo: Demo) -> None:

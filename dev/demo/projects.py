@@ -31,8 +31,8 @@ PROJECTS = [
     DemoProject(
         "Year-end stocktake",
         "Count every bay and settle the differences with Finance.",
-        "ana",
-        "mina jun leo omar emily",
+        "mina",
+        "ana jun leo omar emily",
         50,
         {
             TaskStatus.DONE: [
@@ -91,13 +91,14 @@ PROJECTS = [
         "North route launch",
         "Start daily deliveries to the north with the new carrier.",
         "priya",
-        "jun mina omar imani",
+        "jun mina omar imani maria",
         9,
         {
             TaskStatus.DOING: [("Negotiate the carrier contract", "priya", 4)],
             TaskStatus.TODO: [
                 ("Weigh a sample load", "jun", 0),
                 ("Approve the fuel surcharge", "omar", 1),
+                ("Confirm the new delivery windows with every key account in the north", "maria", 6),
                 ("Set the dispatch times", "imani", 9),
                 ("Run a trial delivery", "priya", 16),
             ],
@@ -171,9 +172,9 @@ async def load_commented_task(demo: Demo, project_id: UUID) -> None:
 async def load_demo(demo: Demo) -> None:
     project_ids = {project.name: await load_project(demo, project) for project in PROJECTS}
     await load_commented_task(demo, project_ids["Warehouse move"])
-    async with demo.act_as("ana", at=demo.get_past_time(8, "17:00")) as (session, ana):
+    async with demo.act_as("mina", at=demo.get_past_time(8, "17:00")) as (session, mina):
         project_id = project_ids["Year-end stocktake"]
-        await set_project_status(session, member=ana, project_id=project_id, status=ProjectStatus.CLOSED)
+        await set_project_status(session, member=mina, project_id=project_id, status=ProjectStatus.CLOSED)
     async with demo.begin_transaction(at=demo.get_past_time(1, "08:30")) as session:
         for login_id, text, day_count, project_name, is_done in TODOS:
             todo = TodoCreate(
