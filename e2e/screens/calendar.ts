@@ -7,6 +7,8 @@ import type { Client } from '@/api/generated/client';
 import { defineScreens } from '../screenshots/defineScreens';
 import { pressButton } from '../support/buttons';
 
+const LONG_TITLE = 'Delivery windows with the northern key accounts';
+
 function routeToEvent(title: string, suffix = ''): (client: Client) => Promise<string> {
   return async (client) => {
     const query = { start: addDays(Date.now(), -7).toISOString(), end: addDays(Date.now(), 7).toISOString() };
@@ -19,9 +21,19 @@ function selectView(name: string): (page: Page) => Promise<void> {
   return (page) => page.getByRole('tab', { name }).click();
 }
 
+function selectLayer(name: RegExp): (page: Page) => Promise<void> {
+  return async (page) => {
+    await pressButton(page, /^Layer,/);
+    await page.getByRole('radio', { name }).click();
+    await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  };
+}
+
 defineScreens('calendar', [
   { name: 'month', route: 'calendar' },
   { name: 'layers', route: 'calendar', buttons: ['Layers'] },
+  { name: 'sharing-picker', route: 'calendar', buttons: ['Layers', /^Share my personal/] },
+  { name: 'go-to-date', route: 'calendar', buttons: [/Go to date$/] },
   { name: 'week', route: 'calendar', prepare: selectView('Week') },
   {
     name: 'day',
@@ -39,6 +51,8 @@ defineScreens('calendar', [
     route: routeToEvent('Team sync'),
     buttons: ['Edit event'],
   },
+  { name: 'long-names', route: routeToEvent(LONG_TITLE), states: [] },
+  { name: 'share-to-colleague', route: routeToEvent('Safety walk'), buttons: ['Share to chat', 'Another colleague'] },
   { name: 'share-to-chat', route: routeToEvent('Safety walk'), buttons: ['Share to chat'] },
   { name: 'new-event', route: 'events/new', states: [] },
   {
@@ -59,14 +73,17 @@ defineScreens('calendar', [
     route: routeToEvent('Team sync'),
     buttons: ['Delete event', 'All events in the series'],
   },
+  { name: 'delete-scope', login: 'admin', route: routeToEvent('Team sync'), buttons: ['Delete event'] },
+  { name: 'delete-event', route: routeToEvent('Lunch with Ana'), buttons: ['Delete event'] },
+  { name: 'project-picker', route: 'events/new', prepare: selectLayer(/^Project/), buttons: [/^Project/] },
   {
-    name: 'project-picker',
+    name: 'department-picker',
+    login: 'admin',
     route: 'events/new',
-    async prepare(page) {
-      await pressButton(page, /^Layer,/);
-      await page.getByRole('radio', { name: /^Project/ }).click();
-      await page.getByRole('dialog').waitFor({ state: 'hidden' });
-    },
-    buttons: [/^Project/],
+    prepare: selectLayer(/^Department/),
+    buttons: [/^Department/],
   },
+  { name: 'attendee-picker', route: routeToEvent(LONG_TITLE, '/edit'), buttons: [/^Attendees,/] },
+  { name: 'start-date-picker', route: 'events/new', buttons: [/^Start date/] },
+  { name: 'start-time-picker', route: 'events/new', buttons: [/^Start time/] },
 ]);

@@ -7,6 +7,7 @@ import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 import type { AppDriver } from '../support/AppDriver';
 import { getButton, pressButton } from '../support/buttons';
 import { LONG_PRESS_MS } from '../support/chat';
+import { chooseInvoiceFile, chooseRefusedFile } from '../support/uploads';
 
 async function findDocument(client: Client, name: string): Promise<DocumentView> {
   const { data } = await searchRecords({ client, query: { q: name, scope: 'document' } });
@@ -35,8 +36,7 @@ function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<vo
 async function queueUpload(page: Page, app: AppDriver): Promise<void> {
   await pressButton(page, 'Upload');
   await app.goOffline();
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, /^Files/)]);
-  await chooser.setFiles({ name: 'Fuel invoices.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(480_000) });
+  await chooseInvoiceFile(page);
   await page.getByText('Uploading 1 file').waitFor();
 }
 
@@ -65,17 +65,30 @@ defineScreens('documents', [
   { name: 'photos', route: routeToFolderOf('Aisle racks'), states: [] },
   { name: 'empty-folder', route: routeToRoot('Operations'), states: [] },
   { name: 'closed-project', route: routeToRoot('Year-end stocktake'), states: [] },
+  { name: 'upload-menu', route: financeRoute, buttons: ['Upload'] },
+  {
+    name: 'failed-upload',
+    route: financeRoute,
+    async prepare(page) {
+      await pressButton(page, 'Upload');
+      await chooseRefusedFile(page);
+    },
+  },
   { name: 'uploading', route: financeRoute, prepare: queueUpload },
   { name: 'folder-menu', login: 'admin', route: financeRoute, buttons: ['More options'] },
   { name: 'file-menu', route: financeRoute, buttons: [/^Options for logistics/] },
   { name: 'rename', route: personalRoute, buttons: [/^Options for Handover/, 'Rename'] },
+  { name: 'move-roots', route: personalRoute, buttons: [/^Options for Handover/, 'Move'] },
   { name: 'move', route: personalRoute, prepare: chooseDestination },
   { name: 'attach', route: { name: 'MailCompose', params: undefined }, prepare: chooseStoredDocument },
   { name: 'document', route: budgetRoute },
   { name: 'photo-document', route: routeToDocument('Aisle racks'), states: [] },
+  { name: 'long-name', route: routeToDocument('Lease agreement'), states: [] },
+  { name: 'long-name-menu', route: routeToFolderOf('Lease agreement'), buttons: [/^Options for Lease/] },
   { name: 'version-menu', route: budgetRoute, buttons: ['Options for Version 2'] },
   { name: 'trash', route: 'documents/trash' },
   { name: 'delete', route: 'documents/trash', buttons: [/^Options for Old/, 'Delete forever'] },
+  { name: 'delete-folder', route: 'documents/trash', buttons: [/^Options for Last year/, 'Delete forever'] },
   { name: 'trash-menu', route: 'documents/trash', buttons: [/^Options for Old/] },
   { name: 'document-menu', route: budgetRoute, buttons: ['More options'] },
   { name: 'sort-picker', route: financeRoute, buttons: ['More options', /^Sort by/] },

@@ -2,10 +2,10 @@ import { listAssignedTasks, listProjects } from '@/api/generated';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 
-function routeToProject(suffix = ''): RouteLookup {
+function routeToProject(suffix = '', projectName = 'Warehouse move'): RouteLookup {
   return async (client) => {
     const { items } = (await listProjects({ client })).data;
-    return `projects/${items.find(({ name }) => name === 'Warehouse move')?.id}${suffix}`;
+    return `projects/${items.find(({ name }) => name === projectName)?.id}${suffix}`;
   };
 }
 
@@ -16,29 +16,36 @@ function routeToTask(suffix = ''): RouteLookup {
   };
 }
 
+const routeToClosedProject: RouteLookup = async (client) =>
+  `projects/${(await listProjects({ client, query: { status: 'closed' } })).data.items[0]?.id}`;
+
 defineScreens('projects', [
   { name: 'work', route: 'work' },
+  { name: 'new-todo', route: 'work', buttons: ['Add a to-do'] },
   { name: 'overview', route: 'my-work' },
   { name: 'todos', route: 'my-work?scope=todos', states: [] },
   { name: 'todo-sheet', route: 'my-work?scope=todos', buttons: [/Call the label supplier/] },
+  { name: 'todo-due-picker', route: 'my-work?scope=todos', buttons: ['Due date'] },
   { name: 'list', route: 'projects' },
   { name: 'project-form', route: 'projects/new', states: [] },
+  { name: 'member-picker', route: 'projects/new', buttons: [/^Members,/] },
   { name: 'project-edit', login: 'admin', route: routeToProject('/edit'), states: [] },
   { name: 'tasks', route: routeToProject() },
   { name: 'project-todos', route: routeToProject('?tab=todos'), states: [] },
   { name: 'chat', route: routeToProject('?tab=chat'), states: [] },
   { name: 'menu', login: 'admin', route: routeToProject(), buttons: ['More options'] },
   { name: 'members', login: 'admin', route: routeToProject('/members') },
-  {
-    name: 'closed',
-    route: async (client) =>
-      `projects/${(await listProjects({ client, query: { status: 'closed' } })).data.items[0]?.id}`,
-    states: [],
-  },
+  { name: 'add-members', login: 'admin', route: routeToProject('/members'), buttons: ['Add members'] },
+  { name: 'long-names', route: routeToProject('', 'North route launch'), states: [] },
+  { name: 'closed', route: routeToClosedProject, states: [] },
+  { name: 'closed-menu', login: 'admin', route: routeToClosedProject, buttons: ['More options'] },
+  { name: 'assignee-filter', route: routeToProject('', 'North route launch'), buttons: ['Assignee'] },
   { name: 'owners', login: 'admin', route: 'projects/owners' },
   { name: 'task', route: routeToTask() },
   { name: 'task-form', route: routeToTask('/edit'), states: [] },
   { name: 'task-new', route: routeToProject('/tasks/new'), states: [] },
+  { name: 'assignee-picker', route: routeToTask(), buttons: [/Assignee$/] },
+  { name: 'due-picker', route: routeToTask(), buttons: [/Due date/] },
   { name: 'task-menu', route: routeToTask(), buttons: ['More options'] },
   { name: 'close-project', login: 'admin', route: routeToProject(), buttons: ['More options', 'Close project'] },
   { name: 'leave-project', route: routeToProject(), buttons: ['More options', 'Leave project'] },
