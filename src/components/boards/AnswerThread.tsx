@@ -21,7 +21,7 @@ export function AnswerThread({ post, thread: { comments, query } }: Props): Reac
   const { t } = useTranslation('boards');
   const isAsker = useCurrentMember().id === post.authorId;
   const showMenu = useCommentMenu({ canModerate: useIsAdmin(), isReadOnly: post.board.isArchived });
-  const acceptAnswer = useAcceptAnswer(post.id);
+  const acceptAnswer = useAcceptAnswer(post);
   const answers = sortAnswers(comments, post.acceptedAnswer, query.hasNextPage || !query.data);
   const answerCount = Math.max(post.commentCount, answers.length);
 

@@ -38,7 +38,7 @@ type Props = {
 
 export function PostList({ board, filter, query, posts, drafts }: Props): ReactNode {
   const { t } = useTranslation('boards');
-  const markBoardRead = useMarkBoardRead(board.id);
+  const markBoardRead = useMarkBoardRead(board);
   const isNoticeBoard = board.type === 'notice';
   const PostRow = ROW_COMPONENTS[board.type];
   const sections: ListSection<PostSummary>[] = [

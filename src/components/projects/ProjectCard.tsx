@@ -10,12 +10,15 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
+import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { formatTaskProgress } from '@/lib/projects/taskRules';
+import type { Patched } from '@/lib/recordPatches';
+import { showLocalOnlyToast } from '@/stores/toast';
 
 import { DueBadge } from './DueBadge';
 import { TaskProgressBar } from './TaskProgressBar';
 
-type Props = { project: ProjectView };
+type Props = { project: Patched<ProjectView> };
 
 export const ProjectCard = memo(function ProjectCard({ project }: Props): ReactNode {
   const { t } = useTranslation('projects');
@@ -25,7 +28,9 @@ export const ProjectCard = memo(function ProjectCard({ project }: Props): ReactN
     <Card
       padding="row"
       className="gap-3"
-      onPress={() => navigation.navigate('ProjectDetail', { projectId: project.id })}
+      onPress={
+        project.isLocalOnly ? showLocalOnlyToast : () => navigation.navigate('ProjectDetail', { projectId: project.id })
+      }
     >
       <View className="flex-row items-center gap-3">
         <IconTile icon={FolderKanban} tone={isClosed ? 'gray' : 'green'} />
@@ -37,6 +42,7 @@ export const ProjectCard = memo(function ProjectCard({ project }: Props): ReactN
             {formatTaskProgress(project.taskCounts)}
           </Text>
         </View>
+        {project.isUnsent && <UnsentBadge />}
       </View>
       <TaskProgressBar counts={project.taskCounts} />
       <View className="-mb-0.5 flex-row items-center gap-2">

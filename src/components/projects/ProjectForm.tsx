@@ -10,14 +10,15 @@ import { FormScaffold } from '@/layout/FormScaffold';
 import { createFormResolver } from '@/lib/formResolver';
 import { projectFormSchema, type ProjectFormValues } from '@/lib/projects/formSchemas';
 import { MembersField } from '@/modals/members/memberFields';
-import { useSaveProject } from '@/services/projects/projects';
+import { useSaveProject } from '@/services/projects/projectWrites';
+import type { AcceptedOutcome } from '@/services/useQueuedMutation';
 import { useCurrentMember } from '@/stores/session';
 
 type Props = {
   /** The project to edit. Without it, the form creates one. */
   project?: ProjectView;
   /** Navigates away from the form. */
-  onSaved: (projectId: string) => void;
+  onSaved: (projectId: string, outcome: AcceptedOutcome) => void;
 };
 
 export function ProjectForm({ project, onSaved }: Props): ReactNode {
@@ -32,15 +33,16 @@ export function ProjectForm({ project, onSaved }: Props): ReactNode {
   });
   const save = useSaveProject({ id: projectId, isNew: !project }, form);
 
-  function leaveForm(): void {
+  function leaveForm(outcome: AcceptedOutcome): void {
     markFormSaved();
-    onSaved(projectId);
+    onSaved(projectId, outcome);
   }
 
   return (
     <FormScaffold
       title={t(project ? 'project.edit' : 'project.new')}
       submitLabel={project ? undefined : t('common:actions.create')}
+      offlineMessage={t('common:states.offlineChanges')}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending || save.isSuccess}
       onSubmit={form.handleSubmit((values) => save.mutate(values, { onSuccess: leaveForm }))}

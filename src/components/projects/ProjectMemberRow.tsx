@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { openMemberCard } from '@/navigation/openItem';
-import { useRemoveProjectMember } from '@/services/projects/projects';
+import { useRemoveProjectMember } from '@/services/projects/projectWrites';
 
 import { useOwnershipTransfer } from './useOwnershipTransfer';
 
@@ -20,7 +20,7 @@ type Props = { project: ProjectView; member: MemberView; canManage: boolean };
 
 export function ProjectMemberRow({ project, member, canManage }: Props): ReactNode {
   const { t } = useTranslation('projects');
-  const removeMember = useRemoveProjectMember(project.id);
+  const removeMember = useRemoveProjectMember(project);
   const { confirmTransfer } = useOwnershipTransfer();
   const isOwner = member.id === project.ownerId;
   const isActive = member.status === 'active';
@@ -37,7 +37,7 @@ export function ProjectMemberRow({ project, member, canManage }: Props): ReactNo
       confirmLabel: t('members.remove'),
       isDestructive: true,
     });
-    if (isConfirmed) removeMember.mutate(member.id);
+    if (isConfirmed) removeMember.mutate(member);
   }
 
   function showMenu(): void {

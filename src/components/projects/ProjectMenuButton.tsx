@@ -14,7 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
-import { useRemoveProjectMember, useSetProjectStatus } from '@/services/projects/projects';
+import { useLeaveProject, useSetProjectStatus } from '@/services/projects/projectWrites';
 import { useCurrentMember, useIsAdmin } from '@/stores/session';
 
 import { useOwnershipTransfer } from './useOwnershipTransfer';
@@ -27,8 +27,8 @@ export function ProjectMenuButton({ project }: Props): ReactNode {
   const closeScreen = useCloseScreen();
   const memberId = useCurrentMember().id;
   const isAdmin = useIsAdmin();
-  const setStatus = useSetProjectStatus(project.id);
-  const removeMember = useRemoveProjectMember(project.id);
+  const setStatus = useSetProjectStatus(project);
+  const leaveProject = useLeaveProject(project);
   const { pickNewOwner } = useOwnershipTransfer();
   const isOwner = memberId === project.ownerId;
   const isActive = project.status === 'active';
@@ -49,7 +49,7 @@ export function ProjectMenuButton({ project }: Props): ReactNode {
       confirmLabel: t('project.leave'),
       isDestructive: true,
     });
-    if (isConfirmed) removeMember.mutate(memberId, { onSuccess: closeScreen });
+    if (isConfirmed) leaveProject.mutate(undefined, { onSuccess: closeScreen });
   }
 
   function showMenu(): void {

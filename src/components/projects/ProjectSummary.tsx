@@ -9,23 +9,26 @@ import { AvatarStack } from '@/components/AvatarStack';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { joinDetails } from '@/lib/formatText';
 import { formatTaskProgress } from '@/lib/projects/taskRules';
-import { useSetProjectStatus } from '@/services/projects/projects';
+import type { Patched } from '@/lib/recordPatches';
+import { useSetProjectStatus } from '@/services/projects/projectWrites';
 import { useCurrentMember } from '@/stores/session';
 
 import { TaskProgressBar } from './TaskProgressBar';
 
-type Props = { project: ProjectView };
+type Props = { project: Patched<ProjectView> };
 
 export function ProjectSummary({ project }: Props): ReactNode {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
-  const setStatus = useSetProjectStatus(project.id);
+  const setStatus = useSetProjectStatus(project);
   const isOwner = useCurrentMember().id === project.ownerId;
   const reopenAction = { label: t('project.reopenShort'), onPress: () => setStatus.mutate('active') };
   return (
     <>
+      {project.isUnsent && <UnsentChangeBanner />}
       {project.status === 'closed' && (
         <Banner tone="gray" icon={Lock} message={t('project.readOnly')} action={isOwner ? reopenAction : undefined} />
       )}

@@ -28,7 +28,7 @@ type Props = {
 };
 
 export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave }: Props): ReactNode {
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const { closeForm } = useFormExit();
   const directory = useDirectory().data;
   const [initialValues] = useState(defaultValues);
@@ -52,7 +52,7 @@ export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave 
       submitLabel={submitLabel}
       isDirty={formState.isDirty}
       isSubmitting={formState.isSubmitting || isSaved}
-      offlineMessage={t('offlineChanges')}
+      offlineMessage={t('common:states.offlineChanges')}
       onSubmit={handleSubmit(saveTask)}
     >
       <FormTextField

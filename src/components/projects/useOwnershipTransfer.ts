@@ -5,7 +5,7 @@ import { findMembers } from '@/lib/directory/directoryIndex';
 import { confirmAction } from '@/modals/confirmAction';
 import { pickMember } from '@/modals/members/pickMembers';
 import { useDirectory } from '@/services/directory';
-import { useTransferProject } from '@/services/projects/projects';
+import { useTransferProject } from '@/services/projects/projectWrites';
 import { showErrorToast, showToast } from '@/stores/toast';
 
 type OwnershipTransfer = {
@@ -16,16 +16,15 @@ type OwnershipTransfer = {
 export function useOwnershipTransfer(): OwnershipTransfer {
   const { t } = useTranslation('projects');
   const directory = useDirectory().data;
-  const transfer = useTransferProject();
+  const transferProject = useTransferProject();
 
-  async function confirmTransfer(project: ProjectOwnership, { id: ownerId, name }: MemberSummary): Promise<void> {
+  async function confirmTransfer(project: ProjectOwnership, owner: MemberSummary): Promise<void> {
     const isConfirmed = await confirmAction({
-      title: t('transfer.confirmTitle', { name }),
+      title: t('transfer.confirmTitle', { name: owner.name }),
       message: t('transfer.confirmMessage', { project: project.name }),
       confirmLabel: t('transfer.action'),
     });
-    if (!isConfirmed) return;
-    transfer.mutate({ id: project.id, ownerId }, { onSuccess: () => showToast(t('transfer.done', { name })) });
+    if (isConfirmed) transferProject({ project, owner });
   }
 
   async function pickNewOwner(project: ProjectOwnership): Promise<void> {

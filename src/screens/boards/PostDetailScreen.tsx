@@ -11,6 +11,7 @@ import { PostComments } from '@/components/boards/PostComments';
 import { PostMenuButton } from '@/components/boards/PostMenuButton';
 import { ReadStatisticsCard } from '@/components/boards/ReadStatisticsCard';
 import { CommentComposer } from '@/components/comments/CommentComposer';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import { getSettledData } from '@/layout/queryState';
 import type { ScreenProps } from '@/navigation/types';
@@ -19,7 +20,6 @@ import { useLocalDraftBoardId } from '@/services/boards/drafts';
 import { useDeletePost, usePost } from '@/services/boards/posts';
 import { useMarkPostRead } from '@/services/boards/readMarks';
 import { useComments } from '@/services/comments';
-import { showToast } from '@/stores/toast';
 
 export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>): ReactNode {
   const { t } = useTranslation('boards');
@@ -44,11 +44,6 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
     if (draftBoardId) navigation.replace('PostEditor', { boardId: draftBoardId, postId });
   }, [draftBoardId, navigation, postId]);
 
-  function leaveDeletedPost(): void {
-    showToast(t('post.deleted'));
-    closeScreen();
-  }
-
   return (
     <DetailScaffold
       title={query.data?.board.name ?? t('post.title')}
@@ -56,9 +51,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
       scrollRef={scrollRef}
       errorTitle={t('post.loadError')}
       unavailableTitle={t('post.unavailable')}
-      renderActions={(post) => (
-        <PostMenuButton post={post} onDelete={() => deletePost.mutate(post, { onSuccess: leaveDeletedPost })} />
-      )}
+      renderActions={(post) => <PostMenuButton post={post} onDelete={() => deletePost(post, closeScreen)} />}
       renderFooter={({ board }) =>
         !board.isArchived && (
           <CommentComposer
@@ -72,6 +65,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
       {(post) => (
         <>
           {post.board.isArchived && <Banner tone="gray" icon={Archive} message={t('board.archived')} />}
+          {post.isUnsent && <UnsentChangeBanner />}
           <PostArticle post={post} />
           {post.readStatistics && (
             <ReadStatisticsCard

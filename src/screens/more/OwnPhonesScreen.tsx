@@ -8,13 +8,12 @@ import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
 import { createFormResolver } from '@/lib/formResolver';
 import { phonesFormSchema, type PhonesFormValues } from '@/lib/organization/formSchemas';
-import { useSaveOwnPhones } from '@/services/profile';
-import { useCurrentMember } from '@/stores/session';
+import { useOwnProfile, useSaveOwnPhones } from '@/services/profile';
 
 export function OwnPhonesScreen(): ReactNode {
-  const { t } = useTranslation('more');
+  const { t } = useTranslation(['more', 'common']);
   const { closeForm } = useFormExit();
-  const { formattedPhones } = useCurrentMember();
+  const { formattedPhones } = useOwnProfile();
   const form = useForm<PhonesFormValues>({
     defaultValues: { phones: formattedPhones },
     resolver: createFormResolver(phonesFormSchema),
@@ -24,6 +23,7 @@ export function OwnPhonesScreen(): ReactNode {
   return (
     <FormScaffold
       title={t('profile.phonesTitle')}
+      offlineMessage={t('common:states.offlineChanges')}
       isDirty={form.formState.isDirty}
       isSubmitting={save.isPending || save.isSuccess}
       onSubmit={form.handleSubmit((values) => save.mutate(values, { onSuccess: closeForm }))}

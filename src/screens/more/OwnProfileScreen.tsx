@@ -9,20 +9,23 @@ import { ContactDetails } from '@/components/organization/ContactDetails';
 import { MemberHeading } from '@/components/organization/MemberHeading';
 import { RowGroup } from '@/components/RowGroup';
 import { SelectRow } from '@/components/SelectRow';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { ScreenFrame } from '@/layout/ScreenFrame';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { ScrollBody } from '@/layout/ScrollBody';
 import type { ScreenProps } from '@/navigation/types';
-import { useCurrentMember, useIsAdmin } from '@/stores/session';
+import { useOwnProfile } from '@/services/profile';
+import { useIsAdmin } from '@/stores/session';
 
 export function OwnProfileScreen({ navigation }: ScreenProps<'OwnProfile'>): ReactNode {
   const { t } = useTranslation('more');
-  const member = useCurrentMember();
+  const member = useOwnProfile();
   const isAdmin = useIsAdmin();
   return (
     <ScreenFrame header={<ScreenHeader title={t('profile.title')} />}>
       <ScrollBody>
         <MemberHeading member={member} avatar={<ProfilePhotoButton />} />
+        {member.isUnsent && <UnsentChangeBanner />}
         <ContactDetails member={member} showsLoginId />
         <RowGroup>
           <SelectRow

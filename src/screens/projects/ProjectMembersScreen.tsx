@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { ProjectMemberRow } from '@/components/projects/ProjectMemberRow';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { getAvailableData } from '@/layout/queryState';
 import { ScreenHeader } from '@/layout/ScreenHeader';
@@ -16,16 +17,16 @@ import { findMembers } from '@/lib/directory/directoryIndex';
 import { pickMembers } from '@/modals/members/pickMembers';
 import type { ScreenProps } from '@/navigation/types';
 import { useDirectory } from '@/services/directory';
-import { useAddProjectMembers, useProject } from '@/services/projects/projects';
+import { useProject } from '@/services/projects/projects';
+import { useAddProjectMembers } from '@/services/projects/projectWrites';
 import { useCurrentMember } from '@/stores/session';
-import { showToast } from '@/stores/toast';
 
 export function ProjectMembersScreen({ route }: ScreenProps<'ProjectMembers'>): ReactNode {
   const { projectId } = route.params;
   const { t } = useTranslation(['projects', 'common']);
   const projectQuery = useProject(projectId);
   const directoryQuery = useDirectory();
-  const addMembers = useAddProjectMembers(projectId);
+  const addMembers = useAddProjectMembers();
   const project = getAvailableData(projectQuery);
   const canManage = useCurrentMember().id === project?.ownerId && project.status === 'active';
 
@@ -40,13 +41,13 @@ export function ProjectMembersScreen({ route }: ScreenProps<'ProjectMembers'>): 
       confirmLabel: t('common:actions.add'),
       excludedIds: project?.memberIds,
     });
-    if (!memberIds?.length) return;
-    addMembers.mutate(memberIds, { onSuccess: () => showToast(t('members.added', { count: memberIds.length })) });
+    if (project && memberIds?.length) addMembers.mutate({ project, memberIds });
   }
 
   return (
     <ListScaffold
       header={<ScreenHeader title={t('members.title')} />}
+      toolbar={project?.isUnsent && <UnsentChangeBanner />}
       listHeader={
         project && (
           <Card className="gap-1">

@@ -4,5 +4,11 @@ import { ProjectForm } from '@/components/projects/ProjectForm';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ProjectNewScreen({ navigation }: ScreenProps<'ProjectNew'>): ReactNode {
-  return <ProjectForm onSaved={(projectId) => navigation.replace('ProjectDetail', { projectId })} />;
+  return (
+    <ProjectForm
+      onSaved={(projectId, outcome) =>
+        outcome.type === 'queued' ? navigation.goBack() : navigation.replace('ProjectDetail', { projectId })
+      }
+    />
+  );
 }

@@ -20,7 +20,7 @@ import { useProjectTasks } from '@/services/projects/tasks';
 
 export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'>): ReactNode {
   const { projectId, tab = 'tasks' } = route.params;
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const [filter, setFilter] = useState<TaskFilter>({});
   const query = useProject(projectId);
   // Called here, so that the tasks load together with the project.
@@ -72,7 +72,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
       header={<ScreenHeader title={project.name} actions={actions} />}
       toolbar={tab === 'chat' && tabs}
       floatingButton={tab === 'tasks' && project.status === 'active' ? addButton : undefined}
-      offlineMessage={tab === 'chat' ? undefined : t('offlineChanges')}
+      offlineMessage={tab === 'chat' ? undefined : t('common:states.offlineChanges')}
     >
       {tab === 'tasks' && (
         <ProjectTaskList

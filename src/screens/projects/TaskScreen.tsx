@@ -33,7 +33,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'TaskDetail'>): Re
       title={t('task.label')}
       query={query}
       scrollRef={scrollRef}
-      offlineMessage={t('offlineChanges')}
+      offlineMessage={t('common:states.offlineChanges')}
       errorTitle={t('task.loadError')}
       unavailableTitle={t('task.unavailable')}
       renderActions={(task) =>

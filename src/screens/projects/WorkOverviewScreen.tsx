@@ -18,7 +18,7 @@ import { OVERVIEW_SCOPES, useWorkOverview } from '@/services/projects/workOvervi
 
 export function WorkOverviewScreen({ route, navigation }: ScreenProps<'WorkOverview'>): ReactNode {
   const scope = route.params?.scope ?? 'all';
-  const { t } = useTranslation('projects');
+  const { t } = useTranslation(['projects', 'common']);
   const today = useToday();
   const { items, query } = useWorkOverview(scope);
   const sections = groupIntoSections(
@@ -43,7 +43,7 @@ export function WorkOverviewScreen({ route, navigation }: ScreenProps<'WorkOverv
         />
       }
       listHeader={scope !== 'tasks' && <TodoQuickAdd />}
-      offlineMessage={t('offlineChanges')}
+      offlineMessage={t('common:states.offlineChanges')}
       query={query}
       sections={sections}
       getKey={(item) => item.id}

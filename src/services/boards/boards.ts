@@ -6,15 +6,16 @@ import { archiveBoard, type BoardView, createBoard, reorderBoards, restoreBoard,
 import { getBoardOptions, listBoardsOptions, listBoardsQueryKey } from '@/api/generated/@tanstack/react-query.gen';
 import { applyReadMarks } from '@/lib/boards/boardRules';
 import type { BoardFormValues } from '@/lib/boards/schemas';
+import { usePatchedList, usePatchedRecord } from '@/services/patchedQueries';
 import { type Mutation, useOnlineMutation } from '@/services/useOnlineMutation';
 
 import { useLocallyReadPostIds } from './readMarks';
 
 export function useBoards(): { query: UseQueryResult; boards: BoardView[] } {
-  const query = useQuery(listBoardsOptions());
+  const query = usePatchedList('board', useQuery({ ...listBoardsOptions(), select: ({ items }) => items }));
   const readPostIds = useLocallyReadPostIds(query.dataUpdatedAt);
   const boards = useMemo(
-    () => (query.data?.items ?? []).map((board) => applyReadMarks(board, readPostIds)),
+    () => (query.data ?? []).map((board) => applyReadMarks(board, readPostIds)),
     [query.data, readPostIds],
   );
   return { query, boards };
@@ -25,7 +26,7 @@ export function useBoard(id: string): UseQueryResult<BoardView | undefined> {
   const listQuery = useQuery({ ...listBoardsOptions(), select: ({ items }) => items.find((board) => board.id === id) });
   const isUnlisted = listQuery.isSuccess && !listQuery.data;
   const detailQuery = useQuery({ ...getBoardOptions({ path: { id } }), enabled: isUnlisted });
-  return isUnlisted ? detailQuery : listQuery;
+  return usePatchedRecord('board', isUnlisted ? detailQuery : listQuery);
 }
 
 export function useSaveBoard(

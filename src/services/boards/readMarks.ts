@@ -1,7 +1,6 @@
 import { useCallback, useMemo } from 'react';
 
-import { markBoardReadMutation } from '@/api/generated/@tanstack/react-query.gen';
-import { useOnlineMutation } from '@/services/useOnlineMutation';
+import type { BoardView } from '@/api/generated';
 import { useEnqueueWrite, useQueuedWrites } from '@/services/writes';
 
 /** Returns the posts that were read on this phone, which data fetched at `dataUpdatedAt` may still list as new. */
@@ -25,7 +24,18 @@ export function useMarkPostRead(): (id: string) => void {
   );
 }
 
-export function useMarkBoardRead(id: string): () => void {
-  const { mutate } = useOnlineMutation({ ...markBoardReadMutation(), invalidates: ['boards'] });
-  return () => mutate({ path: { id } });
+export function useMarkBoardRead({ id, latestPostAt }: BoardView): () => void {
+  const enqueueWrite = useEnqueueWrite();
+  return () =>
+    void enqueueWrite({
+      operation: 'markBoardRead',
+      input: { path: { id }, body: { publishedUntil: latestPostAt } },
+      recordId: `read/${id}`,
+      tags: ['boards'],
+      label: null,
+      patches: {
+        board: [{ type: 'update', match: { id }, fields: { newPostCount: 0, newPostIds: [] } }],
+        post: [{ type: 'update', match: { boardId: id, isNew: true }, fields: { isNew: false } }],
+      },
+    });
 }

@@ -2,7 +2,7 @@ import type {
   BoardView,
   CalendarSharing,
   FolderEntryView,
-  MemberView,
+  MemberAccount,
   MessageView,
   PostSummary,
   PostView,
@@ -21,7 +21,7 @@ export type PatchedRecords = {
   folderEntry: FolderEntryView;
   message: MessageView;
   post: PostView & PostSummary;
-  profile: MemberView;
+  profile: MemberAccount;
   project: ProjectView;
   room: RoomDetail;
   trashedEntry: TrashedEntryView;
