@@ -70,7 +70,7 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 
 
 async def authenticate_token(session: ServiceSession, token: str) -> Identity:
-    """Check the session, device and member of `token`, and renew the session."""
+    """Check the session, device and member of `token`. A renewal commits, so call this first in a transaction."""
     session_id = decode_session_id(token, session.context.settings)
     row = (await session.execute(SESSION_LOOKUP, {"session_id": session_id})).one_or_none()
     if row is None:
@@ -95,6 +95,9 @@ async def renew_session(session: ServiceSession, identity: Identity) -> None:
     now = get_current_time()
     await session.execute(update(Device).where(Device.id == identity.device_record_id).values(last_seen=now))
     await session.execute(update(LoginSession).where(LoginSession.id == identity.session_id).values(renewed_at=now))
+    # A sign-in or a password reset locks the member and then these rows. A request that still held them when it
+    # locked the member would deadlock with it.
+    await session.commit()
 
 
 async def end_session(session: ServiceSession, identity: Identity) -> None:

@@ -2,9 +2,13 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import select
 
 from crewday.core.clock import get_current_time
+from crewday.core.queries import lock_record_or_404
+from crewday.organization.models import Member
 from tests.support.company import PASSWORD
+from tests.support.locks import send_in_lock_order
 from tests.support.records import get_refusal
 
 PASSWORD_CHANGE = {"currentPassword": PASSWORD, "newPassword": "a different password"}
@@ -32,6 +36,22 @@ async def test_session_in_use_is_renewed(member_client):
     await get_account_after(member_client, days=20)
 
     assert (await get_account_after(member_client, days=40)).status_code == 200
+
+
+async def test_renewal_does_not_deadlock_with_a_password_reset(context, admin_client, member_client):
+    async def lock_member(session):
+        await lock_record_or_404(session, select(Member).where(Member.id == member_client.member_id))
+
+    with time_machine.travel(get_current_time() + timedelta(hours=1)):
+        reset_response, change_response = await send_in_lock_order(
+            context,
+            lock_member,
+            admin_client.post(f"/members/{member_client.member_id}/reset-password", json={"password": "temporary-1"}),
+            member_client.post("/auth/change-password", json=PASSWORD_CHANGE),
+        )
+
+    assert reset_response.status_code == 204
+    assert get_refusal(change_response) == (422, "current_password_wrong")
 
 
 async def test_revocation_is_reported_before_expiry(company, member_client):
