@@ -1,7 +1,11 @@
 import { type QueryMeta, QueryObserver } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { listEventsOptions, listNotificationsOptions } from '@/api/generated/@tanstack/react-query.gen';
+import {
+  countUnreadNotificationsOptions,
+  listEventsOptions,
+  listNotificationsOptions,
+} from '@/api/generated/@tanstack/react-query.gen';
 import { invalidateTags } from '@/api/tags';
 import { advanceTime, createDeferred } from '@tests/async';
 import { buildEventSummary } from '@tests/calendar';
@@ -83,6 +87,20 @@ test.each([
   app.server.on('GET /notifications', () => buildPage('Second'));
 
   app.server.emit(type, data);
+  await advanceTime(1_000);
+
+  expect(getData()).toEqual(buildPage(expectedTitle));
+});
+
+test.each([
+  [1, 'First'],
+  [2, 'Second'],
+])('with 1 unread notification cached, a pong that counts %i leaves %s in the list', async (count, expectedTitle) => {
+  const getData = await observeQuery(app);
+  app.account.queryClient.setQueryData(countUnreadNotificationsOptions().queryKey, { count: 1 });
+  app.server.on('GET /notifications', () => buildPage('Second'));
+
+  app.server.emit('pong', { versions: { unreadNotifications: count } });
   await advanceTime(1_000);
 
   expect(getData()).toEqual(buildPage(expectedTitle));

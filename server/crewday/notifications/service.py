@@ -72,7 +72,7 @@ async def list_alerts(
     return AlertBatch(items=alerts[::-1], until=alerts[0].created_at if alerts else since)
 
 
-async def count_unread_notifications(session: ServiceSession, *, member: CurrentMember) -> int:
+async def count_unread_notifications(session: ServiceSession, member: CurrentMember) -> int:
     statement = select_visible_notifications(member).where(~Notification.read).with_only_columns(func.count())
     return (await session.execute(statement)).scalar_one()
 

@@ -4,6 +4,7 @@ import pytest
 
 from crewday.core.event_bus import MAX_PENDING_EVENT_COUNT, RESYNC_EVENT, Event, Subscription
 from crewday.core.frames import Resource
+from tests.support.notifications import send_notice
 from tests.support.sockets import connect_socket, receive_frame, record_frames, send_frame
 
 
@@ -12,6 +13,14 @@ async def test_ping_is_answered(server_address, member_client):
         await send_frame(socket, "ping")
 
         assert "versions" in await receive_frame(socket, "pong")
+
+
+async def test_pong_has_the_unread_notification_count(context, server_address, member_client):
+    await send_notice(context, member_client)
+    async with connect_socket(server_address, member_client.token) as socket:
+        await send_frame(socket, "ping")
+
+        assert (await receive_frame(socket, "pong"))["versions"]["unreadNotifications"] == 1
 
 
 async def test_invalid_token_closes_with_4401(server_address):
