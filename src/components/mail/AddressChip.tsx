@@ -10,13 +10,26 @@ import { Icon } from '@/components/Icon';
 import { MemberChip } from '@/components/members/MemberChip';
 import { Text } from '@/components/Text';
 
-type Props = { address: string; member: MemberView | undefined; isRefused: boolean; onRemove: () => void };
+const CHIP_STYLES = {
+  regular: { color: undefined, className: 'bg-fill' },
+  refused: { color: 'red', className: 'bg-red-tint' },
+  selected: { color: 'white', className: 'bg-primary' },
+} as const;
 
-export function AddressChip({ address, member, isRefused, onRemove }: Props): ReactNode {
+type Props = {
+  address: string;
+  member: MemberView | undefined;
+  isRefused: boolean;
+  isSelected: boolean;
+  onRemove: () => void;
+};
+
+export function AddressChip({ address, member, isRefused, isSelected, onRemove }: Props): ReactNode {
   const { t } = useTranslation('editor');
-  if (member && !isRefused) return <MemberChip member={member} onRemove={onRemove} />;
+  if (member && !isRefused) return <MemberChip member={member} isSelected={isSelected} onRemove={onRemove} />;
   const name = member?.name ?? address;
-  const color = isRefused ? 'red' : undefined;
+  const unselectedStyle = isRefused ? CHIP_STYLES.refused : CHIP_STYLES.regular;
+  const { color, className } = isSelected ? CHIP_STYLES.selected : unselectedStyle;
   return (
     <Pressable
       role="button"
@@ -24,9 +37,7 @@ export function AddressChip({ address, member, isRefused, onRemove }: Props): Re
       onPress={() => onRemove()}
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
-      <View
-        className={`min-h-[30px] flex-row items-center gap-1.5 rounded-full px-2.5 ${isRefused ? 'bg-red-tint' : 'bg-fill'}`}
-      >
+      <View className={`min-h-[30px] flex-row items-center gap-1.5 rounded-full px-2.5 ${className}`}>
         <Icon icon={isRefused ? CircleAlert : AtSign} size={14} color={color} />
         <Text variant="secondary" weight="medium" color={color} numberOfLines={1} className="shrink">
           {name}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildDirectory } from '@tests/directory';
 import { startSignedInEngine } from '@tests/engine';
 import { createFakePermissionsAdapter } from '@tests/fakeCapture';
@@ -36,6 +36,33 @@ test('adds a suggested member', async () => {
   await pressButton(/^Mina Kim/);
 
   expect(await screen.findByRole('button', { name: 'Remove Mina Kim' })).toBeVisible();
+});
+
+describe('Backspace', () => {
+  const pressBackspace = () =>
+    fireEvent(screen.getByLabelText('To'), 'keyPress', { nativeEvent: { key: 'Backspace' } });
+  const queryChip = () => screen.queryByRole('button', { name: 'Remove carrier@example.org' });
+
+  beforeEach(async () => {
+    await renderField();
+    await fireEventAsync.changeText(screen.getByLabelText('To'), 'carrier@example.org,');
+  });
+
+  test('keeps the last address when Android reports the key after the change that it caused', () => {
+    fireEvent.changeText(screen.getByLabelText('To'), 'ㄱ');
+
+    fireEvent.changeText(screen.getByLabelText('To'), '');
+    pressBackspace();
+
+    expect(queryChip()).toBeVisible();
+  });
+
+  test('removes the last address when pressed twice in an empty input', () => {
+    pressBackspace();
+    pressBackspace();
+
+    expect(queryChip()).toBeNull();
+  });
 });
 
 test('adds the address of a phone contact', async () => {

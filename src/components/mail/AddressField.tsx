@@ -35,25 +35,39 @@ export function AddressField({ label, placeholder, value, onChange, isRefused, e
   const pickAddresses = useAddressPicker();
   const inputRef = useRef<TextInput>(null);
   const [isExpanded, setIsExpanded] = useState(false);
+  const [selectedAddress, setSelectedAddress] = useState<string>();
   const { addresses, typedText } = value;
   const hiddenCount = isExpanded ? 0 : Math.max(0, addresses.length - COLLAPSED_CHIP_COUNT);
 
+  function changeEntry(entry: AddressEntry): void {
+    setSelectedAddress(undefined);
+    onChange(entry);
+  }
+
   function addAddresses(newAddresses: string[]): void {
-    onChange(buildAddressEntry([...addresses, ...newAddresses]));
+    changeEntry(buildAddressEntry([...addresses, ...newAddresses]));
   }
 
   function changeText(text: string): void {
     if (isEntryFinished(text)) addAddresses(parseAddresses(text));
-    else onChange({ addresses, typedText: text });
+    else changeEntry({ addresses, typedText: text });
   }
 
   // Part of a name stays in the input, because its suggestions are still needed.
   function finishTypedAddress(): void {
+    setSelectedAddress(undefined);
     if (typedText && hasOnlyAddresses(typedText)) addAddresses(parseAddresses(typedText));
   }
 
-  function removeAddress(removedAddress: string | undefined): void {
-    onChange({ addresses: addresses.filter((address) => address !== removedAddress), typedText });
+  function removeAddress(removedAddress: string): void {
+    changeEntry({ addresses: addresses.filter((address) => address !== removedAddress), typedText });
+  }
+
+  // Android reports the Backspace that deletes the last composing character after the change, when the input is already
+  // empty. The first Backspace in an empty input therefore only selects the last address.
+  function handleBackspace(): void {
+    if (selectedAddress) removeAddress(selectedAddress);
+    else if (!typedText) setSelectedAddress(addresses.at(-1));
   }
 
   async function openPicker(): Promise<void> {
@@ -78,6 +92,7 @@ export function AddressField({ label, placeholder, value, onChange, isRefused, e
               address={address}
               member={findMemberByAddress(directory, address)}
               isRefused={isRefused(address)}
+              isSelected={address === selectedAddress}
               onRemove={() => removeAddress(address)}
             />
           ))}
@@ -90,9 +105,7 @@ export function AddressField({ label, placeholder, value, onChange, isRefused, e
             onChangeText={changeText}
             onBlur={finishTypedAddress}
             onSubmitEditing={finishTypedAddress}
-            onKeyPress={({ nativeEvent }) =>
-              nativeEvent.key === 'Backspace' && !typedText && removeAddress(addresses.at(-1))
-            }
+            onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Backspace' && handleBackspace()}
             autoFocus={autoFocus}
             autoCapitalize="none"
             autoComplete="off"
