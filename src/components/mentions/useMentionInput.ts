@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import type { MemberView } from '@/api/generated/types.gen';
 import type { InputProps } from '@/components/Input';
-import { findMembers } from '@/lib/directory/directoryIndex';
+import { listActiveMembers } from '@/lib/directory/directoryIndex';
 import { searchMembersByName } from '@/lib/directory/searchDirectory';
 import { findMentionQuery, insertMention, type MentionDraft, setMentionDraftText } from '@/lib/mentions/mentionDraft';
 import { useDirectory } from '@/services/directory';
@@ -37,9 +37,9 @@ export function useMentionInput({ draft, onChange, memberIds }: Options): Mentio
   const query = findMentionQuery(draft, cursor.index);
 
   function findSuggestions(keyword: string): MemberView[] {
-    const members = memberIds ? findMembers(directory, memberIds) : (directory?.activeMembers ?? []);
+    const members = directory ? listActiveMembers(directory, memberIds) : [];
     return searchMembersByName(members, keyword)
-      .filter(({ id, status }) => id !== currentMemberId && status === 'active')
+      .filter(({ id }) => id !== currentMemberId)
       .slice(0, MAX_SUGGESTION_COUNT);
   }
 

@@ -54,6 +54,12 @@ export function findMembers(directory: DirectoryIndex | undefined, memberIds: re
   return memberIds.flatMap((memberId) => directory?.membersById.get(memberId) ?? []);
 }
 
+/** Returns the active members among `memberIds`, or all of them without it, sorted by name. */
+export function listActiveMembers({ activeMembers }: DirectoryIndex, memberIds?: readonly string[]): MemberView[] {
+  const memberIdSet = memberIds && new Set(memberIds);
+  return memberIdSet ? activeMembers.filter(({ id }) => memberIdSet.has(id)) : activeMembers;
+}
+
 export function findDepartmentName(directory: DirectoryIndex | undefined, memberId: string): string | undefined {
   const departmentId = directory?.membersById.get(memberId)?.deptId;
   return departmentId ? directory.departmentsById.get(departmentId)?.name : undefined;

@@ -1,6 +1,6 @@
 import type { MemberView } from '@/api/generated/types.gen';
 
-import type { DepartmentNode, DirectoryIndex } from './directoryIndex';
+import { type DepartmentNode, type DirectoryIndex, listActiveMembers } from './directoryIndex';
 import { searchByName, searchMembers } from './searchDirectory';
 
 export type MemberScope = {
@@ -31,8 +31,7 @@ function listDepartments(directory: DirectoryIndex, view: PickerView): Departmen
 }
 
 function listMembers(directory: DirectoryIndex, view: PickerView): MemberView[] {
-  const allowedIds = view.allowedIds && new Set(view.allowedIds);
-  const members = allowedIds ? directory.activeMembers.filter(({ id }) => allowedIds.has(id)) : directory.activeMembers;
+  const members = listActiveMembers(directory, view.allowedIds);
   return view.query ? searchMembers(members, view.query) : (view.department?.members ?? members);
 }
 
