@@ -51,8 +51,9 @@ export function RoomSettings({ room }: Props): ReactNode {
       title: t('details.addMembers'),
       excludedIds: room.memberIds,
       confirmLabel: t('common:actions.add'),
+      isRequired: true,
     });
-    if (memberIds?.length) addMembers.mutate(memberIds);
+    if (memberIds) addMembers.mutate(memberIds);
   }
 
   return (

@@ -34,9 +34,10 @@ export function useNewChatMenu(): NewChatMenu {
     const memberIds = await pickMembers({
       title: t('create.chooseMembers'),
       confirmLabel: t('common:actions.next'),
+      isRequired: true,
       excludedIds,
     });
-    if (!memberIds?.length) return;
+    if (!memberIds) return;
     const name = await promptText({
       title: t('create.nameTitle'),
       label: t('create.nameLabel'),

@@ -24,6 +24,8 @@ export type MembersOptions = MemberScope & {
   limit?: number;
   /** Defaults to "Done". */
   confirmLabel?: string;
+  /** Disables the confirm button while no one is selected. */
+  isRequired?: boolean;
 };
 
 type Props = MembersOptions & { controls: SheetControls; onConfirm: (memberIds: string[]) => void };
@@ -34,6 +36,7 @@ function MembersSheet({
   selectedIds: initialIds = [],
   limit = MAX_RECIPIENT_COUNT,
   confirmLabel,
+  isRequired = false,
   onConfirm,
   ...scope
 }: Props): ReactNode {
@@ -59,6 +62,7 @@ function MembersSheet({
           size="small"
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           label={selectedIds.length > 0 ? `${buttonLabel} (${selectedIds.length})` : buttonLabel}
+          isDisabled={isRequired && selectedIds.length === 0}
           onPress={() => onConfirm(selectedIds)}
         />
       }

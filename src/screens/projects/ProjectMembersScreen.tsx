@@ -39,9 +39,10 @@ export function ProjectMembersScreen({ route }: ScreenProps<'ProjectMembers'>): 
     const memberIds = await pickMembers({
       title: t('members.add'),
       confirmLabel: t('common:actions.add'),
+      isRequired: true,
       excludedIds: project?.memberIds,
     });
-    if (project && memberIds?.length) addMembers.mutate({ project, memberIds });
+    if (project && memberIds) addMembers.mutate({ project, memberIds });
   }
 
   return (
