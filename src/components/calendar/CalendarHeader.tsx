@@ -37,6 +37,7 @@ export function CalendarHeader({ view, date, onSelectDate }: Props): ReactNode {
       <Button
         variant="text"
         size="small"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         label={t('common:time.today')}
         onPress={() => onSelectDate(today)}
         className="-me-2 -ms-4"

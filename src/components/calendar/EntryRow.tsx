@@ -26,7 +26,12 @@ export const EntryRow = memo(function EntryRow({ entry, date }: DatedEntry): Rea
   const isUnsent = entry.kind === 'event' && entry.event.isUnsent;
   return (
     <ListRow
-      leading={<View className="h-9 w-1 rounded-full" style={{ backgroundColor: colors[entry.style.color] }} />}
+      leading={
+        <View
+          className="my-[3px] w-1 self-stretch rounded-full"
+          style={{ backgroundColor: colors[entry.style.color] }}
+        />
+      }
       title={
         entry.isInactive ? (
           <Span color="foreground-muted" className="line-through">

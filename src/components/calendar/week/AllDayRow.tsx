@@ -12,7 +12,7 @@ import { OverflowBlock } from './OverflowBlock';
 const LANE_HEIGHT = 26;
 const MAX_LANE_COUNT = 3;
 
-function getBarStyle(columns: DayColumn[], laneIndex: number): ViewStyle {
+function getBarStyle(columns: DayColumn[], laneIndex: number): ViewStyle & { height: number } {
   const width = columns.reduce((sum, column) => sum + column.width, 0);
   return { ...getHorizontalStyle(columns[0]?.offset ?? 0, width), top: laneIndex * LANE_HEIGHT, height: LANE_HEIGHT };
 }
