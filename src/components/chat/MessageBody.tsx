@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import type { MessagePreview } from '@/api/generated';
 import { describeMessage } from '@/lib/chat/chatText';
 import type { ShownMessage } from '@/lib/chat/message';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { Icon } from '../Icon';
 import { AttachmentGrid } from '../media/AttachmentGrid';
@@ -50,6 +51,7 @@ type Props = {
 /** The attachments, link card and bubble of one message. Its parent aligns them to the sender's side. */
 export function MessageBody({ message, isOwn, onLongPress, onQuotePress }: Props): ReactNode {
   const { t } = useTranslation('chat');
+  const isLargeText = useIsLargeText();
   const { text, attachments, link, replyTo } = message;
   // Android draws the class `rounded-es` on the opposite corner.
   const tailStyle = isOwn ? { borderBottomEndRadius: TAIL_RADIUS } : { borderBottomStartRadius: TAIL_RADIUS };
@@ -72,7 +74,7 @@ export function MessageBody({ message, isOwn, onLongPress, onQuotePress }: Props
   return (
     <>
       {(link || (!clip && attachments.length > 0)) && (
-        <View className="w-[260px] max-w-full gap-1">
+        <View className={`max-w-full gap-1 ${isLargeText ? 'w-full' : 'w-[260px]'}`}>
           <AttachmentGrid attachments={attachments} onLongPress={onLongPress} />
           {link && <LinkCard link={link} onLongPress={onLongPress} />}
         </View>

@@ -85,7 +85,7 @@ function MessageLayout({ message, isOwn, startsGroup, showsStatus, readCount, is
             <Text variant="caption" weight="semibold" color="foreground-secondary" numberOfLines={1} className="shrink">
               {message.sender.name}
             </Text>
-            <Text variant="caption" color="foreground-muted">
+            <Text variant="caption" color="foreground-muted" className="shrink-0">
               {formatTime(message.createdAt)}
             </Text>
           </View>

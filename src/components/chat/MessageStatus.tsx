@@ -54,7 +54,7 @@ export function MessageStatus({ message, readCount, isDirect, actions }: Props):
             {message.refusal}
           </Text>
         )}
-        <View className="flex-row items-center gap-1 pb-2">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3 pb-2">
           <StatusLabel icon={CircleAlert} color="red" label={t('common:status.failed')} />
           <StatusButton
             color="link"

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { MAX_VOICE_DURATION_MS } from '@/lib/chat/voiceRecorder';
 import { formatDuration } from '@/lib/formatNumber';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -26,7 +27,14 @@ function SlideHint({ progress }: { progress: number }): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-1" style={{ marginEnd: progress * 24 }}>
       <Icon icon={isCancelling ? Trash : ChevronLeft} size={16} color={color} />
-      <Text variant="secondary" weight="medium" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="secondary"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink"
+      >
         {t(isCancelling ? 'voice.releaseToCancel' : 'voice.slideToCancel')}
       </Text>
     </View>
@@ -41,7 +49,14 @@ export function RecordingBar({ recording, slideProgress }: Props): ReactNode {
   function renderHint(): ReactNode {
     if (durationMs >= MAX_VOICE_DURATION_MS && slideProgress !== 1) {
       return (
-        <Text variant="caption" color="amber" numberOfLines={2} className="shrink" aria-live="polite">
+        <Text
+          variant="caption"
+          color="amber"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="shrink"
+          aria-live="polite"
+        >
           {t('voice.limitReached')}
         </Text>
       );
@@ -61,7 +76,12 @@ export function RecordingBar({ recording, slideProgress }: Props): ReactNode {
         />
       )}
       <View className={`h-2.5 w-2.5 rounded-full ${phase === 'recording' ? 'bg-alert' : 'bg-foreground-muted'}`} />
-      <Text role="timer" weight="semibold" style={{ fontVariant: ['tabular-nums'] }}>
+      <Text
+        role="timer"
+        weight="semibold"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{ fontVariant: ['tabular-nums'] }}
+      >
         {formatDuration(Math.floor(durationMs / 1000))}
         <Span weight="regular" color="foreground-muted">{` / ${formatDuration(MAX_VOICE_DURATION_MS / 1000)}`}</Span>
       </Text>

@@ -45,7 +45,7 @@ export function RoomMessages({ room, isRoomCurrent, navigation, actions }: Props
         {query.data && (
           <StateView
             icon={MessageCircle}
-            title={t('room.emptyTitle')}
+            title={t(room.isReadOnly ? 'room.readOnlyEmptyTitle' : 'room.emptyTitle')}
             message={room.isReadOnly ? undefined : t('room.emptyMessage')}
           />
         )}

@@ -8,13 +8,15 @@ import { ScrollView } from 'react-native-gesture-handler';
 import type { FolderLink } from '@/api/generated';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type ItemProps = { label: string; isCurrent: boolean; onPress: () => void };
 
 function BreadcrumbItem({ label, isCurrent, onPress }: ItemProps): ReactNode {
+  const widthClassName = useIsLargeText() ? 'max-w-72' : 'max-w-48';
   if (isCurrent) {
     return (
-      <Text variant="secondary" weight="semibold" numberOfLines={1} className="max-w-52">
+      <Text variant="secondary" weight="semibold" numberOfLines={1} className={widthClassName}>
         {label}
       </Text>
     );
@@ -23,7 +25,7 @@ function BreadcrumbItem({ label, isCurrent, onPress }: ItemProps): ReactNode {
     <Pressable
       role="link"
       onPress={() => onPress()}
-      className="min-h-11 min-w-11 max-w-40 justify-center active:opacity-60"
+      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${widthClassName}`}
     >
       <Text variant="secondary" color="foreground-muted" numberOfLines={1} className="text-center">
         {label}

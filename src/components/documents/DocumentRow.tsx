@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { AttachmentThumbnail } from '@/components/media/AttachmentThumbnail';
 import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { describeEntry, formatVersion } from '@/lib/documents/documentText';
+import { addLineBreakOpportunities } from '@/lib/documents/entryNames';
 import { joinDetails } from '@/lib/formatText';
 import type { Patched } from '@/lib/recordPatches';
 import { showActionSheet } from '@/modals/showActionSheet';
@@ -49,7 +50,7 @@ export const DocumentRow = memo(function DocumentRow({ entry, file, neighborFile
 
   return (
     <ListRow
-      title={entry.name}
+      title={addLineBreakOpportunities(entry.name)}
       titleLines={2}
       subtitle={subtitle ?? describeEntry(entry)}
       status={entry.isUnsent && <UnsentBadge />}

@@ -7,9 +7,7 @@ import { AttachmentGrid } from '@/components/media/AttachmentGrid';
 import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { Text } from '@/components/Text';
 import { describeAudience, describeEntry } from '@/lib/documents/documentText';
-import { splitEntryName } from '@/lib/documents/entryNames';
-
-const LINE_BREAK_OPPORTUNITY = '\u200B';
+import { addLineBreakOpportunities, LINE_BREAK_OPPORTUNITY, splitEntryName } from '@/lib/documents/entryNames';
 
 type Props = { document: DocumentView };
 
@@ -21,7 +19,7 @@ export function DocumentSummary({ document }: Props): ReactNode {
       {file.hasPreview ? <AttachmentGrid attachments={[file]} /> : <FileTypeTile file={file} size={56} />}
       <View className="gap-1">
         <Text role="heading" variant="title">
-          {stem + LINE_BREAK_OPPORTUNITY + extension}
+          {addLineBreakOpportunities(stem) + LINE_BREAK_OPPORTUNITY + extension}
         </Text>
         <Text variant="secondary" color="foreground-secondary">
           {describeEntry(document)}

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ListRow';
 import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { getRootName } from '@/lib/documents/documentText';
+import { addLineBreakOpportunities } from '@/lib/documents/entryNames';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { Patched } from '@/lib/recordPatches';
@@ -52,7 +53,7 @@ export const TrashRow = memo(function TrashRow({ entry }: Props): ReactNode {
 
   return (
     <ListRow
-      title={name}
+      title={addLineBreakOpportunities(name)}
       titleLines={2}
       subtitle={joinDetails(
         getRootName(entry.scope, entry.rootName),

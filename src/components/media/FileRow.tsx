@@ -66,6 +66,7 @@ export function FileRow({ attachment, onLongPress }: Props): ReactNode {
     <View className={FRAME_CLASS_NAME}>
       <ListRow
         title={name}
+        titleLines={2}
         subtitle={
           upload?.error ? <Span color="red">{upload.error.message}</Span> : joinDetails(sizeText, attachment.caption)
         }

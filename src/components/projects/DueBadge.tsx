@@ -8,5 +8,5 @@ import { useToday } from '@/services/clock';
 type Props = { due: CalendarDate };
 
 export function DueBadge({ due }: Props): ReactNode {
-  return <Badge {...describeDueDate(due, useToday())} className="max-w-[45%]" />;
+  return <Badge {...describeDueDate(due, useToday())} />;
 }

@@ -14,6 +14,8 @@ import { UnsentBadge } from '@/components/uploads/UnsentBadge';
 import { formatTaskProgress } from '@/lib/projects/taskRules';
 import type { Patched } from '@/lib/recordPatches';
 import { showLocalOnlyToast } from '@/stores/toast';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 import { DueBadge } from './DueBadge';
 import { TaskProgressBar } from './TaskProgressBar';
@@ -23,6 +25,8 @@ type Props = { project: Patched<ProjectView> };
 export const ProjectCard = memo(function ProjectCard({ project }: Props): ReactNode {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
+  const nameLineLimit = useLineLimit(2);
   const isClosed = project.status === 'closed';
   return (
     <Card
@@ -34,24 +38,30 @@ export const ProjectCard = memo(function ProjectCard({ project }: Props): ReactN
     >
       <View className="flex-row items-center gap-3">
         <IconTile icon={FolderKanban} tone={isClosed ? 'gray' : 'green'} />
-        <View className="flex-1">
-          <Text variant="header" numberOfLines={2}>
+        <View className="flex-1 items-start">
+          <Text variant="header" numberOfLines={nameLineLimit}>
             {project.name}
           </Text>
           <Text variant="secondary" color="foreground-muted">
             {formatTaskProgress(project.taskCounts)}
           </Text>
+          {project.isUnsent && isLargeText && <UnsentBadge />}
         </View>
-        {project.isUnsent && <UnsentBadge />}
+        {project.isUnsent && !isLargeText && <UnsentBadge />}
       </View>
       <TaskProgressBar counts={project.taskCounts} />
-      <View className="-mb-0.5 flex-row items-center gap-2">
+      <View className="-mb-0.5 flex-row flex-wrap items-center justify-between gap-2">
         <AvatarStack members={project.firstMembers} totalCount={project.memberIds.length} />
-        <Text variant="caption" color="foreground-muted" numberOfLines={1} className="ms-auto shrink">
-          {isClosed ? '' : t(project.nextDue ? 'due.next' : 'due.nothing')}
-        </Text>
-        {isClosed && <StatusBadge status="closed" />}
-        {!isClosed && project.nextDue ? <DueBadge due={project.nextDue} /> : null}
+        {isClosed ? (
+          <StatusBadge status="closed" />
+        ) : (
+          <View className="max-w-full flex-row flex-wrap items-center gap-x-2">
+            <Text variant="caption" color="foreground-muted">
+              {t(project.nextDue ? 'due.next' : 'due.nothing')}
+            </Text>
+            {project.nextDue ? <DueBadge due={project.nextDue} /> : null}
+          </View>
+        )}
       </View>
     </Card>
   );

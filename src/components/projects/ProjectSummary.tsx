@@ -15,6 +15,7 @@ import { formatTaskProgress } from '@/lib/projects/taskRules';
 import type { Patched } from '@/lib/recordPatches';
 import { useSetProjectStatus } from '@/services/projects/projectWrites';
 import { useCurrentMember } from '@/stores/session';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { TaskProgressBar } from './TaskProgressBar';
 
@@ -24,6 +25,7 @@ export function ProjectSummary({ project }: Props): ReactNode {
   const { t } = useTranslation('projects');
   const navigation = useNavigation();
   const setStatus = useSetProjectStatus(project);
+  const isLargeText = useIsLargeText();
   const isOwner = useCurrentMember().id === project.ownerId;
   const reopenAction = { label: t('project.reopenShort'), onPress: () => setStatus.mutate('active') };
   return (
@@ -36,14 +38,14 @@ export function ProjectSummary({ project }: Props): ReactNode {
         <View className="flex-row items-center gap-2">
           <View className="flex-1">
             <Text variant="header">{formatTaskProgress(project.taskCounts)}</Text>
-            <Text variant="secondary" color="foreground-muted" numberOfLines={2}>
+            <Text variant="secondary" color="foreground-muted">
               {joinDetails(
                 t('project.ownerName', { name: project.owner.name }),
                 t('members.count', { count: project.memberIds.length }),
               )}
             </Text>
           </View>
-          <AvatarStack members={project.firstMembers} />
+          {!isLargeText && <AvatarStack members={project.firstMembers} />}
         </View>
         <TaskProgressBar counts={project.taskCounts} />
       </Card>

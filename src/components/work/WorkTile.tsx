@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import type { IconComponent } from '@/components/Icon';
@@ -7,6 +8,7 @@ import { SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TileCell } from '@/components/TileGrid';
 import type { Tone } from '@/theme/colors';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = {
   icon: IconComponent;
@@ -18,20 +20,21 @@ type Props = {
 };
 
 export function WorkTile({ icon, tone, title, summary, onPress }: Props): ReactNode {
+  const layoutClassName = useIsLargeText() ? 'flex-row items-center gap-3' : 'gap-2';
   return (
     <TileCell>
-      <Card padding="row" onPress={onPress} className="grow">
+      <Card padding="row" onPress={onPress} className={`grow ${layoutClassName}`}>
         <IconTile icon={icon} tone={tone} />
-        <Text weight="semibold" className="mt-2">
-          {title}
-        </Text>
-        {summary === undefined ? (
-          <SkeletonBlock className="my-[3px] h-2.5 w-20 rounded-full" />
-        ) : (
-          <Text variant="caption" color="foreground-muted" numberOfLines={2}>
-            {summary}
-          </Text>
-        )}
+        <View className="shrink">
+          <Text weight="semibold">{title}</Text>
+          {summary === undefined ? (
+            <SkeletonBlock className="my-[3px] h-2.5 w-20 rounded-full" />
+          ) : (
+            <Text variant="caption" color="foreground-muted" numberOfLines={2}>
+              {summary}
+            </Text>
+          )}
+        </View>
       </Card>
     </TileCell>
   );

@@ -8,6 +8,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
 import { i18n } from '@/i18n';
 import { splitRecipients } from '@/lib/chat/roomUpdates';
+import { joinDetails } from '@/lib/formatText';
 import { useRoom } from '@/services/chat/rooms';
 
 import { Sheet } from '../Sheet';
@@ -25,8 +26,8 @@ function ReaderList({ message }: Props): ReactNode {
       <View className="px-5 pb-2">
         <SegmentedControl
           options={[
-            { value: 'readers', label: `${t('readers.read')} ${recipients.readers.length}` },
-            { value: 'nonReaders', label: `${t('readers.unread')} ${recipients.nonReaders.length}` },
+            { value: 'readers', label: joinDetails(t('readers.read'), String(recipients.readers.length)) },
+            { value: 'nonReaders', label: joinDetails(t('readers.unread'), String(recipients.nonReaders.length)) },
           ]}
           value={group}
           onChange={setGroup}

@@ -13,6 +13,7 @@ import { StateView } from '@/components/StateView';
 import { useHardwareBack } from '@/components/useHardwareBack';
 import { QueryFallback } from '@/layout/QueryFallback';
 import { describeContents, describeEntry, getRootName } from '@/lib/documents/documentText';
+import { addLineBreakOpportunities } from '@/lib/documents/entryNames';
 import type { Patched } from '@/lib/recordPatches';
 import { useFolderEntries, useRootFolders } from '@/services/documents';
 
@@ -79,7 +80,7 @@ function EntryList({
 }: Props & { folderId: string }): ReactNode {
   function renderRow(entry: Patched<FolderEntryView>): ReactElement {
     const { file } = entry;
-    const text = { label: entry.name, description: describeEntry(entry) };
+    const text = { label: addLineBreakOpportunities(entry.name), description: describeEntry(entry) };
     if (!file) {
       const openFolder = (): void => onPathChange([...path, entry]);
       return (
