@@ -48,7 +48,7 @@ defineScreens('chat', [
   { name: 'closed-room', route: buildRoomRoute('Year-end stocktake'), states: [] },
   { name: 'message-menu', route, prepare: (page) => openMessageMenu(page, OWN_MESSAGE) },
   { name: 'readers', route, buttons: [/^Read by/] },
-  { name: 'edit', route, prepare: (page) => chooseMessageAction(page, OWN_MESSAGE, 'Edit') },
+  { name: 'edit', route, prepare: (page) => chooseMessageAction(page, OWN_MESSAGE, 'Edit'), submit: 'Save' },
   {
     name: 'reply',
     route,
@@ -116,5 +116,6 @@ defineScreens('chat', [
       await page.getByRole('checkbox', { name: /Helen Vasquez/ }).click();
       await getSheetButton(page, /^Next/).click();
     },
+    submit: 'Create',
   },
 ]);

@@ -79,7 +79,7 @@ defineScreens('documents', [
   { name: 'file-menu', route: financeRoute, buttons: [/^Options for logistics/] },
   { name: 'rename', route: personalRoute, buttons: [/^Options for Handover/, 'Rename'] },
   { name: 'move-roots', route: personalRoute, buttons: [/^Options for Handover/, 'Move'] },
-  { name: 'move', route: personalRoute, prepare: chooseDestination },
+  { name: 'move', route: personalRoute, prepare: chooseDestination, submit: 'Move here' },
   { name: 'attach', route: { name: 'MailCompose', params: undefined }, prepare: chooseStoredDocument },
   { name: 'document', route: budgetRoute },
   { name: 'photo-document', route: routeToDocument('Aisle racks'), states: [] },

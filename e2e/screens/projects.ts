@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { listAssignedTasks, listProjects } from '@/api/generated';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
@@ -19,6 +21,10 @@ function routeToTask(suffix = ''): RouteLookup {
 const routeToClosedProject: RouteLookup = async (client) =>
   `projects/${(await listProjects({ client, query: { status: 'closed' } })).data.items[0]?.id}`;
 
+function fillProjectName(page: Page): Promise<void> {
+  return page.getByRole('textbox', { name: 'Project name' }).fill('Dock repairs');
+}
+
 defineScreens('projects', [
   { name: 'work', route: 'work' },
   { name: 'new-todo', route: 'work', buttons: ['Add a to-do'] },
@@ -29,7 +35,13 @@ defineScreens('projects', [
   { name: 'list', route: 'projects' },
   { name: 'project-form', route: 'projects/new', states: [] },
   { name: 'member-picker', route: 'projects/new', buttons: [/^Members,/] },
-  { name: 'project-edit', login: 'admin', route: routeToProject('/edit'), states: [] },
+  {
+    name: 'project-edit',
+    login: 'admin',
+    route: routeToProject('/edit'),
+    states: ['offline', 'loading', 'error', 'missing'],
+  },
+  { name: 'filled-project', route: 'projects/new', prepare: fillProjectName, submit: 'Create' },
   { name: 'tasks', route: routeToProject() },
   { name: 'project-todos', route: routeToProject('?tab=todos'), states: [] },
   { name: 'chat', route: routeToProject('?tab=chat'), states: [] },
@@ -42,7 +54,8 @@ defineScreens('projects', [
   { name: 'assignee-filter', route: routeToProject('', 'North route launch'), buttons: ['Assignee'] },
   { name: 'owners', login: 'admin', route: 'projects/owners' },
   { name: 'task', route: routeToTask() },
-  { name: 'task-form', route: routeToTask('/edit'), states: [] },
+  { name: 'task-form', route: routeToTask('/edit'), states: ['offline', 'loading', 'error', 'missing'] },
+  { name: 'invalid-task', route: routeToProject('/tasks/new'), buttons: ['Create'] },
   { name: 'task-new', route: routeToProject('/tasks/new'), states: [] },
   { name: 'assignee-picker', route: routeToTask(), buttons: [/Assignee$/] },
   { name: 'due-picker', route: routeToTask(), buttons: [/Due date/] },
@@ -58,10 +71,5 @@ defineScreens('projects', [
     route: routeToProject('/members'),
     buttons: [/^Options for/, 'Remove from project'],
   },
-  {
-    name: 'discard-changes',
-    route: 'projects/new',
-    prepare: (page) => page.getByRole('textbox', { name: 'Project name' }).fill('Dock repairs'),
-    buttons: ['Close'],
-  },
+  { name: 'discard-changes', route: 'projects/new', prepare: fillProjectName, buttons: ['Close'] },
 ]);

@@ -29,10 +29,10 @@ export async function pressButtonsByIndex(page: Page, indexes: number[]): Promis
   for (const index of indexes) await (await getButtonScope(page)).getByRole('button').nth(index).click();
 }
 
-/** Taps the backdrop of the open sheet, if there is one. */
+/** Taps the backdrop of each open sheet. */
 export async function dismissSheet(page: Page): Promise<void> {
-  const sheet = page.getByRole('dialog');
-  if (!(await sheet.isVisible())) return;
-  await page.mouse.click(1, 1);
-  await sheet.waitFor({ state: 'hidden' });
+  for (const sheet of (await page.getByRole('dialog').all()).reverse()) {
+    await page.mouse.click(1, 1);
+    await sheet.waitFor({ state: 'hidden' });
+  }
 }
