@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -36,6 +36,12 @@ def record_directory_change(session: ServiceSession, admin: CurrentMember, messa
     session.queue_change([admin.org_id], Resource.ORGANIZATION)
 
 
+def translate_audit_entry(entry: UntranslatedAuditEntry, language: Language) -> str:
+    """A `date` parameter is stored in ISO format, and each language's message formats it."""
+    parameters = {name: date.fromisoformat(text) if name == "date" else text for name, text in entry.parameters.items()}
+    return translate_message(entry.message_key, language, parameters)
+
+
 async def list_audit_entries(
     session: ServiceSession, *, admin: CurrentMember, page: PageRequest, language: Language
 ) -> Page[AuditEntryView]:
@@ -44,8 +50,5 @@ async def list_audit_entries(
     ).where(AuditEntry.org_id == admin.org_id)
     query = PagedQuery(UntranslatedAuditEntry, statement, sort_keys=[AuditEntry.created_at, AuditEntry.id])
     entries = await query.fetch_page(session, page)
-    items = [
-        AuditEntryView(**dict(entry), message=translate_message(entry.message_key, language, entry.parameters))
-        for entry in entries.items
-    ]
+    items = [AuditEntryView(**dict(entry), message=translate_audit_entry(entry, language)) for entry in entries.items]
     return Page(items=items, next_cursor=entries.next_cursor)

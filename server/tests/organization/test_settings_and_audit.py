@@ -47,6 +47,14 @@ async def test_audit_log_is_in_language_of_request(company, admin_client):
     assert (await list_audit_messages(admin_client))[0] == "Sales 부서 추가"
 
 
+@pytest.mark.parametrize(("language", "expected_date"), [("en", "Mar 1, 2027"), ("ko", "2027. 3. 1.")])
+async def test_audit_log_formats_holiday_date_for_language(admin_client, language, expected_date):
+    await admin_client.put_json("/organization/holidays/2027-03-01", {"name": "Day off"})
+    admin_client.headers["Accept-Language"] = language
+
+    assert (await list_audit_messages(admin_client))[0].endswith(f"Day off ({expected_date})")
+
+
 async def test_update_that_changes_nothing_is_not_audited(admin_client, member_client):
     messages = await list_audit_messages(admin_client)
 
