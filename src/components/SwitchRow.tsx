@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { I18nManager, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { playHaptic } from '@/lib/haptics';
@@ -9,7 +9,7 @@ import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 
-const THUMB_TRAVEL = 18;
+const THUMB_TRAVEL = I18nManager.isRTL ? -18 : 18;
 
 type Props = {
   label: string;
@@ -24,7 +24,7 @@ type Props = {
 /** The whole row is the switch, so its label is part of the touch target. */
 export function SwitchRow({ label, description, icon, tone, value, onChange, isDisabled = false }: Props): ReactNode {
   const thumbStyle = useAnimatedStyle(
-    () => ({ marginStart: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }),
+    () => ({ transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }] }),
     [value],
   );
   return (
