@@ -21,6 +21,8 @@ type ScreenDefinition = {
   route?: Destination | RouteLookup;
   /** Fills a form or changes the app's state, in English at 390 points. The app is not reused afterwards. */
   prepare?: (page: Page, app: AppDriver) => Promise<unknown>;
+  /** Runs `prepare` again in Korean, because a tab loses its state on a language change. */
+  repeatsPrepare?: boolean;
   /** The English names of the buttons that open a sheet or show a form's errors. They are pressed again in Korean. */
   buttons?: ButtonName[];
   /** The English name of the button that saves. It is pressed last, in the `saving` and `save-error` states only. */
@@ -105,11 +107,12 @@ async function submitForm(page: Page, buttons: ButtonName[], handleWrite: Reques
 
 /** Returns the violations of all variants. */
 async function captureVariants(
-  page: Page,
+  app: AppDriver,
   screenPath: string,
   state: State,
   screen: ScreenDefinition,
 ): Promise<string[]> {
+  const { page } = app;
   const buttons = state in WRITE_HANDLERS ? [] : (screen.buttons ?? []);
   const hasStaleText = changesAppState(screen, state);
   const violations: string[] = [];
@@ -124,6 +127,7 @@ async function captureVariants(
     await applyVariant(page, variant);
     if (variant === 'korean' && hasStaleText) {
       await waitUntilSettled(page, state);
+      if (screen.repeatsPrepare) await screen.prepare?.(page, app);
       await page.evaluate(() => automation.retranslatePage());
     }
     violations.push(...(await captureScreen(page, screenPath, state, variant)));
@@ -152,7 +156,7 @@ export function defineScreens(feature: string, screens: ScreenDefinition[]): voi
         const login = state === 'empty' ? 'emptyCompany' : screenLogin;
         const app = await appPool.acquireApp(browser, login);
         await showScreen(app, screen, login, state);
-        violations.push(...(await captureVariants(app.page, `${feature}/${name}`, state, screen)));
+        violations.push(...(await captureVariants(app, `${feature}/${name}`, state, screen)));
         await annotateRoutes(app.page);
         expect(
           app.uncaughtErrors.map((error) => error.stack),

@@ -42,10 +42,10 @@ export function Chip({
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-checked={role === 'checkbox' ? isSelected : undefined}
       onPress={() => onPress()}
-      className="min-h-11 justify-center active:opacity-70"
+      className="min-h-11 justify-center py-[5px] active:opacity-70"
     >
       <View
-        className={`min-h-[34px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] ${isFilled ? 'border-primary bg-primary' : outlineClassName}`}
+        className={`min-h-[34px] min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-[13px] py-1 ${isFilled ? 'border-primary bg-primary' : outlineClassName}`}
       >
         {dotColor && (
           <View

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { FONT_FAMILIES, TYPE_SCALE, type TextVariant } from '@/theme/typography';
+import { FONT_FAMILIES, MAX_FONT_SCALES, TYPE_SCALE, type TextVariant } from '@/theme/typography';
 import { useColors, useThemeScheme } from '@/theme/useColors';
 
 type NativeInputProps = TextInputProps & { ref?: Ref<TextInput> };
@@ -26,6 +26,7 @@ export function Input({ variant = 'reading', style, autoFocus, onFocus, ...input
   const { fontSize, weight } = TYPE_SCALE[variant];
   return createElement(useContext(InputComponentContext), {
     placeholderTextColor: colors['foreground-muted'],
+    maxFontSizeMultiplier: MAX_FONT_SCALES[variant],
     cursorColor: colors.link,
     keyboardAppearance: useThemeScheme(),
     textAlignVertical: inputProps.multiline ? 'top' : 'center',

@@ -42,7 +42,7 @@ export function ScreenHeader({
         <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={goBack} className="me-1" />
       )}
       {variant === 'modal' && <IconButton icon={X} label={t('actions.close')} onPress={goBack} className="me-1" />}
-      <View className="flex-1 pe-2.5">
+      <View className="flex-1 py-1 pe-2.5">
         {children}
         {title && !children ? (
           <Text

@@ -22,5 +22,8 @@ export const TYPE_SCALE = {
 
 export type TextVariant = keyof typeof TYPE_SCALE;
 
+/** Large type grows less than body text, as in the platforms' own type scales. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { display: 1.5, title: 1.75 };
+
 /** Upper bound of the system text scale inside shapes of a fixed size, such as day cells and the tab bar. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -12,6 +12,7 @@ import { findDepartmentName } from '@/lib/directory/directoryIndex';
 import { joinDetails } from '@/lib/formatText';
 import { useDirectory } from '@/services/directory';
 import { useCurrentMember } from '@/stores/session';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 /** A picture of the card in caller_id_overlay.xml over a call screen, with the member's own details. */
 export function PopupPreview(): ReactNode {
@@ -25,20 +26,25 @@ export function PopupPreview(): ReactNode {
       aria-label={t('preview.description', { content: joinDetails(member.name, details) })}
       className="gap-3.5 rounded-card border border-border bg-black/90 p-3.5"
     >
-      <Text variant="label" color="white" className="text-center opacity-80">
+      <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="label" color="white" className="text-center opacity-80">
         {t('preview.title')}
       </Text>
       <View className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-3.5">
         <Logo size={44} />
         <View className="flex-1">
-          <Text variant="caption" color="foreground-muted">
+          <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="caption" color="foreground-muted">
             {t('popup.heading')}
           </Text>
-          <Text variant="title" numberOfLines={2}>
+          <Text maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="title" numberOfLines={2}>
             {member.name}
           </Text>
           {details ? (
-            <Text variant="secondary" color="foreground-secondary" numberOfLines={2}>
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="secondary"
+              color="foreground-secondary"
+              numberOfLines={2}
+            >
               {details}
             </Text>
           ) : null}

@@ -37,7 +37,7 @@ export function MemberHeading({ member, avatar }: Props): ReactNode {
         <Pressable
           role="button"
           onPress={() => navigation.navigate('DepartmentMembers', { departmentId })}
-          className="-my-1 min-h-11 max-w-full justify-center active:opacity-60"
+          className="-my-1 min-h-11 max-w-full justify-center py-[11px] active:opacity-60"
         >
           <Badge tone="blue" label={formatDepartmentPath(directory, departmentId)} />
         </Pressable>

@@ -36,7 +36,8 @@ export function DepartmentMembersScreen({ route }: ScreenProps<'DepartmentMember
   }, [directory, root, isMissing, searchText, t]);
 
   function getEmptyState(): StateViewProps {
-    if (isMissing) return { icon: Users, tone: 'gray', title: t('department.missing') };
+    if (isMissing)
+      return { icon: Users, tone: 'gray', title: t('department.missing'), message: t('department.missingMessage') };
     if (!searchText) return { icon: Users, title: t('department.emptyTitle'), message: t('department.emptyMessage') };
     return getNoResultsState(t('chart.noResults'));
   }
