@@ -11,6 +11,7 @@ import { getEditorBody } from './support/editor';
 import {
   createReportingTeam,
   fetchReceivedReports,
+  holdReportWrites,
   PAST_DATE,
   storeReport,
   writeTodaysReport,
@@ -202,6 +203,32 @@ test.describe('a second daily report for one date', () => {
     await app.navigate(`reports/${report.id}`);
     await pressButton(app.page, 'Edited, Earlier versions');
     await expect(app.page.getByRole('heading', { name: /^Version 1/ })).toBeVisible();
+  });
+
+  test('is refused by the phone when it knows the first one', async ({ organization, openApp }) => {
+    const team = await createReportingTeam(organization);
+    const date = new Date().toISOString().slice(0, 10);
+    await storeReport(team, { date });
+    const { page } = await openApp(team.author, { route: `reports/write?date=${date}` });
+    await holdReportWrites(page);
+
+    await submitSecondReport(page);
+
+    await expect(page.getByRole('dialog')).toContainText('You already have a daily report');
+  });
+
+  test('that the phone learns of after Submit returns to the drafts', async ({ organization, openApp }) => {
+    const team = await createReportingTeam(organization);
+    const { page } = await openApp(team.author, { route: 'reports/write' });
+    const date = new Date().toISOString().slice(0, 10);
+    const releaseWrites = await holdReportWrites(page);
+    await submitSecondReport(page);
+    await expect(page.getByText('Sending your report…')).toBeVisible({ timeout: 3_000 });
+
+    await storeReport(team, { date });
+    releaseWrites();
+
+    await expect(page.getByText(/already have a daily report.*Your text is kept as a draft/)).toBeVisible();
   });
 
   test('that was submitted offline is refused later and can be sent as ad-hoc', async ({ organization, openApp }) => {

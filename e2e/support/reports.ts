@@ -12,6 +12,7 @@ import {
 
 import { getEditorBody } from './editor';
 import type { TestMember, TestOrganization } from './members';
+import { getServiceUrl } from './serviceUrls';
 
 export type ReportingTeam = { author: TestMember; manager: TestMember };
 
@@ -55,4 +56,12 @@ export async function writeTodaysReport(page: Page, text: string): Promise<void>
   await expect(getEditorBody(page)).toBeFocused();
   await page.keyboard.type(text);
   await expect(getEditorBody(page).locator('li').first()).toHaveText(text);
+}
+
+/** Keeps the app's requests that create a report from the server until the returned function is called. */
+export async function holdReportWrites(page: Page): Promise<() => void> {
+  let releaseWrites = (): void => undefined;
+  const release = new Promise<void>((resolve) => (releaseWrites = resolve));
+  await page.route(`${getServiceUrl('api')}/reports`, (route) => release.then(() => route.continue()));
+  return releaseWrites;
 }

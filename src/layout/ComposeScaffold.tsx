@@ -47,6 +47,8 @@ type Props<Content extends ComposeContent> = {
   problem?: DraftProblem;
   /** The server's refusals that `problem` covers. */
   handledRefusalCodes?: string[];
+  /** False leaves the editor at once, instead of staying to show the server's refusal. */
+  waitsForServer?: boolean;
   /** The schema or the server has refused Submit. */
   onRefused?: () => void;
   /** Leave the screen here. `queued` means that the record will be sent in the background. */
@@ -68,6 +70,7 @@ function ComposeForm<Content extends ComposeContent>({
   options,
   problem,
   handledRefusalCodes,
+  waitsForServer = true,
   onRefused,
   onSubmitted,
 }: Props<Content>): ReactNode {
@@ -97,7 +100,7 @@ function ComposeForm<Content extends ComposeContent>({
     setIsSubmitting(true);
     body.stopWriting();
     const isValid = await form.validateContent(await body.flushChanges());
-    const outcome = isValid && !draft.conflict ? await draft.submit() : 'refused';
+    const outcome = isValid && !draft.conflict ? await draft.submit({ waitsForServer }) : 'refused';
     playHaptic(outcome === 'refused' ? 'error' : 'success');
     if (outcome !== 'refused') return onSubmitted(outcome);
     setIsSubmitting(false);

@@ -18,7 +18,7 @@ import {
   isFinishedDraft,
   isSavedOnServer,
 } from '@/sync/drafts/draft';
-import type { SubmitOutcome } from '@/sync/drafts/draftStore';
+import type { SubmitOptions, SubmitOutcome } from '@/sync/drafts/draftStore';
 
 import { useAccount } from './account';
 import { useStorageErrorHandler } from './useStorageErrorHandler';
@@ -38,7 +38,7 @@ export type DraftEditor<Content extends DraftContent, ServerRecord = unknown> = 
   refusal: DraftRefusal | null;
   conflict: { mine: Content; theirs: Content } | null;
   update(changes: Partial<Content> | ((content: Content) => Partial<Content>)): void;
-  submit(): Promise<SubmitOutcome>;
+  submit(options?: SubmitOptions): Promise<SubmitOutcome>;
   resolveConflict(choice: 'mine' | 'theirs'): void;
   /** For a submitted record it drops the local edit at once, so ask for confirmation first. */
   deleteWithUndo(): void;
@@ -120,9 +120,9 @@ export function useDraft<Content extends DraftContent, ServerRecord>(
       });
       void trackStorage(drafts.editDraft(target, applyChanges));
     },
-    async submit() {
+    async submit(options) {
       hasLeftEditing.current = true;
-      return (await trackStorage(drafts.submitDraft(target))) ?? 'refused';
+      return (await trackStorage(drafts.submitDraft(target, options))) ?? 'refused';
     },
     resolveConflict(choice) {
       if (theirs) void trackStorage(drafts.resolveConflict(id, choice, theirs));

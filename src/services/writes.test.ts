@@ -53,3 +53,17 @@ test('a refused write moves from its list to the unsent items, with a toast', as
   expect(result.current).toMatchObject({ queued: [], unsentItems: [{ label: 'Hello', isRefused: true }] });
   expect(useToastStore.getState().toast?.message).toBe('Couldn’t send “Hello”. Message for forbidden');
 });
+
+test('a refused write keeps the text that the member typed', async () => {
+  const app = await startSignedInEngine();
+  app.server.on('PUT /projects/:id', () => refuse(409, 'project_closed'));
+  const { result } = renderHookWithProviders(useUnsentItems, app);
+  const input = { path: { id: 'a' }, body: { name: 'Dock repairs', description: 'Levelers and doors' } };
+
+  await act(() =>
+    app.account.writeQueue.enqueueWrite({ operation: 'updateProject', input, recordId: 'a', tags: [], label: 'Edit' }),
+  );
+  await waitUntilIdle();
+
+  expect(result.current).toMatchObject([{ isRefused: true, typedText: 'Dock repairs\nLevelers and doors' }]);
+});

@@ -26,7 +26,8 @@ export function createRefusalNotices(writeQueue: WriteQueue, drafts: DraftStore)
     writeQueue.subscribeToResults((write, result) => {
       const label = getLabel(write);
       if (result.type !== 'refused' || label === null) return;
-      showErrorToast(i18n.t('sync:notSent', { label: truncateLabel(label), message: result.failure.message }));
+      const key = write.draft ? 'sync:draftNotSent' : 'sync:notSent';
+      showErrorToast(i18n.t(key, { label: truncateLabel(label), message: result.failure.message }));
     }),
   ]);
 }

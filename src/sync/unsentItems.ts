@@ -7,6 +7,8 @@ import { type OutgoingMessage, toContentPreview } from '@/lib/chat/message';
 import { type Draft, type DraftKind, getFileIds } from './drafts/draft';
 import { isPendingWrite, isUnsentWrite, type QueuedWrite } from './writes/write';
 
+const TYPED_FIELD_NAMES = ['title', 'name', 'text', 'location', 'description', 'phones'];
+
 export type UnsentItem = {
   /** The id of the write, the draft or the chat message. */
   id: string;
@@ -16,6 +18,8 @@ export type UnsentItem = {
   draftKindName: string | null;
   tag: ApiTag | undefined;
   label: string;
+  /** What the member typed into a write, so that discarding it loses nothing. A draft is opened instead. */
+  typedText?: string;
   fileIds: string[];
   createdAt: number;
   /** A refused item waits for the user. Any other is retried by itself. */
@@ -27,12 +31,18 @@ export function getDraftLabel(draft: Draft, kind: DraftKind): string {
   return kind.getLabel(draft.content) || i18n.t('sync:untitled');
 }
 
+function getTypedText({ input }: QueuedWrite): string {
+  const { body } = input as { body?: Record<string, unknown> };
+  return TYPED_FIELD_NAMES.flatMap((name) => body?.[name] || []).join('\n');
+}
+
 function describeWrite(write: QueuedWrite): UnsentItem {
   return {
     id: write.id,
     draftKindName: null,
     tag: write.tags[0],
     label: write.label || i18n.t('sync:untitled'),
+    typedText: getTypedText(write),
     fileIds: write.fileIds ?? [],
     createdAt: write.createdAt,
     isRefused: write.state === 'refused',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReportView } from '@/api/generated/types.gen';
 import { type DraftForm, useDraftForm } from '@/components/editor/useDraftForm';
+import { checkDailyLimit } from '@/lib/reports/dailyLimit';
 import {
   buildNewReport,
   buildReportSchema,
@@ -16,7 +17,7 @@ import { type DaySources, resolveDay } from '@/lib/reports/reportDays';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useAccount } from '@/services/account';
 import { type DraftEditor, useDraft } from '@/services/drafts';
-import { useSendWithoutPendingFiles } from '@/services/reports/ownReports';
+import { useConfirmWhenSent, useSendWithoutPendingFiles } from '@/services/reports/ownReports';
 import { useDaySources, useReportOverview } from '@/services/reports/reportDays';
 import { showToast } from '@/stores/toast';
 import { getFileIds } from '@/sync/drafts/draft';
@@ -35,6 +36,8 @@ export type ReportEditor = {
   /** The author's rule expects a report on the draft's date. */
   isExpected: boolean;
   duplicate: DuplicateReport | null;
+  /** The phone cannot apply the daily limit, so Submit waits for the server's answer. */
+  needsServerCheck: boolean;
   /** Whether the content can be submitted, the daily limit aside. */
   isComplete: () => boolean;
   changeKind: (changes: Partial<ReportKind>) => void;
@@ -55,6 +58,7 @@ export function useReportEditor(reportId: string | undefined, initialKind: Repor
   const closeScreen = useCloseScreen();
   const { uploads } = useAccount();
   const sendNow = useSendWithoutPendingFiles();
+  const confirmWhenSent = useConfirmWhenSent();
   const overviewQuery = useReportOverview();
   const sources = useDaySources(overviewQuery);
   const [blankKind, setBlankKind] = useState(initialKind);
@@ -63,18 +67,26 @@ export function useReportEditor(reportId: string | undefined, initialKind: Repor
     initialContent: buildNewReport(blankKind, overviewQuery.data),
   });
   const duplicate = findDuplicate(draft, sources);
-  // Online, the server decides, because the other report may have been deleted meanwhile.
-  const isDuplicate = duplicate !== null && !onlineManager.isOnline();
+  const dailyLimit = checkDailyLimit(draft.content, {
+    serverDays: sources.serverDays,
+    savedReport: draft.recordQuery.data,
+    duplicateId: duplicate?.reportId,
+  });
+  const isDuplicate = dailyLimit === 'exceeded' || (duplicate !== null && !onlineManager.isOnline());
   const template = getTemplate(overviewQuery.data);
   const form = useDraftForm(draft, buildReportSchema({ template, isDuplicate }));
   const isBlank = reportId === undefined && draft.status === 'unchanged';
   const isExpected = resolveDay(draft.content.date, sources).dueAt !== null;
 
   function confirmSubmission(outcome: 'sent' | 'queued'): void {
-    if (outcome === 'sent') return showToast(t(draft.isSubmitted ? 'editor.updated' : 'editor.submitted'));
+    const sentMessage = t(draft.isSubmitted ? 'editor.updated' : 'editor.submitted');
+    if (outcome === 'sent') return showToast(sentMessage);
     if (!onlineManager.isOnline()) return showToast(t('delivery.offline'));
-    if (uploads.getStatus(getFileIds(draft.content)) === 'ready') return showToast(t('delivery.sending'));
-    showToast(t('delivery.afterUploads'), { label: t('delivery.sendNow'), onPress: () => sendNow(draft.id) });
+    if (uploads.getStatus(getFileIds(draft.content)) !== 'ready') {
+      return showToast(t('delivery.afterUploads'), { label: t('delivery.sendNow'), onPress: () => sendNow(draft.id) });
+    }
+    showToast(t('delivery.sending'));
+    confirmWhenSent(draft.id, sentMessage);
   }
 
   return {
@@ -83,6 +95,7 @@ export function useReportEditor(reportId: string | undefined, initialKind: Repor
     isBlank,
     isExpected,
     duplicate,
+    needsServerCheck: dailyLimit === 'unknown',
     isComplete: () => buildReportSchema({ template, isDuplicate: false }).safeParse(draft.content).success,
     changeKind(changes) {
       if (isBlank) setBlankKind({ ...blankKind, ...changes });

@@ -15,6 +15,7 @@ export function UnsentItemNote({ item, uploads }: ItemGroup): ReactNode {
     if (item.failure) return item.failure.message;
     if (hasFailedUpload(uploads)) return t('notes.blocked');
     if (draft?.isSubmitted && draft.lastAnswered.editCount === draft.editCount) return t('notes.following');
+    if (draft?.skipsPendingFiles) return t('notes.reportFirst');
     return t(item.tag === 'reports' ? 'notes.reportWaiting' : 'notes.waiting');
   }
 

@@ -24,6 +24,7 @@ export function UnsentItemRow({ item }: Props): ReactNode {
   return (
     <ListRow
       title={item.label}
+      titleLines={2}
       leading={<IconTile icon={icon} tone={tone} size={52} />}
       trailing={!hasRetryButton && <Icon icon={EllipsisVertical} size={22} />}
       action={hasRetryButton && <RetryButton name={item.label} onPress={() => retryItem(item)} />}

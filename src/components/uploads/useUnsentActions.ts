@@ -1,4 +1,5 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Copy from 'lucide-react-native/icons/copy';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,6 +7,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 
 import type { TargetType } from '@/api/generated';
 import type { SectionAction } from '@/components/SectionHeader';
+import { useCopyText } from '@/components/useCopyText';
 import { i18n } from '@/i18n';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
@@ -44,6 +46,7 @@ function confirmDiscard(title: string): Promise<boolean> {
 export function useUnsentActions(): UnsentActions {
   const account = useAccount();
   const { chat, drafts, uploads, writeQueue } = account;
+  const copyText = useCopyText();
   const handleStorageError = useStorageErrorHandler();
 
   function retryItem(item: UnsentItem): void {
@@ -69,7 +72,7 @@ export function useUnsentActions(): UnsentActions {
   }
 
   function showItemActions(item: UnsentItem): void {
-    const { id, roomId } = item;
+    const { id, roomId, typedText = '' } = item;
     const draftType = DRAFT_SOURCE_TYPES.find((type) => type === item.draftKindName);
     const sourceType = roomId ? 'room' : draftType;
     const isWaitingForUploads = !item.isRefused && uploads.getStatus(item.fileIds) !== 'ready';
@@ -97,6 +100,11 @@ export function useUnsentActions(): UnsentActions {
             icon: Undo,
             onPress: () => reopenDraft(id).catch(handleStorageError),
           },
+        typedText !== '' && {
+          label: i18n.t('uploads:actions.copyText'),
+          icon: Copy,
+          onPress: () => copyText(typedText),
+        },
         item.draftKindName === null && {
           label: i18n.t('actions.discard'),
           icon: Trash,

@@ -44,7 +44,7 @@ export function DuplicateReportSheet({ editor, isOpen, onClose }: Props): ReactN
 
   async function changeToAdhoc(): Promise<void> {
     editor.changeKind({ type: 'adhoc' });
-    const outcome = canSend ? await draft.submit() : 'refused';
+    const outcome = canSend ? await draft.submit({ waitsForServer: false }) : 'refused';
     if (outcome !== 'refused') editor.finishSubmission(outcome);
   }
 

@@ -105,6 +105,7 @@ export function ReportEditorScreen({ route, navigation }: ScreenProps<'ReportEdi
           : undefined
       }
       handledRefusalCodes={['daily_report_exists']}
+      waitsForServer={editor.needsServerCheck}
       onRefused={() => setIsResolvingDuplicate(true)}
       onSubmitted={editor.finishSubmission}
     >

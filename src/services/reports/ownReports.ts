@@ -12,6 +12,7 @@ import { mergeContent } from '@/lib/richText/mergeContent';
 import { useAccount } from '@/services/account';
 import { useDrafts } from '@/services/drafts';
 import { useStorageErrorHandler } from '@/services/useStorageErrorHandler';
+import { showToast } from '@/stores/toast';
 import { type Draft, isFinishedDraft } from '@/sync/drafts/draft';
 import { reportDraftKind } from '@/sync/drafts/reportDraftKind';
 import { toLocalReport } from '@/sync/reports/localChanges';
@@ -48,6 +49,18 @@ export function useSendWithoutPendingFiles(): (id: string) => void {
   const { drafts } = useAccount();
   const handleStorageError = useStorageErrorHandler();
   return (id) => void drafts.sendWithoutPendingFiles(id).catch(handleStorageError);
+}
+
+/** Returns a function that shows `message` when the server accepts the submitted report `id`, on whichever screen. */
+export function useConfirmWhenSent(): (id: string, message: string) => void {
+  const { drafts } = useAccount();
+  return (id, message) => {
+    const unsubscribe = drafts.store.subscribe(() => {
+      const phase = drafts.getDraft(id)?.phase;
+      if (phase !== 'submitting') unsubscribe();
+      if (phase === 'sent') showToast(message);
+    });
+  };
 }
 
 /** Returns a function that moves a draft's text and files into an unsent edit of another report. */

@@ -1,9 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildEventSummary } from '@tests/calendar';
-import { type SignedInApp, startSignedInEngine } from '@tests/engine';
+import { setOnline, type SignedInApp, startSignedInEngine } from '@tests/engine';
 import { installFakeServer } from '@tests/fakeServer';
 
 import type { EventSummary } from '@/api/generated';
+import { buildDeletePatches } from '@/lib/calendar/eventPatches';
 import { combineDateAndTime } from '@/lib/clockTime';
 
 function getFireTimes({ platform }: SignedInApp) {
@@ -52,4 +53,20 @@ test('erasing the account cancels its reminders', async () => {
   await app.account.erase();
 
   expect(getFireTimes(app)).toEqual([]);
+});
+
+test('deleting the event offline cancels its reminder', async () => {
+  const app = await startWithEvents({ id: 'event-1', reminderMinutes: 10 });
+  setOnline(false);
+
+  await app.account.writeQueue.submitWrite({
+    operation: 'deleteEvent',
+    input: { path: { id: 'event-1' } },
+    recordId: 'event-1',
+    tags: ['calendar'],
+    label: 'Delete event',
+    patches: { event: buildDeletePatches('event-1', undefined) },
+  });
+
+  await waitFor(() => expect(getFireTimes(app)).toEqual([]));
 });

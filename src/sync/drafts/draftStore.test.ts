@@ -282,3 +282,18 @@ describe('deleting', () => {
     expect(service.notes.get('a')?.text).toBe('Original');
   });
 });
+
+test('a submit that does not wait is queued at once, and its refusal returns it to editing', async () => {
+  server.on(NOTE_ROUTE, () => refuse(409, 'daily_report_exists'));
+  await typeText('Dock 3');
+
+  const outcome = await drafts.submitDraft(getTarget(), { waitsForServer: false });
+  await waitUntilIdle();
+
+  expect(outcome).toBe('queued');
+  expect(drafts.getDraft('a')).toMatchObject({
+    phase: 'editing',
+    content: { text: 'Dock 3' },
+    refusal: { isSubmit: true },
+  });
+});

@@ -29,6 +29,9 @@ const SUBMIT_TIMEOUT_MS = 4_000;
 
 export type SubmitOutcome = 'sent' | 'queued' | 'refused';
 
+/** Without `waitsForServer`, the outcome is `queued` at once, and a refusal is reported like any late one. */
+export type SubmitOptions = { waitsForServer: boolean };
+
 /** Identifies a draft that may not exist yet. `base` is what the editor shows until the first edit. */
 export type DraftTarget<Content extends DraftContent> = { kindName: string; id: string; base: DraftVersion<Content> };
 
@@ -42,7 +45,10 @@ export interface DraftStore extends Required<Omit<AccountModule, 'erase'>> {
     target: DraftTarget<Content>,
     change: (content: Content) => Content,
   ): Promise<void>;
-  submitDraft<Content extends DraftContent>(target: DraftTarget<Content>): Promise<SubmitOutcome>;
+  submitDraft<Content extends DraftContent>(
+    target: DraftTarget<Content>,
+    options?: SubmitOptions,
+  ): Promise<SubmitOutcome>;
   /** Whether a `submitDraft` call is waiting for the server's answer, which its caller then shows. */
   isAwaitingOutcome(id: string): boolean;
   /** Submits a waiting draft with the files that are uploaded. An update adds the others when they are. */
@@ -145,12 +151,12 @@ export function createDraftStore(
       if (JSON.stringify(content) === JSON.stringify(draft.content)) return;
       await changeDraft(draft, { phase: 'editing', content, editCount: draft.editCount + 1 });
     },
-    async submitDraft(target) {
+    async submitDraft(target, { waitsForServer } = { waitsForServer: true }) {
       const draft = resolveTarget(target);
       if (draft.phase === 'editing') await changeDraft(draft, { phase: 'submitting', refusal: null });
       const canSendNow = onlineManager.isOnline() && uploads.getStatus(getFileIds(draft.content)) === 'ready';
       sender.flush().catch(context.platform.crashReporter.recordError);
-      if (canSendNow && getOutcome(draft.id) === 'queued') await waitForOutcome(draft.id);
+      if (waitsForServer && canSendNow && getOutcome(draft.id) === 'queued') await waitForOutcome(draft.id);
       return getOutcome(draft.id);
     },
     isAwaitingOutcome: (id) => awaitedIds.has(id),
