@@ -7,6 +7,7 @@ import { defineScreens } from '../screenshots/defineScreens';
 import type { AppDriver } from '../support/AppDriver';
 import { getButton, pressButton } from '../support/buttons';
 import { drawStroke, openCamera, startRecording } from '../support/capture';
+import { getEditorBody } from '../support/editor';
 import { getServiceUrl } from '../support/serviceUrls';
 
 const route = 'reports/write?type=adhoc';
@@ -31,9 +32,10 @@ async function reviewVideo(page: Page): Promise<void> {
 }
 
 async function reviewLibraryPhoto(page: Page): Promise<void> {
+  await getEditorBody(page).waitFor();
+  const buffer = await page.screenshot({ type: 'jpeg' });
   const chooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose photos or videos');
-  const buffer = await page.screenshot({ type: 'jpeg' });
   await (await chooser).setFiles({ name: 'Bay C.jpg', mimeType: 'image/jpeg', buffer });
   await getButton(page, 'Attach 1 item').waitFor();
 }
@@ -62,10 +64,14 @@ async function uploadCaptures(page: Page): Promise<void> {
   await page.getByText('Attachments · 2', { exact: true }).waitFor();
 }
 
-/** The requests are never answered, so the second upload stays in progress. */
+/** The requests are never answered, so the other uploads stay in progress. */
 async function cancelFirstUpload(page: Page): Promise<void> {
-  await page.route(`${getServiceUrl('api')}/**/uploads**`, () => undefined);
+  await page.route(`${getServiceUrl('api')}/uploads`, () => undefined);
   await attachCaptures(page);
+  await pressButton(page, 'Attach a file');
+  const chooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Files/);
+  await (await chooser).setFiles({ name: 'Quote.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(1000) });
   await pressButton(page, /^Cancel upload of Crushed/);
 }
 

@@ -153,7 +153,7 @@ describe('in a composer with two uploads', () => {
   test('progress renders only its attachment', () => {
     act(() => getTransfers(app)[0]!.onProgress(1, 2));
 
-    expect(getRenderedProps(UploadOverlay).map(({ fileId }) => fileId)).toEqual([firstFileId]);
+    expect(getRenderedProps(UploadOverlay).map(({ attachment }) => attachment.id)).toEqual([firstFileId]);
     expect(MessageBody).toHaveBeenCalledTimes(0);
   });
 });

@@ -14,6 +14,7 @@ import { useCurrentMember } from '@/stores/session';
 
 import type { ApprovalActions } from './useApprovalActions';
 import { NextButton } from '@/components/comments/NextButton';
+import { View } from 'react-native';
 
 const DECISIONS = [
   { action: 'reject', variant: 'destructive' },
@@ -67,7 +68,9 @@ export function ApprovalFooter({ approval, actions, onShowNext, onCommentSent }:
         onPress={() => setIsCommenting(true)}
       />
       {canCopy && (
-        <Button icon={Copy} label={t('actions.copy')} onPress={() => actions.editCopy(approval)} className="flex-1" />
+        <View className="flex-1">
+          <Button icon={Copy} label={t('actions.copy')} onPress={() => actions.editCopy(approval)} />
+        </View>
       )}
       {canDecide &&
         DECISIONS.map(({ action, variant }) => (

@@ -102,7 +102,7 @@ export function ApprovalLineEditor({ approverIds, lastApproverIds, error, onChan
         error={error}
         onPress={pickApprovers}
       >
-        <View className="flex-1 items-end">
+        <View className="flex-1 items-end ps-2">
           <Text variant="secondary" weight="semibold" color="link">
             {summary}
           </Text>

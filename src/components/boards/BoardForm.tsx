@@ -61,7 +61,7 @@ export function BoardForm({ board }: Props): ReactNode {
         control={control}
         name="description"
         label={t('form.description')}
-        placeholder={t('form.descriptionPlaceholder')}
+        hint={t('form.descriptionHint')}
         returnKeyType="done"
       />
       <BoardTypeField value={typeField.value} isReadOnly={board !== undefined} onChange={changeType} />

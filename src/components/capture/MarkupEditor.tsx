@@ -18,6 +18,8 @@ import { IconButton } from '../IconButton';
 import { MeasuredArea } from '../media/MeasuredArea';
 import { Text } from '../Text';
 import { MarkupCanvas } from './MarkupCanvas';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const TOOLS = [
   { tool: 'pen', icon: PenLine },
@@ -29,13 +31,14 @@ type Props = { item: CaptureItem; onChange: (strokes: Stroke[]) => void; onDone:
 
 export function MarkupEditor({ item, onChange, onDone }: Props): ReactNode {
   const { t } = useTranslation(['media', 'common']);
+  const isLargeText = useIsLargeText();
   const [selectedTool, setSelectedTool] = useState<MarkupTool>('pen');
   const [selectedColor, setSelectedColor] = useState<string>(MARKUP_COLORS[0].value);
 
   return (
     <>
       <View className="flex-row items-center gap-3 px-4 py-2.5">
-        <Text role="heading" variant="header" className="flex-1">
+        <Text role="heading" variant="header" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="flex-1">
           {t('markup.title')}
         </Text>
         <IconButton
@@ -45,7 +48,12 @@ export function MarkupEditor({ item, onChange, onDone }: Props): ReactNode {
           isDisabled={item.strokes.length === 0}
           onPress={() => onChange(item.strokes.slice(0, -1))}
         />
-        <Button label={t('common:actions.done')} size="small" onPress={onDone} />
+        <Button
+          label={t('common:actions.done')}
+          size="small"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          onPress={onDone}
+        />
       </View>
       <MeasuredArea className="items-center justify-center">
         {(areaSize) => (
@@ -87,7 +95,7 @@ export function MarkupEditor({ item, onChange, onDone }: Props): ReactNode {
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => setSelectedTool(tool)}
-                className={`min-h-12 flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 rounded-control active:opacity-70 ${isSelected ? 'bg-white' : 'bg-fill'}`}
+                className={`min-h-12 flex-1 items-center justify-center rounded-control active:opacity-70 ${isLargeText ? 'pt-2.5' : 'flex-row gap-1.5'} ${isSelected ? 'bg-white' : 'bg-fill'}`}
               >
                 <Icon icon={icon} size={18} color={isSelected ? 'black' : 'foreground'} />
                 <Text variant="secondary" weight="semibold" color={isSelected ? 'black' : 'foreground'}>

@@ -11,7 +11,7 @@ import type { CaptureSession } from '@/services/capture/captureSession';
 import { Button } from '../Button';
 import { CheckMark } from '../Checkbox';
 import { IconButton } from '../IconButton';
-import { Input } from '../Input';
+import { WrappingInput } from '../WrappingInput';
 import { Text } from '../Text';
 import { CaptureTray } from './CaptureTray';
 
@@ -36,22 +36,21 @@ export function ReviewFooter({ session, item, onSelect, onMarkUp, onAttach }: Pr
 
   return (
     <View className="gap-2.5 pb-4 pt-3.5">
-      <View className="min-h-11 flex-row items-center justify-end gap-2 px-4">
+      <View className="min-h-11 flex-row items-end justify-end gap-2 px-4">
         {session.request.hasCaptions && (
-          <View className="flex-1 rounded-full bg-fill px-4">
-            <Input
-              key={item.id}
-              aria-label={t('attachments.caption')}
-              placeholder={t('attachments.addCaption')}
-              variant="row"
-              value={item.caption}
-              onChangeText={(caption) => session.updateItem({ ...item, caption })}
-              maxLength={MAX_CAPTION_LENGTH}
-              readOnly={isBusy}
-              returnKeyType="done"
-              style={{ minHeight: 44 }}
-            />
-          </View>
+          <WrappingInput
+            key={item.id}
+            aria-label={t('attachments.caption')}
+            placeholder={t('attachments.addCaption')}
+            variant="row"
+            value={item.caption}
+            onChangeText={(caption) => session.updateItem({ ...item, caption })}
+            maxLength={MAX_CAPTION_LENGTH}
+            readOnly={isBusy}
+            returnKeyType="done"
+            className="max-h-32 flex-1 rounded-[22px] bg-fill"
+            style={{ paddingHorizontal: 16, paddingTop: 11, paddingBottom: 12 }}
+          />
         )}
         {item.kind === 'image' && (
           <>

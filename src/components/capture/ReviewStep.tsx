@@ -22,6 +22,7 @@ import { EditedPicture } from './EditedPicture';
 import { MarkupEditor } from './MarkupEditor';
 import { ReviewFooter } from './ReviewFooter';
 import { useMarkupFlattener } from './useMarkupFlattener';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 type Props = { session: CaptureSession; initialIndex: number; onBack: () => void };
 
@@ -77,7 +78,7 @@ export function ReviewStep({ session, initialIndex, onBack }: Props): ReactNode 
               isDisabled={!isEditable}
               onPress={onBack}
             />
-            <Text role="heading" weight="semibold">
+            <Text role="heading" weight="semibold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {t('position', { position: index + 1, count: items.length })}
             </Text>
             <IconButton

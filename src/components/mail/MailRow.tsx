@@ -33,6 +33,7 @@ export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
   const { id, state, isUnread, problem, attachmentCount, opensInEditor } = item;
   const subject = item.subject || t('list.noSubject');
   const isScheduled = state === 'scheduled';
+  const preview = isScheduled ? '' : item.preview;
 
   function showMenu(): void {
     showActionSheet({
@@ -77,9 +78,9 @@ export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
           variant="secondary"
           color="foreground-muted"
           numberOfLines={1}
-          className={isLargeText ? 'w-3/4 grow' : 'flex-1'}
+          className={isLargeText && preview ? 'w-3/4 grow' : 'flex-1'}
         >
-          {!isScheduled && item.preview}
+          {preview}
         </Text>
         {attachmentCount > 0 && (
           <View role="img" aria-label={t('list.attachments', { count: attachmentCount })}>

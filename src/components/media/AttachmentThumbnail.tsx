@@ -6,6 +6,7 @@ import { useImageSource } from '@/services/fileSources';
 
 import { AttachmentImage } from './AttachmentImage';
 import { FileTypeTile } from './FileTypeTile';
+import { PictureOutline } from './PictureOutline';
 
 type Props = { attachment: AttachmentView; size?: number };
 
@@ -16,6 +17,7 @@ export function AttachmentThumbnail({ attachment, size = 40 }: Props): ReactNode
   return (
     <View className="overflow-hidden rounded-control bg-fill" style={{ width: size, height: size }}>
       <AttachmentImage attachment={attachment} />
+      <PictureOutline />
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { AttachmentImage } from './AttachmentImage';
 import { getFileAppearance } from './FileTypeTile';
 import { MediaLabel } from './MediaLabel';
 import { UploadOverlay } from './UploadOverlay';
+import { PictureOutline } from './PictureOutline';
 
 type Props = {
   attachment: AttachmentView;
@@ -31,15 +32,17 @@ type Props = {
 
 function FileTileContent({ attachment }: Pick<Props, 'attachment'>): ReactNode {
   const { icon, tone } = getFileAppearance(attachment);
+  // The control of an upload takes the position of the icon.
+  const isUploaded = usePendingUploadCount([attachment.id]) === 0;
   const backgroundColor = useColors()[`${tone}-tint`];
   return (
     <View className="absolute inset-0 items-center justify-center gap-1 px-1.5" style={{ backgroundColor }}>
-      <Icon icon={icon} size={22} color={tone} />
+      {isUploaded ? <Icon icon={icon} size={22} color={tone} /> : <View className="h-11" />}
       <Text
         variant="caption"
         weight="medium"
         color={tone}
-        numberOfLines={2}
+        numberOfLines={isUploaded ? 2 : 1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="max-w-full text-center"
       >
@@ -68,6 +71,7 @@ function MediaTileContent({ attachment, isLarge, showsCaption, overflowCount }: 
   return (
     <>
       {image}
+      <PictureOutline />
       {kind === 'video' && isUploaded && (
         <View
           className={`items-center justify-center rounded-full bg-black/65 ${isLarge ? 'h-12 w-12' : 'h-[30px] w-[30px]'}`}
@@ -102,7 +106,7 @@ export function AttachmentTile(props: Props): ReactNode {
       >
         {content}
       </Pressable>
-      <UploadOverlay fileId={attachment.id} label={label} />
+      <UploadOverlay attachment={attachment} label={label} />
     </View>
   );
 }

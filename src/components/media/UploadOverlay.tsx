@@ -8,15 +8,16 @@ import { useUpload } from '@/services/uploads';
 
 import { Icon } from '../Icon';
 import { UploadControl } from './UploadControl';
+import type { AttachmentView } from '@/api/generated/types.gen';
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
 
-type Props = { fileId: string; label: string };
+type Props = { attachment: AttachmentView; label: string };
 
-/** Covers a tile until its file is on the server. Progress renders only this component. */
-export function UploadOverlay({ fileId, label }: Props): ReactNode {
+/** Covers a picture, or a file's icon, until it is on the server. Progress renders only this component. */
+export function UploadOverlay({ attachment, label }: Props): ReactNode {
   const { t } = useTranslation('media');
-  const upload = useUpload(fileId);
+  const upload = useUpload(attachment.id);
   const isOnline = useIsOnline();
   if (!upload || upload.state === 'uploaded') return null;
 
@@ -26,9 +27,16 @@ export function UploadOverlay({ fileId, label }: Props): ReactNode {
         accessible
         role="img"
         aria-label={t('attachments.waitingForConnection')}
-        className="absolute end-1.5 top-1.5 h-6 w-6 items-center justify-center rounded-full bg-black/70"
+        className={`absolute h-6 w-6 items-center justify-center rounded-full bg-black/70 ${attachment.hasPreview ? 'end-1.5 top-1.5' : 'top-5 self-center'}`}
       >
         <Icon icon={CloudOff} size={14} color="white" />
+      </View>
+    );
+  }
+  if (!attachment.hasPreview) {
+    return (
+      <View className="absolute top-2 self-center">
+        <UploadControl upload={upload} label={label} color="link" />
       </View>
     );
   }

@@ -1,18 +1,22 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../Button';
-import { useIsLargeText } from '@/theme/useIsLargeText';
 import { IconButton } from '@/components/IconButton';
+
+/** In a narrower window the label would truncate the name beside it. */
+const MIN_LABELED_WINDOW_WIDTH = 340;
 
 type Props = { name: string; onPress: () => void };
 
 export function RetryButton({ name, onPress }: Props): ReactNode {
   const { t } = useTranslation('uploads');
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
   const accessibleName = t('actions.retryItem', { name });
-  if (isLargeText) return <IconButton icon={RotateCw} color="link" label={accessibleName} onPress={onPress} />;
+  if (width < MIN_LABELED_WINDOW_WIDTH * fontScale)
+    return <IconButton icon={RotateCw} color="link" label={accessibleName} onPress={onPress} />;
   return (
     <Button
       variant="secondary"

@@ -15,6 +15,7 @@ import type { MailParams } from '@/navigation/params/mail';
 import type { ScreenProps } from '@/navigation/types';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { showToast } from '@/stores/toast';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 function getFirstEmptyField({ mailId, to, content }: MailParams['MailCompose'] = {}):
   'to' | 'title' | 'body' | undefined {
@@ -24,12 +25,13 @@ function getFirstEmptyField({ mailId, to, content }: MailParams['MailCompose'] =
 }
 
 export function MailComposeScreen({ route }: ScreenProps<'MailCompose'>): ReactNode {
-  const { t } = useTranslation('mail');
+  const { t } = useTranslation(['mail', 'common']);
   const closeScreen = useCloseScreen();
   const editor = useMailEditor(route.params);
   const { draft, form, ruleInputs } = editor;
   const { content } = draft;
   const submittedState = getSubmittedState(content);
+  const needsShortLabel = useIsLargeText() && submittedState === 'awaitingApproval';
   const focusedField = getFirstEmptyField(route.params);
   // A refused Send scrolls to the top, away from the options, so their error moves to the banner.
   const optionError = findSendTimeError(content) ?? findAttachmentError(content, ruleInputs);
@@ -58,7 +60,7 @@ export function MailComposeScreen({ route }: ScreenProps<'MailCompose'>): ReactN
       form={form}
       ownerType="mail"
       title={t('compose.title')}
-      submitLabel={t(`compose.submit.${submittedState}`)}
+      submitLabel={t(needsShortLabel ? 'common:actions.submit' : `compose.submit.${submittedState}`)}
       getSummary={getSummary}
       titleInput={{
         label: t('fields.subject'),

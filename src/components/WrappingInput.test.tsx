@@ -1,10 +1,10 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { ComposeTitleInput } from './ComposeTitleInput';
+import { WrappingInput } from './WrappingInput';
 
 test('a pasted line break becomes a space', () => {
   const onChange = jest.fn();
-  render(<ComposeTitleInput label="Title" value="" onChange={onChange} autoFocus={false} onSubmit={jest.fn()} />);
+  render(<WrappingInput aria-label="Title" value="" onChangeText={onChange} />);
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Dock 3\r\n\nleveler\ndamage');
 
