@@ -76,8 +76,10 @@ export function useUnsentActions(): UnsentActions {
     const draftType = DRAFT_SOURCE_TYPES.find((type) => type === item.draftKindName);
     const sourceType = roomId ? 'room' : draftType;
     const isWaitingForUploads = !item.isRefused && uploads.getStatus(item.fileIds) !== 'ready';
+    const draft = drafts.getDraft(id);
     // Mail and approvals cannot take attachments once they are sent.
-    const canSendEarly = sourceType === 'report' && isWaitingForUploads && !drafts.getDraft(id)?.isSubmitted;
+    const canSendEarly =
+      sourceType === 'report' && isWaitingForUploads && !draft?.isSubmitted && !draft?.skipsPendingFiles;
     showActionSheet({
       title: item.label,
       subtitle: getUnsentCategory(item.tag).name,

@@ -103,3 +103,15 @@ test('progress renders neither the list nor another row', async () => {
 
   expect(useListAndOtherRow).not.toHaveBeenCalled();
 });
+
+test('after "Send now" offline, the report no longer waits for its attachments', async () => {
+  act(() => setOnline(false));
+  const fileId = await act(() => queueFile(app, { owner: { type: 'report', id: 'report-1' } }));
+  const base = { content: { title: 'Dock 3', attachments: [{ id: fileId }] }, revision: null, isSubmitted: false };
+  await act(() => app.account.drafts.submitDraft({ kindName: 'report', id: 'report-1', base }));
+
+  await pressButton('Options');
+  await pressButton(/^Send now/);
+
+  expect(await screen.findByText(/^The report is sent without waiting/)).toBeOnTheScreen();
+});
