@@ -3,6 +3,7 @@
 import asyncio
 import errno
 import os
+import shutil
 from collections.abc import AsyncIterable, AsyncIterator, Iterable, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from enum import StrEnum
@@ -66,16 +67,39 @@ async def reserve_temporary_path() -> AsyncIterator[Path]:
 async def append_stream(path: Path, stream: AsyncIterable[bytes]) -> int:
     """Return the number of bytes written."""
     with await asyncio.to_thread(path.open, "ab") as output:
-        return sum([await asyncio.to_thread(output.write, data) async for data in stream])
+        return sum([await asyncio.to_thread(output.write, data) async for data in _merge_small_buffers(stream)])
+
+
+async def _merge_small_buffers(stream: AsyncIterable[bytes]) -> AsyncIterator[bytes]:
+    """Handing a buffer of 64 KB to a thread takes longer than writing it."""
+    buffers: list[bytes] = []
+    size = 0
+    async for data in stream:
+        buffers.append(data)
+        size += len(data)
+        if size >= STREAM_CHUNK_BYTES:
+            yield b"".join(buffers)
+            buffers, size = [], 0
+    yield b"".join(buffers)
 
 
 async def write_object(storage: ObjectStore, key: str, content: Path | bytes) -> None:
-    """Write the object atomically, and return once it would survive a power failure."""
+    """Write the object atomically, and return once it would survive a power failure. A `Path` may be moved."""
     if isinstance(storage, LocalStore) and storage.prefix:
-        await storage.put_async(key, content, chunk_size=STREAM_CHUNK_BYTES, max_concurrency=MAX_CONCURRENT_PARTS)
+        if isinstance(content, Path):
+            await asyncio.to_thread(_move_file, content, storage.prefix / key)
+        else:
+            await storage.put_async(key, content)
         await asyncio.to_thread(_sync_to_disk, storage.prefix, Path(key))
     else:
         await storage.put_async(key, content, max_concurrency=MAX_CONCURRENT_PARTS)
+
+
+def _move_file(source: Path, destination: Path) -> None:
+    destination.parent.mkdir(parents=True, exist_ok=True)
+    # A move between file systems is a copy, which must not be visible at `destination` until it is complete.
+    with TemporaryDirectory(dir=destination.parent) as staging_directory:
+        Path(shutil.move(source, staging_directory)).replace(destination)
 
 
 def _sync_to_disk(root_directory: Path, key: Path) -> None:
