@@ -38,6 +38,7 @@ class Event(Record):
     __table_args__ = (
         CheckConstraint("end_at >= start_at", name="end_not_before_start"),
         Index(None, "org_id", "last_end_at"),
+        Index(None, "org_id", "start_at"),
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id))

@@ -88,7 +88,7 @@ def select_entries_with_rights(member: MemberScope) -> AnySelect:
             roots.c.is_moderator,
             can_manage.label("can_manage"),
         )
-        .join_from(FolderEntry, roots, and_(roots.c.id == FolderEntry.root_id, roots.c.scope == FolderEntry.scope))
+        .join_from(FolderEntry, roots, roots.c.id == FolderEntry.root_id)
         .where(FolderEntry.org_id == member.org_id)
     )
 

@@ -11,6 +11,9 @@ from crewday.documents.names import build_sort_name
 from crewday.files.models import FileRecord
 from crewday.organization.models import Member, Organization
 
+HAS_FILE = text("(file_id IS NOT NULL)")
+IS_NOT_TRASHED = text("trashed_at IS NULL")
+
 
 class FolderScope(StrEnum):
     COMPANY = "company"
@@ -27,8 +30,20 @@ class FolderEntry(Record):
 
     __tablename__ = "folder_entries"
     __table_args__ = (
+        Index(None, "parent_id", "is_folder", "name", "scope", unique=True, postgresql_where=IS_NOT_TRASHED),
+        # One index for each sort order of a folder.
+        Index("ix_folder_entries_by_name", "parent_id", HAS_FILE, "sort_name", "id", postgresql_where=IS_NOT_TRASHED),
         Index(
-            None, "parent_id", "is_folder", "name", "scope", unique=True, postgresql_where=text("trashed_at IS NULL")
+            "ix_folder_entries_by_time", "parent_id", "is_folder", "updated_at", "id", postgresql_where=IS_NOT_TRASHED
+        ),
+        Index(
+            "ix_folder_entries_by_size",
+            "parent_id",
+            HAS_FILE,
+            text("(-size)"),
+            "sort_name",
+            "id",
+            postgresql_where=IS_NOT_TRASHED,
         ),
         Index(None, "ancestor_ids", postgresql_using="gin"),
         Index(None, "org_id", "updated_at", "id"),

@@ -41,7 +41,11 @@ class Department(Record):
 
 class Member(Record):
     __tablename__ = "members"
-    __table_args__ = (UniqueConstraint("org_id", "login_id"), UniqueConstraint("org_id", "mail_address"))
+    __table_args__ = (
+        UniqueConstraint("org_id", "login_id"),
+        UniqueConstraint("org_id", "mail_address"),
+        Index(None, "org_id", "status", "name", "id"),
+    )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id))
     dept_id: Mapped[UUID | None] = mapped_column(ForeignKey(Department.id), index=True)
