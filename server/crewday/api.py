@@ -23,6 +23,9 @@ from crewday.core.middleware import BodyLimitErrorMiddleware, JsonCompressionMid
 from crewday.core.settings import Settings
 from crewday.realtime.openapi import build_frame_schemas
 
+# At the default of 700 allocations, one list page triggers several collections of objects that are still in use.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 
 @asynccontextmanager
 async def lifespan(api: FastAPI) -> AsyncIterator[None]:
@@ -80,4 +83,5 @@ def create_app() -> ASGIApp:
     # A full collection would scan every imported module and route, and pause requests for over 100 ms.
     gc.collect()
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

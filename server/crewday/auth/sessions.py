@@ -13,6 +13,7 @@ from crewday.auth.models import Device, DeviceState, LoginSession, SessionEndRea
 from crewday.core.clock import get_current_time
 from crewday.core.errors import UnauthorizedError
 from crewday.core.members import CurrentMember
+from crewday.core.queries import execute_without_orm
 from crewday.core.session import ServiceSession
 from crewday.core.settings import Settings
 from crewday.organization.models import Member, MemberRole, MemberStatus
@@ -72,7 +73,7 @@ def decode_session_id(token: str, settings: Settings) -> UUID:
 async def authenticate_token(session: ServiceSession, token: str) -> Identity:
     """Check the session, device and member of `token`. A renewal commits, so call this first in a transaction."""
     session_id = decode_session_id(token, session.context.settings)
-    row = (await session.execute(SESSION_LOOKUP, {"session_id": session_id})).one_or_none()
+    row = (await execute_without_orm(session, SESSION_LOOKUP, {"session_id": session_id})).one_or_none()
     if row is None:
         raise UnauthorizedError(SessionEndReason.EXPIRED)
     # Revocation is reported before expiry, because only revocation makes the app erase its data.

@@ -59,11 +59,13 @@ def select_read_statistics() -> ColumnElement[Any]:
 
 @cache
 def build_reader_query(has_read: bool) -> PagedQuery[PostReader]:
+    # A condition on the join column lets the planner see an anti join, and read members in name order.
+    condition = PostRead.member_id.is_not(None) if has_read else PostRead.member_id.is_(None)
     statement = (
         select_visible_posts(BOUND_MEMBER)
         .join(Member, IS_IN_AUDIENCE)
         .outerjoin(PostRead, IS_AUDIENCE_READ)
-        .where(Post.id == bindparam("post_id"), PostRead.read_at.is_not(None) == has_read)
+        .where(Post.id == bindparam("post_id"), condition)
         .with_only_columns(
             build_member_summary().label("member"),
             select_department_name(Member.id).label("department_name"),
@@ -73,13 +75,18 @@ def build_reader_query(has_read: bool) -> PagedQuery[PostReader]:
     return PagedQuery(PostReader, statement, sort_keys=[Member.name, Member.id], is_descending=False)
 
 
+@cache
+def build_reader_permission_statement() -> Select[bool]:
+    return select_visible_posts(BOUND_MEMBER).where(Post.id == bindparam("post_id")).with_only_columns(CAN_SEE_READERS)
+
+
 async def list_post_readers(
     session: ServiceSession, *, member: CurrentMember, post_id: UUID, has_read: bool, page: PageRequest
 ) -> Page[PostReader]:
-    permission = select_visible_posts(member).where(Post.id == post_id).with_only_columns(CAN_SEE_READERS)
-    if not await fetch_scalar_or_404(session, permission.params(member.bind_values)):
+    parameters = member.bind_values | {"post_id": post_id}
+    if not await fetch_scalar_or_404(session, build_reader_permission_statement(), parameters):
         raise ForbiddenError("post_readers_restricted", post_id=post_id, member_id=member.id)
-    return await build_reader_query(has_read).fetch_page(session, page, member.bind_values | {"post_id": post_id})
+    return await build_reader_query(has_read).fetch_page(session, page, parameters)
 
 
 async def insert_read_marks(session: ServiceSession, member: CurrentMember, posts: Select[Post]) -> None:

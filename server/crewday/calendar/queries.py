@@ -20,8 +20,11 @@ from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page
 from crewday.core.queries import (
     AnySelect,
+    bind_row_count,
     build_json_array,
     build_json_object,
+    convert_to_dicts,
+    execute_without_orm,
     fetch_models,
     fetch_scalar_or_404,
     get_view_columns,
@@ -68,14 +71,15 @@ def build_range_statement() -> AnySelect:
 
 
 @cache
-def build_upcoming_statement(*, requires_reminder: bool, limit: int) -> Executable:
+def build_upcoming_statement(*, requires_reminder: bool) -> Executable:
     statement = build_range_statement().where(
         build_participation_condition(BOUND_MEMBER), Event.all_day | (Event.last_end_at >= bindparam("now"))
     )
     if requires_reminder:
         statement = statement.where(Event.reminder_minutes.is_not(None))
-    single_events = statement.where(Event.repeat.is_(None)).order_by(Event.start_at).limit(limit)
-    return union_all(single_events, statement.where(Event.repeat.is_not(None)))
+    is_future_single_event = Event.repeat.is_(None) & (Event.start_at > bindparam("now"))
+    next_single_events = statement.where(is_future_single_event).order_by(Event.start_at)
+    return union_all(next_single_events.limit(bind_row_count("row_limit")), statement.where(~is_future_single_event))
 
 
 @cache
@@ -107,12 +111,11 @@ def build_due_task_statement() -> AnySelect:
     )
 
 
-async def fetch_rows(
+async def fetch_event_rows(
     session: ServiceSession, member: CurrentMember, statement: Executable, **parameters: object
 ) -> list[EventRow]:
-    result = await session.execute(statement, member.bind_values | parameters)
-    labels = list(result.keys())
-    return [dict(zip(labels, row, strict=True)) for row in result.all()]
+    result = await execute_without_orm(session, statement, member.bind_values | parameters)
+    return convert_to_dicts(result.all())
 
 
 def get_range_parameters(period: Period) -> dict[str, datetime]:
@@ -148,7 +151,7 @@ async def list_events(
     else:
         period = Period.from_bounds(start, end, ZoneInfo(await fetch_time_zone(session, member.org_id)))
     validate_period(period)
-    rows = await fetch_rows(session, member, build_range_statement(), **get_range_parameters(period))
+    rows = await fetch_event_rows(session, member, build_range_statement(), **get_range_parameters(period))
     occurrences = chain.from_iterable(expand_row(row, period) for row in rows)
     events = list(islice(occurrences, MAX_OCCURRENCE_COUNT + 1))
     if len(events) > MAX_OCCURRENCE_COUNT:
@@ -164,8 +167,8 @@ async def list_upcoming_events(
     # West of UTC, the member's date can still be the previous one.
     period = Period(now, end_at, now.date() - ONE_DAY, end_at.date())
     limit = UPCOMING_REMINDER_COUNT if requires_reminder else UPCOMING_EVENT_COUNT
-    statement = build_upcoming_statement(requires_reminder=requires_reminder, limit=limit)
-    rows = await fetch_rows(session, member, statement, now=now, **get_range_parameters(period))
+    statement = build_upcoming_statement(requires_reminder=requires_reminder)
+    rows = await fetch_event_rows(session, member, statement, now=now, row_limit=limit, **get_range_parameters(period))
     occurrences = heapq.merge(*(expand_row(row, period) for row in rows), key=get_sort_key)
     return build_single_page(islice(occurrences, limit))
 
@@ -179,7 +182,7 @@ def find_next_occurrence(schedule: Schedule) -> Occurrence:
 async def get_event(
     session: ServiceSession, *, member: CurrentMember, event_id: UUID, occurrence: datetime | date | None = None
 ) -> EventView:
-    rows = await fetch_rows(session, member, build_detail_statement(), event_id=event_id)
+    rows = await fetch_event_rows(session, member, build_detail_statement(), event_id=event_id)
     if not rows:
         raise NotFoundError("not_found", event_id=event_id)
     schedule = Schedule.from_row(rows[0])

@@ -16,7 +16,7 @@ from crewday.chat.schemas import ItemLinkInput, MessageView, RoomChange
 from crewday.comments.mentions import MentionLabel
 from crewday.core.clock import get_current_time
 from crewday.core.members import CurrentMember
-from crewday.core.queries import AnySelect, get_table
+from crewday.core.queries import AnySelect, execute_without_orm, get_table
 from crewday.core.schemas import ApiModel
 from crewday.core.session import ServiceSession
 
@@ -91,8 +91,8 @@ async def append_message(session: ServiceSession, room_id: UUID, content: Messag
     Return None, with nothing changed, if a message with the same id exists.
     """
     values = {f"new_{name}": value for name, value in content}
-    result = await session.execute(
-        build_append_statement(), values | {ROOM_ID.key: room_id, "new_created_at": get_current_time()}
+    result = await execute_without_orm(
+        session, build_append_statement(), values | {ROOM_ID.key: room_id, "new_created_at": get_current_time()}
     )
     row = result.first()
     if row is None:

@@ -11,7 +11,14 @@ from crewday.chat.schemas import RoomDetail, RoomFilter, RoomView
 from crewday.core.errors import NotFoundError
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_array, build_json_object, fetch_model_or_404, get_view_columns
+from crewday.core.queries import (
+    AnySelect,
+    build_json_array,
+    build_json_object,
+    execute_without_orm,
+    fetch_model_or_404,
+    get_view_columns,
+)
 from crewday.core.session import ServiceSession
 from crewday.organization.models import Member, MemberStatus
 from crewday.organization.queries import build_member_summary
@@ -121,4 +128,4 @@ def build_version_statement() -> Select[int]:
 
 async def fetch_chat_version(session: ServiceSession, member: CurrentMember) -> int:
     """Return a number that grows by one for each `message.new`, `message.changed` and own `message.read` event."""
-    return (await session.execute(build_version_statement(), member.bind_values)).scalar_one()
+    return int((await execute_without_orm(session, build_version_statement(), member.bind_values)).scalar_one())

@@ -14,7 +14,7 @@ from crewday.chat.search import index_message
 from crewday.comments.mentions import resolve_mentions
 from crewday.core.errors import ConflictError, InvalidInputError, NotFoundError
 from crewday.core.members import BOUND_MEMBER, CurrentMember
-from crewday.core.queries import AnySelect
+from crewday.core.queries import AnySelect, execute_without_orm
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target, TargetType, filter_visible_ids
 from crewday.files.attachments import add_attachments
@@ -45,7 +45,7 @@ async def send_message(
     session: ServiceSession, *, member: CurrentMember, room_id: UUID, body: MessageCreate
 ) -> MessageView:
     values = member.bind_values | {ROOM_ID.key: room_id, MESSAGE_ID.key: body.id}
-    room = (await session.execute(build_lock_statement(), values)).first()
+    room = (await execute_without_orm(session, build_lock_statement(), values)).first()
     if room is None:
         raise NotFoundError("not_found", room_id=room_id)
     if room.is_replay:

@@ -4,13 +4,13 @@ from sqlalchemy import delete, select
 
 from crewday.comments.mentions import MentionLabel, notify_mentioned_members, resolve_mentions
 from crewday.comments.models import Comment
-from crewday.comments.queries import match_comments, select_comment_views
+from crewday.comments.queries import build_detail_statement, build_list_query, match_comments
 from crewday.comments.schemas import CommentCreate, CommentUpdate, CommentView
 from crewday.core.clock import get_current_time
 from crewday.core.errors import ForbiddenError, NotFoundError
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
-from crewday.core.pagination import Page, PagedQuery, PageRequest
+from crewday.core.pagination import Page, PageRequest
 from crewday.core.queries import acquire_advisory_lock, fetch_model_or_404, fetch_scalar_or_404, lock_record_or_404
 from crewday.core.replay import delete_record, detect_replay
 from crewday.core.session import ServiceSession
@@ -64,13 +64,11 @@ async def list_comments(
 ) -> Page[CommentView]:
     """List the comments of `target`, newest first."""
     await require_visible_target(session, member, target)
-    statement = select_comment_views().where(match_comments(target.type, target.id))
-    query = PagedQuery(CommentView, statement, sort_keys=[Comment.created_at, Comment.id])
-    return await query.fetch_page(session, page)
+    return await build_list_query(target.type).fetch_page(session, page, {"target_id": target.id})
 
 
 async def fetch_comment_view(session: ServiceSession, comment_id: UUID) -> CommentView:
-    return await fetch_model_or_404(session, CommentView, select_comment_views().where(Comment.id == comment_id))
+    return await fetch_model_or_404(session, CommentView, build_detail_statement(), {"comment_id": comment_id})
 
 
 async def create_comment(session: ServiceSession, *, member: CurrentMember, body: CommentCreate) -> CommentView:

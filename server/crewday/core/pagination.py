@@ -15,7 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from crewday.core.database import get_sqlstate
 from crewday.core.errors import InvalidInputError
-from crewday.core.queries import AnySelect
+from crewday.core.queries import AnySelect, bind_row_count, convert_to_models, execute_without_orm
 from crewday.core.schemas import ApiModel
 
 ItemT = TypeVar("ItemT", bound=ApiModel)
@@ -67,6 +67,8 @@ class PagedQuery(Generic[ItemT]):
     """Keyset pagination of `statement`, whose column labels are the field names of `item_type`.
 
     `sort_keys` must be non-null and together unique, so they end with an id.
+    `prefers_index_order` is for a list that can be far longer than the planner's estimate. It hides the page size, so
+    that the planner reads an index on `sort_keys` instead of sorting every row.
     """
 
     def __init__(
@@ -76,14 +78,16 @@ class PagedQuery(Generic[ItemT]):
         *,
         sort_keys: Sequence[SQLColumnExpression[Any]],
         is_descending: bool = True,
+        prefers_index_order: bool = False,
     ) -> None:
         self._item_type = item_type
         self._is_descending = is_descending
         self._keys: list[Label[Any]] = [key.label(f"sort_key_{index}") for index, key in enumerate(sort_keys)]
+        row_limit = bindparam("row_limit", type_=Integer()) if prefers_index_order else bind_row_count("row_limit")
         self._first_page = (
             statement.add_columns(*self._keys)
             .order_by(*(key.desc() if is_descending else key.asc() for key in self._keys))
-            .limit(bindparam("row_limit", type_=Integer(), literal_execute=True))
+            .limit(row_limit)
         )
 
     @cached_property
@@ -98,12 +102,11 @@ class PagedQuery(Generic[ItemT]):
         values = {**(parameters or {}), "row_limit": page.limit + 1}
         if page.cursor:
             with refuse_invalid_cursor_values():
-                result = await session.execute(self._next_page, values | self._decode_cursor(page.cursor))
+                result = await execute_without_orm(session, self._next_page, values | self._decode_cursor(page.cursor))
         else:
-            result = await session.execute(self._first_page, values)
-        labels = list(result.keys())
+            result = await execute_without_orm(session, self._first_page, values)
         rows = result.all()
-        items = [self._item_type.model_validate(dict(zip(labels, row, strict=True))) for row in rows[: page.limit]]
+        items = convert_to_models(self._item_type, rows[: page.limit])
         next_cursor = self._encode_cursor(rows[page.limit - 1]) if len(rows) > page.limit else None
         return Page(items=items, next_cursor=next_cursor)
 

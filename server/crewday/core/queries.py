@@ -1,13 +1,21 @@
 """Building blocks for statements that read straight into response models."""
 
+from collections.abc import Mapping, Sequence
+from functools import cache
+from types import GenericAlias
 from typing import Any, TypeVar
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, TypeAdapter
 from sqlalchemy import (
     JSON,
     BigInteger,
+    BindParameter,
     ColumnElement,
+    CursorResult,
+    Executable,
+    Integer,
+    Row,
     Select,
     SQLColumnExpression,
     Table,
@@ -22,7 +30,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from crewday.core.errors import NotFoundError
 from crewday.core.models import Base
 
+AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
+Parameters = Mapping[str, object]
 ModelT = TypeVar("ModelT", bound=BaseModel)
 ValueT = TypeVar("ValueT")
 
@@ -37,6 +47,11 @@ def get_table(entity: type[Base]) -> Table:
 def get_view_columns(entity: type[Base], view: type[BaseModel]) -> list[ColumnElement[Any]]:
     """Return the columns of `entity` that `view` has a field for."""
     return [column for column in get_table(entity).columns if column.name in view.model_fields]
+
+
+def bind_row_count(name: str) -> BindParameter[int]:
+    """Return a parameter for LIMIT or OFFSET that is sent as a literal, so that PostgreSQL can reuse its plan."""
+    return bindparam(name, type_=Integer(), literal_execute=True)
 
 
 def build_json_object(**columns: SQLColumnExpression[Any]) -> ColumnElement[Any]:
@@ -57,11 +72,36 @@ def build_json_array(item: SQLColumnExpression[Any], *order_by: SQLColumnExpress
     return func.coalesce(func.json_agg(aggregate_order_by(item, *order_by)), literal_column("'[]'::json"), type_=JSON)
 
 
+async def execute_without_orm(
+    session: AsyncSession, statement: Executable, parameters: Parameters | Sequence[Parameters] | None = None
+) -> CursorResult[*tuple[Any, ...]]:
+    """Run a statement that neither loads nor changes entities of `session`, at less cost than `session.execute`."""
+    await session.flush()
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
+
+
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    labels = rows[0]._fields if rows else ()
+    return [dict(zip(labels, row, strict=True)) for row in rows]
+
+
+@cache
+def get_list_adapter(model: type[ModelT]) -> TypeAdapter[list[ModelT]]:
+    list_type: Any = GenericAlias(list, model)
+    return TypeAdapter(list_type)
+
+
+def convert_to_models(model: type[ModelT], rows: Sequence[AnyRow]) -> list[ModelT]:
+    """Read each row into `model`, matching column labels to field names."""
+    return get_list_adapter(model).validate_python(convert_to_dicts(rows))
+
+
 async def fetch_models(
     session: AsyncSession, model: type[ModelT], statement: AnySelect, parameters: dict[str, object] | None = None
 ) -> list[ModelT]:
-    """Read each row into `model`, matching column labels to field names."""
-    return [model.model_validate(row._asdict()) for row in await session.execute(statement, parameters)]
+    result = await execute_without_orm(session, statement, parameters)
+    return convert_to_models(model, result.all())
 
 
 async def fetch_model_or_404(
@@ -73,8 +113,10 @@ async def fetch_model_or_404(
     return models[0]
 
 
-async def fetch_scalar_or_404(session: AsyncSession, statement: Select[ValueT]) -> ValueT:
-    value = await session.scalar(statement)
+async def fetch_scalar_or_404(
+    session: AsyncSession, statement: Select[ValueT], parameters: Parameters | None = None
+) -> ValueT:
+    value = await session.scalar(statement, parameters)
     if value is None:
         raise NotFoundError("not_found")
     return value
@@ -90,4 +132,4 @@ async def lock_record_or_404(session: AsyncSession, statement: Select[ValueT]) -
 
 async def acquire_advisory_lock(session: AsyncSession, key: UUID) -> None:
     """Serialize transactions on `key` where there is no row to lock yet."""
-    await session.execute(ADVISORY_LOCK, {"lock_key": key.int % 2**63})
+    await execute_without_orm(session, ADVISORY_LOCK, {"lock_key": key.int % 2**63})

@@ -12,7 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from crewday.core.clock import get_current_time
 from crewday.core.errors import ConflictError, NotFoundError
 from crewday.core.models import DraftableRecord, Record, Tombstone
-from crewday.core.queries import acquire_advisory_lock
+from crewday.core.queries import acquire_advisory_lock, execute_without_orm
 from crewday.core.schemas import ApiModel
 
 RECENT_MUTATION_COUNT = 50
@@ -39,7 +39,7 @@ async def detect_replay(
     A create calls this before its business rules. The lock makes a concurrent replay wait for the first request.
     """
     await acquire_advisory_lock(session, record_id)
-    result = await session.execute(build_replay_lookup(owner_column), {"record_id": record_id})
+    result = await execute_without_orm(session, build_replay_lookup(owner_column), {"record_id": record_id})
     stored_owner_id, is_deleted = result.one()
     if stored_owner_id == owner_id:
         return True

@@ -3,13 +3,18 @@
 from collections.abc import Collection
 from dataclasses import dataclass
 from enum import StrEnum
-from typing import Any, Protocol
+from functools import cache
+from typing import TYPE_CHECKING, Any, Protocol
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, Uuid, false, literal, select
+from sqlalchemy import Select, SQLColumnExpression, Uuid, bindparam, false, literal, select
 
-from crewday.core.members import CurrentMember, MemberScope
+from crewday.core.members import BOUND_MEMBER, CurrentMember, MemberScope
+from crewday.core.queries import execute_without_orm
 from crewday.core.session import ServiceSession
+
+if TYPE_CHECKING:
+    from crewday.core.context import ServerContext
 
 
 class TargetType(StrEnum):
@@ -81,8 +86,15 @@ class DenyAllPolicy(TargetPolicy):
         return select(literal(None, Uuid())).where(false())
 
 
+@cache
+def build_visible_id_statement(context: "ServerContext", target_type: TargetType) -> Select[UUID]:
+    visible_id = context.get_policy(target_type).select_visible_ids(BOUND_MEMBER).subquery().c[0]
+    return select(visible_id).where(visible_id.in_(bindparam("target_ids", expanding=True)))
+
+
 async def filter_visible_ids(
     session: ServiceSession, *, member: CurrentMember, target_type: TargetType, target_ids: Collection[UUID]
 ) -> set[UUID]:
-    visible_id = session.context.get_policy(target_type).select_visible_ids(member).subquery().c[0]
-    return set(await session.scalars(select(visible_id).where(visible_id.in_(target_ids))))
+    statement = build_visible_id_statement(session.context, target_type)
+    result = await execute_without_orm(session, statement, member.bind_values | {"target_ids": list(target_ids)})
+    return set(result.scalars())

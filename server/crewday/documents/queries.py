@@ -7,7 +7,14 @@ from sqlalchemy.orm import aliased
 
 from crewday.core.members import BOUND_MEMBER, CurrentMember
 from crewday.core.pagination import Page, PagedQuery, PageRequest
-from crewday.core.queries import AnySelect, build_json_object, build_view_object, fetch_model_or_404, get_view_columns
+from crewday.core.queries import (
+    AnySelect,
+    build_json_object,
+    build_view_object,
+    execute_without_orm,
+    fetch_model_or_404,
+    get_view_columns,
+)
 from crewday.core.session import ServiceSession
 from crewday.documents.access import select_entries_with_rights, select_visible_entries, select_visible_roots
 from crewday.documents.models import DocumentVersion, FolderEntry, FolderScope
@@ -99,7 +106,11 @@ def build_detail_statement(*, is_folder: bool) -> AnySelect:
 def build_entry_list_query(sort: FolderSort) -> PagedQuery[FolderEntryView]:
     entries = select_visible_entries(BOUND_MEMBER).where(FolderEntry.parent_id == bindparam("folder_id"))
     return PagedQuery(
-        FolderEntryView, select_entry_views(entries), sort_keys=SORT_KEYS[sort], is_descending=sort is FolderSort.NEWEST
+        FolderEntryView,
+        select_entry_views(entries),
+        sort_keys=SORT_KEYS[sort],
+        is_descending=sort is FolderSort.NEWEST,
+        prefers_index_order=True,
     )
 
 
@@ -137,7 +148,7 @@ async def list_root_folders(
 
 async def get_folder(session: ServiceSession, *, member: CurrentMember, folder_id: UUID) -> FolderView:
     parameters = {**member.bind_values, "entry_id": folder_id}
-    if root := (await session.execute(build_root_statement(), parameters)).one_or_none():
+    if root := (await execute_without_orm(session, build_root_statement(), parameters)).one_or_none():
         return FolderView(**root._asdict(), root_id=root.id, parent_id=None, can_manage=False, path=[])
     return await fetch_model_or_404(session, FolderView, build_detail_statement(is_folder=True), parameters)
 

@@ -3,12 +3,19 @@ from collections.abc import Collection
 from enum import IntEnum
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from crewday.core.members import CurrentMember
+from crewday.core.queries import execute_without_orm
 from crewday.core.session import ServiceSession
 from crewday.core.targets import TargetType, filter_visible_ids
 from crewday.files.models import Attachment, FileRecord
+
+FILE_TARGETS = (
+    select(FileRecord.id, FileRecord.uploader_id, Attachment.target_type, Attachment.target_id)
+    .outerjoin(Attachment)
+    .where(FileRecord.id.in_(bindparam("file_ids", expanding=True)), FileRecord.org_id == bindparam("org_id"))
+)
 
 
 class FileAccess(IntEnum):
@@ -37,11 +44,7 @@ async def get_file_access(
 
     An unattached file belongs to its uploader alone. An attached one follows the records that hold it.
     """
-    rows = await session.execute(
-        select(FileRecord.id, FileRecord.uploader_id, Attachment.target_type, Attachment.target_id)
-        .outerjoin(Attachment)
-        .where(FileRecord.id.in_(file_ids), FileRecord.org_id == member.org_id)
-    )
+    rows = await execute_without_orm(session, FILE_TARGETS, {"file_ids": list(file_ids), "org_id": member.org_id})
     access_by_file_id: dict[UUID, FileAccess] = {}
     held_file_ids: dict[TargetType, dict[UUID, list[UUID]]] = defaultdict(lambda: defaultdict(list))
     for file_id, uploader_id, target_type, target_id in rows:

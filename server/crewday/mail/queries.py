@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -135,8 +134,3 @@ def select_attached_files(mail_id: UUID) -> Select[FileRecord]:
     return (
         select(FileRecord).join(Attachment).where(match_target(TargetType.MAIL, mail_id)).order_by(Attachment.position)
     )
-
-
-async def list_recipients(session: ServiceSession, mail_id: UUID) -> Sequence[MailRecipient]:
-    statement = select(MailRecipient).where(MailRecipient.mail_id == mail_id).order_by(MailRecipient.position)
-    return (await session.scalars(statement)).all()

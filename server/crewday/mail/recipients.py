@@ -1,28 +1,64 @@
 """Resolution of typed addresses to members and outside addresses."""
 
+from typing import NamedTuple
+from uuid import UUID
+
 from email_validator import EmailNotValidError, validate_email
-from sqlalchemy import select
+from sqlalchemy import Text, any_, bindparam, insert, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from crewday.core.errors import InvalidInputError
+from crewday.core.queries import execute_without_orm, fetch_models, get_view_columns
+from crewday.core.schemas import ApiModel
 from crewday.core.session import ServiceSession
 from crewday.mail.models import Mail, MailRecipient
 from crewday.organization.members import IN_APP_MAIL_DOMAIN
 from crewday.organization.models import Member, MemberStatus
 
 
-async def store_recipients(session: ServiceSession, mail: Mail, *, is_draft: bool) -> list[MailRecipient]:
+class AddressOwner(ApiModel):
+    id: UUID
+    name: str
+    mail_address: str
+    status: MemberStatus
+
+
+class Recipient(NamedTuple):
+    """The columns of a `MailRecipient` row."""
+
+    mail_id: UUID
+    position: int
+    is_cc: bool
+    address: str
+    member_id: UUID | None
+
+
+ADDRESS_OWNERS = select(*get_view_columns(Member, AddressOwner)).where(
+    Member.org_id == bindparam("org_id"), Member.mail_address == any_(bindparam("addresses", type_=ARRAY(Text)))
+)
+STORED_RECIPIENTS = (
+    select(*(getattr(MailRecipient, name) for name in Recipient._fields))
+    .where(MailRecipient.mail_id == bindparam("mail_id"))
+    .order_by(MailRecipient.position)
+)
+
+
+async def list_recipients(session: ServiceSession, mail_id: UUID) -> list[Recipient]:
+    return [Recipient(*row) for row in await execute_without_orm(session, STORED_RECIPIENTS, {"mail_id": mail_id})]
+
+
+async def store_recipients(session: ServiceSession, mail: Mail, *, is_draft: bool) -> list[Recipient]:
     """Store one recipient for each distinct address. Unless `is_draft`, refuse an address that cannot be reached."""
     entries = [("to", address) for address in mail.to] + [("cc", address) for address in mail.cc]
-    statement = select(Member).where(
-        Member.org_id == mail.org_id, Member.mail_address.in_([address.lower() for _, address in entries])
-    )
-    members_by_address = {member.mail_address: member for member in await session.scalars(statement)}
+    parameters: dict[str, object] = {"org_id": mail.org_id, "addresses": [address.lower() for _, address in entries]}
+    members = await fetch_models(session, AddressOwner, ADDRESS_OWNERS, parameters)
+    members_by_address = {member.mail_address: member for member in members}
 
-    recipients_by_address: dict[str, MailRecipient] = {}
+    recipients_by_address: dict[str, Recipient] = {}
     for field, typed_address in entries:
         member = members_by_address.get(typed_address.lower())
         address = typed_address if is_draft else validate_address(session, mail, typed_address, member, field=field)
-        recipient = MailRecipient(
+        recipient = Recipient(
             mail_id=mail.id,
             position=len(recipients_by_address),
             is_cc=field == "cc",
@@ -30,11 +66,15 @@ async def store_recipients(session: ServiceSession, mail: Mail, *, is_draft: boo
             member_id=member.id if member else None,
         )
         recipients_by_address.setdefault(address.lower(), recipient)
-    session.add_all(recipients_by_address.values())
-    return list(recipients_by_address.values())
+    recipients = list(recipients_by_address.values())
+    if recipients:
+        await execute_without_orm(session, insert(MailRecipient), [recipient._asdict() for recipient in recipients])
+    return recipients
 
 
-def validate_address(session: ServiceSession, mail: Mail, address: str, member: Member | None, *, field: str) -> str:
+def validate_address(
+    session: ServiceSession, mail: Mail, address: str, member: AddressOwner | None, *, field: str
+) -> str:
     """Return the address to deliver to. `member` is the owner of `address`, if it has one."""
     if member:
         if member.status is MemberStatus.DISABLED:

@@ -8,11 +8,12 @@ from sqlalchemy import insert, select
 from crewday.core.clock import get_current_time
 from crewday.core.context import ServerContext
 from crewday.core.frames import Resource
+from crewday.core.queries import execute_without_orm
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
 from crewday.files.attachments import fetch_attachment_text
 from crewday.mail.models import Mail, MailCopy, MailDelivery, MailState
-from crewday.mail.queries import list_recipients
+from crewday.mail.recipients import list_recipients
 from crewday.notifications.delivery import Notice, delete_notifications, match_source, notify_members
 from crewday.notifications.models import NotificationType
 from crewday.organization.models import Member, MemberStatus
@@ -56,7 +57,7 @@ async def send_mail(session: ServiceSession, mail: Mail, *, sender_name: str) ->
         }
         for member_id in {mail.from_id, *recipient_ids, *mail.approver_ids}
     ]
-    await session.execute(insert(MailCopy), copies)
+    await execute_without_orm(session, insert(MailCopy), copies)
     session.add_all(
         MailDelivery(mail_id=mail.id, address=recipient.address, next_attempt_at=mail.sent_at)
         for recipient in recipients

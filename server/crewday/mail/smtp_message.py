@@ -17,8 +17,8 @@ from crewday.files.media.mime import UNKNOWN_MIME
 from crewday.files.models import FileRecord
 from crewday.files.storage import read_object
 from crewday.mail.models import Mail
-from crewday.mail.queries import list_recipients, select_attached_files
-from crewday.mail.recipients import convert_to_smtp_address
+from crewday.mail.queries import select_attached_files
+from crewday.mail.recipients import convert_to_smtp_address, list_recipients
 from crewday.organization.models import Member
 
 MESSAGE_POLICY = policy.SMTP.clone(cte_type="7bit", refold_source="none")

@@ -8,8 +8,9 @@ from crewday.core.members import CurrentMember
 from crewday.core.session import ServiceSession
 from crewday.files.contents import get_shared_content
 from crewday.mail.access import select_visible_mails
-from crewday.mail.models import Mail, MailRecipient
+from crewday.mail.models import Mail
 from crewday.mail.queries import select_attached_files
+from crewday.mail.recipients import Recipient
 from crewday.mail.schemas import MailContent
 from crewday.mail.secure_pages import measure_pages
 from crewday.organization.models import Member
@@ -32,7 +33,7 @@ async def validate_references(session: ServiceSession, sender: CurrentMember, co
             raise InvalidInputError("member_unavailable", field="approverId")
 
 
-async def validate_submission(session: ServiceSession, mail: Mail, recipients: Sequence[MailRecipient]) -> None:
+async def validate_submission(session: ServiceSession, mail: Mail, recipients: Sequence[Recipient]) -> None:
     """Apply the rules that a draft is exempt from to `mail`, whose attachments are stored."""
     if not mail.to:
         raise InvalidInputError("mail_recipient_required", field="to")
@@ -48,7 +49,7 @@ async def validate_submission(session: ServiceSession, mail: Mail, recipients: S
     await validate_attachments(session, mail, recipients)
 
 
-async def validate_attachments(session: ServiceSession, mail: Mail, recipients: Sequence[MailRecipient]) -> None:
+async def validate_attachments(session: ServiceSession, mail: Mail, recipients: Sequence[Recipient]) -> None:
     if mail.secure:
         for file in await session.scalars(select_attached_files(mail.id)):
             if not await measure_pages(session.context.storage, file):

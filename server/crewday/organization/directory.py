@@ -1,20 +1,21 @@
 from typing import Any
 
-from sqlalchemy import ColumnElement, Text, cast, select
+from sqlalchemy import ColumnElement, Text, cast, func, select
 
 from crewday.core.members import CurrentMember
-from crewday.core.models import Base
-from crewday.core.queries import build_json_array, build_json_object, get_table
+from crewday.core.queries import AnySelect, build_json_object
 from crewday.core.schemas import ApiModel
 from crewday.core.session import ServiceSession
-from crewday.organization.models import Department, Member
+from crewday.organization.models import Member
 from crewday.organization.queries import select_departments, select_visible_members
 from crewday.organization.schemas import CompanyDirectory, DepartmentView, MemberView
 
 
-def build_camel_case_object(entity: type[Base], view: type[ApiModel]) -> ColumnElement[Any]:
-    columns = get_table(entity).columns
-    return build_json_object(**{field.alias or name: columns[name] for name, field in view.model_fields.items()})
+def select_serialized_views(statement: AnySelect, view: type[ApiModel]) -> ColumnElement[Any]:
+    """Return the rows of `statement`, in its order, as a JSON array of `view`."""
+    columns = (statement.selected_columns[name].label(field.alias) for name, field in view.model_fields.items())
+    rows = statement.with_only_columns(*columns).subquery()
+    return func.array_to_json(func.array(select(rows.table_valued()).scalar_subquery()))
 
 
 async def fetch_directory_json(session: ServiceSession, *, member: CurrentMember) -> str:
@@ -22,17 +23,10 @@ async def fetch_directory_json(session: ServiceSession, *, member: CurrentMember
 
     PostgreSQL builds it, because creating a model for each of 10,000 members would block the event loop.
     """
-    departments = (
-        select_departments(member.org_id)
-        .order_by(None)
-        .with_only_columns(
-            build_json_array(build_camel_case_object(Department, DepartmentView), Department.sort, Department.name)
-        )
+    directory = build_json_object(
+        departments=select_serialized_views(select_departments(member.org_id), DepartmentView),
+        members=select_serialized_views(select_visible_members(member).order_by(Member.name, Member.id), MemberView),
     )
-    members = select_visible_members(member).with_only_columns(
-        build_json_array(build_camel_case_object(Member, MemberView), Member.name, Member.id)
-    )
-    directory = build_json_object(departments=departments.scalar_subquery(), members=members.scalar_subquery())
     return (await session.execute(select(cast(directory, Text)))).scalar_one()
 
 

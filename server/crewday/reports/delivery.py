@@ -1,11 +1,14 @@
 """Publication of a submitted report to its recipients: deliveries, notifications and the search entry."""
 
-from sqlalchemy import delete, func, select
+from functools import cache
+
+from sqlalchemy import Executable, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from crewday.comments.mentions import find_mentioned_ids, notify_mentioned_members
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
+from crewday.core.queries import execute_without_orm, get_table
 from crewday.core.rich_text import extract_plain_text
 from crewday.core.session import ServiceSession
 from crewday.files.attachments import fetch_attachment_text
@@ -66,13 +69,17 @@ async def redeliver_report(
     )
 
 
-async def publish_content(session: ServiceSession, report: Report, content: ReportContent) -> None:
-    deliveries = select(Report.id, func.unnest(Report.recipient_ids), Report.date, Report.submitted_at)
-    await session.execute(
-        insert(ReportDelivery)
-        .from_select(["report_id", "recipient_id", "date", "submitted_at"], deliveries.where(Report.id == report.id))
-        .on_conflict_do_nothing()
+@cache
+def build_delivery_statement() -> Executable:
+    deliveries = select(Report.id, func.unnest(Report.recipient_ids), Report.date, Report.submitted_at).where(
+        Report.id == bindparam("delivered_id")
     )
+    column_names = ["report_id", "recipient_id", "date", "submitted_at"]
+    return insert(get_table(ReportDelivery)).from_select(column_names, deliveries).on_conflict_do_nothing()
+
+
+async def publish_content(session: ServiceSession, report: Report, content: ReportContent) -> None:
+    await execute_without_orm(session, build_delivery_statement(), {"delivered_id": report.id})
     await index_report(session, report, content)
     session.queue_change(report.recipient_ids, Resource.REPORTS)
 

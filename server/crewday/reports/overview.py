@@ -5,10 +5,9 @@ from sqlalchemy import func, select
 
 from crewday.core.clock import get_current_time
 from crewday.core.members import CurrentMember
-from crewday.core.queries import AnySelect, build_json_array, build_json_object
+from crewday.core.queries import AnySelect, build_json_array, build_json_object, execute_without_orm
 from crewday.core.session import ServiceSession
-from crewday.organization.models import Member
-from crewday.organization.queries import select_active_member_ids
+from crewday.organization.queries import filter_active_member_ids
 from crewday.reports.days import load_report_days
 from crewday.reports.models import Report, ReportType
 from crewday.reports.queries import SORT_KEYS, select_filtered_reports
@@ -49,13 +48,13 @@ def build_totals_statement() -> AnySelect:
 async def get_overview(session: ServiceSession, *, member: CurrentMember) -> ReportOverview:
     rules = await load_effective_rules(session, member.org_id)
     rule = rules.get(member.dept_id)
-    totals = (await session.execute(build_totals_statement(), member.bind_values)).one()
+    totals = (await execute_without_orm(session, build_totals_statement(), member.bind_values)).one()
     recent_reports = [RecentDailyReport.model_validate(report) for report in totals.recent_reports]
 
     latest_recipient_ids = recent_reports[0].recipient_ids if recent_reports else []
     rule_recipient_ids = [member_id for member_id in rule.recipient_ids if member_id != member.id] if rule else []
     recipient_ids = rule_recipient_ids or latest_recipient_ids
-    active_ids = set(await session.scalars(select_active_member_ids(member.org_id).where(Member.id.in_(recipient_ids))))
+    active_ids = await filter_active_member_ids(session, org_id=member.org_id, member_ids=recipient_ids)
 
     today = get_current_time().date()
     return ReportOverview(

@@ -13,9 +13,11 @@ from crewday.search.tokens import WORD_CHARACTER, Term, fold_text
 SNIPPET_LENGTH = 140
 SNIPPET_LEAD_LENGTH = 30
 # Without a separator, headings and list items would read as one sentence.
-UNPUNCTUATED_LINE_END_PATTERN = re.compile(r"(?<=\w)\n+(?=\S)")
+UNPUNCTUATED_LINE_END_PATTERN = re.compile(r"\n(?<=\w\n)\n*(?=\S)")
 
 WORD_CHARACTER_PATTERN = regex.compile(WORD_CHARACTER, regex.VERSION1)
+# Lowercase ASCII, Hangul syllables and unified ideographs are most of a text, and folding does not change them.
+FOLDABLE_CHARACTER_PATTERN = re.compile(r"[^ -@a-z\uac00-\ud7a3\u4e00-\u9fff]")
 
 fold_character = cache(fold_text)
 
@@ -33,12 +35,12 @@ def find_folded_spans(folded_text: str, term: Term) -> list[tuple[int, int]]:
 
 def find_match_spans(text: str, terms: set[Term]) -> list[tuple[int, int]]:
     """Return the sorted `(start, end)` offsets in `text` of each occurrence of `terms`."""
-    folded_text = text.lower() if text.isascii() else "".join(map(fold_character, text))
+    folded_text = FOLDABLE_CHARACTER_PATTERN.sub(lambda match: fold_character(match[0]), text)
     spans = sorted(span for term in terms for span in find_folded_spans(folded_text, term))
     if len(folded_text) == len(text):
         return spans
     # Folding expands some characters, such as "ß" to "ss".
-    end_offsets = list(accumulate(len(fold_character(character)) for character in text))
+    end_offsets = list(accumulate(map(len, map(fold_character, text))))
     return [(bisect_right(end_offsets, start), bisect_left(end_offsets, end) + 1) for start, end in spans]
 
 

@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import Executable, delete
 from sqlalchemy.dialects.postgresql import insert
 
-from crewday.core.queries import get_table
+from crewday.core.queries import execute_without_orm, get_table
 from crewday.core.session import ServiceSession
 from crewday.core.targets import Target
 from crewday.search.models import SearchEntry, SearchScope
@@ -68,7 +68,7 @@ def build_upsert_statement() -> Executable:
 
 async def index_document(session: ServiceSession, document: SearchDocument) -> None:
     """Add or replace the entry of a record. The text of its comments is kept."""
-    await session.execute(build_upsert_statement(), build_entry_values(document))
+    await execute_without_orm(session, build_upsert_statement(), build_entry_values(document))
 
 
 async def index_comments(session: ServiceSession, source: Target, comment_text: str) -> None:

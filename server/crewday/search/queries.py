@@ -22,11 +22,11 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, array
 
 from crewday.core.context import ServerContext
 from crewday.core.members import BOUND_MEMBER
-from crewday.core.queries import AnySelect
+from crewday.core.queries import AnySelect, bind_row_count
 from crewday.core.targets import TargetPolicy, TargetType
 from crewday.organization.models import Organization
 from crewday.organization.queries import select_ancestor_department_ids, select_member_summary
@@ -44,6 +44,8 @@ SCOPE_TARGET_TYPES = {
     SearchScope.APPROVAL: TargetType.APPROVAL,
     SearchScope.TASK: TargetType.TASK,
 }
+# The subquery hides the tokens from the planner, which then reuses one plan instead of planning each search.
+TOKENS = select(bindparam("tokens", type_=ARRAY(Text))).scalar_subquery()
 PHRASES = bindparam("phrases", type_=ARRAY(Text))
 
 
@@ -75,7 +77,9 @@ def select_matches(policies: ScopePolicies, quarter_index: SQLColumnExpression[i
             SearchEntry.comment_text,
         )
         .where(
-            SearchEntry.tokens.contains(func.array_append(bindparam("tokens", type_=ARRAY(Text)), quarter_token)),
+            # GIN skips ahead between separate conditions. Within one, it reads every entry of the rarest token.
+            SearchEntry.tokens.contains(array([quarter_token])),
+            SearchEntry.tokens.contains(TOKENS),
             SearchEntry.access_keys.overlap(build_access_keys(policies)),
             # Bigrams also match a text that has them apart. `phrases` holds LIKE patterns, and is usually empty.
             case(
@@ -119,7 +123,7 @@ def build_search_statement(context: ServerContext, filter_names: tuple[str, ...]
         .table_valued("quarter_index", with_ordinality="position")
         .render_derived()
     )
-    row_offset, row_limit = bindparam("row_offset", type_=Integer), bindparam("row_limit", type_=Integer)
+    row_offset, row_limit = bind_row_count("row_offset"), bind_row_count("row_limit")
     matches = (
         select_matches(policies, quarters.c.quarter_index)
         .filter_by(**{name: bindparam(name) for name in filter_names})

@@ -1,10 +1,9 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
-
 from crewday.core.clock import get_current_time
 from crewday.core.members import CurrentMember
+from crewday.core.queries import convert_to_dicts, execute_without_orm
 from crewday.core.session import ServiceSession
 from crewday.search.highlight import build_snippet, highlight_text
 from crewday.search.models import SearchScope
@@ -38,12 +37,13 @@ async def search_records(
         "row_offset": (page_number - 1) * PAGE_SIZE,
         "row_limit": PAGE_SIZE + 1,
     }
-    rows = (await session.execute(build_search_statement(session.context, tuple(filter_values)), parameters)).all()
+    statement = build_search_statement(session.context, tuple(filter_values))
+    rows = convert_to_dicts((await execute_without_orm(session, statement, parameters)).all())
     return SearchPage(items=[build_result(row, terms) for row in rows[:PAGE_SIZE]], has_more=len(rows) > PAGE_SIZE)
 
 
-def build_result(row: Row[*tuple[Any, ...]], terms: set[Term]) -> SearchResult:
+def build_result(row: dict[str, Any], terms: set[Term]) -> SearchResult:
     # A chat message has no title of its own.
-    title = highlight_text(row.title or row.container_name or row.author["name"], terms)
-    snippet = build_snippet(f"{row.text}\n{row.comment_text}", terms)
-    return SearchResult.model_validate(row._asdict() | {"title": title, "snippet": snippet})
+    title = highlight_text(row["title"] or row["container_name"] or row["author"]["name"], terms)
+    snippet = build_snippet(f"{row['text']}\n{row['comment_text']}", terms)
+    return SearchResult.model_validate(row | {"title": title, "snippet": snippet})

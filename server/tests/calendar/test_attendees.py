@@ -106,6 +106,13 @@ async def test_upcoming_events_merge_series_and_single_events_in_order(member_cl
     assert await list_upcoming_titles(member_client) == ["Daily", "Single", *["Daily"] * 8]
 
 
+async def test_upcoming_events_include_an_event_in_progress(member_client):
+    await create_event(member_client, title="Next", **build_times(2))
+    await create_event(member_client, title="In progress", **build_times(-0.25))
+
+    assert await list_upcoming_titles(member_client) == ["In progress", "Next"]
+
+
 async def test_upcoming_events_omit_declined_and_shared_events(member_client, colleague_client):
     await member_client.put_json("/calendar/sharing", {"viewerIds": [colleague_client.member_id]})
     await create_event(member_client, title="Shared", **build_times(1))
