@@ -12,7 +12,7 @@ async def board(admin_client):
 
 
 @pytest.fixture
-async def answer(colleague_client, post):
+async def answer_comment(colleague_client, post):
     return await colleague_client.post_json("/comments", build_comment("post", post, "@Jun ask the IT desk."))
 
 
@@ -20,37 +20,37 @@ async def accept_answer(client, post, comment_id):
     return await client.put(f"/posts/{post['id']}/accepted-answer", json={"commentId": comment_id})
 
 
-async def test_question_carries_accepted_answer(member_client, post, answer):
-    question = (await accept_answer(member_client, post, answer["id"])).json()
+async def test_question_carries_accepted_answer(member_client, post, answer_comment):
+    question = (await accept_answer(member_client, post, answer_comment["id"])).json()
 
-    assert question["acceptedCommentId"] == answer["id"]
-    assert question["acceptedAnswer"]["text"] == answer["text"]
+    assert question["acceptedCommentId"] == answer_comment["id"]
+    assert question["acceptedAnswer"]["text"] == answer_comment["text"]
     assert question["acceptedAnswer"]["mentions"] == [member_client.member_id]
 
 
-async def test_filters_separate_open_and_answered_questions(member_client, board, post, answer):
+async def test_filters_separate_open_and_answered_questions(member_client, board, post, answer_comment):
     await create_post(member_client, board, title="Still open")
-    await accept_answer(member_client, post, answer["id"])
+    await accept_answer(member_client, post, answer_comment["id"])
 
     assert await list_post_titles(member_client, board, filter="open") == ["Still open"]
     assert await list_post_titles(member_client, board, filter="answered") == [post["title"]]
 
 
-async def test_repeated_acceptance_notifies_answerer_once(member_client, colleague_client, post, answer):
-    await asyncio.gather(*(accept_answer(member_client, post, answer["id"]) for _ in range(2)))
+async def test_repeated_acceptance_notifies_answerer_once(member_client, colleague_client, post, answer_comment):
+    await asyncio.gather(*(accept_answer(member_client, post, answer_comment["id"]) for _ in range(2)))
 
     titles = [item["title"] for item in await colleague_client.get_items("/notifications")]
     assert titles == ["Jun Park accepted your answer"]
 
 
-async def test_only_asker_accepts(admin_client, post, answer):
-    assert (await accept_answer(admin_client, post, answer["id"])).status_code == 403
+async def test_only_asker_accepts(admin_client, post, answer_comment):
+    assert (await accept_answer(admin_client, post, answer_comment["id"])).status_code == 403
 
 
-async def test_answer_to_another_question_returns_422(member_client, board, answer):
+async def test_answer_to_another_question_returns_422(member_client, board, answer_comment):
     other_question = await create_post(member_client, board)
 
-    assert (await accept_answer(member_client, other_question, answer["id"])).status_code == 422
+    assert (await accept_answer(member_client, other_question, answer_comment["id"])).status_code == 422
 
 
 async def test_comment_on_general_post_cannot_be_accepted(admin_client):
@@ -60,21 +60,21 @@ async def test_comment_on_general_post_cannot_be_accepted(admin_client):
     assert (await accept_answer(admin_client, post, comment["id"])).json()["code"] == "post_not_question"
 
 
-async def test_asker_reopens_question(member_client, post, answer):
-    await accept_answer(member_client, post, answer["id"])
+async def test_asker_reopens_question(member_client, post, answer_comment):
+    await accept_answer(member_client, post, answer_comment["id"])
 
     assert (await accept_answer(member_client, post, None)).json()["acceptedAnswer"] is None
 
 
-async def test_deleting_accepted_answer_reopens_question(member_client, colleague_client, post, answer):
-    await accept_answer(member_client, post, answer["id"])
+async def test_deleting_accepted_answer_reopens_question(member_client, colleague_client, post, answer_comment):
+    await accept_answer(member_client, post, answer_comment["id"])
 
-    await colleague_client.delete_json(f"/comments/{answer['id']}")
+    await colleague_client.delete_json(f"/comments/{answer_comment['id']}")
 
     assert (await get_post(member_client, post))["acceptedCommentId"] is None
 
 
-async def test_answered_question_can_be_deleted(member_client, post, answer):
-    await accept_answer(member_client, post, answer["id"])
+async def test_answered_question_can_be_deleted(member_client, post, answer_comment):
+    await accept_answer(member_client, post, answer_comment["id"])
 
     assert (await member_client.delete(f"/posts/{post['id']}")).status_code == 204

@@ -7,15 +7,15 @@ from tests.support.media import build_photo, read_photo_location
 
 
 @pytest.fixture
-async def room(member_client, colleague_client):
+async def direct_room(member_client, colleague_client):
     return await open_direct_room(member_client, colleague_client)
 
 
 @pytest.fixture
-async def shared_document(room, personal_folder, member_client):
+async def shared_document(direct_room, personal_folder, member_client):
     """A personal document whose first version `member_client` sent to `colleague_client`."""
     document = await upload_document(member_client, personal_folder)
-    await send_message(member_client, room, "", kind="file", fileIds=[document["file"]["id"]])
+    await send_message(member_client, direct_room, "", kind="file", fileIds=[document["file"]["id"]])
     return document
 
 
@@ -37,10 +37,10 @@ async def test_share_gives_no_access_to_document_or_folder(shared_document, pers
     assert (await colleague_client.get(f"/folders/{personal_folder['id']}/entries")).status_code == 404
 
 
-async def test_rename_leaves_earlier_share_unchanged(room, shared_document, member_client, colleague_client):
+async def test_rename_leaves_earlier_share_unchanged(direct_room, shared_document, member_client, colleague_client):
     await apply_action(member_client, shared_document, "rename", name="forecast.txt")
 
-    [message] = await list_messages(colleague_client, room)
+    [message] = await list_messages(colleague_client, direct_room)
 
     assert message["attachments"][0]["name"] == "budget.txt"
 
@@ -63,9 +63,9 @@ async def test_stored_photo_is_downloaded_byte_for_byte(folder, member_client, c
     assert (await download_document(colleague_client, document)).content == content
 
 
-async def test_shared_photo_has_no_location(room, personal_folder, member_client, colleague_client):
+async def test_shared_photo_has_no_location(direct_room, personal_folder, member_client, colleague_client):
     document = await upload_document(member_client, personal_folder, "site.jpg", build_photo(has_location=True))
 
-    await send_message(member_client, room, "", kind="image", fileIds=[document["file"]["id"]])
+    await send_message(member_client, direct_room, "", kind="image", fileIds=[document["file"]["id"]])
 
     assert not read_photo_location((await download_document(colleague_client, document)).content)

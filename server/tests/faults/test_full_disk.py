@@ -18,22 +18,22 @@ def build_mount_prefix(directory):
 
 
 @pytest.fixture(params=["CREWDAY_STORAGE_URL", "TMPDIR"])
-def api(request, settings, tmp_path):
+def small_disk_api(request, settings, tmp_path):
     disk_directory = tmp_path / "disk"
     disk_directory.mkdir()
     mount_prefix = build_mount_prefix(disk_directory)
     if not shutil.which("unshare") or subprocess.run([*mount_prefix, "true"]).returncode != 0:
         pytest.skip("requires Linux user namespaces")
-    api = ApiProcess(settings, tmp_path / "api.log")
-    api.command = [*mount_prefix, *api.command]
-    api.popen_options["env"][request.param] = (
+    small_disk_api = ApiProcess(settings, tmp_path / "api.log")
+    small_disk_api.command = [*mount_prefix, *small_disk_api.command]
+    small_disk_api.popen_options["env"][request.param] = (
         str(disk_directory) if request.param == "TMPDIR" else disk_directory.as_uri()
     )
-    return api
+    return small_disk_api
 
 
-async def test_upload_to_a_full_disk_gets_507_and_frees_its_space(api, member_client):
-    async with run_processes(api), HttpClient(api.address, member_client.token) as client:
+async def test_upload_to_a_full_disk_gets_507_and_frees_its_space(small_disk_api, member_client):
+    async with run_processes(small_disk_api), HttpClient(small_disk_api.address, member_client.token) as client:
         failed_response = await post_file(client, bytes(2 * DISK_BYTES))
         next_response = await post_file(client, bytes(DISK_BYTES * 3 // 4))
 

@@ -73,11 +73,13 @@ class MixedLoad:
 
 
 @pytest.fixture
-async def subscriber(cluster, http_clients, member_client, room):
+async def room_subscriber(cluster, http_clients, member_client, room):
     addresses = [api.address for api in cluster.apis]
-    subscriber = RoomSubscriber(RetryingClient(http_clients), addresses=addresses, token=member_client.token, room=room)
-    task = asyncio.create_task(subscriber.receive_messages())
-    yield subscriber
+    room_subscriber = RoomSubscriber(
+        RetryingClient(http_clients), addresses=addresses, token=member_client.token, room=room
+    )
+    task = asyncio.create_task(room_subscriber.receive_messages())
+    yield room_subscriber
     task.cancel()
     with pytest.raises(asyncio.CancelledError):
         await task
@@ -96,10 +98,10 @@ async def assert_stored_once(acknowledged_ids, *, author, recipient, room):
 
 @pytest.mark.parametrize("inject_fault", [kill_api, kill_worker, restart_redis, crash_postgresql])
 async def test_every_acknowledged_write_is_delivered_once(
-    inject_fault, cluster, context, http_clients, member_client, colleague_client, room, subscriber, smtp_inbox
+    inject_fault, cluster, context, http_clients, member_client, colleague_client, room, room_subscriber, smtp_inbox
 ):
     async def check_deliveries():
-        return min(len(smtp_inbox.recipients), len(subscriber.message_ids_by_sequence)) >= WRITES_PER_KIND
+        return min(len(smtp_inbox.recipients), len(room_subscriber.message_ids_by_sequence)) >= WRITES_PER_KIND
 
     smtp_inbox.recipients.clear()
     load = MixedLoad(RetryingClient(http_clients), room, colleague_client)
@@ -109,5 +111,5 @@ async def test_every_acknowledged_write_is_delivered_once(
     await wait_until(check_deliveries, PROCESS_TIMEOUT_SECONDS)
 
     await assert_stored_once(acknowledged_ids, author=member_client, recipient=colleague_client, room=room)
-    assert subscriber.message_ids_by_sequence == dict(enumerate(acknowledged_ids["message"], start=1))
+    assert room_subscriber.message_ids_by_sequence == dict(enumerate(acknowledged_ids["message"], start=1))
     assert sorted(address.partition("@")[0] for address in smtp_inbox.recipients) == sorted(acknowledged_ids["mail"])
