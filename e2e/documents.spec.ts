@@ -130,6 +130,22 @@ test('Undo restores a trashed document', async ({ organization, openApp }) => {
   await expect(getRow(page, 'plan.txt')).toBeVisible();
 });
 
+test('Delete forever withdraws the offer to undo', async ({ organization, openApp }) => {
+  await storeFile(organization.admin, organization.admin.id);
+  const { page } = await openApp(organization.admin, { route: 'documents' });
+  await chooseMenuAction(page, 'plan.txt', 'Move to trash');
+  await pressButton(page, 'Trash');
+  await chooseMenuAction(page, 'plan.txt', 'Delete forever');
+
+  await page
+    .getByRole('dialog', { name: /^Delete/ })
+    .getByRole('button', { name: 'Delete forever' })
+    .click();
+
+  await expect(getRow(page, 'plan.txt')).toBeHidden();
+  expect(await getRow(page, 'Undo').count()).toBe(0);
+});
+
 test('a document shared to chat stays at the shared version', async ({ organization, openApp }) => {
   const { jun, mina, route } = await createTestGroup(organization);
   await storeFile(jun, jun.id);

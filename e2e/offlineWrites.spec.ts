@@ -1,4 +1,12 @@
-import { createFile, createFolder, listEvents, listMessages } from '@/api/generated';
+import {
+  createFile,
+  createFolder,
+  createProject,
+  createTask,
+  getProject,
+  listEvents,
+  listMessages,
+} from '@/api/generated';
 
 import { expect, test } from './fixtures';
 import { getButton, getSheetButton, pressButton } from './support/buttons';
@@ -99,4 +107,27 @@ test('Undo cancels a move to the trash that is still queued', async ({ organizat
   await pressButton(page, 'Undo');
 
   await expect(getButton(page, /^plan.txt/)).not.toContainText('Waiting');
+});
+
+test('a project that is closed offline first receives its queued task change', async ({ organization, openApp }) => {
+  const { client } = organization.admin;
+  const { data: project } = await createProject({ client, body: { name: 'Warehouse move' } });
+  const { data: task } = await createTask({ client, body: { projectId: project.id, title: 'Order labels' } });
+  const app = await openApp(organization.admin, { route: `projects/${project.id}` });
+  const { page } = app;
+  await expect(page.getByText('Order labels')).toBeVisible();
+  await app.goOffline();
+
+  await app.navigate(`tasks/${task.id}`);
+  await page.getByRole('tab', { name: 'Done', exact: true }).click();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More options');
+  await getSheetButton(page, 'Close project').click();
+  await getButton(page.getByRole('dialog', { name: /^Close/ }), 'Close project').click();
+  await expect(page.getByText('Your change is waiting to send')).toBeVisible();
+  await app.goOnline();
+
+  await expect
+    .poll(async () => (await getProject({ client, path: { id: project.id } })).data)
+    .toMatchObject({ status: 'closed', taskCounts: { done: 1 } });
 });

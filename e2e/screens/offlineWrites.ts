@@ -55,6 +55,17 @@ defineScreens('offlineWrites', [
       await pressButton(page, /^Forklift inspection/);
     },
   },
+  {
+    name: 'deleted-event',
+    route: 'calendar?date=2036-03-01',
+    async prepare(page, app) {
+      await queueEvent(page, app);
+      await pressButton(page, /^Forklift inspection/);
+      await pressButton(page, 'Delete event');
+      await getSheetButton(page, 'Delete').click();
+      await getButton(page, 'New event').waitFor();
+    },
+  },
   { name: 'message', route: 'chat', prepare: queueMessageEdit },
   {
     name: 'rooms',

@@ -68,6 +68,7 @@ export function EventActions({ event, reference }: Props): ReactNode {
     });
   }
 
+  if (event.isDeleted) return null;
   return (
     <>
       <IconButton icon={MessageCircle} label={t('event.share')} onPress={shareEvent} />

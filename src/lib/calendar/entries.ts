@@ -17,7 +17,7 @@ export type CalendarEntry = TimeSpan & {
   layer: CalendarLayer;
   style: LayerStyle;
   isAllDay: boolean;
-  /** A declined event or a finished task. */
+  /** A declined or deleted event, or a finished task. */
   isInactive: boolean;
   /** The colleague whose shared layer is the only reason that the entry is visible. */
   sharedById?: string;
@@ -40,7 +40,7 @@ export function toEventEntry(event: ShownEvent<EventSummary>, memberId: string):
     layer,
     style: isShared ? SHARED_STYLE : LAYER_STYLES[layer],
     isAllDay: allDay,
-    isInactive: response === 'declined',
+    isInactive: response === 'declined' || event.isDeleted === true,
     sharedById: isShared ? ownerRef : undefined,
     ...(allDay ? getDateSpan(start, end) : { startTime: Date.parse(start), endTime: Date.parse(end) }),
   };

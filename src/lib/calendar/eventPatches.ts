@@ -16,6 +16,8 @@ export type ShownEvent<Event extends EventSummary = EventView> = Patched<Event> 
   occurrence?: string;
   /** Only the server expands a repeat, so the occurrences of a new or rescheduled series are unknown until it is sent. */
   hasUnsentSchedule?: boolean;
+  /** The event stays listed until its deletion is sent, because its attendees still expect it. */
+  isDeleted?: boolean;
 };
 
 type EventPatch = RecordPatch<ShownEvent>;
@@ -27,7 +29,8 @@ export function toShownEvent<Event extends EventSummary>(event: Event): ShownEve
 }
 
 export function patchEvents(events: EventSummary[], patches: QueuedPatch<ShownEvent>[]): ShownEvent<EventSummary>[] {
-  return patchList<ShownEvent<EventSummary>>(events.map(toShownEvent), patches);
+  const shownEvents = patchList<ShownEvent<EventSummary>>(events.map(toShownEvent), patches);
+  return shownEvents.filter(({ isDeleted, isUnsent }) => !isDeleted || isUnsent);
 }
 
 function buildAttendees(attendeeIds: string[], oldAttendees: AttendeeView[], context: PatchContext): AttendeeView[] {
@@ -104,7 +107,7 @@ export function buildUpdatePatches(
 
 export function buildDeletePatches(id: string, occurrence: string | undefined): EventPatch[] {
   const matches = occurrence ? [{ id, occurrence }] : [{ id }, { seriesId: id }];
-  return matches.map((match) => ({ type: 'remove', match }));
+  return matches.map((match) => ({ type: 'update', match, fields: { isDeleted: true, reminderMinutes: null } }));
 }
 
 export function buildReplyPatches(

@@ -8,6 +8,7 @@ import { InvitationBar } from '@/components/calendar/InvitationBar';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
+import type { ShownEvent } from '@/lib/calendar/eventPatches';
 import type { ScreenProps } from '@/navigation/types';
 import { useEvent, useListedEvent } from '@/services/calendar/events';
 
@@ -15,6 +16,12 @@ export function EventScreen({ route: { params } }: ScreenProps<'EventDetail'>): 
   const { t } = useTranslation(['calendar', 'sync']);
   const { data: loadedEvent, error, fetchStatus, refetch } = useEvent(params);
   const listedEvent = useListedEvent(params);
+
+  function describeUnsentChange({ isDeleted, hasUnsentSchedule }: Partial<ShownEvent>): string | undefined {
+    if (isDeleted) return t('sync:unsent.deletion');
+    return hasUnsentSchedule ? t('sync:unsent.schedule') : undefined;
+  }
+
   return (
     <DetailScaffold
       title={t('event.label')}
@@ -22,13 +29,13 @@ export function EventScreen({ route: { params } }: ScreenProps<'EventDetail'>): 
       errorTitle={t('event.loadError')}
       unavailableTitle={t('event.unavailable')}
       renderActions={() => loadedEvent && <EventActions event={loadedEvent} reference={params} />}
-      renderFooter={(event) => event.response && <InvitationBar event={event} response={event.response} />}
+      renderFooter={(event) =>
+        event.response && !event.isDeleted && <InvitationBar event={event} response={event.response} />
+      }
     >
       {(event) => (
         <>
-          {event.isUnsent && (
-            <UnsentChangeBanner message={event.hasUnsentSchedule ? t('sync:unsent.schedule') : undefined} />
-          )}
+          {event.isUnsent && <UnsentChangeBanner message={describeUnsentChange(event)} />}
           <EventDetails event={event} />
           {loadedEvent && <EventPeople event={loadedEvent} />}
           {!loadedEvent && fetchStatus === 'fetching' && <RowsSkeleton leading="avatar" rowCount={2} />}
