@@ -29,3 +29,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 beforeEach(() => require('@react-native-async-storage/async-storage').clear());
+
+// React Native's Jest preset reports fontScale=2, which selects the layouts for large text.
+beforeEach(() => require('./fontScale').setFontScale(1));
