@@ -107,6 +107,7 @@ defineScreens('admin', [
       await chooseMemberFile(page, MEMBER_FILE);
       await page.getByRole('heading', { name: 'Import preview' }).waitFor();
     },
+    submit: 'Import 3 members',
   },
   {
     name: 'import-result',
@@ -147,6 +148,14 @@ defineScreens('admin', [
     login: 'admin',
     route: 'admin/devices',
     prepare: (page) => enterSearch(page, 'zeppelin'),
+  },
+  // The server translates the entries, so they are fetched again in Korean.
+  {
+    name: 'audit-log-translated',
+    login: 'admin',
+    route: 'admin/audit-log',
+    prepare: (page) => page.evaluate(() => automation.resetQueries()),
+    repeatsPrepare: true,
   },
   { name: 'device-menu', login: 'admin', route: 'admin/devices', buttons: [/^Options for/] },
   { name: 'decline-device', login: 'admin', route: 'admin/devices', buttons: ['Decline'] },

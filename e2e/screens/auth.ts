@@ -82,6 +82,7 @@ defineScreens('auth', [
     },
   },
   { name: 'revoked', login: null, prepare: (page) => showEndedSession(page, 'device_revoked', 'access was removed') },
+  { name: 'disabled', login: null, prepare: (page) => showEndedSession(page, 'member_disabled', 'was disabled') },
   { name: 'expired', login: null, prepare: (page) => showEndedSession(page, 'session_expired', 'Sign in again') },
   {
     name: 'required-password-change',

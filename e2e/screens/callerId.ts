@@ -17,4 +17,5 @@ defineScreens('callerId', [
   { name: 'off', route: 'caller-id', states: ['offline'] },
   { name: 'overlay-missing', route: 'caller-id', states: [], prepare: enablePopup },
   { name: 'ready', route: 'caller-id', states: [], prepare: finishSetup },
+  { name: 'permissions', route: 'caller-id', states: [], scrollsToEnd: true },
 ]);

@@ -24,13 +24,7 @@ async function fillPasswords(page: Page): Promise<void> {
 
 defineScreens('more', [
   { name: 'more', login: 'admin', route: 'more', states: [] },
-  {
-    name: 'more-end',
-    login: 'admin',
-    route: 'more',
-    prepare: (page) => page.getByText(/^Crewday \d/).scrollIntoViewIfNeeded(),
-    repeatsPrepare: true,
-  },
+  { name: 'more-end', login: 'admin', route: 'more', states: [], scrollsToEnd: true },
   { name: 'more-member', route: 'more', states: [] },
   { name: 'profile', route: 'profile', states: [] },
   { name: 'photo-menu', login: 'approver', route: 'profile', buttons: ['Change profile photo'] },

@@ -11,6 +11,7 @@ const VIEWPORTS: Partial<Record<Variant, ViewportSize>> = {
   korean: { width: 320, height: 693 },
 };
 const LARGE_FONT_SCALE = 2;
+const MAX_SCROLL_DISTANCE = 10_000;
 const QUIET_PERIOD_MS = 250;
 /** A recording timer or a playing video never stops changing the page. */
 const MAX_SETTLE_TIME_MS = 3000;
@@ -41,6 +42,12 @@ export async function waitUntilSettled(page: Page, state: State): Promise<void> 
       }),
     [QUIET_PERIOD_MS, MAX_SETTLE_TIME_MS],
   );
+}
+
+export async function scrollToEnd(page: Page, state: State): Promise<void> {
+  await waitUntilSettled(page, state);
+  await page.mouse.move(PHONE_VIEWPORT.width / 2, PHONE_VIEWPORT.height / 2);
+  await page.mouse.wheel(0, MAX_SCROLL_DISTANCE);
 }
 
 /** Saves a screenshot and returns the accessibility and text layout violations in what it shows. */

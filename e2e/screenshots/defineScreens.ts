@@ -6,7 +6,7 @@ import type { Destination } from '../../dev/automation';
 import type { AppDriver } from '../support/AppDriver';
 import { getServiceUrl } from '../support/serviceUrls';
 import { type ButtonName, dismissSheet, pressButtonsByIndex, pressButtonsByName } from './buttons';
-import { applyVariant, captureScreen, waitUntilSettled } from './capture';
+import { applyVariant, captureScreen, scrollToEnd, waitUntilSettled } from './capture';
 import { DemoAppPool, getDemoClient, type LoginName } from './demoApps';
 import { selection, type State } from './selection';
 
@@ -25,6 +25,8 @@ type ScreenDefinition = {
   repeatsPrepare?: boolean;
   /** The English names of the buttons that open a sheet or show a form's errors. They are pressed again in Korean. */
   buttons?: ButtonName[];
+  /** Scrolls to the end of the content in every variant. */
+  scrollsToEnd?: boolean;
   /** The English name of the button that saves. It is pressed last, in the `saving` and `save-error` states only. */
   submit?: ButtonName;
   /** The states to capture besides `loaded` and those of `submit`. */
@@ -130,6 +132,7 @@ async function captureVariants(
       if (screen.repeatsPrepare) await screen.prepare?.(page, app);
       await page.evaluate(() => automation.retranslatePage());
     }
+    if (screen.scrollsToEnd) await scrollToEnd(page, state);
     violations.push(...(await captureScreen(page, screenPath, state, variant)));
   }
   return violations;
