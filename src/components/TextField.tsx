@@ -9,7 +9,7 @@ import { Icon, type IconComponent } from './Icon';
 import { IconButton } from './IconButton';
 import { Input, type InputProps } from './Input';
 
-const SINGLE_LINE_STYLE = { flex: 1, minHeight: 48 };
+const SINGLE_LINE_STYLE = { flex: 1, minHeight: 48, paddingTop: 8, paddingBottom: 8 };
 const MULTILINE_STYLE = { flex: 1, minHeight: 104, maxHeight: 200, paddingTop: 13, paddingBottom: 13 };
 
 export type TextFieldProps = FieldProps &

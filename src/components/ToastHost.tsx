@@ -52,7 +52,7 @@ export function ToastHost(): ReactNode {
         <ThemeRoot scheme="dark" className="w-full max-w-[420px] self-center">
           <View
             role={isError ? 'alert' : 'status'}
-            className={`flex-row items-center justify-end gap-x-2.5 rounded-card border border-border bg-fill px-4 ${isLargeText ? 'flex-wrap' : ''}`}
+            className={`flex-row items-center justify-end gap-x-2.5 rounded-card border border-foreground-muted/40 bg-fill px-4 ${isLargeText ? 'flex-wrap' : ''}`}
             style={{ boxShadow: SHADOWS.overlay }}
           >
             <Icon icon={isError ? CircleAlert : CircleCheck} size={18} color={isError ? 'red' : 'green'} />

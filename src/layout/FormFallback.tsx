@@ -8,14 +8,20 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 import { ScrollBody } from './ScrollBody';
 
-type Props = Pick<ScreenFrameProps, 'background'> & { title: string; query: ScreenQuery };
+type Props = Pick<ScreenFrameProps, 'background'> & {
+  title: string;
+  query: ScreenQuery;
+  /** Shown when `query` has loaded a collection that lacks the record. */
+  children?: ReactNode;
+};
 
 /** Shown in place of a form until the record that it edits has loaded. */
-export function FormFallback({ title, query, background }: Props): ReactNode {
+export function FormFallback({ title, query, background, children }: Props): ReactNode {
   return (
     <ScreenFrame background={background} header={<ScreenHeader variant="modal" title={title} />}>
       <ScrollBody>
         <QueryFallback query={query} skeleton={<FieldsSkeleton />} />
+        {query.data !== undefined && children}
       </ScrollBody>
     </ScreenFrame>
   );

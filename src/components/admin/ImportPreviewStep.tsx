@@ -18,6 +18,7 @@ import { ListScaffold } from '@/layout/ListScaffold';
 import { ScreenHeader } from '@/layout/ScreenHeader';
 import { buildImportSections, type ImportItem, summarizeImport } from '@/lib/admin/importSections';
 import type { ImportPreview, MemberImport } from '@/services/admin/memberImport';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const ITEM_TILES = {
   problem: { icon: CircleAlert, tone: 'red' },
@@ -48,6 +49,7 @@ export function ImportPreviewStep({
   const { t } = useTranslation('admin');
   const { fileName, report } = preview;
   const sections = useMemo(() => buildImportSections(report), [report]);
+  const isLargeText = useIsLargeText();
   const memberCount = report.added.length + report.updated.length;
   const ignoredColumns = report.ignoredColumns.join(', ');
   return (
@@ -56,7 +58,13 @@ export function ImportPreviewStep({
       offlineMessage={t('import.offline')}
       footer={
         <FooterBar>
-          <Button variant="secondary" label={t('import.changeFile')} isDisabled={isImporting} onPress={chooseFile} />
+          <Button
+            variant="secondary"
+            label={t('import.changeFile')}
+            isDisabled={isImporting}
+            onPress={chooseFile}
+            className={isLargeText ? 'grow' : ''}
+          />
           <Button
             label={t('import.confirm', { count: memberCount })}
             isDisabled={memberCount === 0}

@@ -1,5 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,6 +17,7 @@ import {
 } from '@/stores/preferences';
 
 const APPEARANCES: AppearancePreference[] = ['system', 'light', 'dark'];
+const APPEARANCE_ICONS = { system: SunMoon, light: Sun, dark: Moon };
 const LANGUAGES: LanguagePreference[] = ['system', 'en', 'ko'];
 
 export function AppearanceRow(): ReactNode {
@@ -23,7 +26,11 @@ export function AppearanceRow(): ReactNode {
   const title = t('appearance.title');
 
   async function pickAppearance(): Promise<void> {
-    const options = APPEARANCES.map((value) => ({ value, label: t(`appearance.${value}`) }));
+    const options = APPEARANCES.map((value) => ({
+      value,
+      label: t(`appearance.${value}`),
+      icon: APPEARANCE_ICONS[value],
+    }));
     const pickedAppearance = await pickOption({ title, options, value: appearance });
     if (pickedAppearance) setAppearancePreference(pickedAppearance);
   }

@@ -13,6 +13,7 @@ import { pickChangedFields } from '@/lib/pickChangedFields';
 import type { ScreenProps } from '@/navigation/types';
 import { useUpdateMember } from '@/services/admin/organization';
 import { useDirectory } from '@/services/directory';
+import { MemberNotFound } from '@/components/organization/MemberNotFound';
 
 function MemberEditForm({ member }: { member: MemberView }): ReactNode {
   const { t } = useTranslation('admin');
@@ -41,5 +42,10 @@ export function MemberEditScreen({ route }: ScreenProps<'MemberEdit'>): ReactNod
   const { t } = useTranslation('admin');
   const query = useDirectory();
   const member = query.data?.membersById.get(route.params.memberId);
-  return member ? <MemberEditForm member={member} /> : <FormFallback title={t('members.edit')} query={query} />;
+  if (member) return <MemberEditForm member={member} />;
+  return (
+    <FormFallback title={t('members.edit')} query={query}>
+      <MemberNotFound directoryQuery={query} />
+    </FormFallback>
+  );
 }
