@@ -80,6 +80,9 @@ async function expectOneRoundTrip(app: AppDriver, screens: Screen[]) {
   }
   const expectedUrls = answeredUrls.filter((url) => !SOCKET_CATCH_UP_PATTERN.test(url));
 
+  // `resetQueries` would refetch the queries of a screen that is still mounted.
+  await app.page.evaluate(() => automation.resetNavigation());
+  await expect(app.page.getByRole('heading', { name: 'More' })).toBeVisible();
   await stallReads(app.page);
   const stalledUrls = recordReads(app.page);
   await app.page.evaluate(() => automation.resetQueries());
