@@ -1,6 +1,6 @@
 import { Contact } from 'expo-contacts';
 
-export type NewContact = {
+type NewContact = {
   name: string;
   company: string;
   department?: string;

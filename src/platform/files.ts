@@ -7,7 +7,7 @@ import { Image } from 'expo-image';
  */
 export type LocalPath = `documents/${string}` | `cache/${string}`;
 
-export type ByteRange = { offset: number; length: number };
+type ByteRange = { offset: number; length: number };
 
 export interface FileAdapter {
   /** Moves a file that the camera, the recorder or a picker produced. */

@@ -11,7 +11,7 @@ export type Reminder = {
 };
 
 /** One feature's reminders. `name` is the channel's name in Android's notification settings. */
-export type ReminderGroup = { id: string; name: string };
+type ReminderGroup = { id: string; name: string };
 
 /** Local notifications that the system shows on time even when the app is closed. iOS keeps at most 64 in total. */
 export interface ReminderAdapter {

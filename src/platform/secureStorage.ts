@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-export type SecureKey = 'crewday.deviceId' | 'crewday.sessionToken';
+type SecureKey = 'crewday.deviceId' | 'crewday.sessionToken';
 
 export interface SecureStorageAdapter {
   /** Resolves with null only when `key` is absent. A rejection means that the value is unreadable for now. */

@@ -24,7 +24,7 @@ export type UploadRequest = TransferRequest & {
 };
 
 export type UploadResponse = { status: number; body: string };
-export type DownloadRequest = TransferRequest & { destination: LocalPath };
+type DownloadRequest = TransferRequest & { destination: LocalPath };
 export type MediaSource = { uri: string; headers?: Record<string, string>; useCaching?: boolean };
 
 /** A file on the phone, and the name under which other apps receive it. */
