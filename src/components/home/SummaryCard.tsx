@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import type { IconComponent } from '@/components/Icon';
@@ -9,6 +9,9 @@ import { Text } from '@/components/Text';
 import { TileCell } from '@/components/TileGrid';
 import type { Tone } from '@/theme/colors';
 import { useIsLargeText } from '@/theme/useIsLargeText';
+
+/** Below this window width, a smaller icon leaves room for a time such as "3:00 PM". */
+const NARROW_WINDOW_WIDTH = 360;
 
 type Props = {
   icon: IconComponent;
@@ -22,6 +25,7 @@ type Props = {
 export function SummaryCard({ icon, tone, label, value, onPress }: Props): ReactNode {
   // One line for each card leaves room for the notifications under a single column.
   const layoutClassName = useIsLargeText() ? 'flex-row flex-wrap items-baseline gap-x-2.5' : '';
+  const iconSize = useWindowDimensions().width < NARROW_WINDOW_WIDTH ? 32 : 40;
   return (
     <TileCell>
       <Card
@@ -30,7 +34,7 @@ export function SummaryCard({ icon, tone, label, value, onPress }: Props): React
         onPress={onPress}
         className="grow flex-row items-center gap-2.5"
       >
-        <IconTile icon={icon} tone={tone} />
+        <IconTile icon={icon} tone={tone} size={iconSize} />
         <View className={`-me-1.5 flex-1 ${layoutClassName}`}>
           {value === undefined ? (
             <SkeletonBlock className="my-[5px] h-3 w-10 rounded-full" />
