@@ -79,7 +79,7 @@ export function EntryBlock({ entry, date, variant, style }: Props): ReactNode {
             ))}
           </View>
           {isWide &&
-            [time, details].map((line) => (
+            [time, details].slice(0, lineCount - 1).map((line) => (
               <Text key={line} variant="caption" style={{ lineHeight }} {...textProps}>
                 {line}
               </Text>
