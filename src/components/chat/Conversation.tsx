@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { MessageView } from '@/api/generated';
 import { QueryFallback } from '@/layout/QueryFallback';
 import { getAvailableData } from '@/layout/queryState';
+import { ScrollBody } from '@/layout/ScrollBody';
 import { findReadOnlyReason } from '@/lib/chat/chatText';
 import { trackEmbeddedItem } from '@/navigation/openItem';
 import { useRoom } from '@/services/chat/rooms';
@@ -52,16 +53,18 @@ function RoomConversation({ roomId, messageId }: Props): ReactNode {
 
   if (!room) {
     return (
-      <QueryFallback
-        query={roomQuery}
-        skeleton={<MessagesSkeleton />}
-        errorTitle={t('room.loadError')}
-        unavailableTitle={t('room.unavailable')}
-      />
+      <ScrollBody>
+        <QueryFallback
+          query={roomQuery}
+          skeleton={<MessagesSkeleton />}
+          errorTitle={t('room.loadError')}
+          unavailableTitle={t('room.unavailable')}
+        />
+      </ScrollBody>
     );
   }
   return (
-    <View className="flex-1">
+    <View className="flex-1 border-t border-border">
       <RoomMessages room={room} isRoomCurrent={!roomQuery.isFetching} navigation={navigation} actions={actions} />
       <TypingIndicator roomId={roomId} />
       <ComposerFrame>

@@ -14,7 +14,7 @@ function IncomingBubble({ sizeClassName }: { sizeClassName: string }): ReactNode
 
 export function MessagesSkeleton(): ReactNode {
   return (
-    <View className="flex-1 justify-end overflow-hidden p-4">
+    <View className="grow justify-end">
       <Skeleton>
         <View className="gap-3">
           <IncomingBubble sizeClassName="h-10 w-44" />

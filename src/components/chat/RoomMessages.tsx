@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import type { RoomDetail } from '@/api/generated';
 import { QueryFallback } from '@/layout/QueryFallback';
 import { RetryBanner } from '@/layout/RetryBanner';
+import { ScrollBody } from '@/layout/ScrollBody';
 import { buildMessageRows } from '@/lib/chat/messageRows';
 import type { Timeline } from '@/lib/chat/timeline';
 import { useAccount } from '@/services/account';
@@ -41,7 +42,7 @@ export function RoomMessages({ room, isRoomCurrent, navigation, actions }: Props
 
   if (rows.length === 0 || query.isLoading) {
     return (
-      <View className="flex-1 justify-center overflow-hidden">
+      <ScrollBody>
         {query.data && (
           <StateView
             icon={MessageCircle}
@@ -50,7 +51,7 @@ export function RoomMessages({ room, isRoomCurrent, navigation, actions }: Props
           />
         )}
         <QueryFallback query={query} skeleton={<MessagesSkeleton />} errorTitle={t('room.loadError')} />
-      </View>
+      </ScrollBody>
     );
   }
   return (
