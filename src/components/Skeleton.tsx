@@ -63,16 +63,36 @@ function SkeletonHeading({ leading, widthPercent }: HeadingProps): ReactNode {
 
 type RowsProps = { leading?: HeadingProps['leading']; rowCount?: number };
 
-export function RowsSkeleton({ leading = 'tile', rowCount }: RowsProps): ReactNode {
+function SkeletonRows({ leading = 'tile', rowCount }: RowsProps): ReactNode {
+  return (
+    <RowGroup>
+      {TITLE_WIDTHS_PERCENT.slice(0, rowCount).map((widthPercent) => (
+        <View key={widthPercent} className="px-3.5 py-3">
+          <SkeletonHeading leading={leading} widthPercent={widthPercent} />
+        </View>
+      ))}
+    </RowGroup>
+  );
+}
+
+export function RowsSkeleton(props: RowsProps): ReactNode {
   return (
     <Skeleton>
-      <RowGroup>
-        {TITLE_WIDTHS_PERCENT.slice(0, rowCount).map((widthPercent) => (
-          <View key={widthPercent} className="px-3.5 py-3">
-            <SkeletonHeading leading={leading} widthPercent={widthPercent} />
-          </View>
-        ))}
-      </RowGroup>
+      <SkeletonRows {...props} />
+    </Skeleton>
+  );
+}
+
+/** A card with a title and a short text, above a group of rows. */
+export function SummarySkeleton({ leading }: Pick<RowsProps, 'leading'>): ReactNode {
+  return (
+    <Skeleton>
+      <Card className="mb-3 gap-3">
+        <SkeletonBlock className="h-5 w-3/5 rounded-full" />
+        <SkeletonLine widthPercent={92} />
+        <SkeletonLine widthPercent={70} />
+      </Card>
+      <SkeletonRows leading={leading} rowCount={3} />
     </Skeleton>
   );
 }

@@ -5,7 +5,7 @@ import { EventActions } from '@/components/calendar/EventActions';
 import { EventDetails } from '@/components/calendar/EventDetails';
 import { EventPeople } from '@/components/calendar/EventPeople';
 import { InvitationBar } from '@/components/calendar/InvitationBar';
-import { RowsSkeleton } from '@/components/Skeleton';
+import { RowsSkeleton, SummarySkeleton } from '@/components/Skeleton';
 import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import type { ShownEvent } from '@/lib/calendar/eventPatches';
@@ -26,6 +26,7 @@ export function EventScreen({ route: { params } }: ScreenProps<'EventDetail'>): 
     <DetailScaffold
       title={t('event.label')}
       query={{ data: loadedEvent ?? listedEvent, error, fetchStatus, refetch }}
+      skeleton={<SummarySkeleton />}
       errorTitle={t('event.loadError')}
       unavailableTitle={t('event.unavailable')}
       renderActions={() => loadedEvent && <EventActions event={loadedEvent} reference={params} />}

@@ -12,7 +12,7 @@ import { PendingWriteSpinner } from '@/components/documents/PendingWriteSpinner'
 import { useOpenFolder } from '@/components/documents/useOpenFolder';
 import { useVersionUpload } from '@/components/documents/useVersionUpload';
 import { VersionRow } from '@/components/documents/VersionRow';
-import { CardsSkeleton } from '@/components/Skeleton';
+import { RowsSkeleton, SummarySkeleton } from '@/components/Skeleton';
 import { UnsentChangeBanner } from '@/components/uploads/UnsentChangeBanner';
 import { ListScaffold } from '@/layout/ListScaffold';
 import { getAvailableData } from '@/layout/queryState';
@@ -69,7 +69,7 @@ export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactNode {
         <VersionRow document={document} version={version} isLatest={version === versions.data?.[0]} />
       )}
       empty={{ icon: History, tone: 'gray', title: t('file.unavailable') }}
-      skeleton={<CardsSkeleton cardCount={2} />}
+      skeleton={document ? <RowsSkeleton leading="avatar" rowCount={3} /> : <SummarySkeleton leading="avatar" />}
       errorTitle={t('file.loadError')}
       unavailableTitle={t('file.unavailable')}
     />

@@ -8,6 +8,7 @@ import { ProjectSummary } from '@/components/projects/ProjectSummary';
 import { ProjectTaskList } from '@/components/projects/ProjectTaskList';
 import { ProjectTodoList } from '@/components/projects/ProjectTodoList';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { SummarySkeleton } from '@/components/Skeleton';
 import { DetailScaffold } from '@/layout/DetailScaffold';
 import { getAvailableData } from '@/layout/queryState';
 import { ScreenFrame } from '@/layout/ScreenFrame';
@@ -34,6 +35,7 @@ export function ProjectScreen({ route, navigation }: ScreenProps<'ProjectDetail'
       <DetailScaffold
         title={t('project.label')}
         query={query}
+        skeleton={<SummarySkeleton leading="avatar" />}
         errorTitle={t('project.loadError')}
         unavailableTitle={t('project.unavailable')}
       >

@@ -9,6 +9,7 @@ import { CommentThread } from '@/components/comments/CommentThread';
 import { IconButton } from '@/components/IconButton';
 import { TaskDetails } from '@/components/projects/TaskDetails';
 import { useTaskMenu } from '@/components/projects/useTaskMenu';
+import { SummarySkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TitledSection } from '@/components/TitledSection';
 import { DetailScaffold } from '@/layout/DetailScaffold';
@@ -34,6 +35,7 @@ export function TaskScreen({ route, navigation }: ScreenProps<'TaskDetail'>): Re
       query={query}
       scrollRef={scrollRef}
       offlineMessage={t('common:states.offlineChanges')}
+      skeleton={<SummarySkeleton />}
       errorTitle={t('task.loadError')}
       unavailableTitle={t('task.unavailable')}
       renderActions={(task) =>
