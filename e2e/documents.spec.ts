@@ -76,7 +76,7 @@ test('a photo taken offline reaches its folder after a restart', async ({ organi
   await pressButton(app.page, 'Take photo');
   await pressButton(app.page, 'Next (1)');
   await pressButton(app.page, 'Upload 1 item');
-  await expect(app.page.getByText('Uploading 1 file')).toBeVisible();
+  await expect(app.page.getByText('1 file to upload')).toBeVisible();
 
   await app.restart();
   await app.goOnline();

@@ -37,7 +37,7 @@ async function queueUpload(page: Page, app: AppDriver): Promise<void> {
   await pressButton(page, 'Upload');
   await app.goOffline();
   await chooseInvoiceFile(page);
-  await page.getByText('Uploading 1 file').waitFor();
+  await page.getByText('1 file to upload').waitFor();
 }
 
 async function browseToFinance(page: Page): Promise<void> {

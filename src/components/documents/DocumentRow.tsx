@@ -29,11 +29,12 @@ export const DocumentRow = memo(function DocumentRow({ entry, file, neighborFile
   const navigation = useNavigation();
   const fileActions = useFileActions(file, neighborFiles);
   const entryActions = useEntryActions(entry);
+  const title = addLineBreakOpportunities(entry.name);
   const thumbnail = <AttachmentThumbnail attachment={file} />;
 
   function showMenu(): void {
     showActionSheet({
-      title: entry.name,
+      title,
       subtitle: joinDetails(entry.updatedBy.name, formatVersion(entry.version)),
       leading: thumbnail,
       actions: [
@@ -50,7 +51,7 @@ export const DocumentRow = memo(function DocumentRow({ entry, file, neighborFile
 
   return (
     <ListRow
-      title={addLineBreakOpportunities(entry.name)}
+      title={title}
       titleLines={2}
       subtitle={subtitle ?? describeEntry(entry)}
       status={entry.isUnsent && <UnsentBadge />}

@@ -7,19 +7,18 @@ import { AttachmentGrid } from '@/components/media/AttachmentGrid';
 import { FileTypeTile } from '@/components/media/FileTypeTile';
 import { Text } from '@/components/Text';
 import { describeAudience, describeEntry } from '@/lib/documents/documentText';
-import { addLineBreakOpportunities, LINE_BREAK_OPPORTUNITY, splitEntryName } from '@/lib/documents/entryNames';
+import { addLineBreakOpportunities } from '@/lib/documents/entryNames';
 
 type Props = { document: DocumentView };
 
 export function DocumentSummary({ document }: Props): ReactNode {
   const { file } = document;
-  const { stem, extension } = splitEntryName(document);
   return (
     <Card className="gap-3">
       {file.hasPreview ? <AttachmentGrid attachments={[file]} /> : <FileTypeTile file={file} size={56} />}
       <View className="gap-1">
         <Text role="heading" variant="title">
-          {addLineBreakOpportunities(stem) + LINE_BREAK_OPPORTUNITY + extension}
+          {addLineBreakOpportunities(document.name)}
         </Text>
         <Text variant="secondary" color="foreground-secondary">
           {describeEntry(document)}

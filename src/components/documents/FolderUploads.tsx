@@ -14,7 +14,7 @@ export function FolderUploads({ files }: Props): ReactNode {
   const navigation = useNavigation();
   return (
     <TitledSection
-      title={t('upload.inProgress', { count: files.length })}
+      title={t('upload.queued', { count: files.length })}
       action={{ label: t('upload.manage'), onPress: () => navigation.navigate('WaitingToSend') }}
     >
       <RowGroup>

@@ -41,7 +41,7 @@ export const TrashRow = memo(function TrashRow({ entry }: Props): ReactNode {
 
   function showMenu(): void {
     showActionSheet({
-      title: name,
+      title: addLineBreakOpportunities(name),
       subtitle: t('trash.deletedBy', { name: entry.trashedBy.name }),
       leading: tile,
       actions: [

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { AttachmentThumbnail } from '@/components/media/AttachmentThumbnail';
 import { Text } from '@/components/Text';
 import { formatVersion } from '@/lib/documents/documentText';
+import { addLineBreakOpportunities } from '@/lib/documents/entryNames';
 import { formatDateTime } from '@/lib/formatDate';
 import { formatFileSize } from '@/lib/formatNumber';
 import { joinDetails } from '@/lib/formatText';
@@ -30,7 +31,7 @@ export const VersionRow = memo(function VersionRow({ document, version, isLatest
 
   function showMenu(): void {
     showActionSheet({
-      title: file.name,
+      title: addLineBreakOpportunities(file.name),
       subtitle: joinDetails(uploader.name, title),
       leading: <AttachmentThumbnail attachment={file} />,
       actions: [
@@ -50,6 +51,7 @@ export const VersionRow = memo(function VersionRow({ document, version, isLatest
     <ListRow
       title={title}
       subtitle={joinDetails(uploader.name, formatFileSize(file.size))}
+      subtitleLines={2}
       leading={<Avatar member={uploader} />}
       badge={isLatest && <Badge label={t('versions.latest')} tone="blue" />}
       action={<RowMenuButton name={title} fileActions={fileActions} onPress={showMenu} />}

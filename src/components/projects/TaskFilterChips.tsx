@@ -35,16 +35,16 @@ export function TaskFilterChips({ memberIds, filter, onChange }: Props): ReactNo
         onPress={() => onChange({ ...filter, assigneeId: isMine ? undefined : memberId })}
       />
       <Chip
-        role="checkbox"
-        label={t('groups.overdue')}
-        isSelected={filter.dueBy !== undefined}
-        onPress={() => onChange({ ...filter, dueBy: filter.dueBy ? undefined : addCalendarDays(getToday(), -1) })}
-      />
-      <Chip
         label={colleague?.name ?? t('task.assignee')}
         isSelected={colleague !== undefined}
         trailingIcon={colleague ? X : ChevronDown}
         onPress={toggleColleague}
+      />
+      <Chip
+        role="checkbox"
+        label={t('groups.overdue')}
+        isSelected={filter.dueBy !== undefined}
+        onPress={() => onChange({ ...filter, dueBy: filter.dueBy ? undefined : addCalendarDays(getToday(), -1) })}
       />
     </ChipScroller>
   );

@@ -20,6 +20,7 @@ import { useDateTimePickers } from '@/modals/useDateTimePickers';
 import { useTodoWrites } from '@/services/projects/todos';
 import { useMemberValue } from '@/services/useMemberValue';
 import { showToast } from '@/stores/toast';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = { project?: ProjectView };
 
@@ -27,6 +28,7 @@ type Props = { project?: ProjectView };
 export function TodoQuickAdd({ project }: Props): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
   const { addTodo } = useTodoWrites();
+  const isLargeText = useIsLargeText();
   const { pickDate } = useDateTimePickers();
   const [draft, setDraft] = useMemberValue(`todoDraft.${project?.id ?? 'personal'}`, EMPTY_TODO);
   const hasText = draft.text.trim() !== '';
@@ -53,7 +55,7 @@ export function TodoQuickAdd({ project }: Props): ReactNode {
           <Icon icon={Plus} size={22} color="link" />
           <Input
             aria-label={t('todo.add')}
-            placeholder={t(project ? 'todo.addPrivate' : 'todo.add')}
+            placeholder={t(project && !isLargeText ? 'todo.addPrivate' : 'todo.add')}
             value={draft.text}
             onChangeText={(text) => setDraft({ ...draft, text })}
             returnKeyType="done"

@@ -3,7 +3,7 @@ import type { AttachmentView } from '@/api/generated/types.gen';
 import { getFileExtension, getFileStem } from '../media/fileNames';
 
 export const MAX_ENTRY_NAME_LENGTH = 255;
-export const LINE_BREAK_OPPORTUNITY = '\u200B';
+const LINE_BREAK_OPPORTUNITY = '\u200B';
 
 type NamedEntry = { name: string; file?: AttachmentView | null };
 

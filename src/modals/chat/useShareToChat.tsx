@@ -12,6 +12,7 @@ import { useSendMessage } from '@/services/chat/messages';
 import { useEnsureDirectRoom } from '@/services/chat/roomWrites';
 import { useCurrentMember } from '@/stores/session';
 import { showToast } from '@/stores/toast';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 import { pickMember } from '../members/pickMembers';
 import { Sheet } from '../Sheet';
@@ -36,6 +37,7 @@ function DestinationSheet({ controls, onChoose }: Props): ReactNode {
       action={
         <Button
           size="small"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           label={t('common:actions.send')}
           isDisabled={!room}
           onPress={() => room && onChoose(room)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AttachmentView } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { type AttachmentRequest, limitSelection } from '@/services/capture/attachmentRequest';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 import { Sheet } from '../Sheet';
 import { presentSheet, type SheetControls } from '../sheetStore';
@@ -29,6 +30,7 @@ function StoredDocumentSheet({ controls, attachedFiles, freeCount, onChoose }: P
   const attachButton = (
     <Button
       size="small"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       label={files.length > 0 ? t('attach.confirmWithCount', { fileCount: files.length }) : t('attach.confirm')}
       isDisabled={files.length === 0}
       onPress={() => onChoose(files)}

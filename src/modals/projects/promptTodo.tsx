@@ -46,7 +46,7 @@ function TodoForm({ initialValues, onChange, onSave, onDelete }: Props): ReactNo
         name="due"
         render={({ field: { value, onChange: setDue } }) => <DueDateField value={value} onChange={setDue} />}
       />
-      <View className="flex-row gap-2">
+      <View className="flex-row items-center gap-2">
         {onDelete && (
           <IconButton icon={Trash} variant="outlined" color="red" label={t('todo.delete')} onPress={onDelete} />
         )}

@@ -1,4 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -88,7 +89,7 @@ export function CalendarSettingsScreen({ navigation }: ScreenProps<'CalendarSett
       )}
       listFooter={holidays.length > 0 && <Footnote text={t('holiday.explanation')} />}
       errorTitle={t('holiday.loadError')}
-      empty={{ icon: CalendarOff, tone: 'red', title: t('holiday.empty'), message: t('holiday.explanation') }}
+      empty={{ icon: CalendarPlus, tone: 'violet', title: t('holiday.empty'), message: t('holiday.explanation') }}
     />
   );
 }
