@@ -5,10 +5,11 @@ from uuid import UUID
 from sqlalchemy import select
 
 from crewday.calendar.models import Event
+from crewday.chat.editing import delete_message, update_message
 from crewday.chat.models import Room, RoomKind
 from crewday.chat.reading import mark_room_read
 from crewday.chat.rooms import create_room, set_room_muted
-from crewday.chat.schemas import ItemLinkInput, MessageCreate, RoomCreate, RoomRead
+from crewday.chat.schemas import ItemLinkInput, MessageCreate, MessageUpdate, RoomCreate, RoomRead
 from crewday.chat.sending import send_message
 from crewday.core.targets import TargetType
 from dev.demo.media import build_photo, build_spreadsheet, build_voice_clip, upload_file
@@ -123,7 +124,12 @@ async def load_direct_rooms(demo: Demo) -> None:
     await priya.mark_read("priya")
 
     ana = await open_room(demo, "jun", "ana")
-    await ana.send_message("jun", 2, "13:30", "Aisle 5 is counted. Two cartons short on the tape.")
+    deleted_id = await ana.send_message("jun", 2, "13:28", "Aisle 4 is counted.")
+    edited_id = await ana.send_message("jun", 2, "13:30", "Aisle 5 is counted.")
+    async with demo.act_as("jun", at=demo.get_past_time(2, "13:32")) as (session, jun):
+        await delete_message(session, member=jun, room_id=ana.id, message_id=deleted_id)
+        body = MessageUpdate(text="Aisle 5 is counted. Two cartons short on the tape.")
+        await update_message(session, member=jun, room_id=ana.id, message_id=edited_id, body=body)
     await ana.send_message("ana", 2, "13:42", "See you at the handover")
     await ana.mark_read("jun")
 

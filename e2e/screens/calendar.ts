@@ -6,6 +6,7 @@ import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
 import { pressButton } from '../support/buttons';
+import { waitUntilLoaded } from '../support/reads';
 
 const LONG_TITLE = 'Delivery windows with the northern key accounts';
 
@@ -31,10 +32,19 @@ function selectLayer(name: RegExp): (page: Page) => Promise<void> {
 
 defineScreens('calendar', [
   { name: 'month', route: 'calendar' },
+  {
+    name: 'unsaved-month',
+    route: 'calendar',
+    async prepare(page, app) {
+      await waitUntilLoaded(page);
+      await app.goOffline();
+      await app.navigate('calendar?date=2020-08-12');
+    },
+  },
   { name: 'layers', route: 'calendar', buttons: ['Layers'] },
   { name: 'sharing-picker', route: 'calendar', buttons: ['Layers', /^Share my personal/] },
   { name: 'go-to-date', route: 'calendar', buttons: [/Go to date$/] },
-  { name: 'week', route: 'calendar', prepare: selectView('Week') },
+  { name: 'week', route: 'calendar', prepare: selectView('Week'), states: ['offline', 'loading', 'error', 'empty'] },
   {
     name: 'day',
     route: 'calendar',
@@ -43,7 +53,7 @@ defineScreens('calendar', [
       await page.getByRole('button', { name: /^Tuesday/ }).click();
     },
   },
-  { name: 'agenda', route: 'calendar', prepare: selectView('Agenda') },
+  { name: 'agenda', route: 'calendar', prepare: selectView('Agenda'), states: ['loading', 'error', 'empty'] },
   { name: 'invitation', route: routeToEvent('Safety walk'), submit: 'Accept' },
   {
     name: 'scope-sheet',
@@ -54,6 +64,8 @@ defineScreens('calendar', [
   { name: 'long-names', route: routeToEvent(LONG_TITLE), states: [] },
   { name: 'share-to-colleague', route: routeToEvent('Safety walk'), buttons: ['Share to chat', 'Another colleague'] },
   { name: 'share-to-chat', route: routeToEvent('Safety walk'), buttons: ['Share to chat'] },
+  { name: 'event-end', route: routeToEvent(LONG_TITLE), scrollsToEnd: true, states: [] },
+  { name: 'new-event-end', route: 'events/new', scrollsToEnd: true, states: [] },
   { name: 'new-event', route: 'events/new', states: [] },
   {
     name: 'layer-picker',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { listRooms } from '@/api/generated';
+import { createRoom, getDirectory, listRooms } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens } from '../screenshots/defineScreens';
@@ -17,6 +17,12 @@ function buildRoomRoute(name: string, suffix = '') {
     const { data } = await listRooms({ client });
     return `rooms/${data.items.find((room) => (room.name || room.titleMembers[0]?.name) === name)?.id}${suffix}`;
   };
+}
+
+async function routeToNewRoom(client: Client): Promise<string> {
+  const { members } = (await getDirectory({ client })).data;
+  const memberIds = members.filter(({ name }) => name.startsWith('Maria Fernanda')).map(({ id }) => id);
+  return `rooms/${(await createRoom({ client, body: { kind: 'direct', memberIds } })).data.id}`;
 }
 
 async function sendWhileOffline(page: Page, app: AppDriver): Promise<void> {
@@ -45,6 +51,8 @@ defineScreens('chat', [
   { name: 'long-names', route: buildRoomRoute('North route launch'), states: [] },
   { name: 'file-menu', route: buildRoomRoute('North route launch'), buttons: [/^Save or share/] },
   { name: 'unread-room', route: buildRoomRoute('Shift leads'), states: [] },
+  { name: 'new-room', login: 'approver', route: routeToNewRoom, states: [] },
+  { name: 'changed-messages', route: buildRoomRoute('Ana Silva'), states: [] },
   { name: 'closed-room', route: buildRoomRoute('Year-end stocktake'), states: [] },
   { name: 'message-menu', route, prepare: (page) => openMessageMenu(page, OWN_MESSAGE) },
   { name: 'readers', route, buttons: [/^Read by/] },
