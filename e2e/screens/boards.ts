@@ -1,4 +1,4 @@
-import { listBoards, listPosts } from '@/api/generated';
+import { createBoard, listBoards, listPosts } from '@/api/generated';
 import type { Client } from '@/api/generated/client';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
@@ -20,6 +20,11 @@ function routeToPost(boardName: string, index: number, suffix = ''): RouteLookup
   };
 }
 
+async function createEmptyBoardRoute(client: Client): Promise<string> {
+  const { data: board } = await createBoard({ client, body: { name: 'Ideas', type: 'general' } });
+  return `boards/${board.id}`;
+}
+
 defineScreens('boards', [
   { name: 'list', route: 'boards' },
   { name: 'notices', login: 'admin', route: routeToBoard('Notices') },
@@ -31,9 +36,12 @@ defineScreens('boards', [
   { name: 'readers', login: 'admin', route: routeToPost('Notices', 0, '/readers') },
   { name: 'post-menu', login: 'admin', route: routeToPost('Notices', 0), buttons: ['More options'] },
   { name: 'post', route: routeToPost('Lounge', 1), states: [] },
+  { name: 'post-end', route: routeToPost('Lounge', 1), scrollsToEnd: true, states: [] },
+  { name: 'answers-end', route: routeToPost('Ask anything', 1), scrollsToEnd: true, states: [] },
   { name: 'answered-question', route: routeToPost('Ask anything', 0), states: [] },
   { name: 'open-question', route: routeToPost('Ask anything', 1), states: [] },
   { name: 'editor', login: 'admin', route: routeToBoard('Notices', '/write'), states: [] },
+  { name: 'editor-errors', route: routeToBoard('Team photos', '/write'), buttons: ['Post'] },
   { name: 'admin', login: 'admin', route: 'admin/boards' },
   { name: 'admin-reorder', login: 'admin', route: 'admin/boards', prepare: (page) => pressButton(page, 'Reorder') },
   { name: 'admin-menu', login: 'admin', route: 'admin/boards', buttons: ['Options for Lounge'] },
@@ -44,6 +52,14 @@ defineScreens('boards', [
     route: async (client) => `admin/boards/${await findBoardId(client, 'Notices')}`,
     submit: 'Save',
   },
+  { name: 'board-errors', login: 'admin', route: 'admin/boards/new', buttons: ['Create'] },
+  {
+    name: 'board-discard',
+    login: 'admin',
+    route: 'admin/boards/new',
+    prepare: (page) => page.getByRole('textbox', { name: 'Name' }).fill('Ideas'),
+    buttons: ['Close'],
+  },
   { name: 'archive-board', login: 'admin', route: 'admin/boards', buttons: ['Options for Lounge', 'Archive'] },
   { name: 'delete-post', login: 'admin', route: routeToPost('Notices', 0), buttons: ['More options', 'Delete post'] },
   { name: 'answer-menu', login: 'admin', route: routeToPost('Ask anything', 0), buttons: [/^Options for/] },
@@ -52,4 +68,5 @@ defineScreens('boards', [
   { name: 'own-post-menu', route: routeToPost('Ask anything', 1), buttons: ['More options'] },
   { name: 'archived-board-menu', login: 'admin', route: 'admin/boards', buttons: ['Options for Office renovation'] },
   { name: 'archived-post', route: routeToPost('Office renovation', 0), states: [] },
+  { name: 'empty-board', login: 'admin', route: createEmptyBoardRoute, states: [] },
 ]);

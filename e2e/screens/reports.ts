@@ -31,6 +31,10 @@ const getCommentedRoute = async (): Promise<string> => getDetailRoute(await getD
 const getRuleRoute = async (client: Client): Promise<string> =>
   `admin/reporting-rules/${(await listReportingRules({ client })).data.items[0]?.deptId}`;
 
+async function getNoMatchRoute(client: Client): Promise<string> {
+  return `reports?authorId=${(await getAccount({ client })).data.member.id}`;
+}
+
 async function getDuplicateRoute(client: Client): Promise<string> {
   const { data } = await listReports({ client });
   return `reports/write?date=${data.items.find(({ type }) => type === 'daily')?.date}`;
@@ -85,19 +89,27 @@ async function editTitle(page: Page): Promise<void> {
 }
 
 async function openLinkBar(page: Page): Promise<void> {
-  await getEditorBody(page).locator('li').last().click();
-  await page.keyboard.press('Shift+Home');
-  await expect(page.getByRole('switch', { name: 'Bulleted list' })).toBeChecked();
-  await page.getByRole('switch', { name: 'Link' }).click();
+  // The toolbar receives the selection asynchronously.
+  await expect(async () => {
+    await getEditorBody(page).locator('li').last().dblclick();
+    await page.getByRole('switch', { name: 'Link' }).click();
+    await page.getByRole('textbox', { name: 'Link address' }).waitFor({ timeout: 2000 });
+  }).toPass({ timeout: 20_000 });
+}
+
+async function openDraftFromList(_page: Page, app: AppDriver): Promise<void> {
+  await app.navigate(await getDraftRoute(await getDemoClient('member')));
 }
 
 defineScreens('reports', [
   { name: 'mine', route: 'reports' },
   { name: 'received', route: 'reports?box=received' },
   { name: 'filter', route: 'reports?box=received', buttons: ['Filter and export'] },
+  { name: 'no-match', route: getNoMatchRoute, states: [] },
   { name: 'team', route: 'reports/team', states: ['offline', 'loading', 'error'] },
   { name: 'month', route: 'reports/month' },
-  { name: 'editor', route: getDraftRoute, submit: 'Submit' },
+  { name: 'editor', route: getDraftRoute },
+  { name: 'submission', route: 'reports', prepare: openDraftFromList, submit: 'Submit' },
   { name: 'editor-writing', route: getDraftRoute, prepare: (page) => getEditorBody(page).locator('li').last().click() },
   { name: 'editor-new', login: 'admin', route: 'reports/write', states: [] },
   { name: 'editor-errors', login: 'admin', route: 'reports/write?type=adhoc', buttons: ['Submit'] },
@@ -112,6 +124,7 @@ defineScreens('reports', [
     buttons: ['Options'],
   },
   { name: 'detail', route: getDetailRoute },
+  { name: 'detail-end', route: getDetailRoute, scrollsToEnd: true, states: [] },
   { name: 'detail-received', login: 'admin', route: getReceivedRoute, states: [] },
   { name: 'readers', route: getDetailRoute, buttons: [/Read by/] },
   {
@@ -123,6 +136,7 @@ defineScreens('reports', [
   { name: 'comment-edit', login: 'admin', route: getCommentedRoute, buttons: [/^Options for Mina/, 'Edit'] },
   { name: 'rules', login: 'admin', route: 'admin/reporting-rules' },
   { name: 'rule', login: 'admin', route: getRuleRoute, states: ['loading', 'error'], submit: 'Save' },
+  { name: 'rule-end', login: 'admin', route: getRuleRoute, scrollsToEnd: true, states: [] },
   { name: 'rule-due-time', login: 'admin', route: getRuleRoute, buttons: [/^Due time/] },
   { name: 'rule-time-zone', login: 'admin', route: getRuleRoute, buttons: [/^Time zone/] },
   { name: 'rule-template', login: 'admin', route: getRuleRoute, prepare: (page) => pressButton(page, /Edit template/) },

@@ -6,6 +6,7 @@ import type { AttachmentView } from '@/api/generated/types.gen';
 import { RecoveredCapturesBanner } from '@/components/capture/RecoveredCapturesBanner';
 import { ComposeError } from '@/components/editor/ComposeError';
 import { ComposeHeader } from '@/components/editor/ComposeHeader';
+import { ComposeSkeleton } from '@/components/editor/ComposeSkeleton';
 import { ComposeSummary } from '@/components/editor/ComposeSummary';
 import { ComposeTitleInput, type ComposeTitleProps } from '@/components/editor/ComposeTitleInput';
 import { DraftBanner, type DraftProblem } from '@/components/editor/DraftBanner';
@@ -178,5 +179,12 @@ function ComposeForm<Content extends ComposeContent>({
 /** The screen that writes a report, an approval document, a mail or a post. */
 export function ComposeScaffold<Content extends ComposeContent>(props: Props<Content>): ReactNode {
   if (props.draft.isReady) return <ComposeForm {...props} />;
-  return <FormFallback title={props.title} query={props.draft.recordQuery} background="surface" />;
+  return (
+    <FormFallback
+      title={props.title}
+      query={props.draft.recordQuery}
+      background="surface"
+      skeleton={<ComposeSkeleton />}
+    />
+  );
 }

@@ -11,16 +11,17 @@ import { ScrollBody } from './ScrollBody';
 type Props = Pick<ScreenFrameProps, 'background'> & {
   title: string;
   query: ScreenQuery;
+  skeleton?: ReactNode;
   /** Shown when `query` has loaded a collection that lacks the record. */
   children?: ReactNode;
 };
 
 /** Shown in place of a form until the record that it edits has loaded. */
-export function FormFallback({ title, query, background, children }: Props): ReactNode {
+export function FormFallback({ title, query, background, skeleton = <FieldsSkeleton />, children }: Props): ReactNode {
   return (
     <ScreenFrame background={background} header={<ScreenHeader variant="modal" title={title} />}>
       <ScrollBody>
-        <QueryFallback query={query} skeleton={<FieldsSkeleton />} />
+        <QueryFallback query={query} skeleton={skeleton} />
         {query.data !== undefined && children}
       </ScrollBody>
     </ScreenFrame>

@@ -43,7 +43,11 @@ export function buildEditorCss(options: {
     }
     li[data-checked="true"] > div > p { color: ${colors['foreground-muted']}; }
     .highlight-background { background: ${colors['blue-tint']} !important; }
-    p.is-editor-empty:first-child::before, :is(h1, h2, h3) + p.is-empty::before {
+    :is(
+      .ProseMirror > p.is-empty:first-child,
+      :is(h1, h2, h3) + p.is-empty,
+      :is(h1, h2, h3) + ul > li:only-child > p:has(> br:only-child)
+    )::before {
       content: ${JSON.stringify(placeholder)};
       color: ${colors['foreground-muted']};
       position: absolute;

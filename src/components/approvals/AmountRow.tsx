@@ -5,11 +5,11 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ComposeError } from '@/components/editor/ComposeError';
+import { ComposeLabel } from '@/components/editor/ComposeLabel';
 import { Input } from '@/components/Input';
 import type { ApprovalContent } from '@/lib/approvals/approvalContent';
 import { pickCurrency } from '@/modals/approvals/pickCurrency';
 import { useIsLargeText } from '@/theme/useIsLargeText';
-import { ComposeLabel } from '@/components/editor/ComposeLabel';
 
 type Value = Pick<ApprovalContent, 'amount' | 'currency'>;
 

@@ -3,18 +3,18 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { ApprovalView } from '@/api/generated/types.gen';
 import { Button } from '@/components/Button';
 import { CommentComposer } from '@/components/comments/CommentComposer';
+import { NextButton } from '@/components/comments/NextButton';
 import { IconButton } from '@/components/IconButton';
 import { FooterBar } from '@/layout/FooterBar';
 import { getAllowedActions } from '@/lib/approvals/approvalLine';
 import { useCurrentMember } from '@/stores/session';
 
 import type { ApprovalActions } from './useApprovalActions';
-import { NextButton } from '@/components/comments/NextButton';
-import { View } from 'react-native';
 
 const DECISIONS = [
   { action: 'reject', variant: 'destructive' },

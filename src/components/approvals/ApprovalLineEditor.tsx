@@ -16,9 +16,9 @@ import { moveId } from '@/lib/idLists';
 import { pickMembers } from '@/modals/members/pickMembers';
 import { useMembers } from '@/services/directory';
 import { useCurrentMember } from '@/stores/session';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 import { useLineLimit } from '@/theme/useLineLimit';
-import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const MAX_SUGGESTED_NAME_COUNT = 3;
 
@@ -88,6 +88,7 @@ export function ApprovalLineEditor({ approverIds, lastApproverIds, error, onChan
       selectedIds: approverIds,
       excludedIds: [currentMemberId],
       limit: MAX_STEP_COUNT,
+      isOrdered: true,
     });
     if (memberIds) onChange(memberIds);
   }

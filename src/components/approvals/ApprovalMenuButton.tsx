@@ -21,6 +21,8 @@ export function ApprovalMenuButton({ approval, actions }: Props): ReactNode {
 
   function showMenu(): void {
     showActionSheet({
+      title: approval.title,
+      subtitle: t('detail.number', { number: approval.number }),
       actions: [
         canPass && { label: t('actions.passStep'), icon: Forward, onPress: () => actions.passStep(approval) },
         canWithdraw && {

@@ -14,9 +14,9 @@ import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
 import type { ApprovalListItem } from '@/services/approvals/boxes';
 import { useCurrentMember } from '@/stores/session';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 import { FORM_TYPE_TILES } from './formTypeTiles';
-import { useLineLimit } from '@/theme/useLineLimit';
 
 type Props = { approval: ApprovalListItem };
 
@@ -64,7 +64,9 @@ export const ApprovalRow = memo(
       <ListRow
         leading={<IconTile {...FORM_TYPE_TILES[formType]} />}
         title={title || t('sync:untitled')}
+        titleLines={2}
         subtitle={joinDetails(byline, formatFormDetails(approval))}
+        subtitleLines={2}
         meta={formatListTime(updatedAt)}
         status={state !== 'inProgress' && badge}
         onPress={() => navigation.navigate(currentStep === 0 ? 'ApprovalEditor' : 'ApprovalDetail', { approvalId: id })}

@@ -12,10 +12,10 @@ import { Text } from '@/components/Text';
 import { UnreadDot } from '@/components/UnreadDot';
 import { formatListTime } from '@/lib/formatDate';
 import { joinDetails } from '@/lib/formatText';
-
-import { QuestionBadge } from './QuestionBadge';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 import { useLineLimit } from '@/theme/useLineLimit';
+
+import { QuestionBadge } from './QuestionBadge';
 
 type Props = { post: PostSummary };
 

@@ -11,6 +11,8 @@ import { getRotatedSize, type CaptureItem } from '@/lib/media/captureItem';
 import { fitSize } from '@/lib/media/geometry';
 import type { MarkupTool, Stroke } from '@/lib/media/markup';
 import { MARKUP_COLORS } from '@/theme/markupColors';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -18,8 +20,6 @@ import { IconButton } from '../IconButton';
 import { MeasuredArea } from '../media/MeasuredArea';
 import { Text } from '../Text';
 import { MarkupCanvas } from './MarkupCanvas';
-import { COMPACT_FONT_SCALE } from '@/theme/typography';
-import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const TOOLS = [
   { tool: 'pen', icon: PenLine },

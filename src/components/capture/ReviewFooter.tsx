@@ -11,8 +11,8 @@ import type { CaptureSession } from '@/services/capture/captureSession';
 import { Button } from '../Button';
 import { CheckMark } from '../Checkbox';
 import { IconButton } from '../IconButton';
-import { WrappingInput } from '../WrappingInput';
 import { Text } from '../Text';
+import { WrappingInput } from '../WrappingInput';
 import { CaptureTray } from './CaptureTray';
 
 type Props = {

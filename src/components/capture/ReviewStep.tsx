@@ -11,6 +11,7 @@ import { useStore } from 'zustand';
 import { getRotatedSize, type CaptureItem } from '@/lib/media/captureItem';
 import { confirmAction } from '@/modals/confirmAction';
 import type { CaptureSession } from '@/services/capture/captureSession';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 import { IconButton } from '../IconButton';
 import { DarkScreen } from '../media/DarkScreen';
@@ -22,7 +23,6 @@ import { EditedPicture } from './EditedPicture';
 import { MarkupEditor } from './MarkupEditor';
 import { ReviewFooter } from './ReviewFooter';
 import { useMarkupFlattener } from './useMarkupFlattener';
-import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 type Props = { session: CaptureSession; initialIndex: number; onBack: () => void };
 

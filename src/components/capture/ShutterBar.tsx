@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { isCapturing, type CameraState, type CaptureMode } from '@/lib/media/cameraMachine';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const CAPTURE_MODES: CaptureMode[] = ['photo', 'video'];
 

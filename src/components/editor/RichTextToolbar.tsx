@@ -15,7 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
 import { Icon, type IconComponent } from '@/components/Icon';
-import { showToast } from '@/stores/toast';
+import { showErrorToast } from '@/stores/toast';
 
 import { LinkBar } from './LinkBar';
 import type { RichTextController } from './useRichTextEditor';
@@ -129,11 +129,13 @@ export function RichTextToolbar({ controller, attachActions }: Props): ReactNode
           icon={Link}
           label={t('toolbar.link')}
           isActive={isWriting && Boolean(state.isLinkActive)}
-          onPress={() => (state.canSetLink || state.isLinkActive ? setIsEditingLink(true) : showToast(t('link.hint')))}
+          onPress={() =>
+            state.canSetLink || state.isLinkActive ? setIsEditingLink(true) : showErrorToast(t('link.hint'))
+          }
         />
       </ScrollView>
       {isWriting && (
-        <View>
+        <View className="border-border" style={{ borderStartWidth: 1 }}>
           <ToolButton icon={KeyboardOff} label={t('toolbar.hideKeyboard')} onPress={stopWriting} />
         </View>
       )}

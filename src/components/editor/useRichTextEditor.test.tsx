@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { setFontScale } from '@tests/fontScale';
 
 import { WebViewRichText } from '@/platform/richTextView';
 
@@ -57,6 +58,16 @@ test('autoFocus places the cursor before the document accepts input', async () =
     { type: 'set-editable', payload: true },
     { type: 'focus', payload: null },
   ]);
+});
+
+test('the document applies the system text size once', () => {
+  setFontScale(2);
+
+  renderEditor();
+
+  const { injectedJavaScript, textZoom } = screen.getByLabelText('Body').props;
+  expect(injectedJavaScript).toContain('font: 32px');
+  expect(textZoom).toBe(100);
 });
 
 test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])('%s mounts a new WebView', (eventProp) => {

@@ -5,6 +5,7 @@ import { type TextInput, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { ComposeError } from '@/components/editor/ComposeError';
+import { ComposeLabel } from '@/components/editor/ComposeLabel';
 import { IconButton } from '@/components/IconButton';
 import { Input } from '@/components/Input';
 import { findMemberByAddress, hasOnlyAddresses, isEntryFinished, parseAddresses } from '@/lib/mail/addresses';
@@ -14,7 +15,6 @@ import { useDirectory } from '@/services/directory';
 
 import { AddressChip } from './AddressChip';
 import { AddressSuggestions } from './AddressSuggestions';
-import { ComposeLabel } from '@/components/editor/ComposeLabel';
 
 const COLLAPSED_CHIP_COUNT = 6;
 

@@ -29,6 +29,7 @@ export function AddressSuggestions({ entry: { addresses, typedText }, onSelect }
           leading={<Avatar member={member} size={32} />}
           title={member.name}
           subtitle={joinDetails(member.title, member.email)}
+          subtitleLines={2}
           onPress={() => onSelect(member.mailAddress)}
         />
       ))}

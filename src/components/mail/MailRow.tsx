@@ -20,9 +20,10 @@ import type { MailboxItem } from '@/lib/mail/mailboxItems';
 import { formatMailTime } from '@/lib/mail/sendTime';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useDeleteMail, useMarkMailRead } from '@/services/mail/actions';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+import { useLineLimit } from '@/theme/useLineLimit';
 
 import { RecipientAvatar } from './RecipientAvatar';
-import { useIsLargeText } from '@/theme/useIsLargeText';
 
 export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
   const { t } = useTranslation(['mail', 'common']);
@@ -30,6 +31,7 @@ export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
   const markRead = useMarkMailRead();
   const deleteMail = useDeleteMail();
   const isLargeText = useIsLargeText();
+  const lineLimit = useLineLimit(1);
   const { id, state, isUnread, problem, attachmentCount, opensInEditor } = item;
   const subject = item.subject || t('list.noSubject');
   const isScheduled = state === 'scheduled';
@@ -77,7 +79,7 @@ export const MailRow = memo(function MailRow(item: MailboxItem): ReactNode {
         <Text
           variant="secondary"
           color="foreground-muted"
-          numberOfLines={1}
+          numberOfLines={lineLimit}
           className={isLargeText && preview ? 'w-3/4 grow' : 'flex-1'}
         >
           {preview}

@@ -15,8 +15,8 @@ import { Text } from '../Text';
 import { AttachmentImage } from './AttachmentImage';
 import { getFileAppearance } from './FileTypeTile';
 import { MediaLabel } from './MediaLabel';
-import { UploadOverlay } from './UploadOverlay';
 import { PictureOutline } from './PictureOutline';
+import { UploadOverlay } from './UploadOverlay';
 
 type Props = {
   attachment: AttachmentView;

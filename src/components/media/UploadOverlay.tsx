@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { AttachmentView } from '@/api/generated/types.gen';
 import { useIsOnline } from '@/services/network';
 import { useUpload } from '@/services/uploads';
 
 import { Icon } from '../Icon';
 import { UploadControl } from './UploadControl';
-import type { AttachmentView } from '@/api/generated/types.gen';
 
 const styles = StyleSheet.create({ overlay: { pointerEvents: 'box-none' } });
 

@@ -1,5 +1,5 @@
 import FileText from 'lucide-react-native/icons/file-text';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RowsSkeleton } from '@/components/Skeleton';
@@ -16,7 +16,7 @@ export function OwnReportList(): ReactNode {
   const { query, reports } = useOwnReports();
   const refetch = useRefreshReports();
   const today = useToday();
-  const sections = useMemo(() => groupByWeek(reports, today), [reports, today]);
+  const sections = groupByWeek(reports, today);
   return (
     <QueryList
       query={{ ...query, refetch }}

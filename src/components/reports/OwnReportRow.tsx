@@ -41,6 +41,7 @@ export const OwnReportRow = memo(
       <ListRow
         leading={<IconTile {...TYPE_TILES[type]} />}
         title={title || t('sync:untitled')}
+        titleLines={2}
         subtitle={joinDetails(
           t(`types.${type}`),
           commentCount > 0 ? t('common:counts.comments', { count: commentCount }) : countTexts.join(', '),

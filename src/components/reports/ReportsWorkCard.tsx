@@ -12,10 +12,10 @@ import { Text } from '@/components/Text';
 import { joinDetails } from '@/lib/formatText';
 import { useUnreadReports } from '@/services/reports/reading';
 import { useCurrentReportDay, useReportOverview } from '@/services/reports/reportDays';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { useOpenReportDay } from './useOpenReportDay';
 import { useStartReport } from './useStartReport';
-import { useIsLargeText } from '@/theme/useIsLargeText';
 
 export function ReportsWorkCard(): ReactNode {
   const { t } = useTranslation('reports');

@@ -9,6 +9,7 @@ import type { ReportView } from '@/api/generated/types.gen';
 import { Banner } from '@/components/Banner';
 import { CommentComposer } from '@/components/comments/CommentComposer';
 import { CommentThread } from '@/components/comments/CommentThread';
+import { NextButton } from '@/components/comments/NextButton';
 import { IconButton } from '@/components/IconButton';
 import { ArticleSkeleton } from '@/components/Skeleton';
 import { Spinner } from '@/components/Spinner';
@@ -24,7 +25,6 @@ import { useCurrentMember } from '@/stores/session';
 import { ReportArticle } from './ReportArticle';
 import { ReportByline } from './ReportByline';
 import { ReportReaders } from './ReportReaders';
-import { NextButton } from '@/components/comments/NextButton';
 
 function getReaderIds({ authorId, recipientIds }: ReportView): string[] {
   return [authorId, ...recipientIds];

@@ -72,6 +72,7 @@ function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
   const lineLimit = useLineLimit(2);
   const { remindTeam, isReminding } = useRemindTeam();
   const missingMembers = teamDay.members.filter(({ status }) => status === 'missing').map(({ member }) => member);
+  const missingNames = missingMembers.map(({ id, name }) => ({ name: id === currentMemberId ? t('team.you') : name }));
   const isComplete = missingMembers.length === 0;
   const canRemind = teamDay.members.some((memberDay) => memberDay.canRemind);
   return (
@@ -87,7 +88,7 @@ function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
           maxVisible={isComplete ? 4 : 2}
         />
         <Text variant="secondary" color="foreground-muted" numberOfLines={lineLimit} className="flex-1">
-          {isComplete ? t('team.complete') : t('team.waitingFor', { names: formatShortNames(missingMembers, 3) })}
+          {isComplete ? t('team.complete') : t('team.waitingFor', { names: formatShortNames(missingNames, 3) })}
         </Text>
       </Pressable>
       {canRemind && (

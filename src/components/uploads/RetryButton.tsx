@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { Button } from '../Button';
 import { IconButton } from '@/components/IconButton';
+
+import { Button } from '../Button';
 
 /** In a narrower window the label would truncate the name beside it. */
 const MIN_LABELED_WINDOW_WIDTH = 340;

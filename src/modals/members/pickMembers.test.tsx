@@ -38,6 +38,14 @@ test('a selection past the limit is refused with a message that names the limit'
   expect(screen.getByText('No one selected yet')).toBeOnTheScreen();
 });
 
+test('isOrdered shows the selection in picking order', async () => {
+  await openPicker(await startApp(), { value: ['mina', 'omar'], isOrdered: true });
+
+  const [firstChip] = await screen.findAllByRole('button', { name: /^Remove/ });
+
+  expect(firstChip).toHaveAccessibleName(/Mina/);
+});
+
 test('allowedIds hides every other member', async () => {
   await openPicker(await startApp(), { allowedIds: ['omar'] });
 

@@ -11,9 +11,9 @@ import { Sheet } from '@/modals/Sheet';
 import { presentSheet, type SheetControls } from '@/modals/sheetStore';
 import { useMembers } from '@/services/directory';
 import { showErrorToast } from '@/stores/toast';
+import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 import { MemberBrowser } from './MemberBrowser';
-import { COMPACT_FONT_SCALE } from '@/theme/typography';
 
 const MAX_RECIPIENT_COUNT = 500;
 
@@ -26,6 +26,8 @@ export type MembersOptions = MemberScope & {
   confirmLabel?: string;
   /** Disables the confirm button while no one is selected. */
   isRequired?: boolean;
+  /** Shows the selection in picking order. By default the latest comes first, where it is visible without scrolling. */
+  isOrdered?: boolean;
 };
 
 type Props = MembersOptions & { controls: SheetControls; onConfirm: (memberIds: string[]) => void };
@@ -37,13 +39,13 @@ function MembersSheet({
   limit = MAX_RECIPIENT_COUNT,
   confirmLabel,
   isRequired = false,
+  isOrdered = false,
   onConfirm,
   ...scope
 }: Props): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const [selectedIds, setSelectedIds] = useState([...initialIds]);
-  // The latest choice comes first, where it is visible without scrolling.
-  const selectedMembers = useMembers([...selectedIds].reverse());
+  const selectedMembers = useMembers(isOrdered ? selectedIds : [...selectedIds].reverse());
   const buttonLabel = confirmLabel ?? t('common:actions.done');
 
   function toggleMembers(memberIds: string[]): void {

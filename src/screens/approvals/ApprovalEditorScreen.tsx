@@ -79,7 +79,7 @@ export function ApprovalEditorScreen({ route, navigation }: ScreenProps<'Approva
       draft={draft}
       form={form}
       ownerType="approval"
-      title={t(`formTitles.${content.formType}`)}
+      title={t(draft.isReady ? `formTitles.${content.formType}` : 'detail.title')}
       submitLabel={t('editor.submit')}
       getSummary={getSummary}
       titleInput={{

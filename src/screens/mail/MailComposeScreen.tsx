@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { MailOptions } from '@/components/mail/MailOptions';
 import { RecipientFields } from '@/components/mail/RecipientFields';
@@ -15,7 +16,9 @@ import type { MailParams } from '@/navigation/params/mail';
 import type { ScreenProps } from '@/navigation/types';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { showToast } from '@/stores/toast';
-import { useIsLargeText } from '@/theme/useIsLargeText';
+
+/** In a narrower window "Request approval" would truncate the screen's title. */
+const MIN_LONG_LABEL_WINDOW_WIDTH = 360;
 
 function getFirstEmptyField({ mailId, to, content }: MailParams['MailCompose'] = {}):
   'to' | 'title' | 'body' | undefined {
@@ -25,13 +28,14 @@ function getFirstEmptyField({ mailId, to, content }: MailParams['MailCompose'] =
 }
 
 export function MailComposeScreen({ route }: ScreenProps<'MailCompose'>): ReactNode {
-  const { t } = useTranslation(['mail', 'common']);
+  const { t } = useTranslation('mail');
   const closeScreen = useCloseScreen();
   const editor = useMailEditor(route.params);
   const { draft, form, ruleInputs } = editor;
   const { content } = draft;
   const submittedState = getSubmittedState(content);
-  const needsShortLabel = useIsLargeText() && submittedState === 'awaitingApproval';
+  const { width, fontScale } = useWindowDimensions();
+  const needsShortLabel = submittedState === 'awaitingApproval' && width < MIN_LONG_LABEL_WINDOW_WIDTH * fontScale;
   const focusedField = getFirstEmptyField(route.params);
   // A refused Send scrolls to the top, away from the options, so their error moves to the banner.
   const optionError = findSendTimeError(content) ?? findAttachmentError(content, ruleInputs);
@@ -60,7 +64,7 @@ export function MailComposeScreen({ route }: ScreenProps<'MailCompose'>): ReactN
       form={form}
       ownerType="mail"
       title={t('compose.title')}
-      submitLabel={t(needsShortLabel ? 'common:actions.submit' : `compose.submit.${submittedState}`)}
+      submitLabel={t(`compose.submit.${needsShortLabel ? 'awaitingApprovalShort' : submittedState}`)}
       getSummary={getSummary}
       titleInput={{
         label: t('fields.subject'),

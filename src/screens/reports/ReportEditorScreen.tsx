@@ -85,7 +85,7 @@ export function ReportEditorScreen({ route, navigation }: ScreenProps<'ReportEdi
       draft={draft}
       form={form}
       ownerType="report"
-      title={draft.isSubmitted ? t('editor.editTitle') : t(`typeTitles.${content.type}`)}
+      title={draft.isSubmitted || !draft.isReady ? t('editor.editTitle') : t(`typeTitles.${content.type}`)}
       submitLabel={t(draft.isSubmitted ? 'common:actions.save' : 'common:actions.submit')}
       getSummary={getSummary}
       titleInput={{
