@@ -64,7 +64,7 @@ test('the form refuses an end before the start, and then saves a repeat at its l
   await page.getByRole('radio', { name: /^Monday, Mar 10/ }).click();
 
   await expect(page.getByRole('heading', { name: /^Monday, Mar 10/ })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Team sync/ })).toHaveText([/9:00 – 9:30 AM/]);
+  await expect(page.getByRole('button', { name: /^Team sync/ })).toHaveText([/9:00 – 9:30\sAM/]);
 });
 
 test('an all-day event is on the same date in Seoul and Los Angeles', async ({ organization, openApp }) => {

@@ -10,19 +10,21 @@ import { useSheetStore } from '@/modals/sheetStore';
 import { dismissToast, useToastStore } from '@/stores/toast';
 import { SHADOWS } from '@/theme/colors';
 import { ThemeRoot } from '@/theme/ThemeRoot';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { useIsLargeText } from '@/theme/useIsLargeText';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab bar, a footer and the floating button of a stack screen. */
-const BOTTOM_OFFSET = 84;
+/** Clears the tab bar, a footer of one row and the floating button of a stack screen. */
+const MIN_BOTTOM_OFFSET = 84;
+const FOOTER_GAP = 12;
 
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
+  const footerHeight = useToastStore((state) => state.footerHeight);
   const isSheetOpen = useSheetStore((state) => state.openCount > 0);
   const isLargeText = useIsLargeText();
   const insets = useSafeAreaInsets();
@@ -39,7 +41,7 @@ export function ToastHost(): ReactNode {
   const { message, isError, action } = toast;
   const position = isSheetOpen
     ? { top: insets.top + 8 }
-    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + Math.max(MIN_BOTTOM_OFFSET, footerHeight + FOOTER_GAP) };
   return (
     <View
       className="absolute w-full px-4"

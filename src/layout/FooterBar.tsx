@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useState } from 'react';
 import { View } from 'react-native';
+
+import { reserveFooterHeight } from '@/stores/toast';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 type Props = { children: ReactNode };
@@ -7,5 +10,14 @@ type Props = { children: ReactNode };
 /** A row of buttons for the `footer` of a screen. It wraps when the system text is large. */
 export function FooterBar({ children }: Props): ReactNode {
   const wrapClassName = useIsLargeText() ? 'flex-wrap' : '';
-  return <View className={`flex-row items-center gap-2 px-4 py-2.5 ${wrapClassName}`}>{children}</View>;
+  const [height, setHeight] = useState(0);
+  useFocusEffect(useCallback(() => reserveFooterHeight(height), [height]));
+  return (
+    <View
+      className={`flex-row items-center gap-2 px-4 py-2.5 ${wrapClassName}`}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      {children}
+    </View>
+  );
 }

@@ -27,7 +27,7 @@ test.each([
 });
 
 test.each([
-  ['2027-01-08T09:05:00', '9:05 AM'],
+  ['2027-01-08T09:05:00', '9:05\u00a0AM'],
   ['2027-01-02T09:05:00', 'Sat'],
   ['2027-01-01T09:05:00', 'Jan 1'],
 ])('formatListTime(%s) is %s', (value, expected) => {
@@ -51,7 +51,7 @@ test('a date in another year includes the year', () => {
 test('Korean uses its own word order', async () => {
   await i18n.changeLanguage('ko');
 
-  expect(formatDateTime('2027-01-04T17:42:00')).toBe('1월 4일 (월) 오후 5:42');
+  expect(formatDateTime('2027-01-04T17:42:00')).toBe('1월 4일 (월) 오후\u00a05:42');
 });
 
 test('groupByDay splits at local midnight', () => {

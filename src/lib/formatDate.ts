@@ -14,11 +14,12 @@ import { combineDateAndTime, type ClockTime } from './clockTime';
 
 const LOCALES = { en: enUS, ko };
 
+// A no-break space keeps a time on one line.
 const PATTERNS = {
-  time12: { en: 'h:mm a', ko: 'a h:mm' },
+  time12: { en: 'h:mm\u00a0a', ko: 'a\u00a0h:mm' },
   time24: { en: 'HH:mm', ko: 'HH:mm' },
-  time12RangeStart: { en: 'h:mm', ko: 'a h:mm' },
-  time12RangeEnd: { en: 'h:mm a', ko: 'h:mm' },
+  time12RangeStart: { en: 'h:mm', ko: 'a\u00a0h:mm' },
+  time12RangeEnd: { en: 'h:mm\u00a0a', ko: 'h:mm' },
   time12Hour: { en: 'h a', ko: 'a h' },
   time24Hour: { en: 'HH:mm', ko: 'HH:mm' },
   dayOfMonth: { en: 'd', ko: 'd일' },

@@ -9,7 +9,16 @@ export type Toast = {
   action?: { label: string; onPress: () => void };
 };
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: Toast | null; footerHeight: number }>(() => ({
+  toast: null,
+  footerHeight: 0,
+}));
+
+/** Keeps toasts above a footer of `footerHeight` until the returned function is called. */
+export function reserveFooterHeight(footerHeight: number): () => void {
+  useToastStore.setState({ footerHeight });
+  return () => useToastStore.setState({ footerHeight: 0 });
+}
 
 /** Shows a short confirmation in place of the current one. */
 export function showToast(message: string, action?: Toast['action']): void {
