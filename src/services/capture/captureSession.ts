@@ -57,9 +57,15 @@ export function openCaptureSession(
     status: 'editing',
   }));
 
-  async function addMedia(media: CapturedMedia): Promise<void> {
+  let isDiscarded = false;
+
+  async function addMedia(media: CapturedMedia, { isInLibrary } = { isInLibrary: false }): Promise<void> {
     const item = await captures.addMedia(media);
-    store.setState(({ items }) => ({ items: [...items, item] }));
+    // An import or a recording can end after the screen has closed.
+    const isOpen = openSessions.has(sessionId);
+    if (isDiscarded || (isInLibrary && !isOpen)) captures.deleteItems([item]);
+    else if (isOpen) store.setState(({ items }) => ({ items: [...items, item] }));
+    else captures.releaseItems([item]);
   }
 
   async function importFromLibrary(): Promise<number> {
@@ -68,7 +74,8 @@ export function openCaptureSession(
     const selection = await pickLibraryMedia(freeCount, request.isPhotoOnly).catch((error: unknown) =>
       reportPickerError(error, crashReporter),
     );
-    const added = await processEachFile(limitSelection(selection, freeCount), addMedia, crashReporter);
+    const importMedia = (media: CapturedMedia): Promise<void> => addMedia(media, { isInLibrary: true });
+    const added = await processEachFile(limitSelection(selection, freeCount), importMedia, crashReporter);
     store.setState({ status: 'editing' });
     return added.length;
   }
@@ -118,7 +125,10 @@ export function openCaptureSession(
       captures.saveEdits(item);
     },
     setOriginalQuality: (isOriginalQuality) => store.setState({ isOriginalQuality }),
-    discardItems: () => captures.deleteItems(store.getState().items),
+    discardItems() {
+      isDiscarded = true;
+      captures.deleteItems(store.getState().items);
+    },
     closeSession() {
       openSessions.delete(sessionId);
       captures.releaseItems(store.getState().items);
