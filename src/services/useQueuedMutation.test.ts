@@ -5,10 +5,11 @@ import { useToastStore } from '@/stores/toast';
 import { advanceTime, createDeferred } from '@tests/async';
 import { setOnline, type SignedInApp, startSignedInEngine } from '@tests/engine';
 import { refuse, respondWith } from '@tests/fakeServer';
+import { buildProject } from '@tests/projects';
 import { renderHookWithProviders } from '@tests/render';
 
 import { useProject } from './projects/projects';
-import { useSaveProject } from './projects/projectWrites';
+import { useSaveProject, useSetProjectStatus } from './projects/projectWrites';
 import { useUnsentItems } from './writes';
 
 const UPDATE_ROUTE = 'PUT /projects/:id';
@@ -48,6 +49,19 @@ test('while the server is answering, the mutation is pending and the record is u
   await saveProject();
 
   expect(result.current).toMatchObject({ save: { isPending: true }, project: { name: 'Warehouse move' } });
+});
+
+test('an acknowledged change shows before the refetch ends', async () => {
+  app.server.on('POST /projects/:id/close', () => null);
+  const useStatus = () => ({ project: useProject('project-1').data, save: useSetProjectStatus(buildProject()) });
+  const { result } = renderHookWithProviders(useStatus, app);
+  await waitUntilIdle();
+  app.server.on('GET /projects/:id', () => createDeferred().promise);
+
+  act(() => result.current.save.mutate('closed'));
+  await waitUntilIdle();
+
+  expect(result.current.project).toMatchObject({ status: 'closed', isUnsent: false });
 });
 
 test('a field error goes to the form, with no toast', async () => {

@@ -34,6 +34,8 @@ export type WriteRequest<Name extends OperationName = OperationName> = Operation
   patches?: WritePatches;
   /** JSON that screens need, beyond `input`, to show the write before the server has it. It is never sent. */
   localData?: unknown;
+  /** What the form held, so that it can be reopened after a late refusal. It is never sent. */
+  formValues?: object;
   /** Set by the draft store, which then handles the write's refusal and its files. */
   draft?: DraftSnapshot;
 };
@@ -121,7 +123,8 @@ export function selectNextWrites(writes: QueuedWrite[]): QueuedWrite[] {
     if (!isBlocked) nextWrites.push(write);
     earlierRecordIds.add(write.recordId);
     for (const tag of write.tags) {
-      earlierTags.add(tag);
+      // The member can neither see nor discard a write without a label, so no barrier waits for it.
+      if (write.label !== null) earlierTags.add(tag);
       if (write.isBarrier) barrierTags.add(tag);
     }
   }

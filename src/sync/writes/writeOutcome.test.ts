@@ -80,6 +80,13 @@ describe('submitWrite', () => {
 
     expect((await writeQueue.submitWrite(buildUpdateWrite('a', 'Edited'))).type).toBe('queued');
   });
+
+  test('does not wait behind a failing barrier', async () => {
+    server.on('POST /comments', () => NO_RESPONSE);
+    await writeQueue.submitWrite({ ...buildCreateWrite('a'), isBarrier: true });
+
+    expect((await writeQueue.submitWrite(buildCreateWrite('b'))).type).toBe('queued');
+  });
 });
 
 describe('a barrier', () => {
@@ -91,6 +98,23 @@ describe('a barrier', () => {
     await advanceTime();
 
     expect(getCreatedIds()).toEqual(['a']);
+  });
+
+  test('does not wait for a write without a label', async () => {
+    await writeQueue.enqueueWrite({ ...buildCreateWrite('a'), label: null });
+    await writeQueue.enqueueWrite({ ...buildCreateWrite('b'), isBarrier: true });
+    await advanceTime();
+
+    expect(getCreatedIds()).toEqual(['a', 'b']);
+  });
+
+  test('holds nothing back once it is refused', async () => {
+    server.on('POST /comments', () => refuse(403, 'forbidden'));
+    await writeQueue.enqueueWrite({ ...buildCreateWrite('a'), isBarrier: true });
+    await writeQueue.enqueueWrite(buildCreateWrite('b'));
+    await advanceTime();
+
+    expect(getCreatedIds()).toEqual(['a', 'b']);
   });
 
   test('holds back only the later writes that share a tag', async () => {

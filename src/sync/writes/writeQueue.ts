@@ -10,7 +10,6 @@ import { getRetryDelay } from '../backoff';
 import {
   attemptWrite,
   getDueTime,
-  isPendingWrite,
   isUnsentWrite,
   type QueuedWrite,
   selectNextWrites,
@@ -35,10 +34,7 @@ export interface WriteQueue extends Required<Omit<AccountModule, 'erase'>> {
   store: StoreApi<WriteQueueState>;
   /** Resolves with the write's id once it is stored. Rejects, and queues nothing, when storage fails. */
   enqueueWrite(request: WriteRequest): Promise<string>;
-  /**
-   * Like `enqueueWrite`, but waits for the first attempt. If the server answers it, the write leaves the queue and only
-   * the caller gets the result.
-   */
+  /** Like `enqueueWrite`, but waits for the first attempt. If that is refused, only the caller is told. */
   submitWrite(request: WriteRequest): Promise<WriteOutcome>;
   /** Undoes a write. Returns false when it has been attempted, because the server may have applied it. */
   cancelWrite(writeId: string): boolean;
@@ -113,13 +109,10 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
 
   async function settleWrite(write: QueuedWrite, result: WriteResult): Promise<void> {
     const resolveOutcome = outcomeResolvers.get(write.id);
-    if (resolveOutcome) {
-      removeWrite(write.id);
-      resolveOutcome(result);
-      if (result.type === 'acknowledged') await releaseFiles(write);
-    } else {
-      await recordResult(write, result);
-    }
+    // The caller's form still has the input of a refused write.
+    if (resolveOutcome && result.type === 'refused') removeWrite(write.id);
+    else await recordResult(write, result);
+    resolveOutcome?.(result);
     void invalidateTags(queryClient, write.tags);
   }
 
@@ -163,19 +156,22 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
     }
   }
 
-  async function storeWrite(writeId: string, request: WriteRequest): Promise<string> {
-    const now = Date.now();
-    const write: QueuedWrite = {
+  function buildWrite(request: WriteRequest): QueuedWrite {
+    return {
       ...request,
-      id: writeId,
+      id: randomUUID(),
       sequence: (getWrites().at(-1)?.sequence ?? 0) + 1,
-      createdAt: now,
+      createdAt: Date.now(),
       state: 'waiting',
       attemptCount: 0,
       retryAt: 0,
       failure: null,
       acknowledgedAt: null,
     };
+  }
+
+  async function storeWrite(write: QueuedWrite): Promise<string> {
+    const now = Date.now();
     const retainedWrites = getWrites().filter(
       (other) => now - (other.acknowledgedAt ?? now) < ACKNOWLEDGED_RETENTION_MS,
     );
@@ -192,13 +188,12 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
   }
 
   async function submitWrite(request: WriteRequest): Promise<WriteOutcome> {
-    const writeId = randomUUID();
-    const followsFailingWrite = getWrites().some(
-      (write) => write.recordId === request.recordId && isPendingWrite(write) && write.failure,
-    );
-    const outcome = onlineManager.isOnline() && !followsFailingWrite ? waitForOutcome(writeId) : undefined;
-    await storeWrite(writeId, request);
-    return outcome ?? { type: 'queued', writeId };
+    const write = buildWrite(request);
+    const failingWrites = getWrites().filter(({ failure }) => failure);
+    const followsFailingWrite = !selectNextWrites([...failingWrites, write]).includes(write);
+    const outcome = onlineManager.isOnline() && !followsFailingWrite ? waitForOutcome(write.id) : undefined;
+    await storeWrite(write);
+    return outcome ?? { type: 'queued', writeId: write.id };
   }
 
   function discardWrite(writeId: string): void {
@@ -210,7 +205,7 @@ export function createWriteQueue(context: AccountContext, uploads: UploadTracker
 
   return {
     store,
-    enqueueWrite: (request) => storeWrite(randomUUID(), request),
+    enqueueWrite: (request) => storeWrite(buildWrite(request)),
     submitWrite,
     discardWrite,
     cancelWrite(writeId) {
