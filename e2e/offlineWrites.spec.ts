@@ -42,6 +42,23 @@ test('an event created and edited twice offline survives a restart and is stored
   expect(data.items).toMatchObject([{ title: 'Fire drill', location: 'Dock 3' }]);
 });
 
+test('an event that is created, edited and deleted offline is never sent', async ({ organization, openApp }) => {
+  const app = await openApp(organization.admin, { route: 'calendar?date=2036-03-03' });
+  const { page } = app;
+  await expect(page.getByText('Nothing on this day')).toBeVisible();
+  await app.goOffline();
+  await createEventInForm(page, 'Site visit');
+  await pressButton(page, /^Site visit/);
+  await editEventField(page, 'Location', 'Dock 3');
+
+  await pressButton(page, 'Delete event');
+  await getSheetButton(page, 'Delete').click();
+
+  await expect(page.getByText('Nothing on this day')).toBeVisible();
+  await app.navigate('waiting-to-send');
+  await expect(page.getByText('Everything is sent')).toBeVisible();
+});
+
 test('an edit and then leaving the group arrive in order and once, although a response is lost', async ({
   organization,
   openApp,

@@ -6,7 +6,13 @@ import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 import { getDemoClient } from '../screenshots/demoApps';
 import type { AppDriver } from '../support/AppDriver';
 import { getButton, getSheetButton, pressButton } from '../support/buttons';
-import { createEventInForm, createFolderInPrompt, editMessage } from '../support/offlineWrites';
+import {
+  createEventInForm,
+  createFolderInPrompt,
+  editMessage,
+  refuseNextRequest,
+  reopenRefusedWrite,
+} from '../support/offlineWrites';
 
 const routeToOwnFolder: RouteLookup = async (client) => `folders/${(await getAccount({ client })).data.member.id}`;
 
@@ -57,13 +63,25 @@ defineScreens('offlineWrites', [
   },
   {
     name: 'deleted-event',
-    route: 'calendar?date=2036-03-01',
+    route: 'calendar?date=2036-06-01',
     async prepare(page, app) {
-      await queueEvent(page, app);
-      await pressButton(page, /^Forklift inspection/);
+      await createEventInForm(page, 'Pallet count');
+      await pressButton(page, /^Pallet count/);
+      await goOfflineWhenLoaded(app, 'Delete event');
       await pressButton(page, 'Delete event');
       await getSheetButton(page, 'Delete').click();
       await getButton(page, 'New event').waitFor();
+    },
+  },
+  {
+    name: 'refused-event',
+    route: 'calendar?date=2036-03-01',
+    async prepare(page, app) {
+      await refuseNextRequest(page, 'POST', '/events');
+      await queueEvent(page, app);
+      await getButton(page, /^Forklift inspection/).waitFor();
+      await reopenRefusedWrite(app, 'New event: Forklift inspection');
+      await getButton(page, 'Create').waitFor();
     },
   },
   { name: 'message', route: 'chat', prepare: queueMessageEdit },

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { getSheetButton, pressButton } from './buttons';
+import type { AppDriver } from './AppDriver';
+import { getButton, getSheetButton, pressButton } from './buttons';
 import { chooseMessageAction, getComposer } from './chat';
+import { getServiceUrl } from './serviceUrls';
 
 export async function createEventInForm(page: Page, title: string): Promise<void> {
   await pressButton(page, 'New event');
@@ -26,4 +28,22 @@ export async function editMessage(page: Page, text: string, newText: string): Pr
   await chooseMessageAction(page, text, 'Edit');
   await getComposer(page).fill(newText);
   await pressButton(page, 'Save');
+}
+
+/** Reconnects, waits until the server has refused the write with `label`, and opens its form again. */
+export async function reopenRefusedWrite(app: AppDriver, label: string): Promise<void> {
+  await app.navigate('waiting-to-send');
+  await app.goOnline();
+  await getButton(app.page, `Retry ${label}`).waitFor();
+  await pressButton(app.page, new RegExp(`^${label}`));
+  await getSheetButton(app.page, 'Edit and send again').click();
+}
+
+export async function refuseNextRequest(page: Page, method: string, path: string): Promise<void> {
+  let isRefused = false;
+  await page.route(`${getServiceUrl('api')}${path}`, (route) => {
+    if (isRefused || route.request().method() !== method) return route.fallback();
+    isRefused = true;
+    return route.fulfill({ status: 409, json: { code: 'project_closed', message: 'This project is closed.' } });
+  });
 }

@@ -15,7 +15,8 @@ import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import type { EventReference } from '@/services/calendar/events';
-import { useDeleteEvent } from '@/services/calendar/eventWrites';
+import { useCancelUnsentEvent, useDeleteEvent } from '@/services/calendar/eventWrites';
+import { showToast } from '@/stores/toast';
 
 /** `reference` is what `event` was loaded with, so the form starts from the same cached copy. */
 type Props = { event: ShownEvent; reference: EventReference };
@@ -27,6 +28,7 @@ export function EventActions({ event, reference }: Props): ReactNode {
   const closeScreen = useCloseScreen();
   const shareToChat = useShareToChat();
   const deletion = useDeleteEvent(event);
+  const cancelUnsentEvent = useCancelUnsentEvent();
   const { id, seriesId, title, start } = event;
   const isInSeries = event.repeat !== null || seriesId !== null;
 
@@ -41,13 +43,17 @@ export function EventActions({ event, reference }: Props): ReactNode {
   }
 
   async function deleteEvent(isWholeSeries: boolean): Promise<void> {
+    const hasInvitees = event.attendees.length > 0 && !event.isLocalOnly;
     const isConfirmed = await confirmAction({
       title: t(isWholeSeries ? 'event.deleteSeriesTitle' : 'event.deleteTitle'),
-      message: t(event.attendees.length > 0 ? 'event.deleteMessageWithAttendees' : 'event.deleteMessage'),
+      message: t(hasInvitees ? 'event.deleteMessageWithAttendees' : 'event.deleteMessage'),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate({ isWholeSeries }, { onSuccess: closeScreen });
+    if (!isConfirmed) return;
+    if (!cancelUnsentEvent(id)) return deletion.mutate({ isWholeSeries }, { onSuccess: closeScreen });
+    showToast(t('event.deleted'));
+    closeScreen();
   }
 
   function chooseScope(sheetTitle: string, onChoose: (isWholeSeries: boolean) => void): void {

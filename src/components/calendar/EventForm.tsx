@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { FormTextField } from '@/components/FormTextField';
+import { RefusalBanner } from '@/components/uploads/RefusalBanner';
 import { FormScaffold } from '@/layout/FormScaffold';
 import { eventFormSchema, type EventFormValues } from '@/lib/calendar/eventForm';
 import { createFormResolver } from '@/lib/formResolver';
@@ -13,6 +14,7 @@ import { playHaptic } from '@/lib/haptics';
 import { MembersField } from '@/modals/members/memberFields';
 import { useQueuedMutation } from '@/services/useQueuedMutation';
 import { showToast } from '@/stores/toast';
+import type { FormRefusal } from '@/sync/writes/refusedInput';
 import type { WriteRequest } from '@/sync/writes/write';
 
 import { LayerFields } from './form/LayerFields';
@@ -24,6 +26,8 @@ type Props = {
   submitLabel?: string;
   /** Read once: a later change to the event does not replace what the member has typed. */
   defaultValues: EventFormValues;
+  /** The form starts with its `values` in place of those of `defaultValues`. */
+  refusal?: FormRefusal<EventFormValues>;
   /** What is edited of a repeating event. One occurrence keeps the layer and the repeat of its series. */
   scope?: 'occurrence' | 'series';
   buildWrite: (values: EventFormValues, initialValues: EventFormValues) => WriteRequest;
@@ -36,6 +40,7 @@ export function EventForm({
   title,
   submitLabel,
   defaultValues,
+  refusal,
   scope,
   buildWrite,
   savedMessage,
@@ -43,7 +48,10 @@ export function EventForm({
 }: Props): ReactNode {
   const { t } = useTranslation(['calendar', 'common']);
   const [initialValues] = useState(defaultValues);
-  const form = useForm<EventFormValues>({ defaultValues, resolver: createFormResolver(eventFormSchema) });
+  const form = useForm<EventFormValues>({
+    defaultValues: { ...defaultValues, ...refusal?.values },
+    resolver: createFormResolver(eventFormSchema),
+  });
   const { control } = form;
   const save = useQueuedMutation({
     buildWrite: (values: EventFormValues) => buildWrite(values, initialValues),
@@ -69,13 +77,14 @@ export function EventForm({
       isSubmitting={save.isPending || save.isSuccess}
       onSubmit={form.handleSubmit(submitValues, () => playHaptic('error'))}
     >
+      {refusal && <RefusalBanner failure={refusal.failure} form={form} />}
       {scope && <Banner tone="violet" icon={Repeat} message={t(`scope.${scope}Hint`)} />}
       <FormTextField
         control={control}
         name="title"
         label={t('form.title')}
         placeholder={t('form.titlePlaceholder')}
-        autoFocus={initialValues.title === ''}
+        autoFocus={initialValues.title === '' && !refusal}
         returnKeyType="done"
       />
       <ScheduleFields form={form} canRepeat={scope !== 'occurrence'} />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/Field';
 import { FormTextField } from '@/components/FormTextField';
+import { RefusalBanner } from '@/components/uploads/RefusalBanner';
 import { useFormExit } from '@/layout/formExit';
 import { FormScaffold } from '@/layout/FormScaffold';
 import { createFormResolver } from '@/lib/formResolver';
@@ -12,6 +13,7 @@ import { taskFormSchema, type TaskFormValues } from '@/lib/projects/formSchemas'
 import { MemberField } from '@/modals/members/memberFields';
 import { useDirectory } from '@/services/directory';
 import type { TaskFields } from '@/services/projects/taskWrites';
+import type { FormRefusal } from '@/sync/writes/refusedInput';
 
 import { DueDateField } from './DueDateField';
 import { TaskStatusControl } from './TaskStatusControl';
@@ -23,17 +25,24 @@ type Props = {
   memberIds: string[];
   /** Read once: a later change to the task does not replace what the member has typed. */
   defaultValues: TaskFormValues;
+  /** The form starts with its `values` in place of those of `defaultValues`. */
+  refusal?: FormRefusal<TaskFormValues>;
   /** Resolves with whether the phone stored the write. */
   onSave: (fields: TaskFields, changedFields: Partial<TaskFields>) => Promise<boolean>;
+  onSaved: () => void;
 };
 
-export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave }: Props): ReactNode {
+export function TaskForm({ title, submitLabel, memberIds, defaultValues, refusal, onSave, onSaved }: Props): ReactNode {
   const { t } = useTranslation(['projects', 'common']);
   const { closeForm } = useFormExit();
   const directory = useDirectory().data;
   const [initialValues] = useState(defaultValues);
   const [isSaved, setIsSaved] = useState(false);
-  const { control, formState, handleSubmit } = useForm({ defaultValues, resolver: createFormResolver(taskFormSchema) });
+  const form = useForm<TaskFormValues>({
+    defaultValues: { ...defaultValues, ...refusal?.values },
+    resolver: createFormResolver(taskFormSchema),
+  });
+  const { control, formState, handleSubmit } = form;
 
   function addAssignee(values: TaskFormValues): TaskFields {
     return { ...values, assignee: (values.assigneeId && directory?.membersById.get(values.assigneeId)) || null };
@@ -43,6 +52,7 @@ export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave 
     const fields = addAssignee(values);
     if (!(await onSave(fields, pickChangedFields(addAssignee(initialValues), fields)))) return;
     setIsSaved(true);
+    onSaved();
     closeForm();
   }
 
@@ -55,6 +65,7 @@ export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave 
       offlineMessage={t('common:states.offlineChanges')}
       onSubmit={handleSubmit(saveTask)}
     >
+      {refusal && <RefusalBanner failure={refusal.failure} form={form} />}
       <FormTextField
         control={control}
         name="title"
@@ -66,10 +77,11 @@ export function TaskForm({ title, submitLabel, memberIds, defaultValues, onSave 
       <Controller
         control={control}
         name="assigneeId"
-        render={({ field: { value, onChange } }) => (
+        render={({ field: { value, onChange }, fieldState }) => (
           <MemberField
             label={t('task.assignee')}
             placeholder={t('task.unassigned')}
+            error={fieldState.error?.message}
             allowedIds={memberIds}
             value={value}
             onChange={onChange}

@@ -1,5 +1,7 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import Trash from 'lucide-react-native/icons/trash';
@@ -12,6 +14,7 @@ import { i18n } from '@/i18n';
 import { confirmAction } from '@/modals/confirmAction';
 import { showActionSheet } from '@/modals/showActionSheet';
 import { openItem } from '@/navigation/openItem';
+import { findRefusedFormRoute } from '@/navigation/refusedFormRoute';
 import { useAccount } from '@/services/account';
 import { useStorageErrorHandler } from '@/services/useStorageErrorHandler';
 import { showErrorToast, showToast } from '@/stores/toast';
@@ -46,6 +49,7 @@ function confirmDiscard(title: string): Promise<boolean> {
 export function useUnsentActions(): UnsentActions {
   const account = useAccount();
   const { chat, drafts, uploads, writeQueue } = account;
+  const navigation = useNavigation();
   const copyText = useCopyText();
   const handleStorageError = useStorageErrorHandler();
 
@@ -80,10 +84,16 @@ export function useUnsentActions(): UnsentActions {
     // Mail and approvals cannot take attachments once they are sent.
     const canSendEarly =
       sourceType === 'report' && isWaitingForUploads && !draft?.isSubmitted && !draft?.skipsPendingFiles;
+    const formRoute = findRefusedFormRoute(writeQueue.store.getState().writes.find((write) => write.id === id));
     showActionSheet({
       title: item.label,
       subtitle: getUnsentCategory(item.tag).name,
       actions: [
+        formRoute && {
+          label: i18n.t('uploads:actions.editAndResend'),
+          icon: Pencil,
+          onPress: () => navigation.dispatch(StackActions.push(formRoute.name, formRoute.params)),
+        },
         canRetryItem(item) && { label: i18n.t('actions.retry'), icon: RotateCw, onPress: () => retryItem(item) },
         sourceType && {
           label: i18n.t('uploads:actions.open'),

@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import type { TaskView } from '@/api/generated/types.gen';
 import { descriptionSchema, titleSchema } from '@/lib/richText/contentSchemas';
 
 import { TASK_STATUSES } from './taskRules';
@@ -25,3 +26,7 @@ export type TaskFormValues = z.infer<typeof taskFormSchema>;
 export type TodoFormValues = z.infer<typeof todoFormSchema>;
 
 export const EMPTY_TODO: TodoFormValues = { text: '', due: null };
+
+export function toTaskFormValues({ title, description, assigneeId, due, status }: TaskView): TaskFormValues {
+  return { title, description, assigneeId, due, status };
+}

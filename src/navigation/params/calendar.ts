@@ -9,10 +9,10 @@ export type CalendarParams = {
   Calendar: { date?: CalendarDate } | undefined;
   CalendarSettings: undefined;
   HolidayForm: CompanyHolidayView | undefined;
-  EventNew: { date?: CalendarDate; time?: ClockTime } | undefined;
+  EventNew: { date?: CalendarDate; time?: ClockTime; refusedWriteId?: string } | undefined;
   EventDetail: EventReference;
   /** Without `scope`, a repeating event is edited as a whole. */
-  EventEdit: EventReference & { scope?: 'occurrence' };
+  EventEdit: EventReference & { scope?: 'occurrence'; refusedWriteId?: string };
 };
 
 export const calendarItemRoutes: ItemRoutes = {

@@ -4,14 +4,14 @@ import type { ItemRoutes } from '../types';
 
 export type ProjectsParams = {
   Projects: undefined;
-  ProjectNew: undefined;
+  ProjectNew: { refusedWriteId?: string } | undefined;
   ProjectOwners: undefined;
   ProjectDetail: { projectId: string; tab?: 'tasks' | 'todos' | 'chat' };
-  ProjectEdit: { projectId: string };
+  ProjectEdit: { projectId: string; refusedWriteId?: string };
   ProjectMembers: { projectId: string };
-  TaskNew: { projectId: string };
+  TaskNew: { projectId: string; refusedWriteId?: string };
   TaskDetail: { taskId: string };
-  TaskEdit: { taskId: string };
+  TaskEdit: { taskId: string; refusedWriteId?: string };
   WorkOverview: { scope?: OverviewScope } | undefined;
 };
 

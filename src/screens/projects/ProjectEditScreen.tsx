@@ -10,5 +10,11 @@ export function ProjectEditScreen({ route, navigation }: ScreenProps<'ProjectEdi
   const { t } = useTranslation('projects');
   const query = useProject(route.params.projectId);
   if (!query.data) return <FormFallback title={t('project.edit')} query={query} />;
-  return <ProjectForm project={query.data} onSaved={() => navigation.goBack()} />;
+  return (
+    <ProjectForm
+      project={query.data}
+      refusedWriteId={route.params.refusedWriteId}
+      onSaved={() => navigation.goBack()}
+    />
+  );
 }

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { TaskForm } from '@/components/projects/TaskForm';
 import { FormFallback } from '@/layout/FormFallback';
+import type { TaskFormValues } from '@/lib/projects/formSchemas';
 import type { ScreenProps } from '@/navigation/types';
 import { useProject } from '@/services/projects/projects';
 import { useTaskWrites } from '@/services/projects/taskWrites';
+import { useRefusedInput } from '@/services/useRefusedInput';
 import { useCurrentMember } from '@/stores/session';
 
 export function TaskNewScreen({ route }: ScreenProps<'TaskNew'>): ReactNode {
@@ -14,6 +16,7 @@ export function TaskNewScreen({ route }: ScreenProps<'TaskNew'>): ReactNode {
   const memberId = useCurrentMember().id;
   const query = useProject(route.params.projectId);
   const { addTask } = useTaskWrites();
+  const { refusedInput, discardRefusedInput } = useRefusedInput<TaskFormValues>(route.params.refusedWriteId);
   // One id for every submission makes a repeated tap a replay.
   const [taskId] = useState(() => randomUUID());
   const project = query.data;
@@ -25,7 +28,9 @@ export function TaskNewScreen({ route }: ScreenProps<'TaskNew'>): ReactNode {
       submitLabel={t('common:actions.create')}
       memberIds={project.memberIds}
       defaultValues={{ title: '', description: '', assigneeId: memberId, due: null, status: 'todo' }}
+      refusal={refusedInput}
       onSave={(fields) => addTask(project, { ...fields, id: taskId })}
+      onSaved={discardRefusedInput}
     />
   );
 }

@@ -14,12 +14,17 @@ import { useCurrentMember } from '@/stores/session';
 import { showToast } from '@/stores/toast';
 import type { WriteRequest } from '@/sync/writes/write';
 
+import { useAccount } from '../account';
 import { useFindMemberSummaries } from '../directory';
 import { type QueuedMutation, useQueuedMutation } from '../useQueuedMutation';
 
 type EventWriteBuilders = {
   buildCreate: (id: string, values: EventFormValues) => WriteRequest;
-  buildUpdate: (event: ShownEvent, update: { occurrence?: string; body: EventUpdate }) => WriteRequest;
+  buildUpdate: (
+    event: ShownEvent,
+    update: { occurrence?: string; body: EventUpdate },
+    values: EventFormValues,
+  ) => WriteRequest;
 };
 
 export function useEventWriteBuilders(): EventWriteBuilders {
@@ -33,15 +38,32 @@ export function useEventWriteBuilders(): EventWriteBuilders {
       tags: ['calendar'],
       label: i18n.t('sync:labels.createEvent', { name: values.title }),
       patches: { event: buildCreatePatches(id, values, context) },
+      formValues: values,
     }),
-    buildUpdate: (event, update) => ({
+    buildUpdate: (event, update, values) => ({
       operation: 'updateEvent',
       input: { path: { id: event.id }, query: { occurrence: update.occurrence }, body: update.body },
       recordId: event.seriesId ?? event.id,
       tags: ['calendar'],
       label: i18n.t('sync:labels.updateEvent', { name: update.body.title ?? event.title }),
       patches: { event: buildUpdatePatches(event, update, context) },
+      formValues: values,
     }),
+  };
+}
+
+/**
+ * Returns a function that cancels the writes of an event whose creation has not been attempted, so that nobody is
+ * invited to it. The function returns false when the server may have the event.
+ */
+export function useCancelUnsentEvent(): (eventId: string) => boolean {
+  const { writeQueue } = useAccount();
+  return (eventId) => {
+    const writes = writeQueue.store.getState().writes.filter(({ recordId }) => recordId === eventId);
+    if (!writes.some(({ operation, attemptCount }) => operation === 'createEvent' && attemptCount === 0)) return false;
+    // Newest first, because cancelling a write lets the next one of its record be sent.
+    for (const { id } of writes.reverse()) writeQueue.cancelWrite(id);
+    return true;
   };
 }
 

@@ -18,7 +18,9 @@ export function useEvent({ eventId, occurrence }: EventReference): RecordQuery<S
   const options = getEventOptions({ path: { id: eventId }, query: { occurrence } });
   const query = useQuery({ ...options, select: toShownEvent<EventView>, enabled: isOnServer });
   const { data, error, fetchStatus, refetch } = usePatchedRecord('event', query);
-  return { data: data ?? queuedEvent, error: isOnServer ? error : null, fetchStatus, refetch };
+  // The queued copy of a series has only its first occurrence.
+  const placeholder = isOnServer && queuedEvent?.repeat ? undefined : queuedEvent;
+  return { data: data ?? placeholder, error: isOnServer ? error : null, fetchStatus, refetch };
 }
 
 function findListedEvent(queryClient: QueryClient, eventId: string, occurrence?: string): EventSummary | undefined {

@@ -66,6 +66,7 @@ export function useSaveProject(
       tags: ['projects'],
       label: i18n.t('sync:labels.createProject', { name: values.name }),
       patches: { project: [{ type: 'create', record }] },
+      formValues: values,
     };
   }
 
@@ -78,6 +79,7 @@ export function useSaveProject(
       tags: ['projects'],
       label: i18n.t('sync:labels.updateProject', { name }),
       patches: { project: [{ type: 'update', match: { id }, fields: body }] },
+      formValues: body,
     };
   }
 

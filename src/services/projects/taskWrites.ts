@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { MemberSummary, ProjectView, TaskStatus, TaskView } from '@/api/generated/types.gen';
 import type { OperationCall } from '@/api/operations';
 import { playHaptic } from '@/lib/haptics';
-import type { TaskFormValues } from '@/lib/projects/formSchemas';
+import { type TaskFormValues, toTaskFormValues } from '@/lib/projects/formSchemas';
 import { useCurrentMember } from '@/stores/session';
 import { showUndoToast } from '@/stores/toast';
 import type { WriteRequest } from '@/sync/writes/write';
@@ -26,6 +26,10 @@ function buildRequest(call: OperationCall, task: TaskView): WriteRequest {
   return { ...call, recordId: task.id, label: task.title, tags: ['projects', 'calendar', 'comments'] };
 }
 
+function buildSaveRequest(call: OperationCall, task: TaskView): WriteRequest {
+  return { ...buildRequest(call, task), formValues: toTaskFormValues(task) };
+}
+
 function buildStatusFields(status: TaskStatus): Pick<TaskView, 'status' | 'completedAt'> {
   return { status, completedAt: status === 'done' ? new Date().toISOString() : null };
 }
@@ -42,14 +46,14 @@ export function useTaskWrites(): TaskWrites {
     const { assignee, ...body } = fields;
     const changedTask = { ...task, ...fields };
     const call: OperationCall = { operation: 'updateTask', input: { path: { id: task.id }, body } };
-    return enqueueSave(buildRequest(call, changedTask), task, changedTask);
+    return enqueueSave(buildSaveRequest(call, changedTask), task, changedTask);
   }
 
   return {
     addTask(project, { assignee, ...fields }) {
       const body = { ...fields, ...buildStatusFields(fields.status), projectId: project.id };
       const task = { ...body, project, assignee, creator, commentCount: 0, createdAt: new Date().toISOString() };
-      return enqueueSave(buildRequest({ operation: 'createTask', input: { body } }, task), null, task);
+      return enqueueSave(buildSaveRequest({ operation: 'createTask', input: { body } }, task), null, task);
     },
     editTask: (task, fields) =>
       enqueueUpdate(task, { ...fields, ...(fields.status && buildStatusFields(fields.status)) }),
