@@ -5,7 +5,10 @@ import { installFakeServer } from '@tests/fakeServer';
 import { renderWithProviders } from '@tests/render';
 import type { ComponentProps } from 'react';
 
+import { Button } from '@/components/Button';
+
 import { MembersField } from './memberFields';
+import { pickMembers } from './pickMembers';
 
 function startApp() {
   const server = installFakeServer();
@@ -39,8 +42,15 @@ test('a selection past the limit is refused with a message that names the limit'
 });
 
 test('isOrdered shows the selection in picking order', async () => {
-  await openPicker(await startApp(), { value: ['mina', 'omar'], isOrdered: true });
+  renderWithProviders(
+    <Button
+      label="Add"
+      onPress={() => pickMembers({ title: 'Approvers', selectedIds: ['mina', 'omar'], isOrdered: true })}
+    />,
+    await startApp(),
+  );
 
+  fireEvent.press(await screen.findByRole('button', { name: 'Add' }));
   const [firstChip] = await screen.findAllByRole('button', { name: /^Remove/ });
 
   expect(firstChip).toHaveAccessibleName(/Mina/);
