@@ -28,6 +28,9 @@ SANITIZER = nh3.Cleaner(
 TAG_STRIPPER = nh3.Cleaner(tags=set())
 HEADING_REMOVER = nh3.Cleaner(tags=BLOCK_TAGS - HEADING_TAGS, clean_content_tags=HEADING_TAGS)
 BLOCK_BOUNDARY_PATTERN = re.compile(rf"(?=</?(?:{'|'.join(BLOCK_TAGS)})\b)")
+HEADING_START_PATTERN = re.compile(r"(?=<h[1-6]>)")
+HEADING_END_PATTERN = re.compile(r"</h[1-6]>")
+BLANK_BLOCKS_PATTERN = re.compile(r"<[a-z][^>]*>(?:<[^>]*>|\s|&nbsp;)*")
 TAG_PATTERN = re.compile(r"<(/?)([a-z][^\s/>]*)[^>]*")
 # These need no end tag, and cannot contain themselves directly.
 UNNESTED_TAGS = {"p", "li", "br", "hr", "img", "input", "col", "wbr"}
@@ -53,6 +56,17 @@ def sanitize_html(source: str) -> str:
 
 def remove_headings(sanitized_html: str) -> str:
     return HEADING_REMOVER.clean(sanitized_html)
+
+
+def is_blank_section(section_html: str) -> bool:
+    content_html = HEADING_END_PATTERN.split(section_html, maxsplit=1)[-1]
+    return BLANK_BLOCKS_PATTERN.fullmatch(content_html) is not None
+
+
+def remove_blank_sections(sanitized_html: str) -> str:
+    """Remove each heading that has only empty blocks below it, as the app does. An all-blank body is kept."""
+    sections = HEADING_START_PATTERN.split(sanitized_html)
+    return "".join(section for section in sections if not is_blank_section(section)) or sanitized_html
 
 
 def extract_plain_text(sanitized_html: str) -> str:

@@ -9,7 +9,7 @@ from crewday.comments.mentions import find_mentioned_ids, notify_mentioned_membe
 from crewday.core.frames import Resource
 from crewday.core.members import CurrentMember
 from crewday.core.queries import execute_without_orm, get_table
-from crewday.core.rich_text import extract_plain_text
+from crewday.core.rich_text import extract_plain_text, remove_blank_sections
 from crewday.core.session import ServiceSession
 from crewday.files.attachments import fetch_attachment_text
 from crewday.notifications.delivery import (
@@ -91,7 +91,7 @@ async def index_report(session: ServiceSession, report: Report, content: ReportC
         source=report.target,
         scope=SearchScope.REPORT,
         title=report.title,
-        text=f"{extract_plain_text(report.body)}\n{attachment_text}",
+        text=f"{extract_plain_text(remove_blank_sections(report.body))}\n{attachment_text}",
         author_id=report.author_id,
         occurred_at=report.submitted_at or report.created_at,
         access_ids=[report.author_id, *recipient_ids],

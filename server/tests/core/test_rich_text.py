@@ -1,6 +1,6 @@
 import pytest
 
-from crewday.core.rich_text import build_preview, extract_plain_text, sanitize_html
+from crewday.core.rich_text import build_preview, extract_plain_text, remove_blank_sections, sanitize_html
 
 
 @pytest.mark.parametrize(
@@ -35,3 +35,22 @@ def test_long_preview_ends_with_an_ellipsis():
 
 def test_long_document_with_omitted_end_tags_is_not_refused_as_nested():
     assert sanitize_html("<ul><li><p><b>Item</b><br></ul>" * 200).count("<ul>") == 200
+
+
+@pytest.mark.parametrize("content_html", ["<p></p>", "<p> &nbsp;</p>", "<ul><li><p></p></li></ul>"])
+def test_blank_section_is_removed(content_html):
+    filled_html = "<h3>Done</h3><p>Counted</p>"
+
+    assert remove_blank_sections(f"<h3>Blockers</h3>{content_html}{filled_html}") == filled_html
+
+
+@pytest.mark.parametrize(
+    "source",
+    [
+        pytest.param("<h2>Dock 3</h2><h3>Done</h3><p>Counted</p>", id="heading_above_heading"),
+        pytest.param("<p>See</p><blockquote><h3>Closed</h3></blockquote>", id="quoted_heading"),
+        pytest.param("<h3>Done</h3><p></p>", id="only_blank_sections"),
+    ],
+)
+def test_heading_that_readers_see_is_kept(source):
+    assert remove_blank_sections(source) == source
