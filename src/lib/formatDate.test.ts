@@ -1,6 +1,13 @@
 import { i18n } from '@/i18n';
 
-import { formatDateTime, formatDayLabel, formatListTime, formatRelativeTime, formatShortDate } from './formatDate';
+import {
+  formatDateTime,
+  formatDayLabel,
+  formatListTime,
+  formatRelativeTime,
+  formatShortDate,
+  formatTimeRange,
+} from './formatDate';
 import { groupByDay } from './sections';
 
 jest.mock('expo-localization', () => ({
@@ -42,6 +49,10 @@ test.each([
   ['2027-01-01T15:30:00', 'Jan 1'],
 ])('formatRelativeTime(%s) is %s', (value, expected) => {
   expect(formatRelativeTime(value)).toBe(expected);
+});
+
+test('a time range that ends when it starts is one time', () => {
+  expect(formatTimeRange('2027-01-08T15:00:00', '2027-01-08T15:00:00')).toBe('3:00\u00a0PM');
 });
 
 test('a date in another year includes the year', () => {

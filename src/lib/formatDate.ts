@@ -75,8 +75,9 @@ export function formatHour(time: ClockTime): string {
   return applyPattern(combineDateAndTime('2020-01-15', time), `${TIME_PATTERN}Hour`);
 }
 
-/** Two times of one day: "3:00 – 3:45 PM", "11:00 AM – 1:00 PM" or "15:00 – 15:45". */
+/** Two times of one day: "3:00 – 3:45 PM", "11:00 AM – 1:00 PM" or "15:00 – 15:45". Equal times give "3:00 PM". */
 export function formatTimeRange(start: DateInput, end: DateInput): string {
+  if (toLocalDate(start).getTime() === toLocalDate(end).getTime()) return formatTime(start);
   const isMorning = (value: DateInput): boolean => toLocalDate(value).getHours() < 12;
   if (TIME_PATTERN === 'time24' || isMorning(start) !== isMorning(end))
     return `${formatTime(start)} – ${formatTime(end)}`;
