@@ -27,6 +27,16 @@ test('a member starts a named group with two colleagues', async ({ organization,
   expect(new Set(room?.memberIds)).toEqual(new Set([jun.id, mina.id, organization.admin.id]));
 });
 
+test('a member without a project can start one from the project chat picker', async ({ organization, openApp }) => {
+  const { page } = await openApp(organization.admin, { route: 'chat' });
+
+  await pressButton(page, 'New');
+  await pressButton(page, /Open a project’s chat/);
+  await pressButton(page, 'Start a project');
+
+  await expect(page.getByRole('heading', { name: 'New project' })).toBeVisible();
+});
+
 test('a group announces its new name and its new member', async ({ organization, openApp }) => {
   const { jun, route } = await createTestGroup(organization);
   const { page } = await openApp(jun, { route });

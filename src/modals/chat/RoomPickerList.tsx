@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { RoomFilter, RoomView } from '@/api/generated';
+import type { ButtonProps } from '@/components/Button';
 import { RoomAvatar } from '@/components/chat/RoomAvatar';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { StateView } from '@/components/StateView';
@@ -16,10 +17,10 @@ import { useCurrentMember } from '@/stores/session';
 import { SheetList } from '../SheetList';
 import { SheetRow } from '../SheetRow';
 
-type Props = { filter: RoomFilter; selectedId?: string; onSelect: (room: RoomView) => void };
+type Props = { filter: RoomFilter; selectedId?: string; emptyAction?: ButtonProps; onSelect: (room: RoomView) => void };
 
 /** The rooms that accept messages, for a tall sheet. */
-export function RoomPickerList({ filter, selectedId, onSelect }: Props): ReactNode {
+export function RoomPickerList({ filter, selectedId, emptyAction, onSelect }: Props): ReactNode {
   const { t } = useTranslation('chat');
   const memberId = useCurrentMember().id;
   const query = useRooms(filter);
@@ -41,7 +42,12 @@ export function RoomPickerList({ filter, selectedId, onSelect }: Props): ReactNo
       ListEmptyComponent={
         <View className="px-5">
           {query.data && (
-            <StateView icon={MessageCircle} title={t(`empty.${filter}.title`)} message={t(`empty.${filter}.message`)} />
+            <StateView
+              icon={MessageCircle}
+              title={t(`empty.${filter}.title`)}
+              message={t(`empty.${filter}.message`)}
+              action={emptyAction}
+            />
           )}
           <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={4} />} errorTitle={t('list.loadError')} />
         </View>

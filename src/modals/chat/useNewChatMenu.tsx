@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import User from 'lucide-react-native/icons/user';
@@ -20,7 +21,8 @@ import { RoomPickerList } from './RoomPickerList';
 type NewChatMenu = { showNewChatMenu: () => void; isCreating: boolean };
 
 export function useNewChatMenu(): NewChatMenu {
-  const { t } = useTranslation(['chat', 'common']);
+  const { t } = useTranslation(['chat', 'common', 'projects']);
+  const navigation = useNavigation();
   const excludedIds = [useCurrentMember().id];
   const { openDirectRoom, isOpening } = useOpenDirectRoom();
   const createGroup = useCreateGroup();
@@ -51,12 +53,17 @@ export function useNewChatMenu(): NewChatMenu {
   }
 
   async function openProjectChat(): Promise<void> {
-    const room = await presentSheet<RoomView>((controls, finish) => (
+    const choice = await presentSheet<RoomView | 'newProject'>((controls, finish) => (
       <Sheet {...controls} size="tall" title={t('create.chooseProject')}>
-        <RoomPickerList filter="project" onSelect={finish} />
+        <RoomPickerList
+          filter="project"
+          emptyAction={{ label: t('projects:list.start'), onPress: () => finish('newProject') }}
+          onSelect={finish}
+        />
       </Sheet>
     ));
-    if (room) openRoom(room);
+    if (choice === 'newProject') navigation.navigate('ProjectNew');
+    else if (choice) openRoom(choice);
   }
 
   function showNewChatMenu(): void {
