@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Date, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Date, ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -38,7 +38,8 @@ class Event(Record):
     __table_args__ = (
         CheckConstraint("end_at >= start_at", name="end_not_before_start"),
         Index(None, "org_id", "last_end_at"),
-        Index(None, "org_id", "start_at"),
+        # For the next single events. A range query that used a full index would read every past event.
+        Index(None, "org_id", "start_at", postgresql_where=text("repeat IS NULL")),
     )
 
     org_id: Mapped[UUID] = mapped_column(ForeignKey(Organization.id))

@@ -8,7 +8,9 @@ down_revision = "0001"
 
 
 def upgrade() -> None:
-    op.create_index("ix_events_org_id_start_at", "events", ["org_id", "start_at"])
+    op.create_index(
+        "ix_events_org_id_start_at", "events", ["org_id", "start_at"], postgresql_where=sa.text("repeat IS NULL")
+    )
     op.create_index("ix_members_org_id_status_name_id", "members", ["org_id", "status", "name", "id"])
 
     has_file = sa.text("(file_id IS NOT NULL)")
