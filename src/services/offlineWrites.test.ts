@@ -10,7 +10,8 @@ import type { PostView } from '@/api/generated';
 import { buildNewEventValues } from '@/lib/calendar/eventForm';
 
 import { useAcceptAnswer, useDeletePost, usePost, usePosts } from './boards/posts';
-import { useEvent } from './calendar/events';
+import { useNextEvent } from './calendar/entries';
+import { useEvent, useListedEvent } from './calendar/events';
 import { useEventWriteBuilders, useRespondToEvent } from './calendar/eventWrites';
 import { useCalendarSharing, useUpdateCalendarSharing } from './calendar/layers';
 import { useRooms } from './chat/rooms';
@@ -138,4 +139,21 @@ test('an occurrence of a series that was just sent does not show the date of the
   await waitUntilIdle();
 
   expect(result.current.event).toBeUndefined();
+});
+
+test('an event that was opened from its list keeps an acknowledged answer', async () => {
+  const invitation = buildEventSummary({ response: 'pending' });
+  app.server.on('GET /events/upcoming', () => ({ items: [invitation] }));
+  app.server.on('PUT /events/:id/response', () => null);
+  const useHooks = () => {
+    const eventId = useNextEvent().query.isSuccess ? invitation.id : '';
+    return { event: useListedEvent({ eventId }), reply: useRespondToEvent(invitation) };
+  };
+  const { result } = renderHookWithProviders(useHooks, app);
+  await waitUntilIdle();
+
+  act(() => result.current.reply.mutate('accepted'));
+  await waitUntilIdle();
+
+  expect(result.current.event).toMatchObject({ response: 'accepted', isUnsent: false });
 });

@@ -23,17 +23,28 @@ export function useEvent({ eventId, occurrence }: EventReference): RecordQuery<S
   return { data: data ?? placeholder, error: isOnServer ? error : null, fetchStatus, refetch };
 }
 
-function findListedEvent(queryClient: QueryClient, eventId: string, occurrence?: string): EventSummary | undefined {
-  return queryClient
-    .getQueriesData<{ items: EventSummary[] }>({ queryKey: [{ tags: ['calendar'] }], type: 'active' })
-    .flatMap(([, data]) => data?.items ?? [])
-    .find(({ id, start, repeat }) => id === eventId && (repeat === null || start === occurrence));
+function findListedEvent(
+  queryClient: QueryClient,
+  eventId: string,
+  occurrence?: string,
+): { event?: EventSummary; dataUpdatedAt: number } {
+  const isMatch = ({ id, start, repeat }: EventSummary): boolean =>
+    id === eventId && (repeat === null || start === occurrence);
+  const queries = queryClient.getQueryCache().findAll({ queryKey: [{ tags: ['calendar'] }], type: 'active' });
+  for (const { state } of queries) {
+    const event = (state.data as { items?: EventSummary[] } | undefined)?.items?.find(isMatch);
+    if (event) return { event, dataUpdatedAt: state.dataUpdatedAt };
+  }
+  return { dataUpdatedAt: 0 };
 }
 
 /** The copy of the event in an open list. It shows at once and offline, without the notes and attendees. */
 export function useListedEvent({ eventId, occurrence }: EventReference): ShownEvent<EventSummary> | undefined {
   const queryClient = useQueryClient();
-  const event = useMemo(() => findListedEvent(queryClient, eventId, occurrence), [queryClient, eventId, occurrence]);
-  const patches = useQueuedPatches('event', Infinity);
+  const { event, dataUpdatedAt } = useMemo(
+    () => findListedEvent(queryClient, eventId, occurrence),
+    [queryClient, eventId, occurrence],
+  );
+  const patches = useQueuedPatches('event', dataUpdatedAt);
   return event && patchRecord<ShownEvent<EventSummary>>(toShownEvent(event), patches);
 }
