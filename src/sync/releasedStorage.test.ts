@@ -15,7 +15,7 @@ let app: SignedInApp;
 
 const getBodies = (route: string) => app.server.getRequests(route).map(({ body }) => body);
 
-async function reconnect() {
+async function restoreConnection() {
   setOnline(true);
   await advanceTime(100);
 }
@@ -55,14 +55,14 @@ describe('after an update from 1.0.0', () => {
   test('a queued write is sent once', async () => {
     app.server.on('POST /tasks', () => null);
 
-    await reconnect();
+    await restoreConnection();
 
     expect(getBodies('POST /tasks')).toEqual([storedValues['crewday/member/member-1/write/write-1'].value.input.body]);
   });
 
   test('a submitted report is sent after its interrupted upload', async () => {
     app.server.on('POST /reports', ({ body }) => buildReport(String(body.id)));
-    await reconnect();
+    await restoreConnection();
 
     getTransfers(app)[0]!.respond(201);
     await advanceTime(100);
@@ -73,7 +73,7 @@ describe('after an update from 1.0.0', () => {
   });
 
   test('Retry sends a failed chat message', async () => {
-    await reconnect();
+    await restoreConnection();
 
     app.account.chat.outbox.retryMessage('message-1');
 
