@@ -1,4 +1,4 @@
-import { deleteMessage, listMessages, updateMessage } from '@/api/generated';
+import { deleteMessage, getRoom, listMessages, updateMessage } from '@/api/generated';
 
 import { expect, test } from './fixtures';
 import { pressButton } from './support/buttons';
@@ -115,6 +115,9 @@ test('an old mention opens in its history, which pages without moving', async ({
   await expect(page.getByTestId('highlighted-message')).toBeInViewport();
   await page.getByRole('button', { name: 'Jump to latest' }).click();
   await expect(getBubble(page, 'Line 100')).toBeInViewport();
+  // FlashList repeats its initial scroll for 100 ms. A message is marked as read only after that.
+  const getUnreadCount = async () => (await getRoom({ client: jun.client, path: { id: roomId } })).data.unreadCount;
+  await expect.poll(getUnreadCount).toBe(0);
 
   const olderPage = page.waitForResponse(/messages\?cursor=/);
   await page.mouse.move(200, 400);
