@@ -26,7 +26,7 @@ export function DueDateField({ value, onChange }: Props): ReactNode {
         onChange={onChange}
         onClear={() => onChange(null)}
       />
-      <View className="flex-row flex-wrap gap-x-2 gap-y-1.5">
+      <View className="flex-row flex-wrap gap-x-2">
         {shortcuts.map(({ label, date }) => (
           <Chip
             key={label}
