@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildDirectory } from '@tests/directory';
 import { restartEngine, setOnline, type SignedInApp, startSignedInEngine } from '@tests/engine';
 import { installFakeServer } from '@tests/fakeServer';
@@ -68,6 +68,14 @@ test('allowed members are listed in the order of the directory', async () => {
   const [firstOption] = await screen.findAllByRole('checkbox');
 
   expect(firstOption).toHaveTextContent(/Mina/);
+});
+
+test('a required selection cannot be confirmed while it is empty', async () => {
+  renderWithProviders(<></>, await startApp());
+
+  act(() => void pickMembers({ title: 'Add members', isRequired: true }));
+
+  expect(await screen.findByRole('button', { name: 'Done' })).toBeDisabled();
 });
 
 test('members are listed after a restart without a connection', async () => {
