@@ -66,7 +66,7 @@ async function uploadCaptures(page: Page): Promise<void> {
 
 /** The requests are never answered, so the other uploads stay in progress. */
 async function cancelFirstUpload(page: Page): Promise<void> {
-  await page.route(`${getServiceUrl('api')}/uploads`, () => undefined);
+  await page.route(`${getServiceUrl('api')}/files`, () => undefined);
   await attachCaptures(page);
   await pressButton(page, 'Attach a file');
   const chooser = page.waitForEvent('filechooser');

@@ -83,6 +83,11 @@ function pressFirstWednesday(page: Page): Promise<void> {
     .click();
 }
 
+const openFilterField = (name: RegExp) => async (page: Page) => {
+  await pressButton(page, 'Filter and export');
+  await pressButton(page, name);
+};
+
 async function editTitle(page: Page): Promise<void> {
   await pressButton(page, 'Edit');
   await page.getByRole('textbox', { name: 'Title' }).fill('Dock 3 leveler repair and the claim against Northline');
@@ -164,9 +169,9 @@ defineScreens('reports', [
       await page.getByRole('radio', { name: /^Wednesday.*Day off/ }).click();
     },
   },
-  { name: 'filter-author', route: 'reports?box=received', buttons: ['Filter and export', /^Author/] },
-  { name: 'filter-department', route: 'reports?box=received', buttons: ['Filter and export', /^Department/] },
-  { name: 'filter-date', route: 'reports?box=received', buttons: ['Filter and export', /^From/] },
+  { name: 'filter-author', route: 'reports?box=received', prepare: openFilterField(/^Author/) },
+  { name: 'filter-department', route: 'reports?box=received', prepare: openFilterField(/^Department/) },
+  { name: 'filter-date', route: 'reports?box=received', prepare: openFilterField(/^From/) },
   { name: 'team-date', route: 'reports/team', buttons: ['Today'] },
   { name: 'editor-date', route: getDraftRoute, buttons: [/^Date,/] },
   { name: 'editor-link', route: getDraftRoute, prepare: openLinkBar },

@@ -35,6 +35,7 @@ export function buildEditorCss(options: {
     strong { font-weight: 600; }
     ul, ol { padding-inline-start: 1.375em; }
     li p, li ul, li ol { margin: 0; }
+    ::selection { color: ${colors.foreground}; background: ${colors.primary}55; }
     a { color: ${colors.link}; }
     code { background: ${colors.fill}; }
     blockquote { padding-inline-start: 12px; border-inline-start: 3px solid ${colors.border}; }
@@ -46,7 +47,7 @@ export function buildEditorCss(options: {
     :is(
       .ProseMirror > p.is-empty:first-child,
       :is(h1, h2, h3) + p.is-empty,
-      :is(h1, h2, h3) + ul > li:only-child > p:has(> br:only-child)
+      :is(h1, h2, h3) + ul > li:only-child > p:has(> .ProseMirror-trailingBreak:only-child)
     )::before {
       content: ${JSON.stringify(placeholder)};
       color: ${colors['foreground-muted']};

@@ -135,7 +135,7 @@ export function RichTextToolbar({ controller, attachActions }: Props): ReactNode
         />
       </ScrollView>
       {isWriting && (
-        <View className="border-border" style={{ borderStartWidth: 1 }}>
+        <View>
           <ToolButton icon={KeyboardOff} label={t('toolbar.hideKeyboard')} onPress={stopWriting} />
         </View>
       )}

@@ -37,9 +37,9 @@ export function AddressChip({ address, member, isRefused, isSelected, onRemove }
       onPress={() => onRemove()}
       className="min-h-11 max-w-full justify-center active:opacity-60"
     >
-      <View className={`min-h-[30px] flex-row items-center gap-1.5 rounded-[20px] my-0.5 px-2.5 py-1 ${className}`}>
+      <View className={`my-0.5 min-h-[30px] flex-row items-center gap-1.5 rounded-[20px] px-2.5 py-1 ${className}`}>
         <Icon icon={isRefused ? CircleAlert : AtSign} size={14} color={color} />
-        <Text variant="secondary" weight="medium" color={color} className="shrink">
+        <Text variant="secondary" weight="medium" color={color} className="min-w-0 shrink">
           {name}
         </Text>
         <Icon icon={X} size={14} color={color} />

@@ -72,7 +72,9 @@ function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
   const lineLimit = useLineLimit(2);
   const { remindTeam, isReminding } = useRemindTeam();
   const missingMembers = teamDay.members.filter(({ status }) => status === 'missing').map(({ member }) => member);
-  const missingNames = missingMembers.map(({ id, name }) => ({ name: id === currentMemberId ? t('team.you') : name }));
+  const missingColleagues = missingMembers.filter(({ id }) => id !== currentMemberId);
+  const isOwnReportMissing = missingColleagues.length < missingMembers.length;
+  const missingNames = isOwnReportMissing ? [{ name: t('team.you') }, ...missingColleagues] : missingColleagues;
   const isComplete = missingMembers.length === 0;
   const canRemind = teamDay.members.some((memberDay) => memberDay.canRemind);
   return (
@@ -101,7 +103,7 @@ function MissingMembers({ teamDay, onShowMembers }: MissingProps): ReactNode {
           onPress={() => remindTeam(teamDay)}
         />
       )}
-      {!canRemind && missingMembers.some(({ id }) => id !== currentMemberId) && (
+      {!canRemind && missingColleagues.length > 0 && (
         <Badge label={t('team.reminded')} icon={Check} className={isLargeText ? 'self-start' : ''} />
       )}
     </View>
