@@ -27,7 +27,7 @@ export function TimelineRow({ member, title, subtitle, trailing, comment, isLast
         <View
           className={`flex-row flex-wrap content-center items-center justify-between gap-x-2 ${subtitle ? '' : 'min-h-10'}`}
         >
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" className="min-w-0 shrink">
             {title}
           </Text>
           {trailing}

@@ -26,7 +26,7 @@ export function AnswerCard({ answer, isAccepted, onShowMenu, children }: Props):
       <View className="flex-row items-center gap-2.5">
         <Avatar member={author} size={32} />
         <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2.5">
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" className="min-w-0 shrink">
             {author.name}
           </Text>
           <Text variant="caption" color="foreground-muted" className="shrink">

@@ -23,7 +23,7 @@ export function CommentRow({ comment, onShowMenu }: Props): ReactNode {
       <View className="flex-1">
         <View className="flex-row items-start">
           <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5 pb-0.5 pt-3">
-            <Text variant="secondary" weight="semibold" className="shrink">
+            <Text variant="secondary" weight="semibold" className="min-w-0 shrink">
               {author.name}
             </Text>
             <Text variant="caption" color="foreground-muted" className="shrink">

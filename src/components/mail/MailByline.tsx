@@ -32,7 +32,7 @@ export function MailByline({ mail }: Props): ReactNode {
       <Avatar member={mail.sender} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="semibold" className="shrink">
+          <Text weight="semibold" className="min-w-0 shrink">
             {mail.sender.name}
           </Text>
           <Text variant="caption" color="foreground-muted">

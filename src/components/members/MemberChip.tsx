@@ -16,7 +16,7 @@ export function MemberChip({ member, isSelected, onRemove }: Props): ReactNode {
   const color = isSelected ? 'white' : undefined;
   const chip = (
     <View
-      className={`flex-row items-center gap-1.5 rounded-full py-[3px] pe-2.5 ps-[3px] ${isSelected ? 'bg-primary' : 'bg-fill'} ${widthClassName}`}
+      className={`shrink flex-row items-center gap-1.5 rounded-full py-[3px] pe-2.5 ps-[3px] ${isSelected ? 'bg-primary' : 'bg-fill'} ${widthClassName}`}
     >
       <Avatar member={member} size={24} />
       <Text variant="secondary" weight="medium" color={color} numberOfLines={1} className="shrink">
@@ -31,7 +31,7 @@ export function MemberChip({ member, isSelected, onRemove }: Props): ReactNode {
       role="button"
       aria-label={t('members.remove', { name: member.name })}
       onPress={() => onRemove()}
-      className="min-h-11 justify-center active:opacity-60"
+      className="min-h-11 shrink justify-center active:opacity-60"
     >
       {chip}
     </Pressable>
