@@ -3,6 +3,7 @@ import type { Client } from '@/api/generated/client';
 
 import { defineScreens, type RouteLookup } from '../screenshots/defineScreens';
 import { pressButton } from '../support/buttons';
+import { getEditorBody } from '../support/editor';
 
 async function findBoardId(client: Client, boardName: string): Promise<string> {
   const { items } = (await listBoards({ client })).data;
@@ -40,7 +41,16 @@ defineScreens('boards', [
   { name: 'answers-end', route: routeToPost('Ask anything', 1), scrollsToEnd: true, states: [] },
   { name: 'answered-question', route: routeToPost('Ask anything', 0), states: [] },
   { name: 'open-question', route: routeToPost('Ask anything', 1), states: [] },
-  { name: 'editor', login: 'admin', route: routeToBoard('Notices', '/write'), states: [] },
+  { name: 'editor', login: 'admin', route: routeToBoard('Notices', '/write') },
+  {
+    name: 'editor-filled',
+    route: routeToBoard('Lounge', '/write'),
+    async prepare(page) {
+      await page.getByLabel('Title').fill('Running group');
+      await getEditorBody(page).fill('We meet at the gate on Thursdays at six.');
+    },
+    submit: 'Post',
+  },
   { name: 'editor-errors', route: routeToBoard('Team photos', '/write'), buttons: ['Post'] },
   { name: 'admin', login: 'admin', route: 'admin/boards' },
   { name: 'admin-reorder', login: 'admin', route: 'admin/boards', prepare: (page) => pressButton(page, 'Reorder') },

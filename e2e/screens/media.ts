@@ -111,6 +111,24 @@ defineScreens('media', [
       await pressButton(page, 'Take a photo or video');
     },
   },
+  {
+    name: 'camera-failed',
+    route,
+    async prepare(page) {
+      await page.evaluate(() => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('In use', 'NotReadableError'));
+      });
+      await pressButton(page, 'Take a photo or video');
+    },
+  },
+  {
+    name: 'library-preparing',
+    route,
+    async prepare(page) {
+      // The file chooser is left open.
+      await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose photos or videos')]);
+    },
+  },
   { name: 'markup', route, prepare: markUpPhoto },
   { name: 'review', route, prepare: reviewCaptures },
   { name: 'review-video', route, prepare: reviewVideo },
@@ -136,6 +154,14 @@ defineScreens('media', [
     },
   },
   { name: 'viewer-video', route: getReportRoute, prepare: (page) => pressButton(page, /^Video,/) },
+  {
+    name: 'viewer-video-failed',
+    route: getReportRoute,
+    async prepare(page) {
+      await page.route(`${getServiceUrl('api')}/files/*`, (request) => request.fulfill({ body: 'Not a video' }));
+      await pressButton(page, /^Video,/);
+    },
+  },
   { name: 'recovered-banner', route, prepare: reopenEditorAfterRestart },
   { name: 'recovered-menu', route, prepare: restartWithCaptures, buttons: ['Review'] },
   { name: 'discard-recovered', route, prepare: restartWithCaptures, buttons: ['Review', 'Discard'] },

@@ -49,9 +49,11 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   if (source === 'library' && (status === 'importing' || itemCount === 0)) {
     return (
       <DarkScreen>
-        <View className="flex-1 items-center justify-center gap-4">
+        <View className="flex-1 items-center justify-center gap-4 px-6">
           <Spinner size="large" color="white" />
-          <Text color="foreground-secondary">{t('review.preparing')}</Text>
+          <Text color="foreground-secondary" className="text-center">
+            {t('review.preparing')}
+          </Text>
         </View>
       </DarkScreen>
     );
