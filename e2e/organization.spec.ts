@@ -29,3 +29,19 @@ test('a member finds a colleague by phone number and starts a chat', async ({ or
 
   await expect(page.getByPlaceholder('Message')).toBeVisible();
 });
+
+test('refusing the contacts permission shows an explanation with a Settings link', async ({
+  organization,
+  openApp,
+}) => {
+  await organization.createMember('Mina Kim');
+  const { page } = await openApp(organization.admin, { route: 'organization' });
+  await page.getByRole('searchbox').fill('Mina');
+  await pressButton(page, 'Mina Kim');
+  page.once('dialog', (dialog) => dialog.dismiss());
+
+  await pressButton(page, 'Save to contacts');
+
+  const explanation = page.getByRole('dialog', { name: 'Contacts access is off' });
+  await expect(explanation.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});

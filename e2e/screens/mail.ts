@@ -42,11 +42,22 @@ async function openUndeliveredMail(page: Page): Promise<void> {
   await getMailRow(page).click();
 }
 
-async function pickContactWithTwoAddresses(page: Page): Promise<void> {
-  page.once('dialog', (dialog) => dialog.accept('dana.cole@northline.example, sales@northline.example'));
+async function openPhoneContacts(page: Page): Promise<void> {
   await pressButton(page, 'Add recipients: To');
   await page.getByRole('radio', { name: 'Phone contacts' }).click();
+}
+
+async function pickContactWithTwoAddresses(page: Page): Promise<void> {
+  // The permission dialog precedes the contact picker's.
+  page.on('dialog', (dialog) => dialog.accept('dana.cole@northline.example, sales@northline.example'));
+  await openPhoneContacts(page);
   await page.getByRole('radio', { name: 'sales@northline.example' }).waitFor();
+}
+
+async function refuseContactsPermission(page: Page): Promise<void> {
+  page.once('dialog', (dialog) => dialog.dismiss());
+  await openPhoneContacts(page);
+  await page.getByRole('heading', { name: 'Contacts access is off' }).waitFor();
 }
 
 async function openMemberPicker(page: Page): Promise<void> {
@@ -123,5 +134,6 @@ defineScreens('mail', [
     },
   },
   { name: 'compose-contact-addresses', route: 'mail/write', prepare: pickContactWithTwoAddresses },
+  { name: 'contacts-refused', route: 'mail/write', prepare: refuseContactsPermission },
   { name: 'attachment-menu', route: getDetailRoute('inbox', 'Shift rota'), buttons: [/^Save or share/] },
 ]);
