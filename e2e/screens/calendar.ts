@@ -88,6 +88,16 @@ defineScreens('calendar', [
   { name: 'settings', login: 'admin', route: 'calendar/settings' },
   { name: 'date-picker', login: 'admin', route: 'calendar/settings/holiday', buttons: [/^Date/] },
   { name: 'holiday-form', login: 'admin', route: 'calendar/settings/holiday', states: [] },
+  {
+    name: 'filled-holiday',
+    login: 'admin',
+    route: 'calendar/settings',
+    async prepare(page) {
+      await pressButton(page, /^Founding Day/);
+      await page.getByRole('textbox', { name: 'Name' }).fill('Company anniversary');
+    },
+    submit: 'Save',
+  },
   { name: 'repeat-picker', route: 'events/new', buttons: [/^Repeat,/] },
   { name: 'reminder-picker', route: 'events/new', buttons: [/^Reminder,/] },
   { name: 'first-day-picker', route: 'calendar/settings', buttons: [/^Week starts on/] },
