@@ -58,11 +58,11 @@ def select_department_name(member_id: SQLColumnExpression[Any]) -> ScalarSelect[
 
 def select_ancestor_department_ids(dept_id: UUID | SQLColumnExpression[UUID] | None) -> Select[UUID]:
     """Select `dept_id` and every department above it. A member belongs to all of them."""
-    ancestors = select(Department.id, Department.parent_id).where(Department.id == dept_id).cte(recursive=True)
-    ancestors = ancestors.union(
-        select(Department.id, Department.parent_id).join(ancestors, Department.id == ancestors.c.parent_id)
-    )
-    return select(ancestors.c.id)
+    ancestors = select(Department.id).where(Department.id == dept_id).cte(recursive=True)
+    # A subquery reads each parent by its primary key, where a join scans every department for each level.
+    parent_id = select(Department.parent_id).where(Department.id == ancestors.c.id).scalar_subquery()
+    ancestors = ancestors.union(select(parent_id).select_from(ancestors))
+    return select(ancestors.c.id).where(ancestors.c.id.is_not(None))
 
 
 def select_descendant_department_ids(dept_id: UUID | SQLColumnExpression[UUID]) -> Select[UUID]:

@@ -22,7 +22,7 @@ from sqlalchemy import (
     true,
     union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from crewday.core.context import ServerContext
 from crewday.core.members import BOUND_MEMBER
@@ -60,9 +60,23 @@ def build_access_keys(policies: ScopePolicies) -> ColumnElement[Any]:
     return func.array(select(cast(access_ids.c.id, Text)).scalar_subquery(), type_=ARRAY(Text))
 
 
-def select_matches(policies: ScopePolicies, quarter_index: SQLColumnExpression[int]) -> AnySelect:
-    """Select the matching entries of one quarter, newest first."""
-    quarter_token = func.concat(QUARTER_TOKEN_PREFIX, quarter_index)
+def select_periods() -> AnySelect:
+    """Group the organization's quarters, newest first, into periods of 1, 1, 2, 4, 8 and more quarters."""
+    first_quarter = select(cast(extract("year", Organization.created_at), Integer) * 4).where(
+        Organization.id == BOUND_MEMBER.org_id
+    )
+    quarters = (
+        func.generate_series(bindparam("current_quarter", type_=Integer), first_quarter.scalar_subquery(), -1)
+        .table_valued("quarter_index", with_ordinality="ordinal")
+        .render_derived()
+    )
+    position = func.ceil(func.log(2, quarters.c.ordinal)).label("position")
+    quarter_tokens = func.array_agg(func.concat(QUARTER_TOKEN_PREFIX, quarters.c.quarter_index))
+    return select(position, quarter_tokens.label("quarter_tokens")).group_by(position).order_by(position)
+
+
+def select_matches(policies: ScopePolicies, quarter_tokens: SQLColumnExpression[Any]) -> AnySelect:
+    """Select the matching entries of one period, newest first."""
     full_text = func.concat_ws("\n", SearchEntry.title, SearchEntry.text, SearchEntry.comment_text)
     return (
         select(
@@ -78,7 +92,7 @@ def select_matches(policies: ScopePolicies, quarter_index: SQLColumnExpression[i
         )
         .where(
             # GIN skips ahead between separate conditions. Within one, it reads every entry of the rarest token.
-            SearchEntry.tokens.contains(array([quarter_token])),
+            SearchEntry.tokens.overlap(quarter_tokens),
             SearchEntry.tokens.contains(TOKENS),
             SearchEntry.access_keys.overlap(build_access_keys(policies)),
             # Bigrams also match a text that has them apart. `phrases` holds LIKE patterns, and is usually empty.
@@ -110,24 +124,17 @@ def select_by_scope(
 
 @cache
 def build_search_statement(context: ServerContext, filter_names: tuple[str, ...]) -> AnySelect:
-    """Search one quarter at a time, newest first. The limit stops the scan at the quarter that fills the page.
+    """Search one period at a time, newest first. The limit stops the scan at the period that fills the page.
 
     `filter_names` are columns of `SearchEntry` that must equal the parameters of the same names.
     """
     policies = [(scope, context.get_policy(target_type)) for scope, target_type in SCOPE_TARGET_TYPES.items()]
-    first_quarter = select(cast(extract("year", Organization.created_at), Integer) * 4).where(
-        Organization.id == BOUND_MEMBER.org_id
-    )
-    quarters = (
-        func.generate_series(bindparam("current_quarter", type_=Integer), first_quarter.scalar_subquery(), -1)
-        .table_valued("quarter_index", with_ordinality="position")
-        .render_derived()
-    )
+    periods = select_periods().subquery()
     row_offset, row_limit = bind_row_count("row_offset"), bind_row_count("row_limit")
     matches = (
-        select_matches(policies, quarters.c.quarter_index)
+        select_matches(policies, periods.c.quarter_tokens)
         .filter_by(**{name: bindparam(name) for name in filter_names})
-        .correlate(quarters)
+        .correlate(periods)
         # OFFSET 0 keeps the access check outside this subquery, where it runs only until the page is full.
         .offset(literal_column("0"))
         .subquery()
@@ -143,9 +150,9 @@ def build_search_statement(context: ServerContext, filter_names: tuple[str, ...]
         select(
             results, select_member_summary(results.c.author_id).label("author"), container_name.label("container_name")
         )
-        .join_from(quarters, results, true())
-        # The join emits each quarter's rows in their order. A further sort key would make it read another quarter.
-        .order_by(quarters.c.position)
+        .join_from(periods, results, true())
+        # The join emits each period's rows in their order. A further sort key would make it read another period.
+        .order_by(periods.c.position)
         .offset(row_offset)
         .limit(row_limit)
     )
